@@ -1,0 +1,56 @@
+export PATH := $(CURDIR)/.tools/node/bin:$(CURDIR)/.tools/pnpm/node_modules/.bin:$(CURDIR)/node_modules/.bin:$(CURDIR)/apps/mobile/node_modules/.bin:$(PATH)
+export EXPO_OFFLINE := 1
+export EXPO_NO_TELEMETRY := 1
+export TURBO_TELEMETRY_DISABLED := 1
+
+# Through a shell, because make itself would look commands up on the PATH that it started with.
+SHELL := /usr/bin/env bash
+APP := cd apps/mobile &&
+INSTALLED := node_modules/.installed
+
+.PHONY: help setup dev test lint types unit web e2e build native ios android format
+
+help: ## List the commands
+	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
+
+$(INSTALLED): pnpm-lock.yaml pnpm-workspace.yaml
+	@scripts/find-node.sh
+	@npm install --silent --prefix .tools/pnpm pnpm@12.31.0 >&2
+	@pnpm install --frozen-lockfile >&2
+	@touch $@
+
+setup: $(INSTALLED) ## Install Node where needed, pnpm and the packages
+
+dev: setup ## Start the app for a browser and for a phone's development build
+	$(APP) expo start --web
+
+test: lint types unit e2e ## Run lint, types and every test
+
+lint: setup
+	eslint . --max-warnings 0
+	prettier --check --log-level warn .
+
+types: setup
+	turbo run types
+
+unit: setup
+	turbo run test --concurrency 1
+
+web: setup ## Export the browser build into apps/mobile/dist-web
+	$(APP) expo export --platform web --output-dir dist-web
+
+e2e: web
+	scripts/find-chromium.sh
+	$(APP) playwright test
+
+build: setup ## Export iOS, Android and web into apps/mobile/dist
+	$(APP) expo export --platform all --no-bytecode
+
+ios: setup ## Build and run on iOS (needs Xcode)
+	$(APP) expo run:ios
+
+android: setup ## Build and run on Android (needs the Android SDK)
+	$(APP) expo run:android
+
+format: setup ## Fix formatting and the order of imports
+	eslint . --fix; prettier --write --log-level warn .
