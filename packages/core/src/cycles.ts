@@ -1,0 +1,129 @@
+import { addDays, type Day } from './days';
+import { LIMITS, type PlanLimits } from './limits';
+import type { RuleContext } from './ports';
+import {
+  nextRevision,
+  type Cycle,
+  type CycleEntry,
+  type Decision,
+  type DecisionFields,
+  type Expectation,
+  type StoredCycle,
+  type StoredDecision,
+} from './records';
+import { accept, refuse, type Refusal, type Result } from './result';
+
+export type CycleStatus = 'scheduled' | 'due' | 'overdue' | 'reviewed';
+
+export function statusOf(cycle: Cycle, today: Day): CycleStatus {
+  if (cycle.review) return 'reviewed';
+  if (today < cycle.dueDate) return 'scheduled';
+  return today === cycle.dueDate ? 'due' : 'overdue';
+}
+
+export function findCycle(decisions: readonly Decision[], cycleId: string): CycleEntry | undefined {
+  for (const decision of decisions) {
+    for (const cycle of decision.cycles) if (cycle.id === cycleId) return { decision, cycle };
+  }
+  return undefined;
+}
+
+export function cycleEntries(decisions: readonly Decision[], keep: (cycle: Cycle) => boolean): CycleEntry[] {
+  const entries: CycleEntry[] = [];
+  for (const decision of decisions) {
+    for (const cycle of decision.cycles) if (keep(cycle)) entries.push({ decision, cycle });
+  }
+  return entries;
+}
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** Oldest due day, then high importance, then oldest decision. */
+export function byUrgency(a: CycleEntry, b: CycleEntry): number {
+  return (
+    compareText(a.cycle.dueDate, b.cycle.dueDate) ||
+    Number(b.decision.importance === 'high') - Number(a.decision.importance === 'high') ||
+    compareText(a.decision.createdAt, b.decision.createdAt)
+  );
+}
+
+/** What "Review all due" goes through, in order. */
+export function dueQueue(decisions: readonly Decision[], today: Day): CycleEntry[] {
+  return cycleEntries(decisions, (cycle) => !cycle.review && cycle.dueDate <= today).sort(byUrgency);
+}
+
+export function expectationOf(fields: DecisionFields): Expectation {
+  return { outcome: fields.expectedOutcome, confidence: fields.confidence };
+}
+
+export function isEditedSince(fields: DecisionFields, { expectation }: Cycle): boolean {
+  return fields.expectedOutcome !== expectation.outcome || fields.confidence !== expectation.confidence;
+}
+
+export function checkCycleLength(lengthDays: number, limits: PlanLimits): Refusal | null {
+  if (!Number.isInteger(lengthDays) || lengthDays < 1 || lengthDays > LIMITS.cycleDays) {
+    return { code: 'bad-cycle-length', field: 'cycleDays', limit: LIMITS.cycleDays };
+  }
+  if (!limits.customCycles && !limits.cyclePresets.includes(lengthDays)) {
+    return { code: 'needs-pro', field: 'cycleDays' };
+  }
+  return null;
+}
+
+export function addCycle(
+  decision: StoredDecision,
+  lengthDays: number,
+  context: RuleContext,
+): Result<StoredDecision> {
+  if (decision.cycles.length >= context.limits.cyclesPerDecision) return refuse({ code: 'needs-pro' });
+  const refusal = checkCycleLength(lengthDays, context.limits);
+  if (refusal) return refuse(refusal);
+  const cycle: StoredCycle = {
+    id: context.newId(),
+    lengthDays,
+    startDate: context.now.day,
+    dueDate: addDays(context.now.day, lengthDays),
+    expectation: expectationOf(decision),
+    revision: {},
+    letter: null,
+    review: null,
+  };
+  return accept({ ...decision, cycles: [...decision.cycles, cycle] });
+}
+
+export function canReschedule(cycle: Cycle, today: Day): boolean {
+  return statusOf(cycle, today) === 'scheduled' && !cycle.letter;
+}
+
+export function rescheduleCycle(
+  cycle: StoredCycle,
+  lengthDays: number,
+  context: RuleContext,
+): Result<StoredCycle> {
+  if (!canReschedule(cycle, context.now.day)) return refuse({ code: 'cycle-fixed' });
+  if (lengthDays === cycle.lengthDays) return accept(cycle);
+  const refusal = checkCycleLength(lengthDays, context.limits);
+  if (refusal) return refuse(refusal);
+  const dueDate = addDays(cycle.startDate, lengthDays);
+  if (dueDate <= context.now.day) return refuse({ code: 'due-not-ahead', field: 'cycleDays' });
+  return accept({ ...cycle, lengthDays, dueDate, revision: nextRevision(cycle.revision, context.deviceId) });
+}
+
+/** Applies a cycle's rule inside its decision. An unchanged cycle gives back the same decision. */
+export function withCycle(
+  decision: StoredDecision,
+  cycleId: string,
+  rule: (cycle: StoredCycle) => Result<StoredCycle>,
+): Result<StoredDecision> {
+  const before = decision.cycles.find((cycle) => cycle.id === cycleId);
+  if (!before) return refuse({ code: 'not-found' });
+  const after = rule(before);
+  if (!after.ok) return after;
+  if (after.value === before) return accept(decision);
+  return accept({
+    ...decision,
+    cycles: decision.cycles.map((cycle) => (cycle === before ? after.value : cycle)),
+  });
+}

@@ -1,0 +1,54 @@
+import type { Decision, DecisionFields, LetterContent, ReviewFields } from './records';
+
+/** Its decision id is chosen before the first save, so a repeated save cannot make a second decision. */
+export interface NewDecisionDraft {
+  kind: 'new';
+  decisionId: string;
+  fields: DecisionFields;
+  /** As typed, so that a mistyped custom length comes back as it was. */
+  cycleDays: string;
+}
+
+export interface EditDraft {
+  kind: 'edit';
+  decisionId: string;
+  fields: DecisionFields;
+}
+
+export interface LetterDraft {
+  kind: 'letter';
+  decisionId: string;
+  cycleId: string;
+  /** The id that the sealed letter will have. */
+  letterId: string;
+  content: LetterContent;
+}
+
+export interface ReviewDraft {
+  kind: 'review';
+  decisionId: string;
+  cycleId: string;
+  fields: ReviewFields;
+  /** Once the old expectation has been seen, remembered confidence is no longer asked. */
+  revealed: boolean;
+}
+
+export type Draft = NewDecisionDraft | EditDraft | LetterDraft | ReviewDraft;
+export type DraftKind = Draft['kind'];
+
+/** `subjectId` is the decision for an edit, and the cycle for a letter or review. There is one new decision. */
+export function draftName(kind: DraftKind, subjectId = ''): string {
+  return `${kind}:${subjectId}`;
+}
+
+export function nameOfDraft(draft: Draft): string {
+  if (draft.kind === 'new') return draftName('new');
+  return draftName(draft.kind, draft.kind === 'edit' ? draft.decisionId : draft.cycleId);
+}
+
+/** True where the draft became a decision or a sealed letter, and only its erasing was cut short. */
+export function isSpent(draft: Draft, decision: Decision | undefined): boolean {
+  if (!decision) return false;
+  if (draft.kind === 'letter') return decision.cycles.some((cycle) => cycle.letter?.id === draft.letterId);
+  return draft.kind === 'new';
+}

@@ -1,0 +1,62 @@
+import type { DecisionFields, Revision } from './records';
+
+export const BUILT_IN_TAGS = [
+  'career',
+  'home',
+  'money',
+  'relationship',
+  'health',
+  'learning',
+  'startup',
+  'product',
+] as const;
+export const BUILT_IN_EMOTIONS = [
+  'calm',
+  'excited',
+  'hopeful',
+  'relieved',
+  'proud',
+  'torn',
+  'anxious',
+  'pressured',
+  'sad',
+  'disappointed',
+] as const;
+
+export type LabelKind = 'tag' | 'emotion';
+
+interface LibraryItem {
+  id: string;
+  /** The user's own words, which are never translated. Empty once deleted. */
+  name: string;
+  revision: Revision;
+  /** A deleted item stays as a marker, so that sync does not bring it back. */
+  deleted: boolean;
+}
+
+export type OwnLabel = LibraryItem;
+
+export type TemplatePreset = Pick<
+  DecisionFields,
+  'context' | 'options' | 'rationale' | 'expectedOutcome' | 'importance' | 'tagIds'
+>;
+
+export interface OwnTemplate extends LibraryItem {
+  presetFields: TemplatePreset;
+}
+
+/** What the user added. Built-in tags, emotions and templates live in code, so that they translate. */
+export interface Library {
+  tags: OwnLabel[];
+  emotions: OwnLabel[];
+  templates: OwnTemplate[];
+}
+
+export const EMPTY_LIBRARY: Library = { tags: [], emotions: [], templates: [] };
+
+/** A tag or emotion as it is shown. */
+export interface Label {
+  id: string;
+  label: string;
+  builtIn: boolean;
+}

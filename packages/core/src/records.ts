@@ -1,0 +1,146 @@
+import type { Day, Instant } from './days';
+
+/** 1 to 5, or 0 to 5 for regret. `null` is unrated and stays out of every figure. */
+export type Rating = number | null;
+export type Importance = 'normal' | 'high';
+export type Soundness = 'yes' | 'partly' | 'no';
+
+/** What the form edits. */
+export interface DecisionFields {
+  title: string;
+  context: string;
+  options: string[];
+  /** An index into `options`. */
+  chosenOption: number | null;
+  rationale: string;
+  expectedOutcome: string;
+  confidence: Rating;
+  importance: Importance;
+  tagIds: string[];
+  emotionIds: string[];
+  templateId: string | null;
+}
+
+/** Edits counted for each device, so that merging can tell "later" from "meanwhile" without a clock. */
+export type Revision = Record<string, number>;
+
+/** An edit that lost to one made at the same time on another device. */
+export interface RivalEdit {
+  revision: Revision;
+  updatedAt: Instant;
+  fields: DecisionFields;
+}
+
+export interface MediaFile {
+  /** A name inside the decision's folder. Never a path: the app's own folder moves on iOS. */
+  file: string;
+  bytes: number;
+}
+
+export interface Photo extends MediaFile {
+  width: number;
+  height: number;
+}
+
+export interface VoiceNote extends MediaFile {
+  seconds: number;
+  /** Loudness from 0 to 100, evenly spread over the note. */
+  waveform: number[];
+}
+
+export interface LetterContent {
+  text: string;
+  photos: Photo[];
+  voice: VoiceNote | null;
+}
+
+interface Postmark {
+  id: string;
+  sealedAt: Instant;
+  sealedOn: Day;
+}
+
+export interface SealedLetter extends Postmark {
+  state: 'sealed';
+}
+
+export interface OpenedLetter extends Postmark {
+  state: 'opened';
+  openedAt: Instant;
+  openedOn: Day;
+  content: LetterContent;
+}
+
+/** What screens, search, exports and cards get: a sealed letter has no content to leak. */
+export type Letter = SealedLetter | OpenedLetter;
+/** What storage and sync hold. */
+export type StoredLetter = (SealedLetter & { content: LetterContent }) | OpenedLetter;
+
+export interface ReviewFields {
+  actualOutcome: string;
+  satisfaction: Rating;
+  regret: Rating;
+  lesson: string;
+  emotionId: string | null;
+  rememberedConfidence: Rating;
+  soundness: Soundness | null;
+}
+
+export interface Review extends ReviewFields {
+  id: string;
+  reviewedAt: Instant;
+  reviewedOn: Day;
+  revision: Revision;
+}
+
+/** Copied from the decision when a cycle begins, so that a later edit cannot rewrite the past. */
+export interface Expectation {
+  outcome: string;
+  confidence: Rating;
+}
+
+export interface Cycle<L extends Letter = Letter> {
+  id: string;
+  lengthDays: number;
+  startDate: Day;
+  dueDate: Day;
+  expectation: Expectation;
+  /** Counts changes to the length and the expectation. */
+  revision: Revision;
+  letter: L | null;
+  review: Review | null;
+}
+
+export interface Decision<L extends Letter = Letter> extends DecisionFields {
+  id: string;
+  createdAt: Instant;
+  createdOn: Day;
+  updatedAt: Instant;
+  revision: Revision;
+  rivalEdits: RivalEdit[];
+  cycles: Cycle<L>[];
+}
+
+export type StoredCycle = Cycle<StoredLetter>;
+export type StoredDecision = Decision<StoredLetter>;
+
+/** All that remains of a deleted decision. */
+export interface Tombstone {
+  id: string;
+  deletedAt: Instant;
+}
+
+export type JournalRecord = StoredDecision | Tombstone;
+
+export interface CycleEntry {
+  decision: Decision;
+  cycle: Cycle;
+}
+
+export function isTombstone(record: JournalRecord): record is Tombstone {
+  return 'deletedAt' in record;
+}
+
+export function nextRevision(revision: Revision, deviceId: string): Revision {
+  return { ...revision, [deviceId]: (revision[deviceId] ?? 0) + 1 };
+}

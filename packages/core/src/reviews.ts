@@ -1,0 +1,77 @@
+import type { Day } from './days';
+import { checkLength, checkRating } from './fieldChecks';
+import { hasSealedLetter } from './letters';
+import type { RuleContext } from './ports';
+import { nextRevision, type Cycle, type ReviewFields, type StoredCycle } from './records';
+import { accept, refuse, type Refusal, type Result } from './result';
+import { isBlank } from './text';
+
+export const BLANK_REVIEW: ReviewFields = {
+  actualOutcome: '',
+  satisfaction: null,
+  regret: null,
+  lesson: '',
+  emotionId: null,
+  rememberedConfidence: null,
+  soundness: null,
+};
+
+export function reviewFieldsOf(source: ReviewFields): ReviewFields {
+  const { actualOutcome, satisfaction, regret, lesson, emotionId, rememberedConfidence, soundness } = source;
+  return { actualOutcome, satisfaction, regret, lesson, emotionId, rememberedConfidence, soundness };
+}
+
+/** The second lock, and "ritual first". A saved review can always be corrected. */
+export function checkCanReview(cycle: Cycle, today: Day): Refusal | null {
+  if (cycle.review) return null;
+  if (today < cycle.dueDate) return { code: 'not-due', opensOn: cycle.dueDate };
+  return hasSealedLetter(cycle) ? { code: 'letter-first' } : null;
+}
+
+export function checkReviewFields(fields: ReviewFields): Refusal | null {
+  if (isBlank(fields.actualOutcome)) return { code: 'outcome-required', field: 'actualOutcome' };
+  return (
+    checkLength('actualOutcome', fields.actualOutcome) ??
+    checkLength('lesson', fields.lesson) ??
+    checkRating('satisfaction', fields.satisfaction) ??
+    checkRating('regret', fields.regret, 0) ??
+    checkRating('rememberedConfidence', fields.rememberedConfidence)
+  );
+}
+
+export function recordReview(
+  cycle: StoredCycle,
+  answers: ReviewFields,
+  context: RuleContext,
+): Result<StoredCycle> {
+  const fields = {
+    ...reviewFieldsOf(answers),
+    actualOutcome: answers.actualOutcome.trim(),
+    lesson: answers.lesson.trim(),
+  };
+  const refusal = checkCanReview(cycle, context.now.day) ?? checkReviewFields(fields);
+  if (refusal) return refuse(refusal);
+  if (cycle.review && JSON.stringify(fields) === JSON.stringify(reviewFieldsOf(cycle.review)))
+    return accept(cycle);
+
+  const first = cycle.review ?? {
+    id: context.newId(),
+    reviewedAt: context.now.instant,
+    reviewedOn: context.now.day,
+    revision: {},
+  };
+  return accept({
+    ...cycle,
+    review: { ...first, ...fields, revision: nextRevision(first.revision, context.deviceId) },
+  });
+}
+
+export type NextStep = 'wait' | 'ritual' | 'review' | 'done';
+
+/** Where a tap on a cycle, or on its reminder, should lead. */
+export function nextStepOf(cycle: Cycle, today: Day): NextStep {
+  if (cycle.review) return 'done';
+  const refusal = checkCanReview(cycle, today);
+  if (!refusal) return 'review';
+  return refusal.code === 'letter-first' ? 'ritual' : 'wait';
+}

@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './generateJournal';
+export * from './manualClock';
+export * from './memoryReminders';
