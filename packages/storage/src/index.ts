@@ -1,0 +1,10 @@
+export * from './draftShelf';
+export * from './envelope';
+export { recordKey, slotKey } from './keys';
+export type { LoadFault, LoadReport } from './loadRecords';
+export * from './media';
+export * from './ports';
+export * from './queue';
+export * from './recordStore';
+export * from './schemas';
+export * from './slot';

@@ -1,0 +1,153 @@
+import {
+  LANGUAGES,
+  NOTICES,
+  type Draft,
+  type Entitlement,
+  type JournalRecord,
+  type Library,
+  type Settings,
+} from '@journal/core';
+import * as v from 'valibot';
+
+import type { Guard } from './envelope';
+
+const text = v.string();
+const texts = v.array(text);
+const count = v.number();
+// Ids and file names become paths, and records also arrive from the cloud.
+const name = v.pipe(text, v.regex(/^\w[\w.-]*$/));
+const day = v.pipe(text, v.isoDate());
+const time = v.pipe(text, v.isoTime());
+const rating = v.nullable(v.picklist([0, 1, 2, 3, 4, 5]));
+const revision = v.record(text, count);
+
+const preset = {
+  context: text,
+  options: texts,
+  rationale: text,
+  expectedOutcome: text,
+  importance: v.picklist(['normal', 'high']),
+  tagIds: texts,
+};
+
+const decisionFields = v.object({
+  ...preset,
+  title: text,
+  chosenOption: v.nullable(count),
+  confidence: rating,
+  emotionIds: texts,
+  templateId: v.nullable(text),
+});
+
+const letterContent = v.object({
+  text,
+  photos: v.array(v.object({ file: name, bytes: count, width: count, height: count })),
+  voice: v.nullable(v.object({ file: name, bytes: count, seconds: count, waveform: v.array(count) })),
+});
+
+const letterBase = { id: name, sealedAt: text, sealedOn: day, content: letterContent };
+const letter = v.variant('state', [
+  v.object({ state: v.literal('sealed'), ...letterBase }),
+  v.object({ state: v.literal('opened'), ...letterBase, openedAt: text, openedOn: day }),
+]);
+
+const reviewFields = v.object({
+  actualOutcome: text,
+  satisfaction: rating,
+  regret: rating,
+  lesson: text,
+  emotionId: v.nullable(text),
+  rememberedConfidence: rating,
+  soundness: v.nullable(v.picklist(['yes', 'partly', 'no'])),
+});
+
+const cycle = v.object({
+  id: name,
+  lengthDays: count,
+  startDate: day,
+  dueDate: day,
+  expectation: v.object({ outcome: text, confidence: rating }),
+  revision,
+  letter: v.nullable(letter),
+  review: v.nullable(
+    v.object({ ...reviewFields.entries, id: name, reviewedAt: text, reviewedOn: day, revision }),
+  ),
+});
+
+const decision = v.object({
+  ...decisionFields.entries,
+  id: name,
+  createdAt: text,
+  createdOn: day,
+  updatedAt: text,
+  revision,
+  rivalEdits: v.array(v.object({ revision, updatedAt: text, fields: decisionFields })),
+  cycles: v.array(cycle),
+});
+
+const libraryItem = { id: name, name: text, revision, deleted: v.boolean() };
+
+export function guardOf<T>(schema: v.GenericSchema<T>): Guard<T> {
+  return (value): value is T => v.is(schema, value);
+}
+
+export const isJournalRecord = guardOf<JournalRecord>(
+  v.union([decision, v.strictObject({ id: name, deletedAt: text })]),
+);
+
+export const isDraft = guardOf<Draft>(
+  v.variant('kind', [
+    v.object({ kind: v.literal('new'), decisionId: name, fields: decisionFields, cycleDays: text }),
+    v.object({ kind: v.literal('edit'), decisionId: name, fields: decisionFields }),
+    v.object({
+      kind: v.literal('letter'),
+      decisionId: name,
+      cycleId: name,
+      letterId: name,
+      content: letterContent,
+    }),
+    v.object({
+      kind: v.literal('review'),
+      decisionId: name,
+      cycleId: name,
+      fields: reviewFields,
+      revealed: v.boolean(),
+    }),
+  ]),
+);
+
+export const isSettings = guardOf<Settings>(
+  v.object({
+    onboarded: v.boolean(),
+    language: v.picklist(['system', ...LANGUAGES]),
+    quietStart: time,
+    quietEnd: time,
+    preDueReminderDays: count,
+    followUp: v.boolean(),
+    importanceBoost: v.boolean(),
+    calendarSync: v.boolean(),
+    cloudSync: v.boolean(),
+    skin: text,
+    seenNotices: v.array(v.picklist(NOTICES)),
+  }),
+);
+
+export const isLibrary = guardOf<Library>(
+  v.object({
+    tags: v.array(v.object(libraryItem)),
+    emotions: v.array(v.object(libraryItem)),
+    templates: v.array(v.object({ ...libraryItem, presetFields: v.object(preset) })),
+  }),
+);
+
+export const isEntitlement = guardOf<Entitlement>(
+  v.object({
+    pro: v.boolean(),
+    source: v.picklist(['none', 'lifetime', 'subscription']),
+    expiresAt: v.nullable(text),
+    checkedAt: v.nullable(text),
+  }),
+);
+
+export const isText = guardOf<string>(text);
+export const isTextMap = guardOf<Record<string, string>>(v.record(text, text));

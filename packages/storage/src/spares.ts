@@ -1,0 +1,51 @@
+import { isTombstone, type JournalRecord } from '@journal/core';
+
+import { decode, encode, type Decoded, type Versioned } from './envelope';
+import type { PrivateFiles } from './ports';
+import { isJournalRecord } from './schemas';
+
+// Both platforms wipe AsyncStorage when it is corrupt, so each record also lies in its decision's folder.
+
+const SPARE_NAME = /^(?:spare|deleted)-(\d+)\.json$/;
+
+export function spareName({ write, value }: Versioned<JournalRecord>): string {
+  return `${isTombstone(value) ? 'deleted' : 'spare'}-${write}.json`;
+}
+
+export function isSpareName(name: string): boolean {
+  return SPARE_NAME.test(name);
+}
+
+export function writeOfSpare(name: string): number {
+  return Number(SPARE_NAME.exec(name)?.[1] ?? 0);
+}
+
+export function writeSpare(files: PrivateFiles, entry: Versioned<JournalRecord>): Promise<void> {
+  return files.writeText(entry.value.id, spareName(entry), encode(entry));
+}
+
+/** Leaves one current spare. For a deleted decision it leaves nothing else, media included. */
+export async function settleFolder(files: PrivateFiles, entry: Versioned<JournalRecord>): Promise<void> {
+  const { id } = entry.value;
+  const current = spareName(entry);
+  const names = await files.names(id);
+  if (!names.includes(current)) await writeSpare(files, entry);
+  for (const name of names) {
+    if (name !== current && (isTombstone(entry.value) || isSpareName(name))) await files.remove(id, name);
+  }
+}
+
+/** The newest spare that can be read; null where the folder has none. */
+export async function readSpare(files: PrivateFiles, id: string): Promise<Decoded<JournalRecord> | null> {
+  const names = (await files.names(id)).filter(isSpareName).sort((a, b) => writeOfSpare(b) - writeOfSpare(a));
+  for (const name of names) {
+    const spare = decode((await files.readText(id, name)) ?? '', isJournalRecord);
+    if (spare.state === 'newer' || (spare.state === 'ok' && spare.value.id === id)) return spare;
+  }
+  return names.length > 0 ? { state: 'damaged' } : null;
+}
+
+export async function setAside(files: PrivateFiles, id: string, damagedText: string): Promise<void> {
+  const earlier = (await files.names(id)).filter((name) => name.startsWith('damaged-'));
+  await files.writeText(id, `damaged-${earlier.length + 1}.txt`, damagedText);
+}
