@@ -1,0 +1,47 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar, type TabItem } from '@/components/shell';
+import { useWords } from '@/i18n/useWords';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+export default function TabsLayout(): ReactNode {
+  const { t } = useWords();
+  const onboarded = useSettingsStore((state) => state.settings.onboarded);
+  if (!onboarded) return <Redirect href="/onboarding" />;
+
+  const tabs: TabItem[] = [
+    { name: 'index', label: t('common.tabs.today'), icon: 'sunny-outline', selectedIcon: 'sunny' },
+    { name: 'letters', label: t('common.tabs.letters'), icon: 'mail-outline', selectedIcon: 'mail' },
+    {
+      name: 'calendar',
+      label: t('common.tabs.calendar'),
+      icon: 'calendar-outline',
+      selectedIcon: 'calendar',
+    },
+    {
+      name: 'insights',
+      label: t('common.tabs.insights'),
+      icon: 'stats-chart-outline',
+      selectedIcon: 'stats-chart',
+    },
+  ];
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={({ state, navigateToTab }) => (
+        <TabBar
+          tabs={tabs}
+          selectedName={state.routes[state.index]?.name}
+          onSelect={(name) => navigateToTab(state.routes.find((route) => route.name === name)?.key ?? name)}
+        />
+      )}
+    >
+      {tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

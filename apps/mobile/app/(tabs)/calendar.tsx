@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { useWords } from '@/i18n/useWords';
+import JournalNotices from '@/screens/JournalNotices';
+import TabScreen from '@/screens/TabScreen';
+
+export default function CalendarRoute(): ReactNode {
+  const { t } = useWords();
+  return (
+    <TabScreen title={t('common.tabs.calendar')}>
+      <JournalNotices />
+    </TabScreen>
+  );
+}

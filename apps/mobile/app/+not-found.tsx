@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState, Screen } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+export default function NotFoundRoute(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState
+        icon="compass-outline"
+        message={t('shell.notFound')}
+        action={{ label: t('common.toToday'), onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}

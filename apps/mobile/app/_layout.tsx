@@ -1,0 +1,62 @@
+import '@/theme/global.css';
+
+import {
+  DarkTheme,
+  DefaultTheme,
+  SplashScreen,
+  Stack,
+  ThemeProvider,
+  type ErrorBoundaryProps,
+} from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+
+import { AppFrame, ToastBar, Trouble } from '@/components/shell';
+import { useReminderTap } from '@/screens/useReminderTap';
+import { startApp, stopApp, useAppStore } from '@/stores/appStore';
+import { dismissToast, useToastStore } from '@/stores/toastStore';
+import { usePalette, useScheme } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <Trouble kind="crashed" onRetry={() => void retry()} />;
+}
+
+function Routes(): ReactNode {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { page } = usePalette();
+  useReminderTap(true);
+
+  // No native modal presentation: it would draw above the toast and the app lock.
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+function Toasts(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  return toast && <ToastBar key={toast.id} toast={toast} onExpire={dismissToast} />;
+}
+
+export default function RootLayout(): ReactNode {
+  const phase = useAppStore((state) => state.phase);
+
+  useEffect(() => {
+    void startApp().then(SplashScreen.hideAsync);
+    return stopApp;
+  }, []);
+
+  return (
+    <AppFrame>
+      <StatusBar style="auto" />
+      {phase === 'ready' && <Routes />}
+      {phase === 'failed' && <Trouble kind="loadFailed" onRetry={() => void startApp()} />}
+      <Toasts />
+    </AppFrame>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as NumberGrid } from './NumberGrid';
+export { default as TimeSheet } from './TimeSheet';

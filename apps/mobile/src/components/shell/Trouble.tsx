@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface TroubleProps {
+  kind: 'loadFailed' | 'crashed';
+  onRetry: () => void;
+}
+
+export default function Trouble({ kind, onRetry }: TroubleProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <ScrollView className="bg-page" contentContainerClassName="grow justify-center py-12">
+      <EmptyState
+        icon="warning-outline"
+        message={t(`shell.${kind}.title`)}
+        detail={t(`shell.${kind}.body`)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWords } from '@/i18n/useWords';
+import type { Tone } from '@/theme';
+
+import Badge from './Badge';
+import Icon, { type IconName } from './Icon';
+import IconDisc from './IconDisc';
+import Text from './Text';
+import Touchable, { type TouchableProps } from './Touchable';
+
+export interface MenuRowProps extends Pick<TouchableProps, 'role' | 'disabled' | 'aria-checked'> {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  detail?: string;
+  value?: string;
+  /** Marks a row that Basic does not have, in place of its chevron or switch. */
+  pro?: boolean;
+  /** Takes the place of the chevron. */
+  trailing?: ReactNode;
+  /** Without it, the row only informs. */
+  onPress?: () => void;
+}
+
+const LAYOUT = 'min-h-14 flex-row items-center gap-3 px-3 py-2.5';
+
+export default function MenuRow({
+  icon,
+  tone,
+  label,
+  detail,
+  value,
+  pro = false,
+  trailing,
+  onPress,
+  ...control
+}: MenuRowProps): ReactNode {
+  const { t } = useWords();
+  const chevron = onPress && <Icon name="chevron-forward" size={18} color="hint" />;
+  const content = (
+    <>
+      <IconDisc icon={icon} tone={tone} size="square" />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text className="shrink">{label}</Text>
+          {value !== undefined && (
+            <Text variant="meta" className="shrink tabular-nums">
+              {value}
+            </Text>
+          )}
+        </View>
+        {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      </View>
+      {pro ? <Badge label={t('common.pro')} tone="notice" /> : (trailing ?? chevron)}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible className={LAYOUT}>
+        {content}
+      </View>
+    );
+  }
+
+  const hint = [pro && t('common.pro'), detail].filter(Boolean).join('. ');
+  return (
+    <Touchable
+      aria-label={value ? `${label}, ${value}` : label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      {...control}
+      className={LAYOUT}
+    >
+      {content}
+    </Touchable>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { cn } from '@/theme';
+
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface PillProps {
+  label: string;
+  selected: boolean;
+  /** `checkbox` where several can be on, `radio` or `tab` where one is. */
+  role?: 'checkbox' | 'radio' | 'tab';
+  count?: number;
+  onPress: () => void;
+}
+
+export default function Pill({ label, selected, role = 'checkbox', count, onPress }: PillProps): ReactNode {
+  const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
+  const text = selected ? 'text-on-action' : 'text-muted';
+
+  // The target is 44 high; the pill inside it is slimmer.
+  return (
+    <Touchable
+      role={role}
+      {...state}
+      onPress={onPress}
+      className="min-h-11 min-w-11 max-w-full justify-center rounded-full py-1"
+    >
+      <View
+        className={cn(
+          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+          selected ? 'border-action bg-action' : 'border-line bg-card',
+        )}
+      >
+        <Text variant="label" className={cn('shrink font-medium', text)}>
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text variant="meta" className={cn('tabular-nums', text)}>
+            {count}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
+
+import { useWords } from '@/i18n/useWords';
+import { moveFocusTo } from '@/lib/assistive';
+import { cn } from '@/theme';
+
+import IconButton from './IconButton';
+import Text from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's large title. */
+  tab?: boolean;
+  onBack?: () => void;
+  /** Shows a cross named "Close" in place of the arrow. */
+  closes?: boolean;
+  /** Set where a field takes the focus instead of the title. */
+  keepsFocus?: boolean;
+  trailing?: ReactNode;
+}
+
+export default function ScreenHeader({
+  title,
+  subtitle,
+  tab = false,
+  onBack,
+  closes = false,
+  keepsFocus = false,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useWords();
+  const heading = useRef<HostInstance>(null);
+
+  // The control that led here is hidden now, and the focus would be lost with it.
+  useFocusEffect(
+    useCallback(() => {
+      if (!keepsFocus) moveFocusTo(heading.current);
+    }, [keepsFocus]),
+  );
+
+  return (
+    <View
+      className={cn(
+        'min-h-14 flex-row items-center gap-1 pr-2',
+        onBack ? 'pl-1' : 'pl-4',
+        tab && 'pb-2 pt-4',
+      )}
+    >
+      {onBack && (
+        <IconButton
+          icon={closes ? 'close' : 'chevron-back'}
+          color="ink"
+          label={t(closes ? 'common.close' : 'common.back')}
+          onPress={onBack}
+        />
+      )}
+      <View className="flex-1">
+        <Text ref={heading} level={1} variant={tab ? 'display' : 'subheading'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text variant="meta">{subtitle}</Text>}
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode, Ref } from 'react';
+import { Text as NativeText, type HostInstance, type TextProps as NativeTextProps } from 'react-native';
+
+import { cn } from '@/theme';
+
+const VARIANTS = {
+  display: 'text-3xl font-bold text-ink',
+  title: 'text-2xl font-bold text-ink',
+  heading: 'text-xl font-bold text-ink',
+  subheading: 'text-lg font-semibold text-ink',
+  strong: 'text-base font-semibold text-ink',
+  body: 'text-base text-ink',
+  label: 'text-sm font-semibold text-ink',
+  meta: 'text-sm text-muted',
+  caption: 'text-xs text-muted',
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2 | 3;
+  ref?: Ref<HostInstance>;
+}
+
+export default function Text({ variant = 'body', level, className, ref, ...props }: TextProps): ReactNode {
+  const heading = level && { role: 'heading' as const, 'aria-level': level };
+  return (
+    <NativeText
+      ref={ref as never}
+      maxFontSizeMultiplier={2}
+      {...heading}
+      {...props}
+      className={cn(VARIANTS[variant], className)}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, View, type HostInstance, type TextInputProps } from 'react-native';
+
+import { cn, usePalette } from '@/theme';
+
+import ErrorText from './ErrorText';
+import Text from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  /** Shown above the box, and its name for screen readers. */
+  label: string;
+  hideLabel?: boolean;
+  /** At the right of the label: a counter, or "Optional". */
+  note?: string;
+  error?: string | null;
+  ref?: Ref<HostInstance>;
+}
+
+export default function TextField({
+  label,
+  hideLabel = false,
+  note,
+  error,
+  className,
+  ref,
+  ...props
+}: TextFieldProps): ReactNode {
+  const palette = usePalette();
+
+  return (
+    <View className="gap-2">
+      {!hideLabel && (
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="label" aria-hidden className="shrink">
+            {label}
+          </Text>
+          {note !== undefined && (
+            <Text variant="caption" className="tabular-nums">
+              {note}
+            </Text>
+          )}
+        </View>
+      )}
+      <TextInput
+        ref={ref as never}
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={palette.hint}
+        selectionColor={palette.action}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        {...props}
+        className={cn(
+          'min-h-12 w-full rounded-input border bg-card px-3 py-3 text-base text-ink web:outline-none',
+          props.multiline && 'min-h-24 web:field-sizing-content',
+          error ? 'border-accent' : 'border-line-strong focus:border-action',
+          className,
+        )}
+      />
+      <ErrorText message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Day, Language } from '@journal/core';
+import dayjs from 'dayjs';
+import 'dayjs/locale/zh-cn';
+import 'dayjs/locale/zh-tw';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+const ENGLISH = {
+  short: 'D MMM',
+  full: 'D MMM YYYY',
+  weekday: 'ddd, D MMM YYYY',
+  month: 'MMMM YYYY',
+  weekdayName: 'ddd',
+};
+const CHINESE: typeof ENGLISH = {
+  short: 'M月D日',
+  full: 'YYYY年M月D日',
+  weekday: 'YYYY年M月D日 ddd',
+  month: 'YYYY年M月',
+  weekdayName: 'ddd',
+};
+
+export type DayStyle = keyof typeof ENGLISH;
+
+const LOCALES: Record<Language, string> = { en: 'en', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
+
+export function formatDay(day: Day, language: Language, style: DayStyle = 'full'): string {
+  return dayjs
+    .utc(day)
+    .locale(LOCALES[language])
+    .format((language === 'en' ? ENGLISH : CHINESE)[style]);
+}

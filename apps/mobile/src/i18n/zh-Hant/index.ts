@@ -1,0 +1,35 @@
+import common from './common';
+import compose from './compose';
+import decision from './decision';
+import labels from './labels';
+import letterBox from './letterBox';
+import mirror from './mirror';
+import onboarding from './onboarding';
+import paywall from './paywall';
+import refusals from './refusals';
+import reminders from './reminders';
+import review from './review';
+import ritual from './ritual';
+import settings from './settings';
+import share from './share';
+import shell from './shell';
+import today from './today';
+
+export default {
+  common,
+  compose,
+  decision,
+  labels,
+  letterBox,
+  mirror,
+  onboarding,
+  paywall,
+  refusals,
+  reminders,
+  review,
+  ritual,
+  settings,
+  share,
+  shell,
+  today,
+};

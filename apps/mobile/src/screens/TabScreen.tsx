@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconButton, Screen, type ScreenProps } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+/** A tab's page: a bold title with the Settings gear at its right. */
+export default function TabScreen(props: Omit<ScreenProps, 'onBack' | 'trailing'>): ReactNode {
+  const { t } = useWords();
+  const gear = (
+    <IconButton
+      icon="settings-outline"
+      label={t('common.settings')}
+      onPress={() => router.push('/settings')}
+    />
+  );
+  return <Screen {...props} tab trailing={gear} />;
+}

@@ -1,0 +1,67 @@
+import { create } from 'zustand';
+
+import { appPresence } from '@/lib/services';
+
+import { refreshClock, watchClock } from './clockStore';
+import { loadDevice } from './deviceStore';
+import { loadDrafts } from './draftStore';
+import { loadEntitlement } from './entitlementStore';
+import { auditJournal, loadJournal } from './journalStore';
+import { loadLibrary } from './libraryStore';
+import { watchReminderTaps } from './reminderStore';
+import { loadSettings, refreshLanguage } from './settingsStore';
+import { followJournal, refreshSurfaces } from './surfaces/followJournal';
+import { reminderSurface } from './surfaces/reminderSurface';
+
+interface AppState {
+  /** `failed` is storage that did not answer. Nothing is written, or shown as empty, until it does. */
+  phase: 'loading' | 'ready' | 'failed';
+}
+
+const AUDIT_DELAY_MS = 3000;
+
+export const useAppStore = create<AppState>(() => ({ phase: 'loading' }));
+
+let stops: (() => void)[] = [];
+
+function handleForeground(): void {
+  refreshClock();
+  refreshLanguage();
+  refreshSurfaces(true);
+}
+
+function auditSoon(): () => void {
+  const timer = setTimeout(() => void auditJournal().catch(() => undefined), AUDIT_DELAY_MS);
+  return () => clearTimeout(timer);
+}
+
+export function stopApp(): void {
+  for (const stop of stops) stop();
+  stops = [];
+}
+
+/** Loads everything stored, then starts what runs in the background. Call it again to retry. */
+export async function startApp(): Promise<void> {
+  try {
+    await Promise.all([
+      loadSettings(),
+      loadEntitlement(),
+      loadDevice(),
+      loadLibrary(),
+      loadJournal().then(loadDrafts),
+    ]);
+  } catch {
+    stopApp();
+    useAppStore.setState({ phase: 'failed' });
+    return;
+  }
+  stopApp();
+  stops = [
+    watchClock(),
+    watchReminderTaps(),
+    followJournal([reminderSurface]),
+    appPresence.onChange((presence) => presence === 'active' && handleForeground()),
+    auditSoon(),
+  ];
+  useAppStore.setState({ phase: 'ready' });
+}

@@ -1,0 +1,63 @@
+import {
+  accept,
+  addCycle,
+  conceal,
+  createDecision,
+  editDecision,
+  isTombstone,
+  refuse,
+  rescheduleCycle,
+  type Decision,
+  type DecisionFields,
+  type NewDecision,
+  type Result,
+} from '@journal/core';
+
+import { dropDraft, dropObsoleteDrafts } from './draftStore';
+import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
+import { ruleContext } from './ruleContext';
+
+/** Saving the same id again gives back the first decision, so a double tap or a retry makes only one. */
+export async function saveNewDecision(input: NewDecision): Promise<Result<Decision>> {
+  const saved = await transact(async (transaction): Promise<Result<Decision>> => {
+    const existing = await transaction.read(input.id);
+    if (existing && isTombstone(existing)) return refuse({ code: 'not-found' });
+    const created = existing
+      ? accept(existing)
+      : createDecision(input, useJournalStore.getState().decisions.length, ruleContext());
+    if (!created.ok) return created;
+    if (!existing) await transaction.write(created.value);
+    remember([created.value]);
+    return accept(conceal(created.value));
+  });
+  if (saved.ok) await dropObsoleteDrafts();
+  return saved;
+}
+
+export async function saveDecisionEdit(id: string, fields: DecisionFields): Promise<Result<Decision>> {
+  const saved = await changeDecision(id, (decision, context) => editDecision(decision, fields, context));
+  if (saved.ok) await dropDraft('edit', id);
+  return saved;
+}
+
+/** The new cycle is the last of the decision's. */
+export function addDecisionCycle(id: string, lengthDays: number): Promise<Result<Decision>> {
+  return changeDecision(id, (decision, context) => addCycle(decision, lengthDays, context));
+}
+
+export function changeCycleLength(cycleId: string, lengthDays: number): Promise<Result<Decision>> {
+  return changeCycle(cycleId, (cycle, context) => rescheduleCycle(cycle, lengthDays, context));
+}
+
+export async function deleteDecision(id: string): Promise<Result<void>> {
+  const deleted = await transact(async (transaction): Promise<Result<void>> => {
+    const record = await transaction.read(id);
+    if (!record) return refuse({ code: 'not-found' });
+    const tombstone = isTombstone(record) ? record : { id, deletedAt: ruleContext().now.instant };
+    await transaction.erase(tombstone);
+    remember([tombstone]);
+    return accept(undefined);
+  });
+  if (deleted.ok) await dropObsoleteDrafts();
+  return deleted;
+}

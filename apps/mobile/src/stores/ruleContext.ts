@@ -1,0 +1,11 @@
+import type { RuleContext } from '@journal/core';
+
+import { clock, newId } from '@/lib/services';
+
+import { useDeviceStore } from './deviceStore';
+import { currentLimits } from './entitlementStore';
+
+/** Reads the clock itself, so that a rule never acts on a day that a screen still shows. */
+export function ruleContext(): RuleContext {
+  return { now: clock.now(), limits: currentLimits(), deviceId: useDeviceStore.getState().deviceId, newId };
+}

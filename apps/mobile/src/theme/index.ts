@@ -1,0 +1,3 @@
+export * from './cn';
+export * from './palette';
+export * from './tones';

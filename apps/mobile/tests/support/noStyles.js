@@ -1,0 +1,1 @@
+// Jest resolves no styles.
