@@ -1,4 +1,73 @@
 import type en from '../en/paywall';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  title: '决策日记 Pro',
+  promise: '容得下每一个决定',
+  invitation: '写更长的信，看更远的未来。',
+  held: '你已拥有 Pro',
+  thanks: '谢谢你，以下功能均已解锁。',
+  basic: '基础版',
+  unlimited: '不限',
+  compared: '{{name}}：基础版 {{basic}}，Pro {{pro}}',
+  limits: {
+    decisions: '决定数量',
+    cyclesPerDecision: '每个决定的周期数',
+    letterCharacters: '每封信的字数',
+    letterPhotos: '每封信的照片数',
+    voiceSeconds: '语音秒数',
+    ownLabels: '自定义标签、情绪',
+  },
+  also: 'Pro 还包括',
+  features: {
+    customCycles: {
+      name: '更长的周期',
+      detail: '{{longestPreset}} 天，或自定义至 {{longest}} 天',
+    },
+    extraReminders: {
+      name: '加强提醒',
+      detail: '提前提醒，当晚再提醒一次',
+    },
+    skins: {
+      name: '仪式皮肤',
+      detail: '更多信纸、信封与火漆',
+    },
+    fullReports: {
+      name: '完整洞察',
+      detail: '偏差报告、图表与开信年鉴',
+    },
+    templates: {
+      name: '模板',
+      detail: '内置模板，也可自己创建',
+    },
+    appLock: {
+      name: '应用锁',
+      detail: '面容、指纹或设备密码',
+    },
+    richExports: {
+      name: '更多导出格式',
+      detail: 'CSV、PDF、长图与 ZIP',
+    },
+    ritualWidgets: {
+      name: '仪式小组件',
+      detail: '有信可开时，轻轻提示你',
+    },
+  },
+  keeping: '即使 Pro 到期，所有决定和信件依然属于你。',
+  testPurchase: '测试购买，不会扣费',
+  buy: {
+    lifetime: '购买终身版',
+    subscription: '订阅',
+  },
+  restore: '恢复购买',
+  loading: '正在连接商店…',
+  ends: {
+    purchased: '已解锁 Pro。',
+    restored: '已恢复 Pro。',
+    pending: '购买正在等待批准。',
+    cancelled: '已取消购买，一切照旧。',
+    refused: '商店未通过这次购买，一切照旧。',
+    'nothing-to-restore': '没有找到购买记录。',
+    unreachable: '商店没有响应，请检查网络后重试。',
+  },
+} satisfies Translation<typeof en>;

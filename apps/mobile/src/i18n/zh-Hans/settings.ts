@@ -1,4 +1,17 @@
 import type en from '../en/settings';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  preferences: '偏好',
+  language: '语言',
+  systemLanguage: '跟随系统',
+  skins: '仪式皮肤',
+  about: '关于',
+  version: '版本',
+  plan: {
+    get: '升级到 Pro',
+    none: '基础版 · 已记录 {{used}} / {{limit}} 个决定',
+    lifetime: '终身版',
+    subscription: '订阅中',
+  },
+} satisfies Translation<typeof en>;

@@ -1,4 +1,73 @@
 import type en from '../en/paywall';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  title: '決策日記 Pro',
+  promise: '容得下每一個決定',
+  invitation: '寫更長的信，看更遠的未來。',
+  held: '你已擁有 Pro',
+  thanks: '謝謝你，以下功能都已解鎖。',
+  basic: '基本版',
+  unlimited: '不限',
+  compared: '{{name}}：基本版 {{basic}}，Pro {{pro}}',
+  limits: {
+    decisions: '決定數量',
+    cyclesPerDecision: '每個決定的週期數',
+    letterCharacters: '每封信的字數',
+    letterPhotos: '每封信的照片數',
+    voiceSeconds: '語音秒數',
+    ownLabels: '自訂標籤、情緒',
+  },
+  also: 'Pro 還包括',
+  features: {
+    customCycles: {
+      name: '更長的週期',
+      detail: '{{longestPreset}} 天，或自訂至 {{longest}} 天',
+    },
+    extraReminders: {
+      name: '加強提醒',
+      detail: '提前提醒，當晚再提醒一次',
+    },
+    skins: {
+      name: '儀式外觀',
+      detail: '更多信紙、信封與火漆',
+    },
+    fullReports: {
+      name: '完整洞察',
+      detail: '偏誤報告、圖表與開信年鑑',
+    },
+    templates: {
+      name: '範本',
+      detail: '內建範本，也可自行建立',
+    },
+    appLock: {
+      name: 'App 鎖定',
+      detail: '臉部、指紋或裝置密碼',
+    },
+    richExports: {
+      name: '更多匯出格式',
+      detail: 'CSV、PDF、長圖與 ZIP',
+    },
+    ritualWidgets: {
+      name: '儀式小工具',
+      detail: '有信可開時，輕輕提示你',
+    },
+  },
+  keeping: '即使 Pro 到期，所有決定和信件依然屬於你。',
+  testPurchase: '測試購買，不會收費',
+  buy: {
+    lifetime: '購買終身版',
+    subscription: '訂閱',
+  },
+  restore: '回復購買項目',
+  loading: '正在連線至商店…',
+  ends: {
+    purchased: '已解鎖 Pro。',
+    restored: '已回復 Pro。',
+    pending: '購買正在等待核准。',
+    cancelled: '已取消購買，一切照舊。',
+    refused: '商店未通過這次購買，一切照舊。',
+    'nothing-to-restore': '找不到購買記錄。',
+    unreachable: '商店沒有回應，請檢查網路後再試一次。',
+  },
+} satisfies Translation<typeof en>;

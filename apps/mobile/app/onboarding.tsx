@@ -1,0 +1,41 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LanguageSwitch, Welcome } from '@/components/onboarding';
+import { Button, Text } from '@/components/ui';
+import { useSettings } from '@/hooks/useSettings';
+import { useWords } from '@/i18n/useWords';
+import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { askForReminders } from '@/stores/reminderStore';
+import { updateSettings } from '@/stores/settingsStore';
+
+export default function OnboardingRoute(): ReactNode {
+  const { t } = useWords();
+  const { watch } = useRefusalHandler();
+  const insets = useSafeAreaInsets();
+  const { onboarded } = useSettings();
+  if (onboarded) return <Redirect href="/" />;
+
+  function handleStart(): void {
+    // A browser's prompt may stay unanswered for good, so nothing waits for it.
+    void askForReminders();
+    watch(updateSettings({ onboarded: true }));
+  }
+
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ScrollView contentContainerClassName="grow gap-6 px-6 py-4">
+        <Welcome />
+        <View className="gap-3">
+          <LanguageSwitch onChoose={(language) => watch(updateSettings({ language }))} />
+          <Button label={t('onboarding.start')} onPress={handleStart} />
+          <Text variant="caption" className="text-center">
+            {t('onboarding.note')}
+          </Text>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { PurchaseKind } from '@journal/core';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { OfferButtons, PaywallHero, PlanComparison, ProFeatureList } from '@/components/paywall';
+import { Banner, Button, Screen, Text } from '@/components/ui';
+import { useBusy } from '@/hooks/useBusy';
+import { useOffers } from '@/hooks/useOffers';
+import { useWords } from '@/i18n/useWords';
+import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
+import { goBack } from '@/screens/navigation';
+import { useEntitlementStore } from '@/stores/entitlementStore';
+import { buyPro, restorePurchases, sellsForTest } from '@/stores/purchaseActions';
+
+export default function PaywallRoute(): ReactNode {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const { reason } = useLocalSearchParams<{ reason?: string }>();
+  const { pro, source } = useEntitlementStore((state) => state.entitlement);
+  const [offers, retryOffers] = useOffers();
+  const [busy, run] = useBusy();
+  const [request, setRequest] = useState<PurchaseKind | 'restore'>('restore');
+
+  function handleRequest(wanted: PurchaseKind | 'restore'): void {
+    run(async () => {
+      setRequest(wanted);
+      const end = await (wanted === 'restore' ? restorePurchases() : buyPro(wanted));
+      announcePurchaseEnd(end);
+      const staysOpen = end === 'unreachable' || end === 'nothing-to-restore';
+      // The user may have closed the Paywall while the store was slow.
+      if (!staysOpen && navigation.isFocused()) goBack();
+    });
+  }
+
+  const footer = source !== 'lifetime' && (
+    <>
+      {sellsForTest() && (
+        <Text variant="caption" className="text-center">
+          {t('paywall.testPurchase')}
+        </Text>
+      )}
+      {offers === 'loading' && <ActivityIndicator aria-label={t('paywall.loading')} />}
+      {offers === 'unreachable' && (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t('paywall.ends.unreachable')}
+          action={{ label: t('common.retry'), onPress: retryOffers }}
+        />
+      )}
+      {Array.isArray(offers) && (
+        <OfferButtons
+          offers={offers.filter(({ kind }) => kind !== source)}
+          buying={busy && request !== 'restore' ? request : null}
+          onBuy={handleRequest}
+        />
+      )}
+      <Button
+        variant="quiet"
+        size="small"
+        label={t('paywall.restore')}
+        busy={busy && request === 'restore'}
+        onPress={() => handleRequest('restore')}
+      />
+    </>
+  );
+
+  return (
+    <Screen closes title={t('paywall.title')} onBack={goBack} footer={footer}>
+      <PaywallHero pro={pro} reason={reason} />
+      <PlanComparison />
+      <ProFeatureList />
+    </Screen>
+  );
+}

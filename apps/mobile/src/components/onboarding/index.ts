@@ -1,0 +1,2 @@
+export { default as LanguageSwitch } from './LanguageSwitch';
+export { default as Welcome } from './Welcome';
