@@ -17,3 +17,4 @@ export * from './result';
 export * from './reviews';
 export * from './settings';
 export * from './text';
+export * from './writingScript';

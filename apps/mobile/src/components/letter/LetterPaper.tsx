@@ -1,0 +1,74 @@
+import { isBlank, type Day, type LetterContent } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWords } from '@/i18n/useWords';
+import type { Paper } from '@/theme/skins';
+
+import Dateline from './Dateline';
+import PaperSheet from './PaperSheet';
+import PhotoPrint from './PhotoPrint';
+import PhotoViewer from './PhotoViewer';
+import SerifText, { LETTER_TYPE } from './SerifText';
+
+interface LetterPaperProps {
+  decisionId: string;
+  content: LetterContent;
+  paper: Paper;
+  sealedOn: Day;
+  dueDate: Day;
+}
+
+/** The whole letter on one sheet: the preview before sealing, and the letter once it is opened. */
+export default function LetterPaper({
+  decisionId,
+  content,
+  paper,
+  sealedOn,
+  dueDate,
+}: LetterPaperProps): ReactNode {
+  const { t, day } = useWords();
+  const [enlarged, setEnlarged] = useState<number | null>(null);
+  const { text, photos } = content;
+
+  return (
+    <PaperSheet paper={paper}>
+      <Dateline day={sealedOn} paper={paper} />
+      {!isBlank(text) && (
+        <SerifText color={paper.ink} className={LETTER_TYPE}>
+          {text.trimEnd()}
+        </SerifText>
+      )}
+      {photos.map((photo, index) => (
+        <PhotoPrint
+          key={photo.file}
+          decisionId={decisionId}
+          photo={photo}
+          index={index}
+          label={t('letterBox.paper.photo', { number: index + 1, total: photos.length })}
+          paper={paper}
+          onPress={() => setEnlarged(index)}
+        />
+      ))}
+      <View className="items-center gap-3 pb-1 pt-4">
+        <View className="flex-row items-center gap-2.5">
+          <View className="h-px w-10" style={{ backgroundColor: paper.line }} />
+          <View className="size-1.5 rotate-45" style={{ backgroundColor: paper.accent }} />
+          <View className="h-px w-10" style={{ backgroundColor: paper.line }} />
+        </View>
+        <SerifText color={paper.faded} variant="meta" className="text-center tracking-wide">
+          {t('letterBox.paper.addressed', { date: day(dueDate) })}
+        </SerifText>
+      </View>
+      {enlarged !== null && (
+        <PhotoViewer
+          decisionId={decisionId}
+          photos={photos}
+          index={enlarged}
+          onShow={setEnlarged}
+          onClose={() => setEnlarged(null)}
+        />
+      )}
+    </PaperSheet>
+  );
+}

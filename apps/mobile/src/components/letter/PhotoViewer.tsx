@@ -1,0 +1,76 @@
+import type { Photo } from '@journal/core';
+import { useContext, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CoveredContext, IconButton, Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+import StoredPhoto from './StoredPhoto';
+import Zoomable from './Zoomable';
+
+interface PhotoViewerProps {
+  decisionId: string;
+  photos: readonly Photo[];
+  index: number;
+  onShow: (index: number) => void;
+  onClose: () => void;
+}
+
+export default function PhotoViewer({
+  decisionId,
+  photos,
+  index,
+  onShow,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const { t } = useWords();
+  const insets = useSafeAreaInsets();
+  const covered = useContext(CoveredContext);
+  const photo = photos[index];
+  if (covered || !photo) return null;
+
+  const title = t('letterBox.paper.photo', { number: index + 1, total: photos.length });
+  const handleStep = (step: number): void => onShow((index + step + photos.length) % photos.length);
+  const missing = (
+    <Text className="m-auto px-6 text-center text-white">{t('letterBox.paper.photoMissing')}</Text>
+  );
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        className="flex-1 bg-black"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      >
+        <View className="items-end p-2">
+          <IconButton icon="close" tint="white" label={t('common.close')} onPress={onClose} />
+        </View>
+        <Zoomable key={photo.file} onSwipe={handleStep}>
+          <StoredPhoto sharp decisionId={decisionId} file={photo.file} fit="contain" missing={missing} />
+        </Zoomable>
+        <View className="min-h-15 flex-row items-center justify-center gap-4 p-2">
+          {photos.length > 1 && (
+            <>
+              <IconButton
+                icon="chevron-back"
+                tint="white"
+                label={t('letterBox.paper.previous')}
+                onPress={() => handleStep(-1)}
+              />
+              <Text variant="label" aria-live="polite" className="shrink tabular-nums text-white">
+                {title}
+              </Text>
+              <IconButton
+                icon="chevron-forward"
+                tint="white"
+                label={t('letterBox.paper.next')}
+                onPress={() => handleStep(1)}
+              />
+            </>
+          )}
+        </View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,25 @@
+import { scriptOf } from '@journal/core';
+import { useEffect, useState } from 'react';
+
+import { useWords } from '@/i18n/useWords';
+import { loadedLetterFont, loadLetterFont } from '@/lib/letterFonts';
+
+/** The serif for this text's script. Until it has loaded, the words keep the font that they had. */
+export function useLetterFont(text: string): string | undefined {
+  const script = scriptOf(text, useWords().language);
+  const [family, setFamily] = useState(() => loadedLetterFont(script));
+
+  useEffect(() => {
+    let current = true;
+    loadLetterFont(script).then(
+      (loaded) => current && setFamily(loaded),
+      // A letter in the system's font is still a letter.
+      () => undefined,
+    );
+    return () => {
+      current = false;
+    };
+  }, [script]);
+
+  return family;
+}
