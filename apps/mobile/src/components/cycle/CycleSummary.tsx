@@ -1,0 +1,52 @@
+import { statusOf, type CycleEntry, type CycleStatus, type Day } from '@journal/core';
+import type { ReactNode } from 'react';
+
+import { Row, type IconName } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+import { briefDay, STATUS_TONES, waitInWords } from './cycleWords';
+
+const STATUS_ICONS: Record<CycleStatus, IconName> = {
+  scheduled: 'hourglass-outline',
+  due: 'create-outline',
+  overdue: 'time-outline',
+  reviewed: 'checkmark',
+};
+const LETTER_ICONS = { sealed: 'mail', opened: 'mail-open-outline' } as const;
+
+interface CycleSummaryProps {
+  entry: CycleEntry;
+  today: Day;
+  onPress: () => void;
+}
+
+export default function CycleSummary({ entry, today, onPress }: CycleSummaryProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { decision, cycle } = entry;
+  const status = statusOf(cycle, today);
+  const letter = cycle.review ? undefined : cycle.letter?.state;
+  const nextStep = letter && t(letter === 'sealed' ? 'today.row.letterHere' : 'today.row.continue');
+
+  function describe(): [lead: string, detail?: string] {
+    if (cycle.review) return [t('common.status.reviewed'), briefDay(cycle.review.reviewedOn, today, words)];
+    const wait = waitInWords(cycle, today, words);
+    if (status === 'due') return [nextStep ?? wait];
+    if (status === 'overdue' && letter === 'opened') return [wait, nextStep];
+    return [wait, briefDay(cycle.dueDate, today, words)];
+  }
+
+  const [lead, detail] = describe();
+  const important = decision.importance === 'high' && t('today.row.important');
+  return (
+    <Row
+      icon={letter ? LETTER_ICONS[letter] : STATUS_ICONS[status]}
+      tone={status === 'due' && letter ? 'accent' : STATUS_TONES[status]}
+      title={decision.title}
+      status={lead}
+      meta={[detail, important].filter(Boolean).join(' · ')}
+      spoken={letter === 'sealed' ? t('today.row.sealed') : undefined}
+      onPress={onPress}
+    />
+  );
+}

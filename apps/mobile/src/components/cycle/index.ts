@@ -1,0 +1,3 @@
+export { default as CyclePicker } from './CyclePicker';
+export { default as CycleSummary } from './CycleSummary';
+export { briefDay } from './cycleWords';
