@@ -1,10 +1,11 @@
 // For plain TypeScript: the workspace packages and the app's stores.
 module.exports = {
   testEnvironment: 'node',
-  injectGlobals: true,
-  setupFiles: [require.resolve('./scripts/hermes-gaps.js')],
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!\\.pnpm|fast-check|pure-rand|marked)'],
+  setupFiles: [require.resolve('./scripts/hermes-gaps.js'), require.resolve('./scripts/seed-properties.js')],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       require.resolve('babel-jest'),
       {
         babelrc: false,

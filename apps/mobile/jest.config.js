@@ -15,6 +15,7 @@ const UNCOMPILED = [
   '@expo',
   'standard-navigation',
   'uniwind',
+  'marked',
   '@shopify/flash-list',
 ];
 
@@ -22,7 +23,7 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/{screens,adapters}/**/*.test.ts?(x)'],
-  setupFiles: [...plain.setupFiles, '<rootDir>/tests/support/nativeMocks.js'],
+  setupFiles: ['<rootDir>/../../scripts/hermes-gaps.js', '<rootDir>/tests/support/nativeMocks.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.ts'],
   moduleNameMapper,
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
