@@ -25,3 +25,4 @@ export * from './timeline';
 export * from './todayGroups';
 export * from './typing';
 export * from './writingScript';
+export * from './waveform';

@@ -4,6 +4,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // Reanimated's own mock throws on load, so the real library runs without its native start-up.
 jest.mock('react-native-reanimated/src/initializers', () => ({ initializeReanimatedModule() {} }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('expo-audio', () => require('./fakeAudio').expoAudio);
 
 // FlashList draws nothing until it has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

@@ -14,6 +14,7 @@ import settings from './settings';
 import share from './share';
 import shell from './shell';
 import today from './today';
+import voice from './voice';
 
 export default {
   common,
@@ -32,4 +33,5 @@ export default {
   share,
   shell,
   today,
+  voice,
 };

@@ -1,0 +1,61 @@
+import { closingSeconds, minutesAndSeconds } from '@journal/core';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { announce } from '@/lib/assistive';
+import { haptic } from '@/lib/haptics';
+import type { TakeProgress } from '@/lib/voiceTake';
+import type { Paper } from '@/theme/skins';
+
+import Waveform from './Waveform';
+
+interface LiveTakeProps {
+  paper: Paper;
+  progress: TakeProgress;
+  limitSeconds: number;
+  hint: string;
+}
+
+/** The voice as it comes in from the right, over a timer that counts down once the limit is near. */
+export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTakeProps): ReactNode {
+  const { t } = useWords();
+  const { seconds, levels } = progress;
+  const left = closingSeconds(seconds, limitSeconds);
+  const closing = left !== null;
+
+  const cue = useEffectEvent(() => {
+    haptic('warning');
+    announce(t('voice.secondsLeft', { count: left ?? 0 }));
+  });
+  useEffect(() => {
+    if (closing) cue();
+  }, [closing]);
+
+  return (
+    <View className="flex-1" style={{ gap: 2 }}>
+      <Waveform
+        height={26}
+        levelsFor={(bars) =>
+          Array.from({ length: bars }, (_, bar) => levels[levels.length - bars + bar] ?? 0)
+        }
+        litShare={() => 1}
+        color={paper.accent}
+        restColor={paper.faded}
+      />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text role="timer" variant="label" style={{ color: paper.ink, fontVariant: ['tabular-nums'] }}>
+          {minutesAndSeconds(Math.min(seconds, limitSeconds))}
+        </Text>
+        <Text
+          variant="caption"
+          className={closing ? 'shrink font-bold' : 'shrink'}
+          style={{ color: closing ? paper.accent : paper.faded, fontVariant: ['tabular-nums'] }}
+        >
+          {closing ? t('voice.secondsLeft', { count: left }) : hint}
+        </Text>
+      </View>
+    </View>
+  );
+}

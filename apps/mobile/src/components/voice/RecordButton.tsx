@@ -1,0 +1,118 @@
+import { LOUDEST } from '@journal/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+
+import { Appear, Icon } from '@/components/ui';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { VoiceRecording } from '@/hooks/useVoiceRecording';
+import { useWords } from '@/i18n/useWords';
+import { haptic } from '@/lib/haptics';
+import type { Paper } from '@/theme/skins';
+
+import DragArea from './DragArea';
+
+const SIZE = 48;
+const LOCK_DISTANCE = 64;
+const CANCEL_DISTANCE = 104;
+/** A browser follows every release with a click, which must not count as a keyboard's. */
+const ECHO_MS = 250;
+const DISC = { width: SIZE, height: SIZE, borderRadius: SIZE / 2 };
+
+interface RecordButtonProps {
+  paper: Paper;
+  recording: VoiceRecording;
+}
+
+/** Hold it, slide it up to lock or left to cancel. A keyboard or screen reader starts and stops with a press. */
+export default function RecordButton({ paper, recording }: RecordButtonProps): ReactNode {
+  const { t } = useWords();
+  const reduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.ValueXY());
+  const touch = useRef({ sliding: false, endedAt: -Infinity });
+  const { phase, progress } = recording;
+  const held = phase === 'held';
+  const locked = phase === 'locked';
+  const level = (held || locked) && !reduced ? (progress?.levels.at(-1) ?? 0) / LOUDEST : 0;
+
+  function begin(): void {
+    touch.current.sliding = phase === 'idle';
+    haptic('medium');
+    if (locked) recording.stop();
+    else recording.start('held');
+  }
+
+  function endSlide(action: () => void): void {
+    touch.current.sliding = false;
+    offset.setValue({ x: 0, y: 0 });
+    action();
+  }
+
+  function move(dx: number, dy: number): void {
+    if (!touch.current.sliding) return;
+    if (dy > -LOCK_DISTANCE && dx > -CANCEL_DISTANCE) {
+      offset.setValue(dx < dy ? { x: Math.min(0, dx), y: 0 } : { x: 0, y: Math.min(0, dy) });
+      return;
+    }
+    haptic('light');
+    endSlide(dy <= -LOCK_DISTANCE ? recording.lock : recording.cancel);
+  }
+
+  function end(): void {
+    touch.current.endedAt = performance.now();
+    endSlide(recording.release);
+  }
+
+  function toggle(): void {
+    if (performance.now() - touch.current.endedAt < ECHO_MS) return;
+    if (phase === 'idle') recording.start('locked');
+    else recording.stop();
+  }
+
+  return (
+    <View
+      accessible
+      focusable
+      role="button"
+      aria-label={t(locked ? 'voice.stop' : 'voice.hold')}
+      accessibilityHint={locked ? undefined : t('voice.withoutHolding')}
+      onAccessibilityTap={toggle}
+      onClick={toggle}
+      className="rounded-full"
+    >
+      {held && (
+        <Appear style={{ position: 'absolute', bottom: SIZE + 22, left: 6, pointerEvents: 'none' }}>
+          <View
+            className="items-center rounded-full border shadow-sm"
+            style={{
+              width: 36,
+              paddingVertical: 10,
+              gap: 4,
+              backgroundColor: paper.sheet,
+              borderColor: paper.line,
+            }}
+          >
+            <Icon name="lock-open-outline" size={18} tint={paper.ink} />
+            <Icon name="chevron-up" size={14} tint={paper.faded} />
+          </View>
+        </Appear>
+      )}
+      <DragArea onBegin={begin} onMove={move} onEnd={end}>
+        <Animated.View style={{ transform: [...offset.getTranslateTransform(), { scale: held ? 1.18 : 1 }] }}>
+          <View
+            className="absolute"
+            style={[
+              DISC,
+              { backgroundColor: paper.accent, opacity: 0.18, transform: [{ scale: 1 + level * 0.45 }] },
+            ]}
+          />
+          <View
+            className="items-center justify-center"
+            style={[DISC, { backgroundColor: paper.accent, opacity: phase === 'saving' ? 0.6 : 1 }]}
+          >
+            <Icon name={locked ? 'stop' : 'mic'} size={locked ? 20 : 24} tint={paper.sheet} />
+          </View>
+        </Animated.View>
+      </DragArea>
+    </View>
+  );
+}

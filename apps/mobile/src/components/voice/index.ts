@@ -1,0 +1,4 @@
+export type { VoiceTake } from '@/lib/voiceTake';
+
+export { default as VoicePlayer } from './VoicePlayer';
+export { default as VoiceRecorder } from './VoiceRecorder';
