@@ -1,1 +1,47 @@
-export default {};
+export default {
+  title: 'Mirror',
+  empty: 'Nothing to compare yet',
+  emptyDetail: 'After your first review, what you expected appears here beside what happened.',
+  then: 'Then',
+  now: 'Now',
+  position: 'Review {{position}} of {{total}}',
+  after: '{{days}} later',
+  open: 'Read in full',
+  openNamed: 'Read in full: {{title}}, {{date}}',
+  feeling: 'Feeling: {{emotion}}',
+  memory: {
+    surer: 'You remembered being surer than you were: {{remembered}}, where you wrote {{recorded}}.',
+    same: 'You remembered your confidence just as you wrote it: {{recorded}} of 5.',
+    lessSure: 'You remembered being less sure than you were: {{remembered}}, where you wrote {{recorded}}.',
+  },
+  judgement: {
+    yes: {
+      good: 'A sound decision, and it turned out well.',
+      mixed: 'A sound decision, with a mixed result.',
+      poor: 'A sound decision that turned out badly. The result was not all in your hands.',
+      unrated: 'You found the decision sound.',
+    },
+    partly: {
+      good: 'A partly sound decision that turned out well.',
+      mixed: 'A partly sound decision, with a mixed result.',
+      poor: 'A partly sound decision that turned out badly.',
+      unrated: 'You found the decision partly sound.',
+    },
+    no: {
+      good: 'Not a sound decision in your eyes, yet it turned out well.',
+      mixed: 'Not a sound decision in your eyes, with a mixed result.',
+      poor: 'Not a sound decision in your eyes, and it turned out badly.',
+      unrated: 'You did not find the decision sound.',
+    },
+  },
+  tally: {
+    from_one: 'From {{count}} review',
+    from_other: 'From {{count}} reviews',
+    memoryTitle: 'How you remember your confidence',
+    memory: { lessSure: 'Less sure', same: 'As written', surer: 'Surer' },
+    judgementTitle: 'The decision and its result',
+    soundness: { yes: 'Sound', partly: 'Partly', no: 'Not sound' },
+    result: { good: 'Went well', mixed: 'Mixed', poor: 'Went badly' },
+    key: 'Went well is a satisfaction of 4 or 5; went badly is 1 or 2.',
+  },
+};

@@ -1,0 +1,22 @@
+import { checkCanReview } from '@journal/core';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useCycle } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
+import { useWords } from '@/i18n/useWords';
+import RefusedScreen from '@/screens/RefusedScreen';
+import ReviewScreen from '@/screens/ReviewScreen';
+
+export default function ReviewRoute(): ReactNode {
+  const { t } = useWords();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useCycle(id);
+  const today = useToday();
+
+  if (!entry) return <RefusedScreen title={t('review.title')} refusal={{ code: 'not-found' }} />;
+  const refusal = checkCanReview(entry.cycle, today);
+  if (refusal?.code === 'letter-first') return <Redirect href={`/cycle/${id}/ritual`} />;
+  if (refusal) return <RefusedScreen title={t('review.title')} refusal={refusal} />;
+  return <ReviewScreen key={id} entry={entry} />;
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWords } from '@/i18n/useWords';
+
+interface BatchProgressProps {
+  position: number;
+  total: number;
+}
+
+export default function BatchProgress({ position, total }: BatchProgressProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('review.batch.title')}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={position}
+      className="-mb-2 h-1 overflow-hidden rounded-full bg-line"
+    >
+      <View className="h-full rounded-full bg-action" style={{ width: `${(position / total) * 100}%` }} />
+    </View>
+  );
+}

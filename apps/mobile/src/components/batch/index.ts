@@ -1,0 +1,2 @@
+export { default as BatchProgress } from './BatchProgress';
+export { default as LessonCard } from './LessonCard';

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { cn } from '@/theme';
+
+interface LeafProps {
+  title: string;
+  date: string;
+  colors: { ground: string; title: string; date: string };
+  /** Takes the whole width, above or below the other leaf. */
+  wide: boolean;
+  ratings: ReactNode;
+  children: ReactNode;
+}
+
+const LARGE_TEXT_SCALE = 1.3;
+
+/** One half of Then and Now. */
+export default function Leaf({ title, date, colors, wide, ratings, children }: LeafProps): ReactNode {
+  // In a browser large text widens the rem, and the leaves wrap. A phone's rem is fixed.
+  const stacked = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE || wide;
+
+  return (
+    <View
+      className={cn('shrink grow gap-3 p-4', stacked ? 'basis-full' : 'basis-[9.5rem]')}
+      style={{ backgroundColor: colors.ground }}
+    >
+      <View accessible>
+        <Text
+          variant="caption"
+          className="font-bold uppercase tracking-widest"
+          style={{ color: colors.title }}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" className="tabular-nums" style={{ color: colors.date }}>
+          {date}
+        </Text>
+      </View>
+      <View className="grow gap-1">{children}</View>
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">{ratings}</View>
+    </View>
+  );
+}

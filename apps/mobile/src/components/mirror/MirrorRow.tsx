@@ -1,0 +1,51 @@
+import { daysBetween, type Label, type MirrorPair } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { cn } from '@/theme';
+import type { Paper } from '@/theme/skins';
+
+import ThenAndNow from './ThenAndNow';
+
+interface MirrorRowProps {
+  pair: MirrorPair;
+  paper: Paper;
+  emotions: readonly Label[];
+  onOpen: (cycleId: string) => void;
+}
+
+/** One reviewed cycle. The first of a decision carries its title, and the rest follow under it. */
+export default function MirrorRow({ pair, paper, emotions, onOpen }: MirrorRowProps): ReactNode {
+  const { t, day } = useWords();
+  const { decision, cycle, review, position, total } = pair;
+  const count = daysBetween(cycle.startDate, review.reviewedOn);
+  const after = t('mirror.after', { days: t('common.days', { count }) });
+
+  return (
+    <View className={cn(position === 1 && 'pt-4')}>
+      {position === 1 && (
+        <Text variant="subheading" level={2} className="-mb-2">
+          {decision.title}
+        </Text>
+      )}
+      <Touchable
+        aria-label={t('mirror.openNamed', { title: decision.title, date: day(review.reviewedOn) })}
+        onPress={() => onOpen(cycle.id)}
+        className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 py-2"
+      >
+        <Text variant="meta" className="shrink tabular-nums">
+          {total > 1 ? `${t('mirror.position', { position, total })} · ${after}` : after}
+        </Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="label" className="text-action">
+            {t('mirror.open')}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="action" />
+        </View>
+      </Touchable>
+      <ThenAndNow entry={pair} paper={paper} emotions={emotions} brief />
+    </View>
+  );
+}

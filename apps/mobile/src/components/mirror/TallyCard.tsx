@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface TallyCardProps {
+  title: string;
+  /** How many reviews answered its question. */
+  count: number;
+  children: ReactNode;
+}
+
+export default function TallyCard({ title, count, children }: TallyCardProps): ReactNode {
+  const { t } = useWords();
+  // One review is no pattern, and its own card says the same in words.
+  if (count < 2) return null;
+
+  return (
+    <Card>
+      <View>
+        <Text variant="strong" level={2}>
+          {title}
+        </Text>
+        <Text variant="caption">{t('mirror.tally.from', { count })}</Text>
+      </View>
+      {children}
+    </Card>
+  );
+}

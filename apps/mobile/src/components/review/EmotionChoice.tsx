@@ -1,0 +1,28 @@
+import type { Label } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PillGroup, Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface EmotionChoiceProps {
+  emotions: readonly Label[];
+  value: string | null;
+  onChange: (emotionId: string | null) => void;
+}
+
+export default function EmotionChoice({ emotions, value, onChange }: EmotionChoiceProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <View className="gap-1">
+      <Text variant="label">{t('review.emotion')}</Text>
+      <PillGroup
+        role="radio"
+        label={t('review.emotion')}
+        options={emotions}
+        selected={value === null ? [] : [value]}
+        onPress={(id) => onChange(id === value ? null : id)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReviewedEntry } from '@journal/core';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ThenAndNow } from '@/components/mirror';
+import { DecisionHeading, SavedMark } from '@/components/review';
+import { Appear, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
+import { useLabels } from '@/hooks/useLabels';
+import { useSkin } from '@/hooks/useSkin';
+import { useWords } from '@/i18n/useWords';
+import { announce } from '@/lib/assistive';
+import { useScheme } from '@/theme';
+
+import { goBack } from './navigation';
+
+interface ReviewSavedScreenProps {
+  entry: ReviewedEntry;
+  justSaved: boolean;
+  onCorrect: () => void;
+}
+
+export default function ReviewSavedScreen({
+  entry,
+  justSaved,
+  onCorrect,
+}: ReviewSavedScreenProps): ReactNode {
+  const { t, day } = useWords();
+  const { decision, cycle, review } = entry;
+  const paper = useSkin().paper[useScheme()];
+  const emotions = useLabels('emotion');
+
+  useEffect(() => {
+    if (justSaved) announce(t('review.saved.headline'));
+  }, [justSaved, t]);
+
+  const footer = (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('review.saved.share')}
+        onPress={() => router.push(`/cycle/${cycle.id}/share`)}
+        className="max-w-full grow"
+      />
+      <Button label={t('common.done')} onPress={goBack} className="grow-[3]" />
+    </View>
+  );
+
+  return (
+    <Screen title={t('review.saved.title')} onBack={goBack} footer={footer}>
+      {justSaved ? (
+        <SavedMark headline={t('review.saved.headline')} detail={decision.title} />
+      ) : (
+        <DecisionHeading
+          title={decision.title}
+          meta={t('review.saved.reviewedOn', { date: day(review.reviewedOn) })}
+        />
+      )}
+      <Appear rise={justSaved ? 24 : 0} delay={justSaved ? 120 : 0}>
+        <ThenAndNow entry={entry} paper={paper} emotions={emotions} />
+      </Appear>
+      <MenuGroup>
+        <MenuRow icon="create-outline" label={t('review.saved.correct')} onPress={onCorrect} />
+        <MenuRow
+          icon="document-text-outline"
+          label={t('review.saved.decision')}
+          onPress={() => router.dismissTo(`/decision/${decision.id}`)}
+        />
+      </MenuGroup>
+    </Screen>
+  );
+}
