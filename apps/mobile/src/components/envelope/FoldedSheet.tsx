@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Paper } from '@/theme/skins';
+
+import { sheetPose, through, type Marks } from './choreography';
+import Leaf from './Leaf';
+import SheetPanel from './SheetPanel';
+
+interface FoldedSheetProps {
+  paper: Paper;
+  marks: Marks;
+  progress: SharedValue<number>;
+  /** Draws lines that stand for handwriting. */
+  written: boolean;
+}
+
+/** A sheet folded in three, as a letter is. */
+export default function FoldedSheet({ paper, marks, progress, written }: FoldedSheetProps): ReactNode {
+  const { x, y, width, height } = marks.sheet;
+  const third = height / 3;
+  const moving = useAnimatedStyle(() => {
+    const pose = sheetPose(progress.get(), marks);
+    return { transform: [{ translateY: pose.y }, { rotate: `${pose.tilt}deg` }, { scale: pose.scale }] };
+  });
+  const uncovering = useAnimatedStyle(() => ({ opacity: 0.2 * (1 - through(progress.get(), [0.78, 0.98])) }));
+
+  const panel = { paper, width, height: third };
+  const shade = <View className="flex-1 bg-black" />;
+  const leaf = { progress, length: third, shade };
+
+  return (
+    <Animated.View style={[{ position: 'absolute', left: x, top: y, width, height }, moving]}>
+      <View className="absolute inset-x-0" style={{ top: third, height: third }}>
+        <SheetPanel {...panel} part="middle" written={written} />
+        <Animated.View style={[StyleSheet.absoluteFill, uncovering]}>{shade}</Animated.View>
+      </View>
+      <Leaf {...leaf} beat="lowerFold" face="inside" lies="below" hingeY={2 * third - 0.5}>
+        <SheetPanel {...panel} part="bottom" written={written} />
+      </Leaf>
+      <Leaf {...leaf} beat="upperFold" face="inside" lies="above" hingeY={third + 0.5}>
+        <SheetPanel {...panel} part="top" written={written} />
+      </Leaf>
+      <Leaf {...leaf} beat="lowerFold" face="outside" lies="above" hingeY={2 * third}>
+        <SheetPanel {...panel} part="back" />
+      </Leaf>
+      <Leaf {...leaf} beat="upperFold" face="outside" lies="below" hingeY={third}>
+        <SheetPanel {...panel} part="back" />
+      </Leaf>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import type { Paper } from '@/theme/skins';
+
+import { usePaintIds } from './usePaintIds';
+
+/** The shade at each panel's top and bottom, and the lengths of its lines of writing. */
+const PARTS = {
+  top: { shade: [0, 0.07], lines: [0, 28, 0, 72, 68] },
+  middle: { shade: [0.02, 0.06], lines: [70, 72, 46, 71, 67] },
+  bottom: { shade: [0.015, 0.03], lines: [72, 38, 0, 22, 0] },
+  back: { shade: [0, 0.09], lines: [] },
+};
+
+interface SheetPanelProps {
+  paper: Paper;
+  part: keyof typeof PARTS;
+  width: number;
+  height: number;
+  written?: boolean;
+}
+
+/** A third of the sheet. */
+export default function SheetPanel({ paper, part, width, height, written = false }: SheetPanelProps): ReactNode {
+  const { id, url } = usePaintIds();
+  const { shade, lines } = PARTS[part];
+  const writing = lines
+    .map((length, row) => (length > 0 ? `M${width * 0.14} ${(height * (row + 0.5)) / 5}h${(width * length) / 100}` : ''))
+    .join('');
+
+  return (
+    <Svg width={width} height={height}>
+      <Defs>
+        <LinearGradient id={id('crease')} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor="#2b1a05" stopOpacity={shade[0]} />
+          <Stop offset="0.4" stopColor="#2b1a05" stopOpacity={0.01} />
+          <Stop offset="1" stopColor="#2b1a05" stopOpacity={shade[1]} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={height} fill={paper.sheet} />
+      <Rect width={width} height={height} fill={url('crease')} stroke={paper.line} strokeWidth={1.5} />
+      {written && (
+        <Path d={writing} stroke={paper.faded} strokeOpacity={0.45} strokeWidth={width / 130} strokeLinecap="round" strokeDasharray="22 6 11 6 30 6 16 6 8 6" />
+      )}
+    </Svg>
+  );
+}

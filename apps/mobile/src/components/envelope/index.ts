@@ -1,0 +1,2 @@
+export { default as Envelope } from './Envelope';
+export { default as SealingScene } from './SealingScene';

@@ -1,0 +1,75 @@
+import type { EnvelopeLook, Liner } from '@/theme/skins';
+
+/** Every part is drawn in these units, with the flap's hinge along y = 0. */
+export const WIDTH = 300;
+export const HEIGHT = 204;
+export const FLAP_LENGTH = 126;
+export const SEAL_Y = 116;
+/** Half the side of the square that holds the seal and its shadow. */
+export const SEAL_REACH = 42;
+
+export const BODY = 'M2 0H298Q300 0 300 2V200Q300 204 296 204H4Q0 204 0 200V2Q0 0 2 0Z';
+export const SIDE_FOLDS =
+  'M0 2L14 14L132 92Q140 97 150 97Q160 97 168 92L286 14L300 2V200Q300 204 296 204H4Q0 204 0 200Z';
+export const BOTTOM_FOLD = 'M1 202L10 188L130 107Q150 94 170 107L290 188L299 202Q298 204 296 204H4Q2 204 1 202Z';
+
+/** Each flap's free edge, from the left end of the hinge to the right. */
+export const FLAP_EDGES: Record<EnvelopeLook['flap'], string> = {
+  pointed: 'M0 0Q1 14 11 22L134 118Q150 130 166 118L289 22Q299 14 300 0',
+  round: 'M0 0C2 62 72 124 150 124C228 124 298 62 300 0',
+  square: 'M0 0L20 102Q23 118 40 118H260Q277 118 280 102L300 0',
+  arch: 'M0 0V22C0 58 28 70 58 72C66 98 116 98 150 125C184 98 234 98 242 72C272 70 300 58 300 22V0',
+};
+
+/** Shrinks a flap towards the middle of its hinge. */
+export function inset(scale: number): string {
+  return `translate(${(WIDTH * (1 - scale)) / 2} 0) scale(${scale})`;
+}
+
+/** The same scatter on every run: a number from 0 to 1 for each index. */
+function scatter(index: number): number {
+  return Math.abs(Math.sin(index * 12.9898) * 43758.5453) % 1;
+}
+
+/** Short hairs across the envelope, as one path. */
+export function fibres(seed: number): string {
+  return Array.from({ length: 700 }, (_, hair) => {
+    const within = (part: number, from: number, to: number): string =>
+      (from + scatter(seed + hair * 6 + part) * (to - from)).toFixed(1);
+    const bend = [2, 3, 4, 5].map((part) => within(part, -2.6, 2.6)).join(' ');
+    return `M${within(0, 0, WIDTH)} ${within(1, 0, HEIGHT)}q${bend}`;
+  }).join('');
+}
+
+/** The motif in staggered rows, as one path, because Android blurs an SVG pattern. */
+export function linerPrint({ motif, step: [across, down] }: Liner): string {
+  let path = '';
+  for (let row = 0; row * down < FLAP_LENGTH + down; row++) {
+    const start = ((WIDTH / 2) % across) - (row % 2 ? across / 2 : across);
+    for (let x = start; x < WIDTH + across; x += across) path += `M${x} ${row * down}${motif}`;
+  }
+  return path;
+}
+
+/** Every other slanted bar of a striped border. */
+export function stripeBars(parity: number): string {
+  return Array.from({ length: 10 }, (_, bar) => {
+    return `M${bar * 56 + parity * 28} 0h16l${-HEIGHT} ${HEIGHT}h-16z`;
+  }).join('');
+}
+
+/** A puddle of wax around the origin: a circle, pushed out unevenly. */
+export const PUDDLE = `M${Array.from({ length: 90 }, (_, step) => {
+  const angle = (step / 90) * 2 * Math.PI;
+  const radius =
+    30.5 +
+    1.1 * Math.sin(2 * angle + 0.4) +
+    1.2 * Math.sin(3 * angle + 2.2) +
+    1.05 * Math.sin(5 * angle + 0.6) +
+    0.55 * Math.sin(8 * angle + 1);
+  return `${(radius * Math.cos(angle)).toFixed(2)} ${(radius * Math.sin(angle)).toFixed(2)}`;
+}).join('L')}Z`;
+
+/** Where the wax breaks, from left to right. */
+export const CRACK = 'M-42-5L-29-3L-23 1.5L-16-.5L-10 5L-4 2L2 6.5L8 1.5L14 3.5L20-2L26 0L42-6';
+export const SEAL_HALVES = { upper: `${CRACK}V-42H-42Z`, lower: `${CRACK}V42H-42Z` };

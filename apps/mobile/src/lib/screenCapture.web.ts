@@ -1,0 +1,8 @@
+// A page cannot stop a screenshot, so in a browser nothing is blocked.
+export function blockCapture(_holder: string): Promise<void> {
+  return Promise.reject(new Error('A browser cannot block screen capture.'));
+}
+
+export function allowCapture(_holder: string): Promise<void> {
+  return Promise.resolve();
+}
