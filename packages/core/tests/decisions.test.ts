@@ -14,8 +14,8 @@ import {
   rescheduleCycle,
   statusOf,
 } from '../src';
-import { buildDecision, contextOn, unwrap } from '../src/testing';
 import { anyDay } from './arbitraries';
+import { buildDecision, contextOn, unwrap } from '../src/testing';
 
 const TODAY = '2027-01-06';
 const create = (fields, { cycleDays = 30, held = 0, plan = 'basic' } = {}) =>

@@ -9,8 +9,8 @@ import {
   PLANS,
   reminderId,
 } from '../src';
-import { ManualClock } from '../src/testing';
 import { anyDay, anyTime, anyZone } from './arbitraries';
+import { ManualClock } from '../src/testing';
 
 const item = (dueDate, changes = {}) => ({
   cycleId: `cycle-${dueDate}`,

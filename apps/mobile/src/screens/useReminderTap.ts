@@ -1,9 +1,8 @@
-import { findCycle } from '@journal/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { refreshClock, useClockStore } from '@/stores/clockStore';
-import { useJournalStore } from '@/stores/journalStore';
+import { cycleById } from '@/stores/journalStore';
 import { clearReminderTap, useReminderStore } from '@/stores/reminderStore';
 
 import { hrefOfCycle } from './navigation';
@@ -15,9 +14,7 @@ export function useReminderTap(allowed: boolean): void {
     if (!tapped || !allowed) return;
     clearReminderTap();
     refreshClock();
-    const entry = tapped.cycleId
-      ? findCycle(useJournalStore.getState().decisions, tapped.cycleId)
-      : undefined;
+    const entry = tapped.cycleId ? cycleById(tapped.cycleId) : undefined;
     if (entry) router.navigate(hrefOfCycle(entry, useClockStore.getState().today));
     else router.dismissTo('/');
   }, [tapped, allowed]);

@@ -1,10 +1,10 @@
 import {
   accept,
   conceal,
-  findCycle,
   isTombstone,
   refuse,
   withCycle,
+  type CycleEntry,
   type Decision,
   type JournalRecord,
   type Result,
@@ -18,6 +18,7 @@ import { create } from 'zustand';
 import { disk } from '@/lib/services';
 
 import { attempt } from './attempt';
+import { JournalIndex } from './journalIndex';
 import { ruleContext } from './ruleContext';
 
 interface JournalState {
@@ -31,6 +32,7 @@ interface JournalState {
 }
 
 const records = new RecordStore(disk);
+let index = new JournalIndex();
 
 export const useJournalStore = create<JournalState>(() => ({
   decisions: [],
@@ -42,10 +44,13 @@ export const useJournalStore = create<JournalState>(() => ({
 export async function loadJournal(): Promise<void> {
   const decisions: Decision[] = [];
   const deletedIds = new Set<string>();
+  const loaded = new JournalIndex();
   const { faults, restoredIds } = await records.load((record) => {
-    if (isTombstone(record)) deletedIds.add(record.id);
-    else decisions.push(conceal(record));
+    const decision = loaded.put(record);
+    if (decision) decisions.push(decision);
+    else deletedIds.add(record.id);
   });
+  index = loaded;
   const restoredCount = restoredIds.filter((id) => !deletedIds.has(id)).length;
   useJournalStore.setState({ decisions, deletedIds, faults, restoredCount });
 }
@@ -68,14 +73,16 @@ export function journalIdle(): Promise<void> {
 
 /** Brings memory in line with records that have been written. Call it inside their transaction. */
 export function remember(written: readonly JournalRecord[]): void {
-  const writtenIds = new Set(written.map((record) => record.id));
+  const state = useJournalStore.getState();
+  const decisions = state.decisions.slice();
+  for (const record of written) {
+    const held = index.get(record.id);
+    const decision = index.put(record);
+    decisions.splice(held ? decisions.indexOf(held) : decisions.length, 1, ...(decision ? [decision] : []));
+  }
   const deleted = written.filter(isTombstone).map((record) => record.id);
-  useJournalStore.setState(({ decisions, deletedIds }) => ({
-    decisions: decisions
-      .filter((decision) => !writtenIds.has(decision.id))
-      .concat(written.flatMap((record) => (isTombstone(record) ? [] : [conceal(record)]))),
-    deletedIds: deleted.length > 0 ? new Set([...deletedIds, ...deleted]) : deletedIds,
-  }));
+  const deletedIds = deleted.length > 0 ? new Set([...state.deletedIds, ...deleted]) : state.deletedIds;
+  useJournalStore.setState({ decisions, deletedIds });
 }
 
 /** Gives a task the stored journal to itself. Tasks run in order, and never before the load has ended. */
@@ -103,7 +110,7 @@ export async function changeCycle(
   cycleId: string,
   rule: (cycle: StoredCycle, context: RuleContext) => Result<StoredCycle>,
 ): Promise<Result<Decision>> {
-  const entry = findCycle(useJournalStore.getState().decisions, cycleId);
+  const entry = cycleById(cycleId);
   if (!entry) return refuse({ code: 'not-found' });
   return changeDecision(entry.decision.id, (decision, context) =>
     withCycle(decision, cycleId, (cycle) => rule(cycle, context)),
@@ -111,5 +118,12 @@ export async function changeCycle(
 }
 
 export function decisionById(id: string): Decision | undefined {
-  return useJournalStore.getState().decisions.find((decision) => decision.id === id);
+  const decision = index.get(id);
+  return decision?.id === id ? decision : undefined;
+}
+
+export function cycleById(cycleId: string): CycleEntry | undefined {
+  const decision = index.get(cycleId);
+  const cycle = decision?.cycles.find(({ id }) => id === cycleId);
+  return decision && cycle && { decision, cycle };
 }
