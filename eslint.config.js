@@ -71,7 +71,12 @@ module.exports = defineConfig([
       ],
     },
   },
-  { ignores: SOURCE, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    ignores: SOURCE,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // A Jest mock's factory cannot import.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: SOURCE,
     languageOptions: {
