@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { LanguageRow, PlanCard } from '@/components/settings';
 import { MenuGroup, MenuRow, Screen } from '@/components/ui';
@@ -15,6 +15,9 @@ import { useEntitlementStore } from '@/stores/entitlementStore';
 import { useJournalStore } from '@/stores/journalStore';
 import { restorePurchases } from '@/stores/purchaseActions';
 import { updateSettings } from '@/stores/settingsStore';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
+const DevelopmentSection: ComponentType | null = __DEV__ ? require('@/dev/DevelopmentSection').default : null;
 
 export default function SettingsRoute(): ReactNode {
   const { t } = useWords();
@@ -52,6 +55,8 @@ export default function SettingsRoute(): ReactNode {
           onPress={() => router.push('/settings/skins')}
         />
       </MenuGroup>
+
+      {DevelopmentSection && <DevelopmentSection />}
 
       <MenuGroup title={t('settings.about')}>
         <MenuRow

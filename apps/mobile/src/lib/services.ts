@@ -1,22 +1,33 @@
-import type { Billing, Clock, IdSource, Reminders } from '@journal/core';
+import type { IdSource } from '@journal/core';
 import type { Disk } from '@journal/storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { systemClock } from './clock';
+import { deviceSecrets as systemSecrets } from './deviceSecrets';
+import type { JournalServices } from './journalServices';
 import { privateFiles } from './privateFiles';
 import { createReminders } from './reminders';
 import { createTestBilling } from './testBilling';
 
 // Every device service that a store uses is wired here. Tests and benchmarks replace this one module.
 
-export { appPresence } from './appPresence';
-export { deviceSecrets } from './deviceSecrets';
+const systemDisk: Disk = { keyValue: AsyncStorage, files: privateFiles };
 
-export const clock: Clock = systemClock;
-export const disk: Disk = { keyValue: AsyncStorage, files: privateFiles };
+const real: JournalServices = {
+  clock: systemClock,
+  disk: systemDisk,
+  deviceSecrets: systemSecrets,
+  reminders: createReminders(systemClock),
+  billing: createTestBilling(systemDisk, systemClock),
+};
+
+export const { clock, disk, deviceSecrets, reminders, billing }: JournalServices = __DEV__
+  ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
+    require('@/dev/sampleServices').realOrSample(real)
+  : real;
+
+export { appPresence } from './appPresence';
 export const newId: IdSource = randomUUID;
-export const reminders: Reminders = createReminders(clock);
-export const billing: Billing = createTestBilling(disk, clock);
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;

@@ -1,0 +1,57 @@
+import { addDays, epochMsAt, momentIn, reminderId, type Moment, type Reminders } from '@journal/core';
+
+import type { JournalServices } from '@/lib/journalServices';
+import { createTestBilling } from '@/lib/testBilling';
+
+import { sampleDiskIn } from './sampleDisk';
+import { readDaysAhead, writeDaysAhead } from './sampleState';
+
+let daysAhead: number | null = null;
+
+export function inSample(): boolean {
+  return daysAhead !== null;
+}
+
+export function shiftMoment({ zone, day, time, instant }: Moment, days: number): Moment {
+  const shiftMs = epochMsAt(zone, addDays(day, days), time) - epochMsAt(zone, day, time);
+  return momentIn(zone, Date.parse(instant) + shiftMs);
+}
+
+export async function moveSampleDate(days: number): Promise<void> {
+  if (daysAhead === null) throw new Error('Only the sample has a date that moves');
+  daysAhead += days;
+  await writeDaysAhead(daysAhead);
+}
+
+/** Plans as usual, but tells the system nothing, so the real reminders stay as they are. */
+function rehearsed(real: Reminders): Reminders {
+  return {
+    ...real,
+    schedule: async (_cycleId, fireAt) => ({ status: 'scheduled', id: reminderId(fireAt) }),
+    cancel: async () => undefined,
+    pendingIds: async () => [],
+    onTap: () => () => undefined,
+  };
+}
+
+/**
+ * Chosen once for each start of the app, and all together: the moved clock never meets the real disk, not even
+ * in a write that was under way.
+ */
+export function realOrSample(real: JournalServices): JournalServices {
+  daysAhead = readDaysAhead();
+  if (daysAhead === null) return real;
+
+  const disk = sampleDiskIn(real.disk);
+  const clock = { now: () => shiftMoment(real.clock.now(), daysAhead ?? 0) };
+  return {
+    disk,
+    clock,
+    reminders: rehearsed(real.reminders),
+    billing: createTestBilling(disk, clock),
+    deviceSecrets: {
+      get: (name) => real.deviceSecrets.get(`sample.${name}`),
+      set: (name, value) => real.deviceSecrets.set(`sample.${name}`, value),
+    },
+  };
+}
