@@ -7,8 +7,9 @@ export TURBO_TELEMETRY_DISABLED := 1
 SHELL := /usr/bin/env bash
 APP := cd apps/mobile &&
 INSTALLED := node_modules/.installed
+PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build native ios android format
+.PHONY: help setup dev test lint types unit web e2e build native icons ios android format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -22,7 +23,7 @@ $(INSTALLED): pnpm-lock.yaml pnpm-workspace.yaml
 setup: $(INSTALLED) ## Install Node where needed, pnpm and the packages
 
 dev: setup ## Start the app for a browser and for a phone's development build
-	$(APP) expo start --web
+	$(APP) expo start --dev-client --port $(PORT)
 
 test: lint types unit e2e ## Run lint, types and every test
 
@@ -44,7 +45,16 @@ e2e: web
 	$(APP) playwright test
 
 build: setup ## Export iOS, Android and web into apps/mobile/dist
-	$(APP) expo export --platform all --no-bytecode
+	$(APP) expo export --platform all --no-bytecode --source-maps
+	$(APP) node --test 'scripts/checks/bundles/*.check.js'
+
+native: setup ## Generate both phone projects, and check their settings and our Swift and Kotlin
+	$(APP) expo prebuild --no-install --clean
+	$(APP) node --test 'scripts/checks/native/*.check.js'
+
+icons: setup ## Render the icons and the splash from their SVG drawings
+	scripts/find-chromium.sh
+	$(APP) node --experimental-strip-types --no-warnings scripts/renderIcons.mjs
 
 ios: setup ## Build and run on iOS (needs Xcode)
 	$(APP) expo run:ios

@@ -1,0 +1,33 @@
+const { globSync, readFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+const { default: plist } = require('@expo/plist');
+const { XML } = require('expo/config-plugins');
+
+// Reads what `expo prebuild` and `expo export` made. Paths are relative to the app's folder.
+
+const APP = join(__dirname, '../..');
+const ANDROID_MAIN = 'android/app/src/main';
+
+const find = (pattern) => globSync(pattern, { cwd: APP });
+const read = (path) => readFileSync(join(APP, path), 'utf8');
+
+const readPlist = (path) => plist.parse(read(path));
+const readXml = (path) => XML.parseXMLAsync(read(path));
+
+const IOS_APP = 'ios/DecisionJournal';
+const infoPlist = () => readPlist(`${IOS_APP}/Info.plist`);
+const entitlements = () => readPlist(`${IOS_APP}/DecisionJournal.entitlements`);
+const androidManifest = async () => (await readXml(`${ANDROID_MAIN}/AndroidManifest.xml`)).manifest;
+
+module.exports = {
+  ANDROID_MAIN,
+  APP,
+  IOS_APP,
+  androidManifest,
+  entitlements,
+  find,
+  infoPlist,
+  read,
+  readXml,
+};
