@@ -79,7 +79,12 @@ export const CLASSIC_SKIN: Skin = {
     sheen: 0.6,
     ink: '#6b5335',
     flap: 'pointed',
-    liner: { ground: '#7d1730', ink: '#e2b878', motif: 'm-10 0a10 10 0 0 1 20 0m-10 6v-13m0 13q0-7-5.5-10.5m5.5 10.5q0-7 5.5-10.5', step: [20, 10] },
+    liner: {
+      ground: '#7d1730',
+      ink: '#e2b878',
+      motif: 'm-10 0a10 10 0 0 1 20 0m-10 6v-13m0 13q0-7-5.5-10.5m5.5 10.5q0-7 5.5-10.5',
+      step: [20, 10],
+    },
   },
   seal: {
     wax: '#a8182f',
@@ -87,7 +92,8 @@ export const CLASSIC_SKIN: Skin = {
     dark: '#560818',
     ring: '#a8182f',
     emblem: {
-      lines: 'M-7.5-11h15M-7.5 11h15M-5.5-11c0 7 4.3 8 4.3 11s-4.3 4-4.3 11M5.5-11c0 7-4.3 8-4.3 11s4.3 4 4.3 11',
+      lines:
+        'M-7.5-11h15M-7.5 11h15M-5.5-11c0 7 4.3 8 4.3 11s-4.3 4-4.3 11M5.5-11c0 7-4.3 8-4.3 11s4.3 4 4.3 11',
       solids: 'M-3-5.5h6L0-1zM-4 9.5Q-3 6 0 4.5Q3 6 4 9.5z',
     },
   },
@@ -111,7 +117,12 @@ const MIDNIGHT_SKIN: Skin = {
     ink: '#e6c980',
     flap: 'round',
     foil: '#dcba68',
-    liner: { ground: '#d9b96e', ink: '#1c2550', motif: 'm0-4.5q.6 3.9 4.5 4.5q-3.9.6-4.5 4.5q-.6-3.9-4.5-4.5q3.9-.6 4.5-4.5m11 4.5h.5m-.25-.25v.5', step: [22, 13] },
+    liner: {
+      ground: '#d9b96e',
+      ink: '#1c2550',
+      motif: 'm0-4.5q.6 3.9 4.5 4.5q-3.9.6-4.5 4.5q-.6-3.9-4.5-4.5q3.9-.6 4.5-4.5m11 4.5h.5m-.25-.25v.5',
+      step: [22, 13],
+    },
   },
   seal: {
     wax: '#c99a3b',
@@ -120,7 +131,8 @@ const MIDNIGHT_SKIN: Skin = {
     ring: '#f3d98f',
     emblem: {
       lines: 'M9.5 3.5h.1M1.5-9h.1',
-      solids: 'M-2.5-11A11.2 11.2 0 1 0 9 7A10.4 10.4 0 0 1-2.5-11zM5.5-7.5q.6 3.9 4.5 4.5q-3.9.6-4.5 4.5q-.6-3.9-4.5-4.5q3.9-.6 4.5-4.5z',
+      solids:
+        'M-2.5-11A11.2 11.2 0 1 0 9 7A10.4 10.4 0 0 1-2.5-11zM5.5-7.5q.6 3.9 4.5 4.5q-3.9.6-4.5 4.5q-.6-3.9-4.5-4.5q3.9-.6 4.5-4.5z',
     },
   },
 };
@@ -175,7 +187,12 @@ const CINNABAR_SKIN: Skin = {
     ink: '#ffe9b8',
     flap: 'arch',
     foil: '#efc879',
-    liner: { ground: '#16433f', ink: '#dfbd74', motif: 'm-12 0a12 12 0 0 1 24 0m-20-2a8.3 8.3 0 0 1 16 0m-12-1.5a4.5 4.5 0 0 1 8 0', step: [24, 12] },
+    liner: {
+      ground: '#16433f',
+      ink: '#dfbd74',
+      motif: 'm-12 0a12 12 0 0 1 24 0m-20-2a8.3 8.3 0 0 1 16 0m-12-1.5a4.5 4.5 0 0 1 8 0',
+      step: [24, 12],
+    },
   },
   seal: {
     wax: '#d2a548',
@@ -207,7 +224,12 @@ const HERBARIUM_SKIN: Skin = {
     sheen: 0.3,
     ink: '#43300f',
     flap: 'pointed',
-    liner: { ground: '#f2efd9', ink: '#4d7443', motif: 'm-5 6l9-11m-6 7q-5-3-2-8q4 3 2 8q5 3 9-1q-4-3-9 1m4-4.5q-1-5 4-6q1 5-4 6', step: [26, 15] },
+    liner: {
+      ground: '#f2efd9',
+      ink: '#4d7443',
+      motif: 'm-5 6l9-11m-6 7q-5-3-2-8q4 3 2 8q5 3 9-1q-4-3-9 1m4-4.5q-1-5 4-6q1 5-4 6',
+      step: [26, 15],
+    },
   },
   seal: {
     wax: '#35633c',

@@ -46,8 +46,23 @@ function Envelope({ skin, width, opened = false }: EnvelopeProps): ReactNode {
             <G>
               <FlapInside {...part} />
               <EnvelopeBack {...part} />
-              <Rect x={26} y={-44} width={248} height={190} rx={3} fill={sheet} stroke={line} strokeWidth={1.5} />
-              <Path d="M56-14h80M56 10h188M56 34h188M56 58h150" stroke={faded} strokeOpacity={0.35} strokeWidth={fine ? 2 : 5} strokeLinecap="round" />
+              <Rect
+                x={26}
+                y={-44}
+                width={248}
+                height={190}
+                rx={3}
+                fill={sheet}
+                stroke={line}
+                strokeWidth={1.5}
+              />
+              <Path
+                d="M56-14h80M56 10h188M56 34h188M56 58h150"
+                stroke={faded}
+                strokeOpacity={0.35}
+                strokeWidth={fine ? 2 : 5}
+                strokeLinecap="round"
+              />
             </G>
           )}
           <EnvelopePocket {...part} />

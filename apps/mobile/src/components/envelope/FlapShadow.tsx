@@ -17,7 +17,14 @@ export default function FlapShadow({ look, fine }: PartProps): ReactNode {
         </ClipPath>
       </Defs>
       <G clipPath={url('body')}>
-        <SoftShadow shape={FLAP_EDGES[look.flap]} color={look.shade} spread={6} drop={5} layers={fine ? 12 : 2} strength={0.46} />
+        <SoftShadow
+          shape={FLAP_EDGES[look.flap]}
+          color={look.shade}
+          spread={6}
+          drop={5}
+          layers={fine ? 12 : 2}
+          strength={0.46}
+        />
       </G>
     </G>
   );

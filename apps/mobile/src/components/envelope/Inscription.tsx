@@ -17,7 +17,14 @@ export default function Inscription({ text, color, unit }: InscriptionProps): Re
       allowFontScaling={false}
       numberOfLines={1}
       className="absolute inset-x-0 text-center"
-      style={{ top: 170 * unit, fontFamily, color, fontSize: 12 * unit, lineHeight: 18 * unit, letterSpacing: 1.2 * unit }}
+      style={{
+        top: 170 * unit,
+        fontFamily,
+        color,
+        fontSize: 12 * unit,
+        lineHeight: 18 * unit,
+        letterSpacing: 1.2 * unit,
+      }}
     >
       {text}
     </Text>

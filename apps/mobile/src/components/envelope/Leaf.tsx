@@ -19,13 +19,25 @@ interface LeafProps {
 }
 
 /** One face of a piece of paper that turns over on a hinge, towards the viewer. */
-export default function Leaf({ progress, beat, face, lies, hingeY, length, shade, children }: LeafProps): ReactNode {
+export default function Leaf({
+  progress,
+  beat,
+  face,
+  lies,
+  hingeY,
+  length,
+  shade,
+  children,
+}: LeafProps): ReactNode {
   const turning = useAnimatedStyle(() => {
     const turned = through(progress.get(), BEATS[beat]);
     const lift = 180 * (face === 'outside' ? turned : 1 - turned);
     return {
       opacity: lift < 90 ? 1 : 0,
-      transform: [{ perspective: length * 5.5 }, { rotateX: `${Math.min(lift, 89) * (lies === 'below' ? 1 : -1)}deg` }],
+      transform: [
+        { perspective: length * 5.5 },
+        { rotateX: `${Math.min(lift, 89) * (lies === 'below' ? 1 : -1)}deg` },
+      ],
     };
   });
   const dimming = useAnimatedStyle(() => {
@@ -36,7 +48,11 @@ export default function Leaf({ progress, beat, face, lies, hingeY, length, shade
   // The box is centred on the hinge, since Android turns a view in depth only about its middle.
   // The flat parent keeps iOS from slicing it through its neighbours.
   return (
-    <View collapsable={false} className="absolute inset-x-0" style={{ top: hingeY - length, height: 2 * length }}>
+    <View
+      collapsable={false}
+      className="absolute inset-x-0"
+      style={{ top: hingeY - length, height: 2 * length }}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, turning]}>
         <View className="absolute inset-x-0" style={{ top: lies === 'below' ? length : 0, height: length }}>
           {children}

@@ -29,7 +29,15 @@ interface MovingEnvelopeProps {
 }
 
 /** The envelope in layers, with the sheet between its back and its pocket. */
-export default function MovingEnvelope({ skin, marks, progress, written = false, onPocket, onFlap, children }: MovingEnvelopeProps): ReactNode {
+export default function MovingEnvelope({
+  skin,
+  marks,
+  progress,
+  written = false,
+  onPocket,
+  onFlap,
+  children,
+}: MovingEnvelopeProps): ReactNode {
   const { x, y, width, height } = marks.envelope;
   const unit = width / WIDTH;
   const part = { look: skin.envelope, fine: true };
@@ -55,18 +63,37 @@ export default function MovingEnvelope({ skin, marks, progress, written = false,
   return (
     <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
       <Animated.View style={[place, sinking]}>
-        <View className="absolute inset-0 rounded" style={{ boxShadow: `0 ${20 * unit}px ${36 * unit}px ${-8 * unit}px rgba(10, 6, 2, 0.45), 0 2px 5px rgba(10, 6, 2, 0.25)` }} />
+        <View
+          className="absolute inset-0 rounded"
+          style={{
+            boxShadow: `0 ${20 * unit}px ${36 * unit}px ${-8 * unit}px rgba(10, 6, 2, 0.45), 0 2px 5px rgba(10, 6, 2, 0.25)`,
+          }}
+        />
         {drawing(<EnvelopeBack {...part} />)}
-        <Leaf {...flap} face="inside" lies="above" hingeY={0.5} shade={drawing(<Path {...flapShade} transform="scale(1 -1)" />, -FLAP_LENGTH, FLAP_LENGTH)}>
+        <Leaf
+          {...flap}
+          face="inside"
+          lies="above"
+          hingeY={0.5}
+          shade={drawing(<Path {...flapShade} transform="scale(1 -1)" />, -FLAP_LENGTH, FLAP_LENGTH)}
+        >
           {drawing(<FlapInside {...part} />, -FLAP_LENGTH, FLAP_LENGTH)}
         </Leaf>
       </Animated.View>
       <FoldedSheet paper={paper} marks={marks} progress={progress} written={written} />
       <Animated.View style={[place, sinking]}>
         {drawing(<EnvelopePocket {...part} />)}
-        <Animated.View style={[StyleSheet.absoluteFill, lifting]}>{drawing(<FlapShadow {...part} />)}</Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, lifting]}>
+          {drawing(<FlapShadow {...part} />)}
+        </Animated.View>
         {onPocket}
-        <Leaf {...flap} face="outside" lies="below" hingeY={0} shade={drawing(<Path {...flapShade} />, 0, FLAP_LENGTH)}>
+        <Leaf
+          {...flap}
+          face="outside"
+          lies="below"
+          hingeY={0}
+          shade={drawing(<Path {...flapShade} />, 0, FLAP_LENGTH)}
+        >
           {drawing(<FlapOutside {...part} />, 0, FLAP_LENGTH)}
           {onFlap}
         </Leaf>

@@ -1,7 +1,14 @@
 import type { Day } from '@journal/core';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useWords } from '@/i18n/useWords';
@@ -33,7 +40,12 @@ function marksIn({ width, height }: LayoutRectangle): Marks {
   const sheetWidth = sheetHeight / 1.6;
   return {
     envelope,
-    sheet: { x: (width - sheetWidth) / 2, y: (height - sheetHeight) / 2, width: sheetWidth, height: sheetHeight },
+    sheet: {
+      x: (width - sheetWidth) / 2,
+      y: (height - sheetHeight) / 2,
+      width: sheetWidth,
+      height: sheetHeight,
+    },
   };
 }
 
@@ -62,7 +74,8 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
   }, [still, progress, press, shown]);
 
   const giving = useAnimatedStyle(() => {
-    const dent = through(press.get(), [CONTACT - 0.06, CONTACT + 0.1]) - through(press.get(), [CONTACT + 0.1, 1]);
+    const dent =
+      through(press.get(), [CONTACT - 0.06, CONTACT + 0.1]) - through(press.get(), [CONTACT + 0.1, 1]);
     return { opacity: shown.get(), transform: [{ scale: 1 - 0.025 * dent }] };
   });
   const pressing = useAnimatedStyle(() => {
@@ -78,10 +91,19 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
   const unit = marks ? marks.envelope.width / WIDTH : 0;
 
   return (
-    <View className="flex-1 self-stretch overflow-hidden" onLayout={(event) => setRoom(event.nativeEvent.layout)}>
+    <View
+      className="flex-1 self-stretch overflow-hidden"
+      onLayout={(event) => setRoom(event.nativeEvent.layout)}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, giving]}>
         {marks && (
-          <MovingEnvelope skin={skin} marks={marks} progress={progress} written onPocket={<Inscription text={day(dueDate)} color={skin.envelope.ink} unit={unit} />}>
+          <MovingEnvelope
+            skin={skin}
+            marks={marks}
+            progress={progress}
+            written
+            onPocket={<Inscription text={day(dueDate)} color={skin.envelope.ink} unit={unit} />}
+          >
             <SealLayer unit={unit} motion={pressing}>
               <WaxSeal seal={skin.seal} fine />
             </SealLayer>

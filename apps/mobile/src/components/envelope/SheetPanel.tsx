@@ -5,13 +5,16 @@ import type { Paper } from '@/theme/skins';
 
 import { usePaintIds } from './usePaintIds';
 
-/** The shade at each panel's top and bottom, and the lengths of its lines of writing. */
+/** How many panels lie above each, the shade at its top and bottom, and the lengths of its lines of writing. */
 const PARTS = {
-  top: { shade: [0, 0.07], lines: [0, 28, 0, 72, 68] },
-  middle: { shade: [0.02, 0.06], lines: [70, 72, 46, 71, 67] },
-  bottom: { shade: [0.015, 0.03], lines: [72, 38, 0, 22, 0] },
-  back: { shade: [0, 0.09], lines: [] },
+  top: { above: 0, shade: [0, 0.07], lines: [0, 28, 0, 72, 68] },
+  middle: { above: 1, shade: [0.02, 0.06], lines: [70, 72, 46, 71, 67] },
+  bottom: { above: 2, shade: [0.015, 0.03], lines: [72, 38, 0, 22, 0] },
+  back: { above: 0, shade: [0, 0.09], lines: [] },
 };
+
+/** Where the letter's printed border runs. */
+const MARGIN = 9.5;
 
 interface SheetPanelProps {
   paper: Paper;
@@ -22,11 +25,19 @@ interface SheetPanelProps {
 }
 
 /** A third of the sheet. */
-export default function SheetPanel({ paper, part, width, height, written = false }: SheetPanelProps): ReactNode {
+export default function SheetPanel({
+  paper,
+  part,
+  width,
+  height,
+  written = false,
+}: SheetPanelProps): ReactNode {
   const { id, url } = usePaintIds();
-  const { shade, lines } = PARTS[part];
+  const { above, shade, lines } = PARTS[part];
   const writing = lines
-    .map((length, row) => (length > 0 ? `M${width * 0.14} ${(height * (row + 0.5)) / 5}h${(width * length) / 100}` : ''))
+    .map((length, row) =>
+      length > 0 ? `M${width * 0.14} ${(height * (row + 0.5)) / 5}h${(width * length) / 100}` : '',
+    )
     .join('');
 
   return (
@@ -40,8 +51,25 @@ export default function SheetPanel({ paper, part, width, height, written = false
       </Defs>
       <Rect width={width} height={height} fill={paper.sheet} />
       <Rect width={width} height={height} fill={url('crease')} stroke={paper.line} strokeWidth={1.5} />
+      {part !== 'back' && (
+        <Rect
+          x={MARGIN}
+          y={MARGIN - above * height}
+          width={width - 2 * MARGIN}
+          height={3 * height - 2 * MARGIN}
+          fill="none"
+          stroke={paper.line}
+        />
+      )}
       {written && (
-        <Path d={writing} stroke={paper.faded} strokeOpacity={0.45} strokeWidth={width / 130} strokeLinecap="round" strokeDasharray="22 6 11 6 30 6 16 6 8 6" />
+        <Path
+          d={writing}
+          stroke={paper.faded}
+          strokeOpacity={0.45}
+          strokeWidth={width / 130}
+          strokeLinecap="round"
+          strokeDasharray="22 6 11 6 30 6 16 6 8 6"
+        />
       )}
     </Svg>
   );

@@ -12,12 +12,26 @@ interface SoftShadowProps {
   strength: number;
 }
 
-export default function SoftShadow({ shape, color, spread, drop, layers, strength }: SoftShadowProps): ReactNode {
+export default function SoftShadow({
+  shape,
+  color,
+  spread,
+  drop,
+  layers,
+  strength,
+}: SoftShadowProps): ReactNode {
   return (
     <G fill="none" stroke={color} strokeOpacity={strength / layers} strokeLinejoin="round">
       {Array.from({ length: layers }, (_, layer) => {
         const reach = ((layer + 1) / layers) ** 1.6;
-        return <Path key={layer} d={shape} strokeWidth={2 * spread * reach} transform={`translate(0 ${drop * reach})`} />;
+        return (
+          <Path
+            key={layer}
+            d={shape}
+            strokeWidth={2 * spread * reach}
+            transform={`translate(0 ${drop * reach})`}
+          />
+        );
       })}
     </G>
   );

@@ -21,9 +21,25 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
 
   const relief = (color: string, shift: number, opacity: number): ReactNode => (
     <G transform={`translate(${shift * 0.7} ${shift})`} opacity={opacity}>
-      <Path d={emblem.lines} fill="none" stroke={color} strokeWidth={1.6} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={emblem.lines}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
       <Path d={emblem.solids} fill={color} />
-      {fine && <Circle r={17.2} fill="none" stroke={color} strokeWidth={1.1} strokeLinecap="round" strokeDasharray="0.01 2.692" />}
+      {fine && (
+        <Circle
+          r={17.2}
+          fill="none"
+          stroke={color}
+          strokeWidth={1.1}
+          strokeLinecap="round"
+          strokeDasharray="0.01 2.692"
+        />
+      )}
     </G>
   );
 
@@ -55,7 +71,14 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
         )}
       </Defs>
       <G clipPath={half && url('half')}>
-        <SoftShadow shape={PUDDLE} color="#140502" spread={3.2} drop={3} layers={fine ? 8 : 1} strength={fine ? 0.6 : 0.2} />
+        <SoftShadow
+          shape={PUDDLE}
+          color="#140502"
+          spread={3.2}
+          drop={3}
+          layers={fine ? 8 : 1}
+          strength={fine ? 0.6 : 0.2}
+        />
         <Path d={PUDDLE} fill={wax} />
         <G clipPath={url('puddle')} fill="none">
           {(fine ? [9, 7, 5, 3.5, 2] : [5]).map((width) => (
@@ -65,7 +88,14 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
         </G>
         <Circle r={21} fill={url('well')} />
         {(fine ? [5.4, 3.8, 2.4, 1.2] : [3]).map((width) => (
-          <Circle key={width} r={20 + width / 2} fill="none" stroke={url('sunk')} strokeWidth={width} strokeOpacity={0.42} />
+          <Circle
+            key={width}
+            r={20 + width / 2}
+            fill="none"
+            stroke={url('sunk')}
+            strokeWidth={width}
+            strokeOpacity={0.42}
+          />
         ))}
         {fine && relief(dark, 0.9, 0.85)}
         {relief(light, -0.5, 1)}

@@ -46,16 +46,31 @@ export function envelopeIn(room: Box, widest: number): Box {
 /** How far the envelope has sunk: to make room for its flap, then to let go of the sheet. */
 export function envelopeDrop(progress: number, height: number): number {
   'worklet';
-  return height * (0.25 * through(progress, BEATS.flap) + 0.4 * through(progress, BEATS.rise) + 1.1 * through(progress, BEATS.leave));
+  return (
+    height *
+    (0.25 * through(progress, BEATS.flap) +
+      0.4 * through(progress, BEATS.rise) +
+      1.1 * through(progress, BEATS.leave))
+  );
 }
 
 /** The sheet's offset from where it lies flat. Folded in three, it starts inside the pocket. */
-export function sheetPose(progress: number, { envelope, sheet }: Marks): { y: number; scale: number; tilt: number } {
+export function sheetPose(
+  progress: number,
+  { envelope, sheet }: Marks,
+): { y: number; scale: number; tilt: number } {
   'worklet';
-  const tucked = Math.min((0.88 * envelope.width) / sheet.width, (0.88 * envelope.height) / (sheet.height / 3));
+  const tucked = Math.min(
+    (0.88 * envelope.width) / sheet.width,
+    (0.88 * envelope.height) / (sheet.height / 3),
+  );
   const rise = through(progress, BEATS.rise);
   const free = through(progress, [0.54, 0.86]);
   const inPocket = envelope.y + envelope.height / 2 - (sheet.y + sheet.height / 2);
   const drawn = inPocket + envelope.height * (0.25 * through(progress, BEATS.flap) - 0.55 * rise);
-  return { y: drawn * (1 - free), scale: tucked + (1 - tucked) * through(progress, [0.58, 1]), tilt: -2.2 * rise * (1 - free) };
+  return {
+    y: drawn * (1 - free),
+    scale: tucked + (1 - tucked) * through(progress, [0.58, 1]),
+    tilt: -2.2 * rise * (1 - free),
+  };
 }

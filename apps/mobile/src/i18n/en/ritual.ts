@@ -1,1 +1,36 @@
-export default {};
+export default {
+  writtenAgo_one: 'Written {{count}} day ago',
+  writtenAgo_other: 'Written {{count}} days ago',
+  writtenOn: 'Written on {{date}}',
+  hold: 'Hold to open',
+  holdHint: 'With a screen reader or a switch, there is no need to hold.',
+  keepHolding: 'Keep holding until the ring closes',
+  withoutHolding: 'Open without holding',
+  opening: 'The seal is broken. Your letter is opening.',
+  stillSealed: 'Could not save, so your letter is still sealed. Free some space and hold again.',
+  notYet: 'It will be here when the day comes.',
+  yourLetter: 'Your letter',
+  replay: 'Replay',
+  continue: 'Continue to review',
+  seeReview: 'See the review',
+  reviewWaits: 'The review opens on {{date}}',
+  practice: {
+    heading: 'A practice letter',
+    detail: 'Nothing here is saved.',
+    letter:
+      'Dear you,\n\nOne day this page will hold your own words: what you hoped for, what you feared, and why you chose as you did.\n\nBy then you will know how it turned out. Be kind to the one who wrote it, who did not.',
+  },
+  picker: {
+    title: 'Ritual skins',
+    intro: 'The paper, envelope and seal of all your letters. You can try each one first.',
+    try: 'Try it',
+    tryNamed: 'Try it: {{name}}',
+  },
+  skins: {
+    classic: { name: 'Classic', detail: 'Ivory paper, crimson wax' },
+    midnight: { name: 'Midnight', detail: 'A gold moon, lined with stars' },
+    airmail: { name: 'Airmail', detail: 'Post from far away' },
+    cinnabar: { name: 'Cinnabar', detail: 'Plum blossom on lacquer red' },
+    herbarium: { name: 'Herbarium', detail: 'Kraft paper, pressed leaves' },
+  },
+};

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SkinTile } from '@/components/ritual';
+import { Screen, Text } from '@/components/ui';
+import { useLimits } from '@/hooks/usePlan';
+import { useSkin } from '@/hooks/useSkin';
+import { useWords } from '@/i18n/useWords';
+import { goBack } from '@/screens/navigation';
+import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { updateSettings } from '@/stores/settingsStore';
+import { SKINS } from '@/theme/skins';
+
+export default function SkinSettingsRoute(): ReactNode {
+  const { t } = useWords();
+  const { report, watch } = useRefusalHandler();
+  const chosen = useSkin();
+  const pro = useLimits().skins;
+
+  return (
+    <Screen title={t('ritual.picker.title')} onBack={() => goBack('/settings')}>
+      <Text variant="meta">{t('ritual.picker.intro')}</Text>
+      <View role="radiogroup" aria-label={t('ritual.picker.title')} className="gap-3">
+        {SKINS.map((skin) => {
+          const locked = skin.pro && !pro;
+          return (
+            <SkinTile
+              key={skin.id}
+              skin={skin}
+              selected={skin === chosen}
+              locked={locked}
+              onSelect={() =>
+                locked ? report({ code: 'needs-pro' }) : watch(updateSettings({ skin: skin.id }))
+              }
+              onTry={() => router.push({ pathname: '/practice', params: { skin: skin.id } })}
+            />
+          );
+        })}
+      </View>
+    </Screen>
+  );
+}

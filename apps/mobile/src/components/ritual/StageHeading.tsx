@@ -1,0 +1,29 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
+
+import { SerifText } from '@/components/letter';
+import { moveFocusTo } from '@/lib/assistive';
+import type { Stage } from '@/theme/skins';
+
+interface StageHeadingProps {
+  stage: Stage;
+  heading: string;
+  detail: string;
+}
+
+export default function StageHeading({ stage, heading, detail }: StageHeadingProps): ReactNode {
+  const title = useRef<HostInstance>(null);
+  useFocusEffect(useCallback(() => moveFocusTo(title.current), []));
+
+  return (
+    <View className="gap-2 px-6">
+      <SerifText ref={title} level={1} color={stage.ink} className="text-center text-2xl">
+        {heading}
+      </SerifText>
+      <SerifText color={stage.faded} numberOfLines={2} className="text-center">
+        {detail}
+      </SerifText>
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { checkCanOpen, checkCanReview, daysBetween } from '@journal/core';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { LetterPaper } from '@/components/letter';
+import { NotYet, Ritual, StageButton } from '@/components/ritual';
+import { Text } from '@/components/ui';
+import { useCycle } from '@/hooks/useJournal';
+import { useSkin } from '@/hooks/useSkin';
+import { useToday } from '@/hooks/useToday';
+import { useWords } from '@/i18n/useWords';
+import { unsealLetter } from '@/stores/letterActions';
+import { useScheme } from '@/theme';
+
+import RefusedScreen from './RefusedScreen';
+
+interface RitualScreenProps {
+  cycleId: string;
+  /** Also called at once for a cycle that is due and has no letter. */
+  onContinue(): void;
+  onClose(): void;
+  /** Sits in the top bar, beside Close. It is given the colour that can be read on the skin's stage. */
+  accessory?: (ink: string) => ReactNode;
+  /** Goes straight to a letter that has been opened before. */
+  rereading?: boolean;
+}
+
+export default function RitualScreen({
+  cycleId,
+  onContinue,
+  onClose,
+  accessory,
+  rereading = false,
+}: RitualScreenProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const entry = useCycle(cycleId);
+  const today = useToday();
+  const skin = useSkin();
+  const scheme = useScheme();
+  const stage = skin.stage[scheme];
+
+  const refusal = entry ? checkCanOpen(entry.cycle, today) : ({ code: 'not-found' } as const);
+  const nothingToOpen = refusal?.code === 'no-letter';
+  const moveOn = useEffectEvent(onContinue);
+  useEffect(() => {
+    if (nothingToOpen) moveOn();
+  }, [nothingToOpen, cycleId]);
+
+  if (nothingToOpen) return null;
+  if (!entry?.cycle.letter)
+    return refusal && <RefusedScreen title={t('ritual.yourLetter')} refusal={refusal} />;
+
+  const { decision, cycle } = entry;
+  const { letter } = entry.cycle;
+  const frame = { skin, onClose, accessory: accessory?.(stage.ink) };
+  if (refusal) return <NotYet {...frame} heading={words.refusal(refusal)} detail={t('ritual.notYet')} />;
+
+  async function handleUnseal(): Promise<string | null> {
+    const opened = await unsealLetter(cycleId);
+    if (opened.ok) return null;
+    return opened.refusal.code === 'storage-failed' ? t('ritual.stillSealed') : words.refusal(opened.refusal);
+  }
+
+  const age = daysBetween(letter.sealedOn, today);
+  const reviewRefusal = checkCanReview(cycle, today);
+
+  return (
+    <Ritual
+      key={cycleId}
+      {...frame}
+      startsOpen={rereading && letter.state === 'opened'}
+      heading={
+        age > 0
+          ? t('ritual.writtenAgo', { count: age })
+          : t('ritual.writtenOn', { date: words.day(letter.sealedOn) })
+      }
+      detail={decision.title}
+      inscription={words.day(cycle.dueDate)}
+      unseal={handleUnseal}
+      letter={
+        letter.state === 'opened' && (
+          <LetterPaper
+            decisionId={decision.id}
+            content={letter.content}
+            paper={skin.paper[scheme]}
+            sealedOn={letter.sealedOn}
+            dueDate={cycle.dueDate}
+          />
+        )
+      }
+      footer={
+        reviewRefusal ? (
+          <Text variant="meta" className="text-center" style={{ color: stage.faded }}>
+            {t('ritual.reviewWaits', { date: words.day(cycle.dueDate) })}
+          </Text>
+        ) : (
+          <StageButton
+            stage={stage}
+            label={t(cycle.review ? 'ritual.seeReview' : 'ritual.continue')}
+            onPress={onContinue}
+          />
+        )
+      }
+    />
+  );
+}
