@@ -1,14 +1,116 @@
-import type { ReactNode } from 'react';
+import { groupToday, UPCOMING_DAYS, type CycleEntry, type TodayGroups } from '@journal/core';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { briefDay } from '@/components/cycle';
+import { CREATE_BUTTON_CLEARANCE, CreateButton, EmptyJournal, TodayHero } from '@/components/today';
+import { Badge, List, MenuGroup, MenuRow, Section, Text } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
+import { useSkin } from '@/hooks/useSkin';
+import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
+import CycleRow from '@/screens/CycleRow';
 import JournalNotices from '@/screens/JournalNotices';
+import ReminderNotices from '@/screens/ReminderNotices';
 import TabScreen from '@/screens/TabScreen';
+import { useJournalStore } from '@/stores/journalStore';
+import { useReminderStore } from '@/stores/reminderStore';
+
+const SECTIONS = ['ready', 'overdue', 'upcoming'] as const;
+const SECTION_TONES = { ready: 'accent', overdue: 'notice', upcoming: 'info' } as const;
+
+/** A section's heading, or a row. */
+type Line = (typeof SECTIONS)[number] | CycleEntry;
+
+function linesOf(groups: TodayGroups): Line[] {
+  return SECTIONS.flatMap((name): Line[] =>
+    groups[name].length > 0 || (name === 'upcoming' && groups.later) ? [name, ...groups[name]] : [],
+  );
+}
+
+const handleCreate = (): void => router.push('/decision/new');
+const handleShowAll = (): void => router.push('/decisions');
 
 export default function TodayRoute(): ReactNode {
-  const { t } = useWords();
-  return (
-    <TabScreen title={t('common.tabs.today')}>
+  const words = useWords();
+  const { t } = words;
+  const today = useToday();
+  const skin = useSkin();
+  const decisions = useDecisions();
+  const complete = useJournalStore((state) => state.faults.length === 0);
+  const denied = useReminderStore((state) => state.permission === 'denied');
+  const groups = useMemo(() => groupToday(decisions, today), [decisions, today]);
+  const lines = useMemo(() => linesOf(groups), [groups]);
+  const { later } = groups;
+  const empty = decisions.length === 0;
+
+  function renderLine({ item }: { item: Line }): ReactElement {
+    if (typeof item !== 'string') return <CycleRow entry={item} />;
+    const count = groups[item].length;
+    return (
+      <View className="pt-3">
+        <Section
+          title={t(`today.sections.${item}`)}
+          trailing={count > 0 && <Badge tone={SECTION_TONES[item]} label={String(count)} />}
+        >
+          {count === 0 && <Text variant="meta">{t('today.nothingNear', { days: UPCOMING_DAYS })}</Text>}
+        </Section>
+      </View>
+    );
+  }
+
+  // While a record is unread, neither "No decisions yet" nor "All caught up" is known to be true.
+  const header = (
+    <View className="gap-3 pb-3">
       <JournalNotices />
+      {(!empty || denied) && <ReminderNotices />}
+      {empty && complete && (
+        <EmptyJournal skin={skin} onCreate={handleCreate} onPractice={() => router.push('/practice')} />
+      )}
+      {!empty && (complete || lines.length > 0) && (
+        <TodayHero
+          groups={groups}
+          today={today}
+          skin={skin}
+          onReviewAll={() => router.push('/batch')}
+          onCreate={handleCreate}
+        />
+      )}
+    </View>
+  );
+
+  const footer = (
+    <View className="pt-3">
+      <MenuGroup>
+        {later && (
+          <MenuRow
+            icon="calendar-outline"
+            tone="info"
+            label={t('today.later', {
+              count: later.count,
+              date: briefDay(later.first.cycle.dueDate, today, words),
+            })}
+            onPress={handleShowAll}
+          />
+        )}
+        <MenuRow icon="albums-outline" label={t('today.all.title')} onPress={handleShowAll} />
+      </MenuGroup>
+    </View>
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.today')} scrolls={false}>
+      <List
+        data={lines}
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.cycle.id)}
+        getItemType={(line) => typeof line}
+        renderItem={renderLine}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        clearance={CREATE_BUTTON_CLEARANCE}
+      />
+      <CreateButton onPress={handleCreate} />
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {
   accept,
   addCycle,
+  BLANK_DECISION,
   conceal,
   createDecision,
   editDecision,
@@ -10,12 +11,19 @@ import {
   type Decision,
   type DecisionFields,
   type NewDecision,
+  type NewDecisionDraft,
   type Result,
 } from '@journal/core';
+
+import { newId } from '@/lib/services';
 
 import { dropDraft, dropObsoleteDrafts } from './draftStore';
 import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
 import { ruleContext } from './ruleContext';
+
+export function blankDecisionDraft(cycleDays: string): NewDecisionDraft {
+  return { kind: 'new', decisionId: newId(), fields: BLANK_DECISION, cycleDays };
+}
 
 /** Saving the same id again gives back the first decision, so a double tap or a retry makes only one. */
 export async function saveNewDecision(input: NewDecision): Promise<Result<Decision>> {

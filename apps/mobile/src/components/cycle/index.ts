@@ -1,3 +1,6 @@
+export { default as CycleLinks } from './CycleLinks';
 export { default as CyclePicker } from './CyclePicker';
 export { default as CycleSummary } from './CycleSummary';
-export { briefDay } from './cycleWords';
+export { briefDay, STATUS_TONES } from './cycleWords';
+export { default as LockedSteps } from './LockedSteps';
+export { default as Timeline } from './Timeline';

@@ -67,6 +67,7 @@ export default {
     correct: 'Correct the review',
     share: 'Share card',
     expectedThen: 'What you expected then',
+    nothingExpected: 'You had not written an expectation.',
     feltAfter: 'How it felt',
     remembered: 'How sure you remembered being',
     sound: 'A sound decision at the time?',

@@ -68,6 +68,7 @@ export default {
     correct: '更正复盘',
     share: '分享卡片',
     expectedThen: '你当时的预期',
+    nothingExpected: '你当时没有写下预期。',
     feltAfter: '事后的感受',
     remembered: '记忆中的信心',
     sound: '就当时而言是好决定吗？',

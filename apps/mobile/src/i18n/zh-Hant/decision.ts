@@ -68,6 +68,7 @@ export default {
     correct: '更正回顧',
     share: '分享卡片',
     expectedThen: '你當時的預期',
+    nothingExpected: '你當時沒有寫下預期。',
     feltAfter: '事後的感受',
     remembered: '記憶中的信心',
     sound: '就當時而言是好決定嗎？',

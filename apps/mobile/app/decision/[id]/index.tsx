@@ -1,0 +1,96 @@
+import { byAttention, type Decision } from '@journal/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DecisionHeading, FieldsView, hasDetails, RivalEdits } from '@/components/decision';
+import { Button, Card, IconButton, MenuGroup, MenuRow, Screen, Section, Text } from '@/components/ui';
+import { useDecision } from '@/hooks/useJournal';
+import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
+import { useWords } from '@/i18n/useWords';
+import AddCycleSheet from '@/screens/AddCycleSheet';
+import CycleCard from '@/screens/CycleCard';
+import DeleteDecisionSheet from '@/screens/DeleteDecisionSheet';
+import HibernationNotice from '@/screens/HibernationNotice';
+import { goBack } from '@/screens/navigation';
+import RefusedScreen from '@/screens/RefusedScreen';
+import { useRefusalHandler } from '@/screens/useRefusalHandler';
+
+export default function DecisionRoute(): ReactNode {
+  const { t } = useWords();
+  const { report } = useRefusalHandler();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const tags = useLabels('tag');
+  const emotions = useLabels('emotion');
+  const limits = useLimits();
+  const [adding, setAdding] = useState(false);
+  // Held, so that the page stays whole while it slides away after the delete.
+  const [deleting, setDeleting] = useState<Decision | null>(null);
+  const decision = useDecision(id) ?? deleting;
+  if (!decision) return <RefusedScreen title={t('decision.detail.title')} refusal={{ code: 'not-found' }} />;
+
+  const full = decision.cycles.length >= limits.cyclesPerDecision;
+  const handleEdit = (): void => router.push(`/decision/${id}/edit`);
+  const tools = (
+    <>
+      <IconButton icon="create-outline" label={t('common.edit')} onPress={handleEdit} />
+      <IconButton
+        icon="trash-outline"
+        size={22}
+        label={t('common.delete')}
+        onPress={() => setDeleting(decision)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('decision.detail.title')} onBack={goBack} trailing={tools}>
+      <DecisionHeading fields={decision} tags={tags} />
+      <HibernationNotice decision={decision} />
+      <View className="gap-3">
+        {[...decision.cycles].sort(byAttention).map((cycle, place) => (
+          <CycleCard key={cycle.id} entry={{ decision, cycle }} leads={place === 0} />
+        ))}
+        <MenuGroup>
+          <MenuRow
+            icon="repeat"
+            tone="action"
+            label={t('decision.detail.addCycle')}
+            pro={full}
+            onPress={() => (full ? report({ code: 'needs-pro' }) : setAdding(true))}
+          />
+        </MenuGroup>
+      </View>
+
+      <Section title={t('decision.detail.written')}>
+        <Card className="gap-4">
+          {hasDetails(decision) ? (
+            <FieldsView fields={decision} emotions={emotions} />
+          ) : (
+            <>
+              <Text variant="meta">{t('decision.detail.onlyTitle')}</Text>
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('decision.detail.addDetails')}
+                onPress={handleEdit}
+              />
+            </>
+          )}
+        </Card>
+      </Section>
+      <RivalEdits edits={decision.rivalEdits} tags={tags} emotions={emotions} />
+
+      <AddCycleSheet
+        decisionId={id}
+        visible={adding}
+        onClose={() => setAdding(false)}
+        onAdded={() => setAdding(false)}
+      />
+      {deleting && (
+        <DeleteDecisionSheet decision={decision} onDeleted={goBack} onClose={() => setDeleting(null)} />
+      )}
+    </Screen>
+  );
+}

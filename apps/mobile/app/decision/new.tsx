@@ -1,0 +1,75 @@
+import type { Decision } from '@journal/core';
+import { router } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
+import { Button, Screen } from '@/components/ui';
+import { useDecisionDraft } from '@/hooks/useDecisionDraft';
+import { useLabels } from '@/hooks/useLabels';
+import { useWords } from '@/i18n/useWords';
+import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/CycleSheet';
+import { goBack } from '@/screens/navigation';
+import { blankDecisionDraft, saveNewDecision } from '@/stores/decisionActions';
+import { getDraft } from '@/stores/draftStore';
+import { askForReminders, useReminderStore } from '@/stores/reminderStore';
+
+export default function NewDecisionRoute(): ReactNode {
+  const { t } = useWords();
+  const tags = useLabels('tag');
+  const emotions = useLabels('emotion');
+  const [blank] = useState(() => blankDecisionDraft(DEFAULT_CYCLE_DAYS));
+  const { draft, restored, unsaved, change, changeFields, discard } = useDecisionDraft(
+    getDraft('new'),
+    blank,
+  );
+  const form = useRef<DecisionFormHandle>(null);
+  const [picking, setPicking] = useState(false);
+
+  function handleNext(): void {
+    if (!form.current?.validate()) return;
+    Keyboard.dismiss();
+    setPicking(true);
+  }
+
+  function handleSaved({ id }: Decision): void {
+    setPicking(false);
+    if (useReminderStore.getState().permission === 'undetermined') void askForReminders();
+    router.replace(`/decision/${id}`);
+  }
+
+  function handleSavedForLetter(decision: Decision): void {
+    handleSaved(decision);
+    router.push(`/cycle/${decision.cycles[0]?.id}/compose`);
+  }
+
+  return (
+    <Screen
+      title={t('decision.form.newTitle')}
+      keepsFocus={!restored}
+      onBack={goBack}
+      footer={<Button label={t('decision.form.next')} onPress={handleNext} />}
+    >
+      <DraftNotices restored={restored} unsaved={unsaved} onDiscard={discard} />
+      <DecisionForm
+        ref={form}
+        fresh={!restored}
+        fields={draft.fields}
+        tags={tags}
+        emotions={emotions}
+        onChange={changeFields}
+      />
+      {picking && (
+        <CycleSheet
+          title={t('decision.picker.title')}
+          days={draft.cycleDays}
+          onDaysChange={(cycleDays) => change({ cycleDays })}
+          save={(cycleDays) => saveNewDecision({ id: draft.decisionId, fields: draft.fields, cycleDays })}
+          onSaved={handleSaved}
+          onSavedForLetter={handleSavedForLetter}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Label, RivalEdit } from '@journal/core';
+import type { ReactNode } from 'react';
+
+import { Card, Section, Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+import DecisionHeading from './DecisionHeading';
+import FieldsView from './FieldsView';
+
+interface RivalEditsProps {
+  edits: RivalEdit[];
+  tags: Label[];
+  emotions: Label[];
+}
+
+export default function RivalEdits({ edits, tags, emotions }: RivalEditsProps): ReactNode {
+  const { t } = useWords();
+  if (edits.length === 0) return null;
+  return (
+    <Section title={t('decision.detail.rivalTitle')}>
+      <Text variant="meta">{t('decision.detail.rivalNote')}</Text>
+      {edits.map(({ fields }, place) => (
+        <Card key={place} className="gap-4 border-dashed border-line-strong">
+          <DecisionHeading minor fields={fields} tags={tags} />
+          <FieldsView fields={fields} emotions={emotions} />
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconButton, TextField } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface SearchBoxProps {
+  query: string;
+  onChange: (query: string) => void;
+  onFocus: () => void;
+}
+
+export default function SearchBox({ query, onChange, onFocus }: SearchBoxProps): ReactNode {
+  const { t } = useWords();
+  return (
+    <View className="justify-center">
+      <TextField
+        hideLabel
+        label={t('today.all.search')}
+        placeholder={t('today.all.searchHint')}
+        returnKeyType="search"
+        autoCapitalize="none"
+        value={query}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        className="rounded-card pl-10 pr-11"
+      />
+      <View className="pointer-events-none absolute left-3">
+        <Icon name="search" color="hint" />
+      </View>
+      {query !== '' && (
+        <IconButton
+          icon="close-circle"
+          size={20}
+          color="hint"
+          label={t('today.all.clearSearch')}
+          onPress={() => onChange('')}
+          className="absolute right-0.5"
+        />
+      )}
+    </View>
+  );
+}

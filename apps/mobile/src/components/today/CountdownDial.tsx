@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+
+import { Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { usePalette } from '@/theme';
+
+const SIZE = 168;
+const CENTRE = SIZE / 2;
+const TICKS = 60;
+
+interface CountdownDialProps {
+  daysLeft: number;
+  /** How much of the wait is over, from 0 to 1. */
+  waited: number;
+}
+
+export default function CountdownDial({ daysLeft, waited }: CountdownDialProps): ReactNode {
+  const { t } = useWords();
+  const palette = usePalette();
+  const hand = Math.floor(waited * TICKS);
+
+  return (
+    <View accessible className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
+      <View aria-hidden className="absolute inset-0">
+        <Svg width={SIZE} height={SIZE}>
+          <Circle cx={CENTRE} cy={CENTRE} r={CENTRE - 26} fill={palette['action-tint']} />
+          {Array.from({ length: TICKS }, (_, tick) => (
+            <Line
+              key={tick}
+              x1={CENTRE}
+              x2={CENTRE}
+              y1={tick === hand ? 2 : 8}
+              y2={tick === hand ? 20 : 17}
+              stroke={tick <= hand ? palette.action : palette['line-strong']}
+              strokeWidth={tick === hand ? 4 : 2.5}
+              strokeLinecap="round"
+              transform={`rotate(${(tick * 360) / TICKS} ${CENTRE} ${CENTRE})`}
+            />
+          ))}
+        </Svg>
+      </View>
+      {/* The dial has one size, so its figures do not grow with the text. */}
+      <Text
+        maxFontSizeMultiplier={1}
+        className="font-bold tabular-nums text-action"
+        style={{ fontSize: daysLeft > 999 ? 36 : 46, lineHeight: 50 }}
+      >
+        {daysLeft}
+      </Text>
+      <Text
+        maxFontSizeMultiplier={1.4}
+        className="font-medium text-action"
+        style={{ fontSize: 14, lineHeight: 18 }}
+      >
+        {t('today.hero.dayUnit', { count: daysLeft })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { daysBetween, hasSealedLetter, waitedShare, type Day, type TodayGroups } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Envelope } from '@/components/envelope';
+import { Breathing, Button, Icon } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import type { Skin } from '@/theme/skins';
+
+import CountdownDial from './CountdownDial';
+import Halo from './Halo';
+import HeroCard from './HeroCard';
+
+interface TodayHeroProps {
+  groups: TodayGroups;
+  today: Day;
+  skin: Skin;
+  onReviewAll: () => void;
+  onCreate: () => void;
+}
+
+/** What is due, else the next countdown. It names no title: the rows below do. */
+export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }: TodayHeroProps): ReactNode {
+  const { t, day } = useWords();
+  const { due, upcoming, later } = groups;
+  const letters = due.filter(({ cycle }) => hasSealedLetter(cycle));
+  const firstLetter = letters[0]?.cycle.letter;
+  const next = (upcoming[0] ?? later?.first)?.cycle;
+  const reviewAll = <Button label={t('today.reviewAll')} onPress={onReviewAll} />;
+
+  if (firstLetter) {
+    const picture = (
+      <Halo tone="accent">
+        <Breathing>
+          <View className="-rotate-3">
+            <Envelope skin={skin} width={184} />
+          </View>
+        </Breathing>
+      </Halo>
+    );
+    const detail =
+      due.length > 1
+        ? t('today.hero.dueInAll', { count: due.length })
+        : t('today.hero.sealedOn', { date: day(firstLetter.sealedOn) });
+    return (
+      <HeroCard picture={picture} line={t('today.hero.letters', { count: letters.length })} detail={detail}>
+        {reviewAll}
+      </HeroCard>
+    );
+  }
+
+  if (due.length > 0) {
+    const picture = (
+      <Halo tone="notice">
+        <Breathing>
+          <Icon name="telescope-outline" size={52} color="notice" />
+        </Breathing>
+      </Halo>
+    );
+    return (
+      <HeroCard
+        picture={picture}
+        line={t('today.hero.reviews', { count: due.length })}
+        detail={t('today.hero.noRush')}
+      >
+        {reviewAll}
+      </HeroCard>
+    );
+  }
+
+  if (next) {
+    return (
+      <HeroCard
+        picture={
+          <CountdownDial daysLeft={daysBetween(today, next.dueDate)} waited={waitedShare(next, today)} />
+        }
+        line={t(hasSealedLetter(next) ? 'today.hero.untilLetter' : 'today.hero.untilReview')}
+        detail={day(next.dueDate, 'weekday')}
+      />
+    );
+  }
+
+  const picture = (
+    <Halo tone="action">
+      <Icon name="leaf-outline" size={52} color="action" />
+    </Halo>
+  );
+  return (
+    <HeroCard picture={picture} line={t('today.hero.caughtUp')} detail={t('today.hero.caughtUpDetail')}>
+      <Button variant="tinted" label={t('today.logDecision')} onPress={onCreate} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,3 @@
+export { default as CreateButton, CREATE_BUTTON_CLEARANCE } from './CreateButton';
+export { default as EmptyJournal } from './EmptyJournal';
+export { default as TodayHero } from './TodayHero';
