@@ -3,6 +3,7 @@ export * from './envelope';
 export { recordKey, slotKey } from './keys';
 export type { LoadFault, LoadReport } from './loadRecords';
 export * from './media';
+export * from './photoPickSlot';
 export * from './ports';
 export * from './queue';
 export * from './recordStore';

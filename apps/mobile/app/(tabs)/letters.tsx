@@ -1,14 +1,63 @@
-import type { ReactNode } from 'react';
+import { letterBoxOf, type LetterBox } from '@journal/core';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
+import { EmptyState, PillGroup, type IconName } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
 import { useWords } from '@/i18n/useWords';
 import JournalNotices from '@/screens/JournalNotices';
+import OpenedShelf from '@/screens/letterBox/OpenedShelf';
+import SealedShelf from '@/screens/letterBox/SealedShelf';
 import TabScreen from '@/screens/TabScreen';
+
+type Shelf = keyof LetterBox;
+
+const SHELVES: Shelf[] = ['sealed', 'opened', 'replies'];
+const ICONS: Record<Shelf, IconName> = {
+  sealed: 'mail-outline',
+  opened: 'mail-open-outline',
+  replies: 'chatbubbles-outline',
+};
 
 export default function LettersRoute(): ReactNode {
   const { t } = useWords();
+  const decisions = useDecisions();
+  const box = useMemo(() => letterBoxOf(decisions), [decisions]);
+  const [shelf, setShelf] = useState<Shelf>('sealed');
+  const empty = box[shelf].length === 0;
+
+  const nextStep =
+    decisions.length > 0
+      ? { label: t('letterBox.toDecisions'), onPress: () => router.push('/decisions') }
+      : { label: t('letterBox.firstDecision'), onPress: () => router.push('/decision/new') };
+
   return (
-    <TabScreen title={t('common.tabs.letters')}>
-      <JournalNotices />
+    <TabScreen title={t('common.tabs.letters')} scrolls={false}>
+      <View className="gap-2 px-4 pb-1">
+        <JournalNotices />
+        <PillGroup
+          role="tab"
+          label={t('letterBox.shelves')}
+          options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
+          selected={[shelf]}
+          onPress={setShelf}
+        />
+      </View>
+      {empty ? (
+        <ScrollView tabIndex={0}>
+          <EmptyState
+            icon={ICONS[shelf]}
+            message={t(`letterBox.empty.${shelf}`)}
+            detail={t(`letterBox.empty.${shelf}Detail`)}
+            action={nextStep}
+          />
+        </ScrollView>
+      ) : shelf === 'sealed' ? (
+        <SealedShelf entries={box.sealed} />
+      ) : (
+        <OpenedShelf key={shelf} entries={box[shelf]} />
+      )}
     </TabScreen>
   );
 }

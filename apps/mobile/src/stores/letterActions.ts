@@ -6,9 +6,10 @@ import { disk } from '@/lib/services';
 import { attemptWrite } from './attempt';
 import { dropObsoleteDrafts, getDraft } from './draftStore';
 import { changeCycle } from './journalStore';
+import { inLetterOrder } from './letterDraftActions';
 
 /** The draft's media already lies in the decision's folder, so the one write of the record is the seal. */
-export async function sealDraft(cycleId: string): Promise<Result<Decision>> {
+async function seal(cycleId: string): Promise<Result<Decision>> {
   const draft = getDraft('letter', cycleId);
   if (!draft) return refuse({ code: 'letter-empty' });
   const missing = await attemptWrite(() =>
@@ -22,6 +23,11 @@ export async function sealDraft(cycleId: string): Promise<Result<Decision>> {
   );
   if (sealed.ok) await dropObsoleteDrafts();
   return sealed;
+}
+
+/** Waits for a photo or take that is still being stored. */
+export function sealDraft(cycleId: string): Promise<Result<Decision>> {
+  return inLetterOrder(() => seal(cycleId));
 }
 
 /** The content reaches memory only after the opening has been stored. */

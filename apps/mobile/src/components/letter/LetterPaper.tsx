@@ -2,6 +2,7 @@ import { isBlank, type Day, type LetterContent } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { VoicePlayer } from '@/components/voice';
 import { useWords } from '@/i18n/useWords';
 import type { Paper } from '@/theme/skins';
 
@@ -29,7 +30,7 @@ export default function LetterPaper({
 }: LetterPaperProps): ReactNode {
   const { t, day } = useWords();
   const [enlarged, setEnlarged] = useState<number | null>(null);
-  const { text, photos } = content;
+  const { text, photos, voice } = content;
 
   return (
     <PaperSheet paper={paper}>
@@ -39,6 +40,7 @@ export default function LetterPaper({
           {text.trimEnd()}
         </SerifText>
       )}
+      {voice && <VoicePlayer decisionId={decisionId} note={voice} paper={paper} />}
       {photos.map((photo, index) => (
         <PhotoPrint
           key={photo.file}

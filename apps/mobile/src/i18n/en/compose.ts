@@ -1,1 +1,56 @@
-export default {};
+export default {
+  title: 'To your future self',
+  previewTitle: 'As you will find it',
+  yourLetter: 'Your letter',
+  counted: '{{used}} of {{limit}} characters',
+  full: 'You have used all {{limit}} characters.',
+  prompt: 'Need a prompt?',
+  anotherPrompt: 'Another prompt',
+  preview: 'Preview',
+  keepWriting: 'Keep writing',
+  seal: 'Seal',
+  prompts: {
+    greeting: 'Dear future me,',
+    wrong: 'What would prove you wrong?',
+    afraid: 'What are you afraid of, and what are you hoping for?',
+    givingUp: 'What are you giving up to do this?',
+    today: 'What do you know today that will be easy to forget?',
+    kind: 'If it goes badly, what would you want to hear?',
+  },
+  photos: {
+    add: 'Add photo',
+    upTo_one: 'One photo, without its location',
+    upTo_other: 'Up to {{count}}, without their location',
+    held: '{{held}} of {{limit}} added',
+    adding: 'Adding {{number}} of {{total}}…',
+    remove: 'Remove photo {{number}}',
+    earlier: 'Move earlier',
+    later: 'Move later',
+    missing: 'Missing',
+    notAPhoto: 'That file could not be read as a photo. Choose another one.',
+    pickFailed: 'That could not be added. Choose a photo, and check that your device has free space.',
+  },
+  voice: {
+    remove: 'Remove voice note',
+    removeTitle: 'Delete this voice note?',
+    removeDetail: 'The recording cannot be brought back. The rest of your letter stays.',
+    keep: 'Keep it',
+  },
+  confirm: {
+    title: 'Seal this letter?',
+    promise: 'It cannot be read or played until {{date}}, and it can never be changed.',
+    seal: 'Seal it',
+    notYet: 'Not yet',
+  },
+  sealed: {
+    title: 'Your letter is sealed',
+    share: 'Share card',
+  },
+  keeping: {
+    title: 'Where your letter is kept',
+    ios: "On this device. Your device's own backup carries it, still sealed, to a new one with its photos and voice. Without a backup or cloud sync, deleting the app deletes it.",
+    android:
+      "On this phone. Android's cloud backup carries its words, still sealed, but not photos or voice: those need a phone-to-phone transfer or cloud sync. Deleting the app deletes it from this phone.",
+    web: "In this browser only. Another browser or a new phone will not have it, and clearing this site's data deletes it.",
+  },
+};

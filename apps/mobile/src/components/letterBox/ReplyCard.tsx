@@ -1,0 +1,45 @@
+import type { ReplyEntry } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card, Icon, Text, Touchable } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import type { Paper } from '@/theme/skins';
+
+import LetterExcerpt from './LetterExcerpt';
+
+interface ReplyCardProps {
+  entry: ReplyEntry;
+  paper: Paper;
+  onRead: () => void;
+  onOpenDecision: () => void;
+}
+
+/** The letter and its lesson, laid out like a correspondence. */
+export default function ReplyCard({
+  entry: { decision, letter, review },
+  paper,
+  onRead,
+  onOpenDecision,
+}: ReplyCardProps): ReactNode {
+  const { t, day } = useWords();
+  return (
+    <Card>
+      <Touchable onPress={onOpenDecision} className="-my-2 min-h-11 flex-row items-center gap-2">
+        <Text variant="strong" numberOfLines={2} className="flex-1">
+          {decision.title}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="hint" />
+      </Touchable>
+      <View className="mr-6">
+        <LetterExcerpt letter={letter} paper={paper} onPress={onRead} />
+      </View>
+      <View className="ml-6 gap-1 rounded-hero rounded-br-[3px] bg-action-tint px-4 py-3">
+        <Text variant="caption" className="text-action">
+          {t('letterBox.youReplied', { date: day(review.reviewedOn) })}
+        </Text>
+        <Text>{review.lesson}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export { default as OpenedCard } from './OpenedCard';
+export { default as ReplyCard } from './ReplyCard';
+export { default as SealedTile } from './SealedTile';

@@ -1,0 +1,3 @@
+export function discardPhoto(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

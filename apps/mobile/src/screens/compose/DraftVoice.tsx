@@ -1,0 +1,74 @@
+import type { CycleEntry, Result } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton, Sheet, Text } from '@/components/ui';
+import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
+import { useLetterDraft } from '@/hooks/useLetterDraft';
+import { useLimits } from '@/hooks/usePlan';
+import { useWords } from '@/i18n/useWords';
+import { removeDraftVoice, setDraftVoice } from '@/stores/letterDraftActions';
+import type { Paper } from '@/theme/skins';
+
+interface DraftVoiceProps extends CycleEntry {
+  paper: Paper;
+  onOutcome: (outcome: Result<void>) => void;
+  onProblem: (message: string) => void;
+  onRecordingChange: (recording: boolean) => void;
+}
+
+export default function DraftVoice({
+  decision,
+  cycle,
+  paper,
+  onOutcome,
+  onProblem,
+  onRecordingChange,
+}: DraftVoiceProps): ReactNode {
+  const { t } = useWords();
+  const { voiceSeconds } = useLimits();
+  const note = useLetterDraft(cycle.id, 'voice');
+  const [removing, setRemoving] = useState(false);
+
+  const handleTake = (take: VoiceTake): Promise<void> => setDraftVoice(cycle.id, take).then(onOutcome);
+
+  function handleRemove(): void {
+    setRemoving(false);
+    void removeDraftVoice(cycle.id).then(onOutcome);
+  }
+
+  return (
+    <>
+      <VoiceRecorder
+        paper={paper}
+        limitSeconds={voiceSeconds}
+        hasNote={note !== null}
+        onTake={handleTake}
+        onProblem={onProblem}
+        onRecordingChange={onRecordingChange}
+      />
+      {note && (
+        <View className="flex-row items-center gap-1 pr-2.5">
+          <View className="flex-1">
+            <VoicePlayer decisionId={decision.id} note={note} paper={paper} />
+          </View>
+          <IconButton
+            icon="trash-outline"
+            size={22}
+            label={t('compose.voice.remove')}
+            onPress={() => setRemoving(true)}
+          />
+        </View>
+      )}
+      <Sheet
+        visible={removing}
+        title={t('compose.voice.removeTitle')}
+        onClose={() => setRemoving(false)}
+        primary={{ label: t('common.delete'), variant: 'danger', onPress: handleRemove }}
+        secondary={{ label: t('compose.voice.keep'), onPress: () => setRemoving(false) }}
+      >
+        <Text>{t('compose.voice.removeDetail')}</Text>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { daysBetween, type CycleEntry } from '@journal/core';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { Envelope } from '@/components/envelope';
+import { SerifText } from '@/components/letter';
+import { Appear, Button, Card, Icon, Screen, Text } from '@/components/ui';
+import { useSettings } from '@/hooks/useSettings';
+import { useSkin } from '@/hooks/useSkin';
+import { useToday } from '@/hooks/useToday';
+import { useWords } from '@/i18n/useWords';
+import { markNoticeSeen } from '@/stores/settingsStore';
+import { usePalette } from '@/theme';
+
+const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
+
+/** What follows the wax: the envelope, its day and, the first time, where the letter is kept. */
+export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
+  const { t, day } = useWords();
+  const skin = useSkin();
+  const today = useToday();
+  const { ink } = usePalette();
+  const { seenNotices } = useSettings();
+  const [first] = useState(!seenNotices.includes('letter-keeping'));
+
+  useEffect(() => {
+    if (first) void markNoticeSeen('letter-keeping');
+  }, [first]);
+
+  const footer = (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('compose.sealed.share')}
+        onPress={() => router.push(`/cycle/${cycle.id}/share`)}
+        className="max-w-full grow"
+      />
+      <Button
+        label={t('common.done')}
+        onPress={() => router.dismissTo(`/decision/${decision.id}`)}
+        className="max-w-full grow-[4]"
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={t('compose.sealed.title')} footer={footer}>
+      <Appear rise={0} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 28 }}>
+        <Envelope skin={skin} width={272} />
+        <View className="max-w-full gap-1">
+          <SerifText color={ink} className="text-center text-2xl">
+            {t('common.opensOn', { date: day(cycle.dueDate) })}
+          </SerifText>
+          <Text variant="meta" className="text-center">
+            {t('common.daysLeft', { count: Math.max(0, daysBetween(today, cycle.dueDate)) })}
+          </Text>
+        </View>
+      </Appear>
+      {first && (
+        <Card className="flex-row">
+          <Icon name="shield-checkmark-outline" color="action" />
+          <View className="flex-1 gap-1">
+            <Text variant="label" level={2}>
+              {t('compose.keeping.title')}
+            </Text>
+            <Text variant="meta">{t(`compose.keeping.${KEEPING}`)}</Text>
+          </View>
+        </Card>
+      )}
+    </Screen>
+  );
+}
