@@ -15,6 +15,8 @@ import { useDraftStore } from '@/stores/draftStore';
 import { saveReview } from '@/stores/reviewActions';
 import { useScheme } from '@/theme';
 
+import { useReviewLetter } from './useReviewLetter';
+
 interface ReviewFormScreenProps {
   entry: CycleEntry;
   title: string;
@@ -43,6 +45,7 @@ export default function ReviewFormScreen({
   const age = Math.max(daysBetween(cycle.startDate, useToday()), 0);
   const draftUnsaved = useDraftStore((state) => state.unsaved);
   const { draft, answer, reveal } = useReviewDraft(entry);
+  const letter = useReviewLetter(entry);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [busy, run] = useBusy();
   const outcomeInput = useRef<HostInstance>(null);
@@ -92,13 +95,14 @@ export default function ReviewFormScreen({
   );
 
   return (
-    <Screen title={title} onBack={onBack} footer={footer}>
+    <Screen title={title} onBack={onBack} footer={footer} trailing={letter.shortcut}>
       {progress}
       <DecisionHeading
         title={decision.title}
         meta={t('review.begun', { date: words.day(cycle.startDate), days: t('common.days', { count: age }) })}
         detail={option && t('review.chose', { option })}
       />
+      {letter.card}
       <TextField
         ref={outcomeInput}
         multiline

@@ -1,18 +1,21 @@
 import type { ReviewedEntry } from '@journal/core';
 import { router } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ThenAndNow } from '@/components/mirror';
 import { DecisionHeading, SavedMark } from '@/components/review';
 import { Appear, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/assistive';
 import { useScheme } from '@/theme';
 
+import AddCycleSheet from './AddCycleSheet';
 import { goBack } from './navigation';
+import { useReviewLetter } from './useReviewLetter';
 
 interface ReviewSavedScreenProps {
   entry: ReviewedEntry;
@@ -29,6 +32,11 @@ export default function ReviewSavedScreen({
   const { decision, cycle, review } = entry;
   const paper = useSkin().paper[useScheme()];
   const emotions = useLabels('emotion');
+  const letter = useReviewLetter(entry);
+  // Basic is offered nothing here: this is no moment to sell.
+  const offersCycle = decision.cycles.length < useLimits().cyclesPerDecision;
+  const [addingCycle, setAddingCycle] = useState(false);
+  const showDecision = (): void => router.dismissTo(`/decision/${decision.id}`);
 
   useEffect(() => {
     if (justSaved) announce(t('review.saved.headline'));
@@ -60,14 +68,29 @@ export default function ReviewSavedScreen({
       <Appear rise={justSaved ? 24 : 0} delay={justSaved ? 120 : 0}>
         <ThenAndNow entry={entry} paper={paper} emotions={emotions} />
       </Appear>
+      {letter.card}
       <MenuGroup>
+        {offersCycle && (
+          <MenuRow
+            icon="repeat-outline"
+            tone="action"
+            label={t('review.saved.another')}
+            detail={t('review.saved.anotherHint')}
+            onPress={() => setAddingCycle(true)}
+          />
+        )}
         <MenuRow icon="create-outline" label={t('review.saved.correct')} onPress={onCorrect} />
-        <MenuRow
-          icon="document-text-outline"
-          label={t('review.saved.decision')}
-          onPress={() => router.dismissTo(`/decision/${decision.id}`)}
-        />
+        <MenuRow icon="document-text-outline" label={t('review.saved.decision')} onPress={showDecision} />
       </MenuGroup>
+      <AddCycleSheet
+        decisionId={decision.id}
+        visible={addingCycle}
+        onClose={() => setAddingCycle(false)}
+        onAdded={() => {
+          setAddingCycle(false);
+          showDecision();
+        }}
+      />
     </Screen>
   );
 }

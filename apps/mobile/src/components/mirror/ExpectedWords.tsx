@@ -2,6 +2,7 @@ import { isBlank } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
+import { useLetterFont } from '@/hooks/useLetterFont';
 import { useWords } from '@/i18n/useWords';
 import type { Paper } from '@/theme/skins';
 
@@ -24,13 +25,14 @@ export default function ExpectedWords({
   const { t } = useWords();
   const blank = isBlank(outcome);
   const words = blank ? t('review.expected.none') : outcome;
+  const fontFamily = useLetterFont(words);
 
   return (
     <>
       <Text
         numberOfLines={lines}
-        className={large ? 'text-xl' : 'text-base'}
-        style={{ color: blank ? paper.faded : paper.ink }}
+        className={large ? 'text-xl leading-[1.875rem]' : 'text-[1.0625rem] leading-[1.5rem]'}
+        style={{ color: blank ? paper.faded : paper.ink, fontFamily }}
       >
         {words}
       </Text>

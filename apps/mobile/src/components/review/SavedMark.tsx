@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Appear, IconDisc, Text } from '@/components/ui';
+import { Appear, IconDisc, Text, type IconName } from '@/components/ui';
 
 interface SavedMarkProps {
+  icon?: IconName;
   headline: string;
   detail: string;
 }
 
 /** A quiet success: the news in a review is not always good. */
-export default function SavedMark({ headline, detail }: SavedMarkProps): ReactNode {
+export default function SavedMark({ icon = 'checkmark', headline, detail }: SavedMarkProps): ReactNode {
   return (
     <View className="items-center gap-3">
       <Appear springs>
-        <IconDisc icon="checkmark" tone="action" />
+        <IconDisc icon={icon} tone="action" />
       </Appear>
       <View className="max-w-full gap-0.5">
         <Text variant="title" level={2} className="text-center">

@@ -1,5 +1,6 @@
 export { default as DecisionHeading } from './DecisionHeading';
 export { default as EmotionChoice } from './EmotionChoice';
 export { default as ExpectationReveal } from './ExpectationReveal';
+export { default as LetterCard } from './LetterCard';
 export { default as ResultQuestions } from './ResultQuestions';
 export { default as SavedMark } from './SavedMark';

@@ -1,0 +1,59 @@
+import type { CycleEntry, Day, LetterContent } from '@journal/core';
+import type { ReactNode } from 'react';
+
+import { LetterPaper } from '@/components/letter';
+import { LetterCard } from '@/components/review';
+import { Sheet, Text } from '@/components/ui';
+import { useCaptureBlock } from '@/hooks/useCaptureBlock';
+import { useSkin } from '@/hooks/useSkin';
+import { useWords } from '@/i18n/useWords';
+import { useScheme } from '@/theme';
+
+interface ReadableLetters {
+  opened?: { content: LetterContent; sealedOn: Day };
+  /** A draft that was never sealed. */
+  unsealed?: LetterContent;
+}
+
+interface ReviewLetterProps extends ReadableLetters {
+  entry: CycleEntry;
+  reading: boolean;
+  onRead: () => void;
+  onClose: () => void;
+}
+
+export default function ReviewLetter({
+  entry: { decision, cycle },
+  opened,
+  unsealed,
+  reading,
+  onRead,
+  onClose,
+}: ReviewLetterProps): ReactNode {
+  const { t, day } = useWords();
+  const skin = useSkin();
+  const paper = skin.paper[useScheme()];
+  // Held before the sheet shows: on Android a sheet copies the block from the screen only as it opens.
+  useCaptureBlock();
+  const stationery = { decisionId: decision.id, dueDate: cycle.dueDate, paper };
+
+  return (
+    <>
+      <LetterCard
+        title={opened ? t('review.letter.of', { date: day(opened.sealedOn) }) : t('review.letter.unsealed')}
+        detail={t(opened ? 'review.letter.again' : 'review.letter.unsealedHint')}
+        skin={skin}
+        onPress={onRead}
+      />
+      <Sheet visible={reading} title={t('review.letter.title')} onClose={onClose}>
+        {opened && <LetterPaper {...stationery} content={opened.content} sealedOn={opened.sealedOn} />}
+        {unsealed && (
+          <>
+            <Text variant="meta">{t('review.letter.unsealed')}</Text>
+            <LetterPaper {...stationery} content={unsealed} sealedOn={cycle.startDate} />
+          </>
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { isEmptyLetter, type CycleEntry } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { IconButton } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { selectDraft, useDraftStore } from '@/stores/draftStore';
+
+import ReviewLetter from './ReviewLetter';
+
+interface WaysToLetter {
+  /** For the page. It brings the sheet with it. */
+  card?: ReactNode;
+  /** For the header, where it stays in reach however far the page has scrolled. */
+  shortcut?: ReactNode;
+}
+
+/** Keeps a cycle's letter one tap away. Where there is none, there is nothing to draw. */
+export function useReviewLetter(entry: CycleEntry): WaysToLetter {
+  const { t } = useWords();
+  const [reading, setReading] = useState(false);
+  const { id, letter } = entry.cycle;
+  const drafted = useDraftStore((state) => selectDraft(state, 'letter', id)?.content);
+  const opened = letter?.state === 'opened' ? letter : undefined;
+  const unsealed = drafted && !isEmptyLetter(drafted) ? drafted : undefined;
+  if (!opened && !unsealed) return {};
+
+  function handleRead(): void {
+    Keyboard.dismiss();
+    setReading(true);
+  }
+
+  return {
+    card: (
+      <ReviewLetter
+        entry={entry}
+        opened={opened}
+        unsealed={unsealed}
+        reading={reading}
+        onRead={handleRead}
+        onClose={() => setReading(false)}
+      />
+    ),
+    shortcut: (
+      <IconButton
+        icon="mail-open-outline"
+        color="accent"
+        label={t('review.letter.title')}
+        onPress={handleRead}
+      />
+    ),
+  };
+}

@@ -1,0 +1,76 @@
+import { BLANK_LETTER } from '@journal/core';
+import { buildDecision } from '@journal/core/testing';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { getDraft, saveDraft } from '@/stores/draftStore';
+
+import { decisions } from '../support/app';
+import { disk } from '../support/fakeServices';
+import { openApp } from '../support/openApp';
+
+const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+const writeOutcome = (text) => fireEvent.changeText(screen.getByLabelText('Actual outcome'), text);
+const savedReview = () => decisions()[0].cycles[0].review;
+
+async function openReview(story = {}) {
+  const decision = buildDecision({
+    on: '2026-12-07',
+    expectedOutcome: 'We settle in',
+    confidence: 5,
+    ...story,
+  });
+  await openApp(`/cycle/${decision.cycles[0].id}/review`, { decisions: [decision] });
+  return { decisionId: decision.id, cycleId: decision.cycles[0].id };
+}
+
+test('the review asks what is remembered before it shows what was expected', async () => {
+  await openReview();
+  await writeOutcome('Still in boxes');
+  await press('radio', 'Remembered confidence 3');
+  expect(screen.queryByText('We settle in')).toBeNull();
+
+  await press('radio', 'Satisfaction 2');
+  expect(screen.getByText('We settle in')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Remembered confidence 3' })).toBeNull();
+
+  await press('radio', 'Yes');
+  await press('button', 'Save review');
+  expect(await screen.findByText(/A sound decision that turned out badly/)).toBeOnTheScreen();
+  expect(savedReview()).toMatchObject({ rememberedConfidence: 3, satisfaction: 2, regret: null });
+  expect(screen.queryByRole('button', { name: 'Look again later' })).toBeNull();
+});
+
+test('a full disk at Save review keeps the words, and a retry saves one review', async () => {
+  const { cycleId } = await openReview();
+  await writeOutcome('Still in boxes');
+  disk.failWritesAfter(0);
+  await press('button', 'Save review');
+  expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Still in boxes')).toBeOnTheScreen();
+  expect(screen.queryByText('Review saved')).toBeNull();
+  expect(savedReview()).toBeNull();
+
+  disk.heal();
+  await press('button', 'Save review');
+  expect(await screen.findByText('Review saved')).toBeOnTheScreen();
+  expect(Object.values(savedReview().revision)).toEqual([1]);
+  expect(getDraft('review', cycleId)).toBeUndefined();
+});
+
+test('a letter that was never sealed is shown at the review, and outlasts it', async () => {
+  const ids = await openReview();
+  const content = { ...BLANK_LETTER, text: 'I never sent this.' };
+  await act(() => saveDraft({ kind: 'letter', ...ids, letterId: 'unsent', content }));
+  await writeOutcome('Still in boxes');
+  await press('button', 'Save review');
+  await screen.findByText('Review saved');
+
+  await press('button', /A letter you never sealed/);
+  expect(await screen.findByText('I never sent this.')).toBeOnTheScreen();
+});
+
+test('a link to the review before its day is refused', async () => {
+  await openReview({ on: '2027-01-06' });
+  expect(screen.getByText('Opens on 5 Feb 2027')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Actual outcome')).toBeNull();
+});
