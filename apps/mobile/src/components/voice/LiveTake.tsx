@@ -40,9 +40,8 @@ export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTa
         levelsFor={(bars) =>
           Array.from({ length: bars }, (_, bar) => levels[levels.length - bars + bar] ?? 0)
         }
-        litShare={() => 1}
-        color={paper.accent}
-        restColor={paper.faded}
+        isHeard={(bar, bars) => bar >= bars - levels.length}
+        paper={paper}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text role="timer" variant="label" style={{ color: paper.ink, fontVariant: ['tabular-nums'] }}>

@@ -14,8 +14,6 @@ import DragArea from './DragArea';
 const SIZE = 48;
 const LOCK_DISTANCE = 64;
 const CANCEL_DISTANCE = 104;
-/** A browser follows every release with a click, which must not count as a keyboard's. */
-const ECHO_MS = 250;
 const DISC = { width: SIZE, height: SIZE, borderRadius: SIZE / 2 };
 
 interface RecordButtonProps {
@@ -28,27 +26,27 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
   const { t } = useWords();
   const reduced = useReducedMotion();
   const [offset] = useState(() => new Animated.ValueXY());
-  const touch = useRef({ sliding: false, endedAt: -Infinity });
+  const sliding = useRef(false);
   const { phase, progress } = recording;
   const held = phase === 'held';
   const locked = phase === 'locked';
   const level = (held || locked) && !reduced ? (progress?.levels.at(-1) ?? 0) / LOUDEST : 0;
 
   function begin(): void {
-    touch.current.sliding = phase === 'idle';
+    sliding.current = phase === 'idle';
     haptic('medium');
     if (locked) recording.stop();
     else recording.start('held');
   }
 
   function endSlide(action: () => void): void {
-    touch.current.sliding = false;
+    sliding.current = false;
     offset.setValue({ x: 0, y: 0 });
     action();
   }
 
   function move(dx: number, dy: number): void {
-    if (!touch.current.sliding) return;
+    if (!sliding.current) return;
     if (dy > -LOCK_DISTANCE && dx > -CANCEL_DISTANCE) {
       offset.setValue(dx < dy ? { x: Math.min(0, dx), y: 0 } : { x: 0, y: Math.min(0, dy) });
       return;
@@ -57,13 +55,7 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
     endSlide(dy <= -LOCK_DISTANCE ? recording.lock : recording.cancel);
   }
 
-  function end(): void {
-    touch.current.endedAt = performance.now();
-    endSlide(recording.release);
-  }
-
   function toggle(): void {
-    if (performance.now() - touch.current.endedAt < ECHO_MS) return;
     if (phase === 'idle') recording.start('locked');
     else recording.stop();
   }
@@ -76,7 +68,8 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
       aria-label={t(locked ? 'voice.stop' : 'voice.hold')}
       accessibilityHint={locked ? undefined : t('voice.withoutHolding')}
       onAccessibilityTap={toggle}
-      onClick={toggle}
+      // A browser also clicks after every release, but on the area inside.
+      onClick={({ target, currentTarget }) => target === currentTarget && toggle()}
       className="rounded-full"
     >
       {held && (
@@ -96,7 +89,7 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
           </View>
         </Appear>
       )}
-      <DragArea onBegin={begin} onMove={move} onEnd={end}>
+      <DragArea onBegin={begin} onMove={move} onEnd={() => endSlide(recording.release)}>
         <Animated.View style={{ transform: [...offset.getTranslateTransform(), { scale: held ? 1.18 : 1 }] }}>
           <View
             className="absolute"

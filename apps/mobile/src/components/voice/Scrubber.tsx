@@ -85,9 +85,8 @@ export default function Scrubber({ note, paper, playback }: ScrubberProps): Reac
           <Waveform
             height={34}
             levelsFor={(bars) => resampleLevels(note.waveform, bars)}
-            litShare={() => position / note.seconds}
-            color={paper.accent}
-            restColor={paper.faded}
+            isHeard={(bar, bars) => (bar + 0.5) / bars < position / note.seconds}
+            paper={paper}
           />
         </View>
       </DragArea>
