@@ -33,6 +33,7 @@ function Routes(): ReactNode {
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="cycle/[id]/share" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
     </ThemeProvider>
   );

@@ -23,6 +23,7 @@ export * from './reviewDrafts';
 export * from './reviews';
 export * from './search';
 export * from './settings';
+export * from './shareCard';
 export * from './text';
 export * from './timeline';
 export * from './todayGroups';

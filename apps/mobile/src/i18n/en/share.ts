@@ -1,1 +1,21 @@
-export default {};
+export default {
+  title: 'Share card',
+  action: 'Share',
+  showBody: 'Show body',
+  showPhotos: 'Show photos',
+  noBody: 'Nothing to add to the title',
+  noPhotos: 'Only from an opened letter',
+  staysSealed: 'Nothing inside a sealed letter goes on a card.',
+  failed: 'Could not make the picture. Your device may be out of space; free some and try again.',
+  letter: 'From my letter',
+  photo: 'Photo {{number}}',
+  decided: { headline: 'A decision to look back on', from: 'Decided', to: 'Review day' },
+  sealed: { headline: 'A letter to my future self', from: 'Sealed', to: 'Opens' },
+  opened: { headline: 'A letter from my past self', from: 'Sealed', to: 'Opened' },
+  reviewed: {
+    headline_one: 'Looking back after {{count}} day',
+    headline_other: 'Looking back after {{count}} days',
+    from: 'Decided',
+    to: 'Reviewed',
+  },
+};

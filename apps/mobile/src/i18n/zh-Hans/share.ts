@@ -1,4 +1,19 @@
 import type en from '../en/share';
 import type { Translation } from '../translation';
 
-export default {} satisfies Translation<typeof en>;
+export default {
+  title: '分享卡片',
+  action: '分享',
+  showBody: '显示正文',
+  showPhotos: '显示照片',
+  noBody: '除标题外没有可显示的内容',
+  noPhotos: '仅限已开启的信中的照片',
+  staysSealed: '封存的信件内容不会出现在卡片上。',
+  failed: '无法生成图片。设备空间可能不足，请清理后重试。',
+  letter: '当时的信',
+  photo: '照片 {{number}}',
+  decided: { headline: '一个留待复盘的决定', from: '决定于', to: '复盘日' },
+  sealed: { headline: '写给未来自己的信', from: '封存于', to: '开启日' },
+  opened: { headline: '来自过去自己的信', from: '封存于', to: '开启于' },
+  reviewed: { headline: '{{count}} 天后，回头看', from: '决定于', to: '复盘于' },
+} satisfies Translation<typeof en>;

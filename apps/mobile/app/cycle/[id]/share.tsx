@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useCycle } from '@/hooks/useJournal';
+import { useWords } from '@/i18n/useWords';
+import RefusedScreen from '@/screens/RefusedScreen';
+import ShareCardScreen from '@/screens/ShareCardScreen';
+
+export default function ShareRoute(): ReactNode {
+  const { t } = useWords();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entry = useCycle(id);
+  if (!entry) return <RefusedScreen title={t('share.title')} refusal={{ code: 'not-found' }} />;
+  return <ShareCardScreen key={id} entry={entry} />;
+}

@@ -1,0 +1,85 @@
+import { daysBetween, fitsIn, type ShareCard } from '@journal/core';
+import type { ReactNode, Ref } from 'react';
+import { View, type HostInstance } from 'react-native';
+
+import { Envelope } from '@/components/envelope';
+import { useWords } from '@/i18n/useWords';
+import { useScheme } from '@/theme';
+import type { Skin } from '@/theme/skins';
+
+import CardDates from './CardDates';
+import CardFrame from './CardFrame';
+import CardPhoto from './CardPhoto';
+import CardText from './CardText';
+
+const SHORT_TITLE = 40;
+
+/** Four photos make a square; others fill rows of up to three. */
+const columnsFor = (photos: number): number => (photos === 4 ? 2 : Math.min(photos, 3));
+
+interface CycleCardProps {
+  ref: Ref<HostInstance>;
+  decisionId: string;
+  card: ShareCard;
+  skin: Skin;
+  onPhotoSettled(file: string): void;
+}
+
+export default function CycleCard({
+  ref,
+  decisionId,
+  card,
+  skin,
+  onPhotoSettled,
+}: CycleCardProps): ReactNode {
+  const { t } = useWords();
+  const paper = skin.paper[useScheme()];
+  const { occasion, passages, photos } = card;
+
+  return (
+    <CardFrame ref={ref} paper={paper}>
+      {card.envelope && (
+        <View className="items-center">
+          <Envelope
+            skin={skin}
+            width={card.envelope === 'sealed' ? 176 : 120}
+            opened={card.envelope === 'opened'}
+          />
+        </View>
+      )}
+      <View style={{ gap: 8 }}>
+        <CardText kind="label" paper={paper} tone="accent" centred>
+          {t(`share.${occasion}.headline`, { count: daysBetween(card.from, card.to) })}
+        </CardText>
+        <CardText kind={fitsIn(card.title, SHORT_TITLE) ? 'title' : 'longTitle'} paper={paper} centred>
+          {card.title}
+        </CardText>
+      </View>
+      <CardDates card={card} paper={paper} />
+      {photos.length > 0 && (
+        <View className="flex-row flex-wrap justify-center" style={{ margin: -2 }}>
+          {photos.map((photo, index) => (
+            <CardPhoto
+              key={photo.file}
+              decisionId={decisionId}
+              photo={photo}
+              label={t('share.photo', { number: index + 1 })}
+              columns={columnsFor(photos.length)}
+              onSettled={onPhotoSettled}
+            />
+          ))}
+        </View>
+      )}
+      {passages.map(({ kind, text }) => (
+        <View key={kind} style={{ gap: 2 }}>
+          <CardText kind="label" paper={paper} tone="faded">
+            {t(kind === 'letter' ? 'share.letter' : `common.fields.${kind}`)}
+          </CardText>
+          <CardText kind="passage" paper={paper}>
+            {text}
+          </CardText>
+        </View>
+      ))}
+    </CardFrame>
+  );
+}

@@ -1,0 +1,4 @@
+export { default as CardFrame } from './CardFrame';
+export { default as CardText } from './CardText';
+export { default as CycleCard } from './CycleCard';
+export { default as SheetPage } from './SheetPage';
