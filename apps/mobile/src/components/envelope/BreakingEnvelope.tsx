@@ -7,7 +7,6 @@ import type { Skin } from '@/theme/skins';
 
 import { through, type Marks } from './choreography';
 import HoldRing from './HoldRing';
-import Inscription from './Inscription';
 import MovingEnvelope from './MovingEnvelope';
 import SealLayer from './SealLayer';
 import SealPulse from './SealPulse';
@@ -80,7 +79,7 @@ function BreakingEnvelope({
         skin={skin}
         marks={marks}
         progress={progress}
-        onPocket={<Inscription text={inscription} color={skin.envelope.ink} unit={unit} />}
+        inscription={inscription}
         onFlap={
           <SealLayer unit={unit} motion={upper}>
             <WaxSeal seal={seal} fine half="upper" />

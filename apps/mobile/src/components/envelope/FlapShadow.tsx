@@ -17,6 +17,7 @@ export default function FlapShadow({ look, fine }: PartProps): ReactNode {
         </ClipPath>
       </Defs>
       <G clipPath={url('body')}>
+        <Path d={FLAP_EDGES[look.flap]} fill={look.shade} fillOpacity={0.2} />
         <SoftShadow
           shape={FLAP_EDGES[look.flap]}
           color={look.shade}

@@ -6,11 +6,13 @@ import { useLetterFont } from '@/hooks/useLetterFont';
 interface InscriptionProps {
   text: string;
   color: string;
-  unit: number;
+  size: number;
+  /** How far the line's middle is from the top of its parent. */
+  middle: number;
 }
 
-/** A line under the seal. It is part of the picture, so it keeps the picture's scale. */
-export default function Inscription({ text, color, unit }: InscriptionProps): ReactNode {
+/** A line written on the paper. It is part of the picture, so it keeps the picture's scale. */
+export default function Inscription({ text, color, size, middle }: InscriptionProps): ReactNode {
   const fontFamily = useLetterFont(text);
   return (
     <Text
@@ -18,12 +20,12 @@ export default function Inscription({ text, color, unit }: InscriptionProps): Re
       numberOfLines={1}
       className="absolute inset-x-0 text-center"
       style={{
-        top: 170 * unit,
+        top: middle - 0.75 * size,
         fontFamily,
         color,
-        fontSize: 12 * unit,
-        lineHeight: 18 * unit,
-        letterSpacing: 1.2 * unit,
+        fontSize: size,
+        lineHeight: 1.5 * size,
+        letterSpacing: 0.08 * size,
       }}
     >
       {text}

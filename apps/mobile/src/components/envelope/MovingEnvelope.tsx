@@ -13,6 +13,7 @@ import FlapInside from './FlapInside';
 import FlapOutside from './FlapOutside';
 import FlapShadow from './FlapShadow';
 import FoldedSheet from './FoldedSheet';
+import Inscription from './Inscription';
 import Leaf from './Leaf';
 import { FLAP_EDGES, FLAP_LENGTH, HEIGHT, WIDTH } from './shapes';
 
@@ -22,8 +23,9 @@ interface MovingEnvelopeProps {
   /** From 0, closed, to 1, where only the flat sheet is left. */
   progress: SharedValue<number>;
   written?: boolean;
-  /** These ride on the pocket, on the flap, and over both. */
-  onPocket?: ReactNode;
+  /** Written under the seal. */
+  inscription: string;
+  /** These ride on the flap, and over the whole envelope. */
   onFlap?: ReactNode;
   children?: ReactNode;
 }
@@ -34,7 +36,7 @@ export default function MovingEnvelope({
   marks,
   progress,
   written = false,
-  onPocket,
+  inscription,
   onFlap,
   children,
 }: MovingEnvelopeProps): ReactNode {
@@ -44,10 +46,17 @@ export default function MovingEnvelope({
   const paper = skin.paper[useScheme()];
 
   const sinking = useAnimatedStyle(() => ({
-    opacity: 1 - through(progress.get(), [0.56, BEATS.leave[1]]),
+    opacity: 1 - through(progress.get(), [0.62, BEATS.leave[1]]),
     transform: [{ translateY: envelopeDrop(progress.get(), height) }],
   }));
-  const lifting = useAnimatedStyle(() => ({ opacity: 1 - through(progress.get(), [0, 0.11]) }));
+  // The flap's shadow shortens towards the hinge, a little behind the flap.
+  const lifting = useAnimatedStyle(() => {
+    const length = Math.max(0.01, Math.cos(0.8 * Math.PI * through(progress.get(), BEATS.flap)));
+    return {
+      opacity: 1 - through(progress.get(), [0.08, 0.18]),
+      transform: [{ translateY: (height * (length - 1)) / 2 }, { scaleY: length }],
+    };
+  });
 
   const drawing = (content: ReactNode, top = 0, units = HEIGHT): ReactNode => (
     <View className="absolute">
@@ -66,7 +75,7 @@ export default function MovingEnvelope({
         <View
           className="absolute inset-0 rounded"
           style={{
-            boxShadow: `0 ${20 * unit}px ${36 * unit}px ${-8 * unit}px rgba(10, 6, 2, 0.45), 0 2px 5px rgba(10, 6, 2, 0.25)`,
+            boxShadow: `0 ${20 * unit}px ${36 * unit}px ${-8 * unit}px rgba(10, 6, 2, 0.4), 0 2px 5px rgba(10, 6, 2, 0.2)`,
           }}
         />
         {drawing(<EnvelopeBack {...part} />)}
@@ -86,7 +95,7 @@ export default function MovingEnvelope({
         <Animated.View style={[StyleSheet.absoluteFill, lifting]}>
           {drawing(<FlapShadow {...part} />)}
         </Animated.View>
-        {onPocket}
+        <Inscription text={inscription} color={skin.envelope.ink} size={12 * unit} middle={179 * unit} />
         <Leaf
           {...flap}
           face="outside"

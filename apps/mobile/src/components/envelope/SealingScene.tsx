@@ -16,7 +16,6 @@ import { haptic } from '@/lib/haptics';
 import type { Skin } from '@/theme/skins';
 
 import { envelopeIn, through, type Marks } from './choreography';
-import Inscription from './Inscription';
 import MovingEnvelope from './MovingEnvelope';
 import SealLayer from './SealLayer';
 import { WIDTH } from './shapes';
@@ -97,13 +96,7 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
     >
       <Animated.View style={[StyleSheet.absoluteFill, giving]}>
         {marks && (
-          <MovingEnvelope
-            skin={skin}
-            marks={marks}
-            progress={progress}
-            written
-            onPocket={<Inscription text={day(dueDate)} color={skin.envelope.ink} unit={unit} />}
-          >
+          <MovingEnvelope skin={skin} marks={marks} progress={progress} written inscription={day(dueDate)}>
             <SealLayer unit={unit} motion={pressing}>
               <WaxSeal seal={skin.seal} fine />
             </SealLayer>

@@ -10,8 +10,11 @@ const PARTS = {
   top: { above: 0, shade: [0, 0.07], lines: [0, 28, 0, 72, 68] },
   middle: { above: 1, shade: [0.02, 0.06], lines: [70, 72, 46, 71, 67] },
   bottom: { above: 2, shade: [0.015, 0.03], lines: [72, 38, 0, 22, 0] },
-  back: { above: 0, shade: [0, 0.09], lines: [] },
+  cover: { above: null, shade: [0, 0.1], lines: [] },
+  tuck: { above: null, shade: [0.16, 0.05], lines: [] },
 };
+
+export const SHADE = '#3d2405';
 
 /** Where the letter's printed border runs. */
 const MARGIN = 9.5;
@@ -44,14 +47,14 @@ export default function SheetPanel({
     <Svg width={width} height={height}>
       <Defs>
         <LinearGradient id={id('crease')} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor="#2b1a05" stopOpacity={shade[0]} />
-          <Stop offset="0.4" stopColor="#2b1a05" stopOpacity={0.01} />
-          <Stop offset="1" stopColor="#2b1a05" stopOpacity={shade[1]} />
+          <Stop offset="0" stopColor={SHADE} stopOpacity={shade[0]} />
+          <Stop offset="0.4" stopColor={SHADE} stopOpacity={0.01} />
+          <Stop offset="1" stopColor={SHADE} stopOpacity={shade[1]} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={paper.sheet} />
       <Rect width={width} height={height} fill={url('crease')} stroke={paper.line} strokeWidth={1.5} />
-      {part !== 'back' && (
+      {above !== null && (
         <Rect
           x={MARGIN}
           y={MARGIN - above * height}
@@ -59,6 +62,15 @@ export default function SheetPanel({
           height={3 * height - 2 * MARGIN}
           fill="none"
           stroke={paper.line}
+        />
+      )}
+      {part === 'cover' && (
+        <Path
+          d={`M${width / 2} ${height * 0.44}m-4 0l4-4l4 4l-4 4zm-6 0h-28m48 0h28`}
+          fill={paper.accent}
+          stroke={paper.accent}
+          strokeWidth={0.6}
+          opacity={0.6}
         />
       )}
       {written && (

@@ -73,11 +73,11 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
       <G clipPath={half && url('half')}>
         <SoftShadow
           shape={PUDDLE}
-          color="#140502"
-          spread={3.2}
-          drop={3}
+          color={dark}
+          spread={2.8}
+          drop={2.6}
           layers={fine ? 8 : 1}
-          strength={fine ? 0.6 : 0.2}
+          strength={fine ? 0.75 : 0.2}
         />
         <Path d={PUDDLE} fill={wax} />
         <G clipPath={url('puddle')} fill="none">
@@ -99,7 +99,7 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
         ))}
         {fine && relief(dark, 0.9, 0.85)}
         {relief(light, -0.5, 1)}
-        {fine && relief(wax, 0.05, 0.8)}
+        {fine && relief(wax, 0.15, 0.66)}
         {fine && (
           <G fill="none" stroke="#fff" strokeLinecap="round">
             <Path d="M-24-11A26.4 26.4 0 0 1-8-25.2" strokeWidth={2.8} strokeOpacity={0.14} />

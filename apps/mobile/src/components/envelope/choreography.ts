@@ -19,7 +19,7 @@ type Beat = readonly [from: number, to: number];
 export const BEATS = {
   flap: [0, 0.32],
   rise: [0.24, 0.58],
-  leave: [0.48, 0.76],
+  leave: [0.48, 0.8],
   upperFold: [0.62, 0.88],
   lowerFold: [0.75, 1],
 } as const satisfies Record<string, Beat>;
@@ -50,7 +50,7 @@ export function envelopeDrop(progress: number, height: number): number {
     height *
     (0.25 * through(progress, BEATS.flap) +
       0.4 * through(progress, BEATS.rise) +
-      1.1 * through(progress, BEATS.leave))
+      1.6 * through(progress, BEATS.leave))
   );
 }
 

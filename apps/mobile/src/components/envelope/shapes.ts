@@ -9,6 +9,8 @@ export const SEAL_Y = 116;
 export const SEAL_REACH = 42;
 
 export const BODY = 'M2 0H298Q300 0 300 2V200Q300 204 296 204H4Q0 204 0 200V2Q0 0 2 0Z';
+/** The pocket's mouth, with a little to spare. */
+export const MOUTH = 'M0 0H300V5L168 96L150 101L132 96L0 5Z';
 export const SIDE_FOLDS =
   'M0 2L14 14L132 92Q140 97 150 97Q160 97 168 92L286 14L300 2V200Q300 204 296 204H4Q0 204 0 200Z';
 export const BOTTOM_FOLD =
@@ -63,11 +65,12 @@ export function stripeBars(parity: number): string {
 export const PUDDLE = `M${Array.from({ length: 90 }, (_, step) => {
   const angle = (step / 90) * 2 * Math.PI;
   const radius =
-    30.5 +
-    1.1 * Math.sin(2 * angle + 0.4) +
-    1.2 * Math.sin(3 * angle + 2.2) +
-    1.05 * Math.sin(5 * angle + 0.6) +
-    0.55 * Math.sin(8 * angle + 1);
+    31 +
+    0.8 * Math.sin(2 * angle + 0.4) +
+    0.7 * Math.sin(3 * angle + 2.2) +
+    0.65 * Math.sin(5 * angle + 0.6) +
+    0.6 * Math.sin(7 * angle + 1) +
+    0.3 * Math.sin(11 * angle + 2);
   return `${(radius * Math.cos(angle)).toFixed(2)} ${(radius * Math.sin(angle)).toFixed(2)}`;
 }).join('L')}Z`;
 

@@ -2,6 +2,7 @@ export default {
   writtenAgo_one: 'Written {{count}} day ago',
   writtenAgo_other: 'Written {{count}} days ago',
   writtenOn: 'Written on {{date}}',
+  forYou: 'For you',
   hold: 'Hold to open',
   holdHint: 'With a screen reader or a switch, there is no need to hold.',
   keepHolding: 'Keep holding until the ring closes',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   writtenAgo: '写于 {{count}} 天前',
   writtenOn: '写于{{date}}',
+  forYou: '亲启',
   hold: '长按拆信',
   holdHint: '使用读屏或切换控制时，无需长按。',
   keepHolding: '请按住，直到圆环合拢',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   writtenAgo: '寫於 {{count}} 天前',
   writtenOn: '寫於{{date}}',
+  forYou: '親啟',
   hold: '長按拆信',
   holdHint: '使用螢幕閱讀器或切換控制時，不必長按。',
   keepHolding: '請按住，直到圓環合攏',
