@@ -17,6 +17,7 @@ export interface Stage {
   ink: string;
   faded: string;
   statusBar: 'light' | 'dark';
+  starry?: boolean;
 }
 
 /** The printed inside of an envelope. `motif` is a relative SVG path, stroked once every `step` units. */
@@ -107,11 +108,25 @@ const MIDNIGHT_SKIN: Skin = {
     dark: { sheet: '#1c2240', line: '#363e68', ink: '#e9eaf8', faded: '#a9aed2', accent: '#eac66f' },
   },
   stage: {
-    light: { ground: '#121331', light: '#4b4785', ink: '#f7f1e0', faded: '#d5d3f0', statusBar: 'light' },
-    dark: { ground: '#060713', light: '#302e5c', ink: '#f0ead8', faded: '#b6b5d9', statusBar: 'light' },
+    light: {
+      ground: '#0d0e28',
+      light: '#2e2b5e',
+      ink: '#f7f1e0',
+      faded: '#c9c7ea',
+      statusBar: 'light',
+      starry: true,
+    },
+    dark: {
+      ground: '#04050e',
+      light: '#1c1b3d',
+      ink: '#f0ead8',
+      faded: '#b6b5d9',
+      statusBar: 'light',
+      starry: true,
+    },
   },
   envelope: {
-    paper: '#22305f',
+    paper: '#2d4182',
     shade: '#03051a',
     sheen: 0.14,
     ink: '#e6c980',
@@ -181,7 +196,7 @@ const CINNABAR_SKIN: Skin = {
     dark: { ground: '#0f0908', light: '#3d2820', ink: '#f5e6d6', faded: '#c9b09e', statusBar: 'light' },
   },
   envelope: {
-    paper: '#b02a1c',
+    paper: '#a32c1e',
     shade: '#3a0503',
     sheen: 0.16,
     ink: '#ffe9b8',
@@ -195,9 +210,9 @@ const CINNABAR_SKIN: Skin = {
     },
   },
   seal: {
-    wax: '#d2a548',
-    light: '#fdeeb9',
-    dark: '#70470f',
+    wax: '#7fae98',
+    light: '#e2f4e8',
+    dark: '#27503f',
     ring: '#ffe3a0',
     emblem: {
       lines:

@@ -73,11 +73,11 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
       <G clipPath={half && url('half')}>
         <SoftShadow
           shape={PUDDLE}
-          color={dark}
+          color="#2a0f06"
           spread={2.8}
           drop={2.6}
           layers={fine ? 8 : 1}
-          strength={fine ? 0.75 : 0.2}
+          strength={fine ? 0.65 : 0.2}
         />
         <Path d={PUDDLE} fill={wax} />
         <G clipPath={url('puddle')} fill="none">

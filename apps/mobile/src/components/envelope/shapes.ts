@@ -30,7 +30,7 @@ export function inset(scale: number): string {
 }
 
 /** The same scatter on every run: a number from 0 to 1 for each index. */
-function scatter(index: number): number {
+export function scatter(index: number): number {
   return Math.abs(Math.sin(index * 12.9898) * 43758.5453) % 1;
 }
 

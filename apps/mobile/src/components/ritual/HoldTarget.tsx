@@ -91,7 +91,7 @@ export default function HoldTarget({
         role="button"
         aria-label={t('ritual.hold')}
         accessibilityHint={t('ritual.holdHint')}
-        collapsable={false}
+
         onAccessibilityTap={onOpen}
         onPress={(event) => isFromPointer(event) || onOpen()}
         style={{ width, height, borderRadius: 4, outlineOffset: 6 }}
