@@ -7,17 +7,19 @@ const { find, read } = require('../project');
 
 const [, SAMPLE_PREFIX] = /SAMPLE_PREFIX = '(.+)'/.exec(read('src/dev/sampleDisk.ts'));
 
+const sourcesIn = ({ sections }) => sections.flatMap(({ map }) => map.sources);
+
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} release holds no development code`, () => {
     const bundles = find(`dist/_expo/static/js/${platform}/*.js`);
-    const sources = bundles.flatMap((path) => JSON.parse(read(`${path}.map`)).sources);
+    const sources = bundles.flatMap((path) => sourcesIn(JSON.parse(read(`${path}.map`))));
 
     assert.ok(
-      sources.some((path) => path.endsWith('src/lib/services.ts')),
+      sources.some((path) => path.endsWith('apps/mobile/src/lib/services.ts')),
       'The source maps list our files',
     );
     assert.deepEqual(
-      sources.filter((path) => path.includes('apps/mobile/src/dev/') || path.startsWith('/src/dev/')),
+      sources.filter((path) => path.includes('apps/mobile/src/dev/')),
       [],
     );
     assert.deepEqual(

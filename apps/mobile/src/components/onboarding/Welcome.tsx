@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Appear, Breathing, IconDisc, Text } from '@/components/ui';
+import { IconDisc, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
+
+import LetterFan from './LetterFan';
 
 const STEPS = [
   { id: 'log', icon: 'create-outline', tone: 'action' },
@@ -12,15 +14,12 @@ const STEPS = [
 
 export default function Welcome(): ReactNode {
   const { t } = useWords();
+  const { width, height } = useWindowDimensions();
 
   return (
     <View className="grow items-center justify-center gap-6">
-      <Appear springs>
-        <Breathing>
-          <IconDisc icon="mail" tone="accent" size="hero" />
-        </Breathing>
-      </Appear>
-      <Text variant="display" level={1} className="max-w-full text-center">
+      <LetterFan width={Math.min(216, width * 0.55, height * 0.24)} />
+      <Text variant="title" level={1} className="max-w-full text-center">
         {t('onboarding.promise')}
       </Text>
       <View className="max-w-full gap-3">

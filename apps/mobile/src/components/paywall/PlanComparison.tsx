@@ -1,9 +1,10 @@
 import { PLANS, type PlanLimits } from '@journal/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
+import { cn } from '@/theme';
 
 const COMPARED = [
   'decisions',
@@ -14,19 +15,25 @@ const COMPARED = [
   'ownLabels',
 ] as const satisfies (keyof PlanLimits)[];
 
+// At large sizes a name takes a line of its own: a browser wraps by rem, and a phone is told by its font scale.
+const COLUMNS = {
+  regular: { name: 'grow basis-[8.5rem]', basic: 'w-[3.5rem]', pro: 'w-[5rem]' },
+  large: { name: 'basis-full', basic: 'w-2/5', pro: 'w-1/2' },
+};
+
 export default function PlanComparison(): ReactNode {
   const { t } = useWords();
+  const columns = COLUMNS[useWindowDimensions().fontScale > 1.15 ? 'large' : 'regular'];
   const amount = (limit: number): string =>
     Number.isFinite(limit) ? limit.toLocaleString('en') : t('paywall.unlimited');
 
   return (
     <View className="overflow-hidden rounded-card border border-line bg-card">
-      <View aria-hidden className="flex-row">
-        <View className="w-[52%]" />
-        <Text variant="label" className="w-[20%] py-2.5 text-center text-muted">
+      <View aria-hidden className="flex-row justify-end">
+        <Text variant="label" className={cn('py-2.5 text-center text-muted', columns.basic)}>
           {t('paywall.basic')}
         </Text>
-        <Text variant="label" className="w-[28%] bg-action-tint py-2.5 text-center text-action">
+        <Text variant="label" className={cn('bg-action-tint py-2.5 text-center text-action', columns.pro)}>
           {t('common.pro')}
         </Text>
       </View>
@@ -40,15 +47,15 @@ export default function PlanComparison(): ReactNode {
             accessible
             role="group"
             aria-label={t('paywall.compared', { name, basic, pro })}
-            className="flex-row border-t border-line"
+            className="flex-row flex-wrap justify-end border-t border-line"
           >
-            <Text variant="meta" className="w-[52%] self-center py-2.5 pl-4 text-ink">
+            <Text variant="meta" className={cn('shrink self-center py-2.5 pl-4 text-ink', columns.name)}>
               {name}
             </Text>
-            <Text variant="meta" className="w-[20%] self-center text-center tabular-nums">
+            <Text variant="meta" className={cn('self-center text-center tabular-nums', columns.basic)}>
               {basic}
             </Text>
-            <View className="w-[28%] justify-center bg-action-tint px-1">
+            <View className={cn('justify-center bg-action-tint px-1 py-2.5', columns.pro)}>
               <Text variant="label" className="text-center tabular-nums text-action">
                 {pro}
               </Text>

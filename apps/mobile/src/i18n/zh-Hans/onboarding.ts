@@ -9,5 +9,5 @@ export default {
     open: '到复盘日再开启',
   },
   start: '开始使用',
-  note: '无需账号。接下来请允许通知，以免错过复盘日。',
+  note: '无需账号。请允许通知，以免错过复盘日。',
 } satisfies Translation<typeof en>;

@@ -9,5 +9,5 @@ export default {
     open: '到回顧日再開啟',
   },
   start: '開始使用',
-  note: '不需要帳號。接下來請允許通知，以免錯過回顧日。',
+  note: '不需帳號。請允許通知，以免錯過回顧日。',
 } satisfies Translation<typeof en>;
