@@ -26,9 +26,9 @@ interface BreakingEnvelopeProps {
 }
 
 const CRACKS = [
-  { at: 0.33, path: 'M-10 5L-4 2L2 6.5L8 1.5' },
-  { at: 0.58, path: 'M-23 1.5L-16-.5L-10 5l-1 5M8 1.5L14 3.5L20-2M8 1.5l1.5-5' },
-  { at: 0.82, path: 'M-29-3L-23 1.5M20-2L26 0L30-1.5M-16-.5l-2-6l2-3M14 3.5l3 5' },
+  { at: 0.33, path: 'M-13 5.5L-7-1L1-1.5L4-5.5' },
+  { at: 0.58, path: 'M-21 6L-13 5.5l1 4M4-5.5L13-7L18-12.5M1-1.5l3 4l-.5 3' },
+  { at: 0.82, path: 'M-28 11.5L-21 6l-2-5M18-12.5L26-15M13-7l5 2M-7-1l-3-5l1-3' },
 ];
 const CRUMBS = [
   { x: -25, toss: 70, size: 1 },

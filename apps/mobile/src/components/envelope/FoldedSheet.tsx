@@ -30,6 +30,8 @@ export default function FoldedSheet({ paper, marks, progress, written }: FoldedS
     return { transform: [{ translateY: pose.y }, { rotate: `${pose.tilt}deg` }, { scale: pose.scale }] };
   });
   const uncovering = useAnimatedStyle(() => ({ opacity: 0.2 * (1 - through(progress.get(), [0.78, 0.98])) }));
+  const folded = useAnimatedStyle(() => ({ opacity: 1 - through(progress.get(), [0.76, 0.92]) }));
+  const flat = useAnimatedStyle(() => ({ opacity: 0.6 * through(progress.get(), [0.97, 1]) }));
 
   const panel = { paper, width, height: third };
   const shade = <View className="flex-1" style={{ backgroundColor: SHADE }} />;
@@ -37,7 +39,9 @@ export default function FoldedSheet({ paper, marks, progress, written }: FoldedS
 
   return (
     <Animated.View style={[{ position: 'absolute', left: x, top: y, width, height }, moving]}>
-      <View className="absolute inset-x-0" style={{ top: third, height: third, boxShadow: LIFT }}>
+      <Animated.View style={[StyleSheet.absoluteFill, { boxShadow: LIFT }, flat]} />
+      <View className="absolute inset-x-0" style={{ top: third, height: third }}>
+        <Animated.View style={[StyleSheet.absoluteFill, { boxShadow: LIFT }, folded]} />
         <SheetPanel {...panel} part="middle" written={written} />
         <Animated.View style={[StyleSheet.absoluteFill, uncovering]}>{shade}</Animated.View>
       </View>

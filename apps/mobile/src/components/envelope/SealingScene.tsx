@@ -27,7 +27,10 @@ interface SealingSceneProps {
   onDone(): void;
 }
 
+/** A last look at the sheet, before it folds. */
+const LOOK_MS = 450;
 const CLOSING_MS = 2300;
+const CLOSED_AT_MS = LOOK_MS + CLOSING_MS;
 const PRESS_MS = 700;
 /** The part of the press at which the wax meets the paper. */
 const CONTACT = 0.4;
@@ -35,7 +38,7 @@ const FADE_MS = 300;
 
 function marksIn({ width, height }: LayoutRectangle): Marks {
   const envelope = envelopeIn({ x: 32, y: height * 0.2, width: width - 64, height: height * 0.6 }, 300);
-  const sheetHeight = Math.min(height * 0.94, envelope.width * 1.55);
+  const sheetHeight = Math.min(height * 0.88, envelope.width * 1.55);
   const sheetWidth = sheetHeight / 1.6;
   return {
     envelope,
@@ -62,12 +65,12 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
   useEffect(() => {
     shown.set(withTiming(1, { duration: FADE_MS, reduceMotion: ReduceMotion.Never }));
     if (!still) {
-      progress.set(withTiming(0, { duration: CLOSING_MS, easing: Easing.linear }));
-      press.set(withDelay(CLOSING_MS, withTiming(1, { duration: PRESS_MS, easing: Easing.linear })));
+      progress.set(withDelay(LOOK_MS, withTiming(0, { duration: CLOSING_MS, easing: Easing.linear })));
+      press.set(withDelay(CLOSED_AT_MS, withTiming(1, { duration: PRESS_MS, easing: Easing.linear })));
     }
     const timers = [
-      setTimeout(() => haptic('heavy'), still ? 0 : CLOSING_MS + PRESS_MS * CONTACT),
-      setTimeout(() => finish(), still ? FADE_MS : CLOSING_MS + PRESS_MS),
+      setTimeout(() => haptic('heavy'), still ? 0 : CLOSED_AT_MS + PRESS_MS * CONTACT),
+      setTimeout(() => finish(), still ? FADE_MS : CLOSED_AT_MS + PRESS_MS),
     ];
     return () => timers.forEach(clearTimeout);
   }, [still, progress, press, shown]);

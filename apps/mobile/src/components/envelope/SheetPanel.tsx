@@ -3,6 +3,7 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import type { Paper } from '@/theme/skins';
 
+import { scrawl } from './shapes';
 import { usePaintIds } from './usePaintIds';
 
 /** How many panels lie above each, the shade at its top and bottom, and the lengths of its lines of writing. */
@@ -37,9 +38,9 @@ export default function SheetPanel({
 }: SheetPanelProps): ReactNode {
   const { id, url } = usePaintIds();
   const { above, shade, lines } = PARTS[part];
-  const writing = lines
+  const writing = (written ? lines : [])
     .map((length, row) =>
-      length > 0 ? `M${width * 0.14} ${(height * (row + 0.5)) / 5}h${(width * length) / 100}` : '',
+      length > 0 ? scrawl(width * 0.14, (height * (row + 0.6)) / 5, (width * length) / 100, width / 95) : '',
     )
     .join('');
 
@@ -73,14 +74,14 @@ export default function SheetPanel({
           opacity={0.6}
         />
       )}
-      {written && (
+      {writing !== '' && (
         <Path
           d={writing}
-          stroke={paper.faded}
-          strokeOpacity={0.45}
-          strokeWidth={width / 130}
+          fill="none"
+          stroke={paper.ink}
+          strokeOpacity={0.55}
+          strokeWidth={width / 380}
           strokeLinecap="round"
-          strokeDasharray="22 6 11 6 30 6 16 6 8 6"
         />
       )}
     </Svg>

@@ -25,7 +25,7 @@ export default function WaxCrumb({ seal, unit, snap, x, toss, size }: WaxCrumbPr
       opacity: time > 0 ? 1 - through(time, [0.65, 1]) : 0,
       transform: [
         { translateX: unit * x * (1 + 1.9 * time) },
-        { translateY: unit * (170 * time * time - toss * time) },
+        { translateY: unit * (170 * time * time - toss * time - 0.45 * x) },
         { rotate: `${x * 16 * time}deg` },
       ],
     };

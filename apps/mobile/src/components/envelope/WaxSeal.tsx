@@ -109,7 +109,7 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
         )}
         {half && (
           <G clipPath={url('puddle')} fill="none" strokeLinejoin="round">
-            <Path d={CRACK} stroke={half === 'lower' ? light : dark} strokeWidth={2.2} strokeOpacity={0.8} />
+            <Path d={CRACK} stroke={half === 'lower' ? light : dark} strokeWidth={1.4} strokeOpacity={0.7} />
           </G>
         )}
       </G>

@@ -75,5 +75,20 @@ export const PUDDLE = `M${Array.from({ length: 90 }, (_, step) => {
 }).join('L')}Z`;
 
 /** Where the wax breaks, from left to right. */
-export const CRACK = 'M-42-5L-29-3L-23 1.5L-16-.5L-10 5L-4 2L2 6.5L8 1.5L14 3.5L20-2L26 0L42-6';
+export const CRACK = 'M-42 17L-28 11.5L-21 6L-13 5.5L-7-1L1-1.5L4-5.5L13-7L18-12.5L26-15L42-24';
 export const SEAL_HALVES = { upper: `${CRACK}V-42H-42Z`, lower: `${CRACK}V42H-42Z` };
+
+/** A line of joined loops that stands for handwriting, with gaps between its words. */
+export function scrawl(x: number, y: number, length: number, size: number): string {
+  const step = 1.5 * size;
+  let path = `M${x} ${y}`;
+  for (let letter = 0; letter * step < length; letter++) {
+    const chance = scatter(y + letter);
+    const tall = size * (chance > 0.8 ? 4 : chance > 0.72 ? -3 : 1.2 + chance);
+    const isGap = (letter + Math.round(y)) % 13 === 4 || (letter + Math.round(y)) % 13 === 11;
+    path += isGap
+      ? `m${step} 0`
+      : `c${1.3 * step} ${-0.3 * tall} ${step} ${-tall} ${0.65 * step} ${-0.8 * tall}s${-0.4 * step} ${0.9 * tall} ${0.35 * step} ${0.8 * tall}`;
+  }
+  return path;
+}

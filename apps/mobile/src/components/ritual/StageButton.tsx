@@ -29,7 +29,11 @@ export default function StageButton({
       style={!quiet && { backgroundColor: stage.ink }}
     >
       {icon && <Icon name={icon} size={18} tint={color} />}
-      <Text variant={quiet ? 'label' : 'strong'} className="shrink text-center" style={{ color }}>
+      <Text
+        variant={quiet ? 'label' : 'strong'}
+        className={cn('shrink text-center', quiet && !icon && 'underline')}
+        style={{ color }}
+      >
         {label}
       </Text>
     </Touchable>

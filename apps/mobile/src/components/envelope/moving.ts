@@ -1,0 +1,2 @@
+export { default as BreakingEnvelope } from './BreakingEnvelope';
+export { default as SealingScene } from './SealingScene';
