@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { DecisionHeading, EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/review';
-import { Button, ErrorText, Screen, TextField, type Action } from '@/components/ui';
+import { Banner, Button, ErrorText, Screen, TextField, type Action } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLabels } from '@/hooks/useLabels';
 import { useReviewDraft } from '@/hooks/useReviewDraft';
@@ -48,6 +48,8 @@ export default function ReviewFormScreen({
   const letter = useReviewLetter(entry);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [busy, run] = useBusy();
+  const [reviewAtStart] = useState(cycle.review);
+  const savedElsewhere = !busy && !reviewAtStart && cycle.review !== null;
   const outcomeInput = useRef<HostInstance>(null);
   const lessonInput = useRef<HostInstance>(null);
   const { fields } = draft;
@@ -74,6 +76,7 @@ export default function ReviewFormScreen({
   const failure = refusal && !refusal.field ? words.refusal(refusal) : null;
   const footer = (
     <>
+      {savedElsewhere && <Banner icon="sync-outline" message={t('review.savedElsewhere')} />}
       <ErrorText message={failure ?? (draftUnsaved ? t('common.draftUnsaved') : null)} />
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {secondary && (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { cn } from '@/theme';
 
 interface LeafProps {
@@ -14,12 +15,9 @@ interface LeafProps {
   children: ReactNode;
 }
 
-const LARGE_TEXT_SCALE = 1.3;
-
 /** One half of Then and Now. */
 export default function Leaf({ title, date, colors, wide, ratings, children }: LeafProps): ReactNode {
-  // In a browser large text widens the rem, and the leaves wrap. A phone's rem is fixed.
-  const stacked = useWindowDimensions().fontScale >= LARGE_TEXT_SCALE || wide;
+  const stacked = useLargeText() || wide;
 
   return (
     <View

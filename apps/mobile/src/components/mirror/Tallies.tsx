@@ -7,6 +7,7 @@ import { useWords } from '@/i18n/useWords';
 
 import TallyCard from './TallyCard';
 import TallyCell from './TallyCell';
+import TallyLine from './TallyLine';
 
 interface TalliesProps {
   tally: MirrorTally;
@@ -20,19 +21,15 @@ export default function Tallies({ tally }: TalliesProps): ReactNode {
     <View className="gap-3">
       <TallyCard title={t('mirror.tally.judgementTitle')} count={tally.judgementCount}>
         <View className="gap-1">
-          <View aria-hidden className="flex-row items-end gap-1">
-            <View className="w-1/4" />
+          <TallyLine>
             {RESULT_READINGS.map((result) => (
               <Text key={result} variant="caption" className="flex-1 text-center">
                 {t(`mirror.tally.result.${result}`)}
               </Text>
             ))}
-          </View>
+          </TallyLine>
           {SOUNDNESS_ANSWERS.map((soundness) => (
-            <View key={soundness} className="flex-row items-center gap-1">
-              <Text aria-hidden variant="caption" className="w-1/4">
-                {t(`mirror.tally.soundness.${soundness}`)}
-              </Text>
+            <TallyLine key={soundness} label={t(`mirror.tally.soundness.${soundness}`)}>
               {RESULT_READINGS.map((result) => (
                 <TallyCell
                   key={result}
@@ -40,7 +37,7 @@ export default function Tallies({ tally }: TalliesProps): ReactNode {
                   count={tally.judgements[soundness][result]}
                 />
               ))}
-            </View>
+            </TallyLine>
           ))}
         </View>
         <Text variant="caption">{t('mirror.tally.key')}</Text>

@@ -13,8 +13,7 @@ interface TallyCardProps {
 
 export default function TallyCard({ title, count, children }: TallyCardProps): ReactNode {
   const { t } = useWords();
-  // One review is no pattern, and its own card says the same in words.
-  if (count < 2) return null;
+  if (count === 0) return null;
 
   return (
     <Card>

@@ -2,6 +2,7 @@ export default {
   title: 'Mirror',
   empty: 'Nothing to compare yet',
   emptyDetail: 'After your first review, what you expected appears here beside what happened.',
+  views: { pairs: 'Reviews', tallies: 'Patterns' },
   then: 'Then',
   now: 'Now',
   position: 'Review {{position}} of {{total}}',

@@ -5,6 +5,7 @@ export default {
   title: '镜子',
   empty: '还没有可以对照的内容',
   emptyDetail: '完成第一次复盘后，当时的预期会和实际结果并排出现在这里。',
+  views: { pairs: '逐条对照', tallies: '整体来看' },
   then: '当时',
   now: '现在',
   position: '第 {{position}} 次复盘，共 {{total}} 次',

@@ -30,6 +30,7 @@ export default {
   },
   emotion: '现在的心情如何？',
   save: '保存复盘',
+  savedElsewhere: '这次复盘刚刚已在另一台设备上保存。在这里保存会替换它。',
   discard: {
     title: '放弃这些修改？',
     detail: '复盘将保持上次保存的内容。',

@@ -5,6 +5,7 @@ export default {
   title: '鏡子',
   empty: '還沒有可以對照的內容',
   emptyDetail: '完成第一次回顧後，當時的預期會和實際結果並排出現在這裡。',
+  views: { pairs: '逐項對照', tallies: '整體來看' },
   then: '當時',
   now: '現在',
   position: '第 {{position}} 次回顧，共 {{total}} 次',

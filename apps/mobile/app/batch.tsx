@@ -1,0 +1,45 @@
+import { dueQueue, nextInBatch } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+
+import { EmptyState, Screen } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import { useWords } from '@/i18n/useWords';
+import { goBack } from '@/screens/navigation';
+import ReviewBatchStep from '@/screens/ReviewBatchStep';
+import ReviewBatchSummary from '@/screens/ReviewBatchSummary';
+import { useJournalStore } from '@/stores/journalStore';
+
+export default function BatchRoute(): ReactNode {
+  const { t } = useWords();
+  const today = useToday();
+  // Fixed at the start, so that neither a save nor midnight changes "2 of 5".
+  const [queue] = useState(() =>
+    dueQueue(useJournalStore.getState().decisions, today).map(({ cycle }) => cycle.id),
+  );
+  const [index, setIndex] = useState(0);
+  const cycleId = queue[index];
+
+  if (queue.length === 0) {
+    return (
+      <Screen title={t('review.batch.title')} onBack={goBack}>
+        <EmptyState
+          icon="cafe-outline"
+          message={t('review.batch.nothingDue')}
+          detail={t('review.batch.nothingDueDetail')}
+          action={{ label: t('common.done'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+  if (cycleId === undefined) return <ReviewBatchSummary queue={queue} />;
+
+  return (
+    <ReviewBatchStep
+      key={cycleId}
+      cycleId={cycleId}
+      position={index + 1}
+      total={queue.length}
+      onNext={() => setIndex(nextInBatch(queue, index, useJournalStore.getState().decisions))}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { batchOutcome } from '@journal/core';
+import { router } from 'expo-router';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LessonCard } from '@/components/batch';
+import { SavedMark } from '@/components/review';
+import { Button, List, Screen } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
+import { useWords } from '@/i18n/useWords';
+import { announce } from '@/lib/assistive';
+
+import { goBack } from './navigation';
+
+interface ReviewBatchSummaryProps {
+  queue: readonly string[];
+}
+
+export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): ReactNode {
+  const { t } = useWords();
+  const decisions = useDecisions();
+  const { reviewed, stillDue } = useMemo(() => batchOutcome(queue, decisions), [queue, decisions]);
+  const headline = t('review.batch.summary', { reviewed: reviewed.length, due: stillDue });
+
+  useEffect(() => announce(headline), [headline]);
+
+  return (
+    <Screen
+      title={t('review.batch.title')}
+      onBack={goBack}
+      scrolls={false}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
+      <List
+        data={reviewed}
+        keyExtractor={({ cycle }) => cycle.id}
+        ListHeaderComponent={
+          <View className="pb-6 pt-4">
+            <SavedMark
+              icon={reviewed.length > 0 ? 'checkmark' : 'time-outline'}
+              headline={headline}
+              detail={t(stillDue > 0 ? 'review.batch.someLeft' : 'review.batch.allDone')}
+            />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <LessonCard entry={item} onPress={() => router.push(`/cycle/${item.cycle.id}/review`)} />
+        )}
+      />
+    </Screen>
+  );
+}
