@@ -54,7 +54,10 @@ async function removeLeftovers(decisionId: string, from: LetterContent, to: Lett
   });
 }
 
-/** A file goes only once a draft without it has been written. A change that cannot be written is taken back. */
+/**
+ * A file goes only once a draft without it has been written; where that fails, the change is taken back.
+ * A change that drops no file stays in memory like typed text, and the draft is marked unsaved.
+ */
 function changeMedia(
   cycleId: string,
   change: (draft: LetterDraft) => Partial<LetterMedia> | Promise<Partial<LetterMedia>>,
@@ -68,6 +71,8 @@ function changeMedia(
 
     const after = { ...before, ...changes.value };
     const written = await amend(cycleId, changes.value);
+    if (!written.ok && written.refusal.code !== 'storage-failed') return written;
+    if (mediaOf(before).every((media) => mediaOf(after).includes(media))) return accept(undefined);
     if (written.ok) await removeLeftovers(decisionId, before, after);
     else if ((await amend(cycleId, { photos: before.photos, voice: before.voice })).ok) {
       await removeLeftovers(decisionId, after, before);

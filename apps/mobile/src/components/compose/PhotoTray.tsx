@@ -33,6 +33,10 @@ export default function PhotoTray({
 }: PhotoTrayProps): ReactNode {
   const { t } = useWords();
   const addButton = useRef<HostInstance>(null);
+  const room =
+    photos.length > 0
+      ? t('compose.photos.held', { held: photos.length, limit })
+      : t('compose.photos.upTo', { count: limit });
 
   function handleRemove(file: string): void {
     moveFocusTo(addButton.current);
@@ -57,37 +61,35 @@ export default function PhotoTray({
           ))}
         </View>
       )}
-      <Touchable
-        ref={addButton}
-        aria-label={t('compose.photos.add')}
-        aria-busy={progress !== null}
-        onPress={onAdd}
-        className="flex-row items-center gap-2.5 rounded-[33px] border py-2 pl-5.5 pr-2"
+      <View
+        className="min-h-16.5 justify-center rounded-[33px] border py-2 pl-5.5 pr-16"
         style={{ borderColor: paper.line, backgroundColor: paper.sheet }}
       >
-        <View className="flex-1">
-          <Text variant="label" style={{ color: paper.ink }}>
-            {t('compose.photos.add')}
-          </Text>
-          <Text variant="caption" aria-live="polite" className="tabular-nums" style={{ color: paper.faded }}>
-            {progress
-              ? t('compose.photos.adding', { ...progress })
-              : photos.length > 0
-                ? t('compose.photos.held', { held: photos.length, limit })
-                : t('compose.photos.upTo', { count: limit })}
-          </Text>
-        </View>
-        <View
-          className="size-12 items-center justify-center rounded-full border"
-          style={{ borderColor: paper.accent }}
+        <Text aria-hidden variant="label" style={{ color: paper.ink }}>
+          {t('compose.photos.add')}
+        </Text>
+        <Text variant="caption" aria-live="polite" className="tabular-nums" style={{ color: paper.faded }}>
+          {progress ? t('compose.photos.adding', { ...progress }) : room}
+        </Text>
+        <Touchable
+          ref={addButton}
+          aria-label={t('compose.photos.add')}
+          aria-busy={progress !== null}
+          onPress={onAdd}
+          className="absolute inset-0 items-end justify-center rounded-[33px] pr-2"
         >
-          {progress ? (
-            <ActivityIndicator aria-hidden color={paper.accent} />
-          ) : (
-            <Icon name="image-outline" size={22} tint={paper.accent} />
-          )}
-        </View>
-      </Touchable>
+          <View
+            className="size-12 items-center justify-center rounded-full border"
+            style={{ borderColor: paper.accent }}
+          >
+            {progress ? (
+              <ActivityIndicator aria-hidden color={paper.accent} />
+            ) : (
+              <Icon name="image-outline" size={22} tint={paper.accent} />
+            )}
+          </View>
+        </Touchable>
+      </View>
     </View>
   );
 }

@@ -27,7 +27,8 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
   const [turn, setTurn] = useState(0);
   const promptAt = (index: number): string =>
     t(`compose.prompts.${PROMPTS[index % PROMPTS.length] ?? 'greeting'}`);
-  const fontFamily = useLetterFont(text || promptAt(turn));
+  // With the greeting counted in, a Chinese interface never changes font under half-spelt pinyin.
+  const fontFamily = useLetterFont(promptAt(0) + text);
   const count = countCharacters(text);
   const full = count >= limit;
 
@@ -53,7 +54,10 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
         selectionColor={paper.accent}
         maxFontSizeMultiplier={2}
         textAlignVertical="top"
-        className={cn(LETTER_TYPE, 'min-h-40 w-full grow p-0 web:field-sizing-content web:outline-none')}
+        className={cn(
+          LETTER_TYPE,
+          'min-h-40 w-full grow p-0 web:field-sizing-content web:resize-none web:outline-none',
+        )}
         style={{ color: paper.ink, fontFamily }}
       />
       <View className="-mb-3 min-h-11 flex-row flex-wrap content-center items-center gap-x-3">

@@ -34,6 +34,7 @@ export default {
     remove: 'Remove voice note',
     removeTitle: 'Delete this voice note?',
     removeDetail: 'The recording cannot be brought back. The rest of your letter stays.',
+    notStored: 'That take could not be stored. Free some space and record again; your draft is as it was.',
     keep: 'Keep it',
   },
   confirm: {

@@ -36,6 +36,7 @@ export default {
     remove: '移除语音',
     removeTitle: '删除这段语音？',
     removeDetail: '录音删除后无法找回，信的其他内容不受影响。',
+    notStored: '这段录音没能保存。请腾出一些空间再录一次，草稿保持原样。',
     keep: '保留',
   },
   confirm: {

@@ -36,6 +36,7 @@ export default {
     remove: '移除語音',
     removeTitle: '刪除這段語音？',
     removeDetail: '錄音刪除後無法復原，信的其他內容不受影響。',
+    notStored: '這段錄音無法儲存。請騰出一些空間再錄一次，草稿保持原樣。',
     keep: '保留',
   },
   confirm: {

@@ -85,6 +85,8 @@ export default function Composer({ decision, cycle, onSeal }: ComposerProps): Re
 
   return (
     <Screen
+      // Each side starts at its top.
+      key={preview ? 'preview' : 'writing'}
       title={t(preview ? 'compose.previewTitle' : 'compose.title')}
       subtitle={t('common.opensOn', { date: day(cycle.dueDate) })}
       onBack={() => (preview ? setPreview(null) : goBack(`/decision/${decision.id}`))}

@@ -7,6 +7,7 @@ import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
 import { useLetterDraft } from '@/hooks/useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
+import { discardRecording } from '@/lib/recorderDevice';
 import { removeDraftVoice, setDraftVoice } from '@/stores/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 
@@ -30,7 +31,12 @@ export default function DraftVoice({
   const note = useLetterDraft(cycle.id, 'voice');
   const [removing, setRemoving] = useState(false);
 
-  const handleTake = (take: VoiceTake): Promise<void> => setDraftVoice(cycle.id, take).then(onOutcome);
+  async function handleTake(take: VoiceTake): Promise<void> {
+    const stored = await setDraftVoice(cycle.id, take);
+    if (!stored.ok) discardRecording(take.uri);
+    if (!stored.ok && stored.refusal.code === 'storage-failed') onProblem(t('compose.voice.notStored'));
+    else onOutcome(stored);
+  }
 
   function handleRemove(): void {
     setRemoving(false);
