@@ -98,7 +98,9 @@ export default function AllDecisionsRoute(): ReactNode {
       <View className="px-4 pb-1">
         <SearchBox query={query} onChange={setQuery} onFocus={() => prepareSearch(decisions)} />
       </View>
+      {/* A new search starts from the top. */}
       <List
+        key={searched}
         data={groups[status]}
         keyExtractor={({ decision }) => decision.id}
         renderItem={({ item }) => (

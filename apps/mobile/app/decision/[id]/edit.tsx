@@ -41,6 +41,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [newDays, setNewDays] = useState<string | null>(null);
   const movable = decision.cycles.filter((cycle) => canReschedule(cycle, today)).sort(byAttention)[0];
+  const picking = movable !== undefined && newDays !== null;
 
   const leave = (): void => goBack(`/decision/${id}`);
 
@@ -68,7 +69,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
     <>
       <ErrorText message={refusal && words.refusal(refusal)} />
       {/* The sheet has a Save of its own. */}
-      <View aria-hidden={newDays !== null} className="flex-row flex-wrap gap-3">
+      <View aria-hidden={picking} className="flex-row flex-wrap gap-3">
         {movable && (
           <Button
             variant="secondary"
@@ -95,7 +96,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
         expectationNote={t('decision.form.pastKept')}
         onChange={changeFields}
       />
-      {movable && newDays !== null && (
+      {picking && (
         <CycleSheet
           title={t('decision.picker.title')}
           changing={movable}

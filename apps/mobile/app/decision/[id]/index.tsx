@@ -3,8 +3,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AddCycleButton } from '@/components/cycle';
 import { DecisionHeading, FieldsView, hasDetails, RivalEdits } from '@/components/decision';
-import { Button, Card, IconButton, MenuGroup, MenuRow, Screen, Section, Text } from '@/components/ui';
+import { Button, Card, IconButton, Screen, Section, Text } from '@/components/ui';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
@@ -52,15 +53,7 @@ export default function DecisionRoute(): ReactNode {
         {[...decision.cycles].sort(byAttention).map((cycle, place) => (
           <CycleCard key={cycle.id} entry={{ decision, cycle }} leads={place === 0} />
         ))}
-        <MenuGroup>
-          <MenuRow
-            icon="repeat"
-            tone="action"
-            label={t('decision.detail.addCycle')}
-            pro={full}
-            onPress={() => (full ? report({ code: 'needs-pro' }) : setAdding(true))}
-          />
-        </MenuGroup>
+        <AddCycleButton pro={full} onPress={() => (full ? report({ code: 'needs-pro' }) : setAdding(true))} />
       </View>
 
       <Section title={t('decision.detail.written')}>

@@ -13,7 +13,7 @@ export default function CycleLinks({ links }: CycleLinksProps): ReactNode {
   const shown = links.filter((link) => link !== false);
   if (shown.length === 0) return null;
   return (
-    <View className="-mx-2 -mb-2 flex-row flex-wrap justify-center border-t border-line pt-2">
+    <View className="-mb-2 flex-row flex-wrap justify-center border-t border-line pt-2">
       {shown.map((link) => (
         <Button key={link.label} variant="quiet" size="small" {...link} className="max-w-full grow" />
       ))}

@@ -1,3 +1,4 @@
+export { default as AddCycleButton } from './AddCycleButton';
 export { default as CycleLinks } from './CycleLinks';
 export { default as CyclePicker } from './CyclePicker';
 export { default as CycleSummary } from './CycleSummary';

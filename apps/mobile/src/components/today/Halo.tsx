@@ -1,20 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { cn, TONES, type Tone } from '@/theme';
+import { cn, TONES, usePalette, useScheme, type Tone } from '@/theme';
+
+const RINGS = ['size-140', 'size-88', 'size-68', 'size-48', 'size-28'];
 
 interface HaloProps {
   tone: Tone;
   children: ReactNode;
 }
 
-/** Soft rings behind the hero's picture. */
+/** The top of the hero: soft rings that deepen toward its picture. */
 export default function Halo({ tone, children }: HaloProps): ReactNode {
-  const ring = cn('absolute rounded-full', TONES[tone].tint);
+  const palette = usePalette();
+  const { tint, color } = TONES[tone];
+  // A dark tint turns muddy over this much area, so at night the rings are the bright shade, faintly.
+  const glow = useScheme() === 'dark' && { backgroundColor: palette[color], opacity: 0.035 };
+
   return (
-    <View aria-hidden className="h-40 items-center justify-center">
-      <View className={cn(ring, 'size-40 opacity-40')} />
-      <View className={cn(ring, 'size-30 opacity-60')} />
+    <View aria-hidden className="-mx-5 -mt-6 h-46 items-center justify-center self-stretch overflow-hidden">
+      {RINGS.map((size) => (
+        <View
+          key={size}
+          className={cn('absolute rounded-full', size, !glow && ['opacity-30', tint])}
+          style={glow}
+        />
+      ))}
       {children}
     </View>
   );

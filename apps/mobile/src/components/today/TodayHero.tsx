@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
-import { Breathing, Button, Icon } from '@/components/ui';
+import { Breathing, Button } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import type { Skin } from '@/theme/skins';
 
 import CountdownDial from './CountdownDial';
 import Halo from './Halo';
 import HeroCard from './HeroCard';
+import Medallion from './Medallion';
 
 interface TodayHeroProps {
   groups: TodayGroups;
@@ -53,7 +54,7 @@ export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }
     const picture = (
       <Halo tone="notice">
         <Breathing>
-          <Icon name="telescope-outline" size={52} color="notice" />
+          <Medallion icon="telescope-outline" color="notice" />
         </Breathing>
       </Halo>
     );
@@ -82,7 +83,7 @@ export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }
 
   const picture = (
     <Halo tone="action">
-      <Icon name="leaf-outline" size={52} color="action" />
+      <Medallion icon="leaf-outline" color="action" />
     </Halo>
   );
   return (

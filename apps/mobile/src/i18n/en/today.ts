@@ -10,9 +10,9 @@ export default {
     detail: 'A move, a job, a big purchase: anything you will want to look back on.',
     practice: 'Try a practice envelope',
     steps: {
-      decide: 'Write down what you chose, and what you expect.',
+      decide: 'Note what you chose and expect.',
       seal: 'Seal a letter to your future self.',
-      open: 'On the review day, open it and see how things went.',
+      open: 'Open it on the day, and look back.',
     },
   },
   hero: {
