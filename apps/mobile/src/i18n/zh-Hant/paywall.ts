@@ -30,7 +30,7 @@ export default {
     },
     skins: {
       name: '儀式外觀',
-      detail: '更多信紙、信封與火漆',
+      detail: '更多信紙、信封與封蠟',
     },
     fullReports: {
       name: '完整洞察',
