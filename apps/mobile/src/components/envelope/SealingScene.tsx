@@ -34,6 +34,7 @@ const CLOSED_AT_MS = LOOK_MS + CLOSING_MS;
 const PRESS_MS = 700;
 /** The part of the press at which the wax meets the paper. */
 const CONTACT = 0.4;
+const REST_MS = 450;
 const FADE_MS = 300;
 
 function marksIn({ width, height }: LayoutRectangle): Marks {
@@ -70,7 +71,7 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
     }
     const timers = [
       setTimeout(() => haptic('heavy'), still ? 0 : CLOSED_AT_MS + PRESS_MS * CONTACT),
-      setTimeout(() => finish(), still ? FADE_MS : CLOSED_AT_MS + PRESS_MS),
+      setTimeout(() => finish(), REST_MS + (still ? FADE_MS : CLOSED_AT_MS + PRESS_MS)),
     ];
     return () => timers.forEach(clearTimeout);
   }, [still, progress, press, shown]);
