@@ -100,7 +100,7 @@ export default function AllDecisionsRoute(): ReactNode {
       </View>
       {/* A new search starts from the top. */}
       <List
-        key={searched}
+        key={searched === '' ? 'all' : 'found'}
         data={groups[status]}
         keyExtractor={({ decision }) => decision.id}
         renderItem={({ item }) => (

@@ -1,11 +1,17 @@
-import { groupToday, UPCOMING_DAYS, type CycleEntry, type TodayGroups } from '@journal/core';
+import { groupToday, type CycleEntry, type TodayGroups } from '@journal/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { briefDay } from '@/components/cycle';
-import { CREATE_BUTTON_CLEARANCE, CreateButton, EmptyJournal, TodayHero } from '@/components/today';
-import { Badge, List, MenuGroup, MenuRow, Section, Text } from '@/components/ui';
+import {
+  CREATE_BUTTON_CLEARANCE,
+  CreateButton,
+  EmptyJournal,
+  GroupHeading,
+  TodayHero,
+} from '@/components/today';
+import { List, MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
@@ -18,7 +24,6 @@ import { useJournalStore } from '@/stores/journalStore';
 import { useReminderStore } from '@/stores/reminderStore';
 
 const SECTIONS = ['ready', 'overdue', 'upcoming'] as const;
-const SECTION_TONES = { ready: 'accent', overdue: 'notice', upcoming: 'info' } as const;
 
 /** A section's heading, or a row. */
 type Line = (typeof SECTIONS)[number] | CycleEntry;
@@ -47,17 +52,8 @@ export default function TodayRoute(): ReactNode {
 
   function renderLine({ item }: { item: Line }): ReactElement {
     if (typeof item !== 'string') return <CycleRow entry={item} />;
-    const count = groups[item].length;
-    return (
-      <View className="pt-3">
-        <Section
-          title={t(`today.sections.${item}`)}
-          trailing={count > 0 && <Badge tone={SECTION_TONES[item]} label={String(count)} />}
-        >
-          {count === 0 && <Text variant="meta">{t('today.nothingNear', { days: UPCOMING_DAYS })}</Text>}
-        </Section>
-      </View>
-    );
+    const link = item === lines[0] ? { label: t('today.all.title'), onPress: handleShowAll } : undefined;
+    return <GroupHeading name={item} count={groups[item].length} link={link} />;
   }
 
   // While a record is unread, neither "No decisions yet" nor "All caught up" is known to be true.
@@ -80,7 +76,8 @@ export default function TodayRoute(): ReactNode {
     </View>
   );
 
-  const footer = (
+  // All decisions is linked beside the first heading, so that it is never at the end of a long list.
+  const footer = (later || lines.length === 0) && (
     <View className="pt-3">
       <MenuGroup>
         {later && (
@@ -94,7 +91,9 @@ export default function TodayRoute(): ReactNode {
             onPress={handleShowAll}
           />
         )}
-        <MenuRow icon="albums-outline" label={t('today.all.title')} onPress={handleShowAll} />
+        {lines.length === 0 && (
+          <MenuRow icon="albums-outline" label={t('today.all.title')} onPress={handleShowAll} />
+        )}
       </MenuGroup>
     </View>
   );
@@ -107,7 +106,7 @@ export default function TodayRoute(): ReactNode {
         getItemType={(line) => typeof line}
         renderItem={renderLine}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={footer || null}
         clearance={CREATE_BUTTON_CLEARANCE}
       />
       <CreateButton onPress={handleCreate} />
