@@ -1,6 +1,6 @@
 import { batchOutcome } from '@journal/core';
 import { router } from 'expo-router';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LessonCard } from '@/components/batch';
@@ -8,7 +8,6 @@ import { SavedMark } from '@/components/review';
 import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
 
 import { goBack } from './navigation';
 
@@ -22,13 +21,12 @@ export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): 
   const { reviewed, stillDue } = useMemo(() => batchOutcome(queue, decisions), [queue, decisions]);
   const headline = t('review.batch.summary', { reviewed: reviewed.length, due: stillDue });
 
-  useEffect(() => announce(headline), [headline]);
-
   return (
     <Screen
       title={t('review.batch.title')}
       onBack={goBack}
       scrolls={false}
+      keepsFocus
       footer={<Button label={t('common.done')} onPress={goBack} />}
     >
       <List

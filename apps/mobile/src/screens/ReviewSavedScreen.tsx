@@ -1,6 +1,6 @@
 import type { ReviewedEntry } from '@journal/core';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ThenAndNow } from '@/components/mirror';
@@ -10,7 +10,6 @@ import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
 import { useScheme } from '@/theme';
 
 import AddCycleSheet from './AddCycleSheet';
@@ -38,10 +37,6 @@ export default function ReviewSavedScreen({
   const [addingCycle, setAddingCycle] = useState(false);
   const showDecision = (): void => router.dismissTo(`/decision/${decision.id}`);
 
-  useEffect(() => {
-    if (justSaved) announce(t('review.saved.headline'));
-  }, [justSaved, t]);
-
   const footer = (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       <Button
@@ -56,7 +51,7 @@ export default function ReviewSavedScreen({
   );
 
   return (
-    <Screen title={t('review.saved.title')} onBack={goBack} footer={footer}>
+    <Screen title={t('review.saved.title')} onBack={goBack} footer={footer} keepsFocus={justSaved}>
       {justSaved ? (
         <SavedMark headline={t('review.saved.headline')} detail={decision.title} />
       ) : (
@@ -75,7 +70,6 @@ export default function ReviewSavedScreen({
             icon="repeat-outline"
             tone="action"
             label={t('review.saved.another')}
-            detail={t('review.saved.anotherHint')}
             onPress={() => setAddingCycle(true)}
           />
         )}

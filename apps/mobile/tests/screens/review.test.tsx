@@ -1,8 +1,9 @@
-import { BLANK_LETTER } from '@journal/core';
+import { BLANK_LETTER, BLANK_REVIEW } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { getDraft, saveDraft } from '@/stores/draftStore';
+import { saveReview } from '@/stores/reviewActions';
 
 import { decisions } from '../support/app';
 import { disk } from '../support/fakeServices';
@@ -37,7 +38,7 @@ test('the review asks what is remembered before it shows what was expected', asy
   await press('button', 'Save review');
   expect(await screen.findByText(/A sound decision that turned out badly/)).toBeOnTheScreen();
   expect(savedReview()).toMatchObject({ rememberedConfidence: 3, satisfaction: 2, regret: null });
-  expect(screen.queryByRole('button', { name: 'Look again later' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add another cycle' })).toBeNull();
 });
 
 test('a full disk at Save review keeps the words, and a retry saves one review', async () => {
@@ -73,4 +74,12 @@ test('a link to the review before its day is refused', async () => {
   await openReview({ on: '2027-01-06' });
   expect(screen.getByText('Opens on 5 Feb 2027')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Actual outcome')).toBeNull();
+});
+
+test('a review that arrives while one is being written is announced, and the typed words stay', async () => {
+  const { cycleId } = await openReview();
+  await writeOutcome('Still in boxes');
+  await act(() => saveReview(cycleId, { ...BLANK_REVIEW, actualOutcome: 'From the tablet' }));
+  expect(screen.getByText(/saved on another device/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Still in boxes')).toBeOnTheScreen();
 });

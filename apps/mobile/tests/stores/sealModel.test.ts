@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { useDraftStore } from '@/stores/draftStore';
 import { useJournalStore } from '@/stores/journalStore';
+import { unsealLetter } from '@/stores/letterActions';
 
 import { decisions, launch, quit, restart } from '../support/app';
 import { clock, resetPhone } from '../support/fakeServices';
-import { unsealLetter } from '@/stores/letterActions';
 import { sealCommands } from '../support/sealCommands';
 
 function leakedFrom(state, { items }) {

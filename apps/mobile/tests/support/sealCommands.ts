@@ -14,8 +14,8 @@ import { saveReview } from '@/stores/reviewActions';
 import { restart, settle } from './app';
 import { clock, disk, newId } from './fakeServices';
 
-// What a person, a clock and a disk can do to a journal. The model is a list of
-// { id, cycleId, start, due, letter: null | { words, opened }, outcome }, and knows none of the app's rules but these.
+// What a person, a clock and a disk can do to a journal. The model holds one item for each decision:
+// { id, cycleId, start, due, letter: null | { words, opened }, outcome, reviewedOn }.
 
 const ZONES = ['UTC', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Shanghai', 'America/Los_Angeles'];
 

@@ -30,21 +30,21 @@ export default function MirrorRow({ pair, paper, emotions, onOpen }: MirrorRowPr
           {decision.title}
         </Text>
       )}
-      <Touchable
-        aria-label={t('mirror.openNamed', { title: decision.title, date: day(review.reviewedOn) })}
-        onPress={() => onOpen(cycle.id)}
-        className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 py-2"
-      >
-        <Text variant="meta" className="shrink tabular-nums">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="meta" className="shrink py-3 tabular-nums">
           {total > 1 ? `${t('mirror.position', { position, total })} · ${after}` : after}
         </Text>
-        <View className="flex-row items-center gap-0.5">
+        <Touchable
+          aria-label={t('mirror.openNamed', { title: decision.title, date: day(review.reviewedOn) })}
+          onPress={() => onOpen(cycle.id)}
+          className="min-h-11 flex-row items-center gap-0.5"
+        >
           <Text variant="label" className="text-action">
             {t('mirror.open')}
           </Text>
           <Icon name="chevron-forward" size={16} color="action" />
-        </View>
-      </Touchable>
+        </Touchable>
+      </View>
       <ThenAndNow entry={pair} paper={paper} emotions={emotions} brief />
     </View>
   );

@@ -22,7 +22,7 @@ export default function Pips({ label, value, color, labelColor }: PipsProps): Re
       accessible
       role="img"
       aria-label={`${label}, ${t('common.outOfFive', { value })}`}
-      className="gap-0.5"
+      className="max-w-full gap-0.5"
     >
       <Text variant="caption" style={{ color: labelColor }}>
         {label}

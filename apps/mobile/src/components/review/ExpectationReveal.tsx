@@ -37,13 +37,12 @@ export default function ExpectationReveal({
   const [minHeight, setMinHeight] = useState(0);
   const heading = useRef<HostInstance>(null);
   const tapped = useRef(false);
-  const title = t('review.expected.title');
 
   useEffect(() => {
     if (!revealed || !beganFaceDown) return;
     if (tapped.current) moveFocusTo(heading.current);
-    else announce(`${title}: ${outcome || t('review.expected.none')}`);
-  }, [revealed, beganFaceDown, title, outcome, t]);
+    else announce(t('review.expected.shown'));
+  }, [revealed, beganFaceDown, t]);
 
   function handleReveal(): void {
     tapped.current = true;
@@ -84,7 +83,7 @@ export default function ExpectationReveal({
             className="font-bold uppercase tracking-widest"
             style={{ color: paper.accent }}
           >
-            {title}
+            {t('review.expected.title')}
           </Text>
           <View className="grow justify-center gap-1">
             <ExpectedWords

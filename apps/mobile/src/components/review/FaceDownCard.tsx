@@ -14,8 +14,6 @@ export default function FaceDownCard({ paper, onPress }: FaceDownCardProps): Rea
   const { t } = useWords();
   return (
     <Touchable
-      aria-label={t('review.expected.reveal')}
-      accessibilityHint={t('review.expected.hint')}
       onPress={onPress}
       className="rounded-hero border p-1.5"
       style={{ backgroundColor: paper.sheet, borderColor: paper.line }}

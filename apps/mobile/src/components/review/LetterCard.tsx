@@ -18,7 +18,6 @@ export default function LetterCard({ title, detail, skin, onPress }: LetterCardP
   const paper = skin.paper[useScheme()];
   return (
     <Touchable
-      aria-label={`${title}, ${detail}`}
       onPress={onPress}
       className="-my-2 min-h-14 flex-row items-center gap-3 rounded-card border px-4 py-2.5"
       style={{ backgroundColor: paper.sheet, borderColor: paper.line }}

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
 
 import { Appear, IconDisc, Text, type IconName } from '@/components/ui';
+import { moveFocusTo } from '@/lib/assistive';
 
 interface SavedMarkProps {
   icon?: IconName;
@@ -9,15 +11,18 @@ interface SavedMarkProps {
   detail: string;
 }
 
-/** A quiet success: the news in a review is not always good. */
+/** A quiet success, since the news is not always good. It takes the focus, so its screen sets `keepsFocus`. */
 export default function SavedMark({ icon = 'checkmark', headline, detail }: SavedMarkProps): ReactNode {
+  const heading = useRef<HostInstance>(null);
+  useFocusEffect(useCallback(() => moveFocusTo(heading.current), []));
+
   return (
     <View className="items-center gap-3">
       <Appear springs>
         <IconDisc icon={icon} tone="action" />
       </Appear>
       <View className="max-w-full gap-0.5">
-        <Text variant="title" level={2} className="text-center">
+        <Text ref={heading} variant="title" level={2} className="text-center">
           {headline}
         </Text>
         <Text variant="meta" className="text-center">

@@ -1,0 +1,63 @@
+import { expect, test } from './support/journal';
+
+const MOST_STOPS = 80;
+
+/** Fails where the focus has fallen back to the page, or rests on a screen that is hidden. */
+async function expectFocusHeld(page, after) {
+  const held = () => document.activeElement !== document.body && document.activeElement.checkVisibility();
+  await expect.poll(() => page.evaluate(held), { message: `Focus after ${after}`, timeout: 5000 }).toBe(true);
+}
+
+async function tabTo(page, control) {
+  await expect(control).toBeVisible();
+  for (let stop = 0; stop < MOST_STOPS; stop++) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  throw new Error(`Tab never reached ${control}`);
+}
+
+test('a keyboard alone logs, records, seals, opens and reviews, and never loses the focus', async ({
+  journal,
+  page,
+}) => {
+  async function press(control, then, key = 'Enter') {
+    await tabTo(page, control);
+    await page.keyboard.press(key);
+    await expect(then).toBeVisible();
+    await expectFocusHeld(page, control);
+  }
+  async function type(name, text) {
+    await tabTo(page, journal.textbox(name));
+    await page.keyboard.insertText(text);
+  }
+  const button = (name) => journal.button(name);
+
+  await journal.open('/', {});
+  await press(button('New decision'), journal.textbox('Title'));
+  await type('Title', 'Move to Lisbon');
+  await type('Expected outcome', 'We settle in');
+  await press(button('Next'), button('Seal a letter?'));
+  await press(button('Seal a letter?'), journal.textbox('Your letter'));
+  await type('Your letter', 'Be kind about it.');
+  await press(button('Hold to record'), journal.text(/0:02/));
+  await page.keyboard.press('Enter');
+  await expect(button('Play')).toBeVisible();
+  await expectFocusHeld(page, 'recording');
+  await press(button('Seal'), button('Seal it'));
+  await press(button('Seal it'), page.getByRole('heading', { name: 'Your letter is sealed' }));
+
+  await journal.reopenOn('2027-02-05');
+  await press(button(/Move to Lisbon/).last(), button('Hold to open'));
+  await press(button('Hold to open'), button('Continue to review'));
+  await expect(journal.text('Be kind about it.')).toBeVisible();
+  await press(button('Continue to review'), journal.textbox('Actual outcome'));
+  await press(button('Your letter'), button('Play'));
+  await page.keyboard.press('Escape');
+  await expect(button('Your letter')).toBeFocused();
+  await type('Actual outcome', 'We stayed');
+  await press(button(/Show what you expected/), journal.text('We settle in'));
+  await press(journal.radio('Satisfaction 4'), page.getByRole('radio', { checked: true }), 'Space');
+  await press(button('Save review'), journal.text('Review saved'));
+  await press(button('Done'), button('New decision'));
+});
