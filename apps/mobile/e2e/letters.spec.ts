@@ -138,6 +138,14 @@ test('photos are reordered, removed and enlarged, and other files are refused', 
   await expect(enlarged).toHaveJSProperty('naturalWidth', 500);
   await journal.button('Next photo').click();
   await expect(enlarged).toHaveJSProperty('naturalWidth', 400);
+
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...xs) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ id, x, y: 420 })) });
+  await touch('touchStart', 170, 220);
+  for (let spread = 10; spread <= 120; spread += 10) await touch('touchMove', 170 - spread, 220 + spread);
+  await touch('touchEnd');
+  await expect.poll(async () => (await enlarged.boundingBox()).width).toBeGreaterThan(600);
 });
 
 test('a sealed letter leaves no trace until its day, and then opens whole', async ({ journal, page }) => {

@@ -1,6 +1,6 @@
 import { letterBoxOf, type LetterBox } from '@journal/core';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, PillGroup, type IconName } from '@/components/ui';
@@ -24,7 +24,9 @@ export default function LettersRoute(): ReactNode {
   const { t } = useWords();
   const decisions = useDecisions();
   const box = useMemo(() => letterBoxOf(decisions), [decisions]);
-  const [shelf, setShelf] = useState<Shelf>('sealed');
+  const [chosen, setChosen] = useState<Shelf>('sealed');
+  // The pill answers at once, and a shelf of drawn envelopes follows.
+  const shelf = useDeferredValue(chosen);
   const empty = box[shelf].length === 0;
 
   const nextStep =
@@ -36,13 +38,20 @@ export default function LettersRoute(): ReactNode {
     <TabScreen title={t('common.tabs.letters')} scrolls={false}>
       <View className="gap-2 px-4 pb-1">
         <JournalNotices />
-        <PillGroup
-          role="tab"
-          label={t('letterBox.shelves')}
-          options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
-          selected={[shelf]}
-          onPress={setShelf}
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4"
+          contentContainerClassName="px-4"
+        >
+          <PillGroup
+            role="tab"
+            label={t('letterBox.shelves')}
+            options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
+            selected={[chosen]}
+            onPress={setChosen}
+          />
+        </ScrollView>
       </View>
       {empty ? (
         <ScrollView tabIndex={0}>

@@ -1,4 +1,6 @@
 import type { Photo } from '@journal/core';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useContext, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,8 +29,9 @@ export default function PhotoViewer({
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const covered = useContext(CoveredContext);
+  const focused = useIsFocused();
   const photo = photos[index];
-  if (covered || !photo) return null;
+  if (covered || !focused || !photo) return null;
 
   const title = t('letterBox.paper.photo', { number: index + 1, total: photos.length });
   const handleStep = (step: number): void => onShow((index + step + photos.length) % photos.length);
@@ -38,6 +41,7 @@ export default function PhotoViewer({
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <StatusBar style="light" />
       <View
         onAccessibilityEscape={onClose}
         className="flex-1 bg-black"

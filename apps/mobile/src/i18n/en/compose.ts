@@ -1,6 +1,5 @@
 export default {
-  title: 'To your future self',
-  previewTitle: 'As you will find it',
+  title: 'New letter',
   yourLetter: 'Your letter',
   counted: '{{used}} of {{limit}} characters',
   full: 'You have used all {{limit}} characters.',

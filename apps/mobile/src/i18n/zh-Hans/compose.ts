@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export default {
   title: '写给未来的自己',
-  previewTitle: '那天你会看到',
   yourLetter: '你的信',
   counted: '已写 {{used}} 字，最多 {{limit}} 字',
   full: '{{limit}} 字已写满。',

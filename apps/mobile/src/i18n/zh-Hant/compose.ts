@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export default {
   title: '寫給未來的自己',
-  previewTitle: '那天你會看到',
   yourLetter: '你的信',
   counted: '已寫 {{used}} 字，最多 {{limit}} 字',
   full: '{{limit}} 字已寫滿。',

@@ -11,7 +11,7 @@ import { Keyboard, View } from 'react-native';
 
 import { SealSheet } from '@/components/compose';
 import { Dateline, LetterPaper, PaperSheet } from '@/components/letter';
-import { Button, ErrorText, Screen } from '@/components/ui';
+import { Button, ErrorText, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
@@ -87,8 +87,7 @@ export default function Composer({ decision, cycle, onSeal }: ComposerProps): Re
     <Screen
       // Each side starts at its top.
       key={preview ? 'preview' : 'writing'}
-      title={t(preview ? 'compose.previewTitle' : 'compose.title')}
-      subtitle={t('common.opensOn', { date: day(cycle.dueDate) })}
+      title={t(preview ? 'compose.preview' : 'compose.title')}
       onBack={() => (preview ? setPreview(null) : goBack(`/decision/${decision.id}`))}
       footer={footer}
     >
@@ -102,6 +101,9 @@ export default function Composer({ decision, cycle, onSeal }: ComposerProps): Re
         />
       ) : (
         <View className="grow gap-3">
+          <Text variant="meta" className="-mt-2">
+            {decision.title} · {t('common.opensOn', { date: day(cycle.dueDate) })}
+          </Text>
           <PaperSheet paper={paper} className="mb-3 grow">
             <Dateline day={today} paper={paper} />
             <DraftText cycleId={cycle.id} paper={paper} onEdit={() => setProblem(null)} />
