@@ -15,18 +15,26 @@ export function levelOfDecibels(decibels: number): number {
   return Math.round(share * share * LOUDEST);
 }
 
-/** Spreads levels over `count` bars. Each takes the peak of its stretch, so a short word never vanishes. */
-export function resampleLevels(levels: readonly number[], count: number): number[] {
+function stretchesOf(levels: readonly number[], count: number): number[][] {
   return Array.from({ length: count }, (_, bar) => {
     const from = Math.floor((bar * levels.length) / count);
-    const to = Math.max(from + 1, Math.floor(((bar + 1) * levels.length) / count));
-    return Math.max(0, ...levels.slice(from, to));
+    return levels.slice(from, Math.max(from + 1, Math.floor(((bar + 1) * levels.length) / count)));
   });
 }
 
-/** The waveform that is stored: short, and scaled so that a soft voice fills the picture too. */
+/** Spreads a waveform over `count` bars. Each takes the peak of its stretch, so a narrow player keeps its height. */
+export function resampleLevels(levels: readonly number[], count: number): number[] {
+  return stretchesOf(levels, count).map((stretch) => Math.max(0, ...stretch));
+}
+
+/**
+ * The waveform that is stored: short, and scaled so that a soft voice fills the picture too. It takes averages,
+ * because the peaks of a long note would be one flat wall.
+ */
 export function waveformOf(levels: readonly number[]): number[] {
-  const bars = resampleLevels(levels, Math.min(levels.length, STORED_LEVELS));
+  const bars = stretchesOf(levels, Math.min(levels.length, STORED_LEVELS)).map(
+    (stretch) => stretch.reduce((sum, level) => sum + level) / stretch.length,
+  );
   const peak = Math.max(FAINTEST_SPEECH, ...bars);
   return bars.map((level) => Math.round((level / peak) * LOUDEST));
 }

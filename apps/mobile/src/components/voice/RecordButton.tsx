@@ -2,7 +2,7 @@ import { LOUDEST } from '@journal/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 
-import { Appear, Icon } from '@/components/ui';
+import { Icon } from '@/components/ui';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { VoiceRecording } from '@/hooks/useVoiceRecording';
 import { useWords } from '@/i18n/useWords';
@@ -10,6 +10,7 @@ import { haptic } from '@/lib/haptics';
 import type { Paper } from '@/theme/skins';
 
 import DragArea from './DragArea';
+import LockTarget from './LockTarget';
 
 const SIZE = 48;
 const LOCK_DISTANCE = 64;
@@ -72,23 +73,7 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
       onClick={({ target, currentTarget }) => target === currentTarget && toggle()}
       className="rounded-full"
     >
-      {held && (
-        <Appear style={{ position: 'absolute', bottom: SIZE + 22, left: 6, pointerEvents: 'none' }}>
-          <View
-            className="items-center rounded-full border shadow-sm"
-            style={{
-              width: 36,
-              paddingVertical: 10,
-              gap: 4,
-              backgroundColor: paper.sheet,
-              borderColor: paper.line,
-            }}
-          >
-            <Icon name="lock-open-outline" size={18} tint={paper.ink} />
-            <Icon name="chevron-up" size={14} tint={paper.faded} />
-          </View>
-        </Appear>
-      )}
+      {held && <LockTarget paper={paper} />}
       <DragArea onBegin={begin} onMove={move} onEnd={() => endSlide(recording.release)}>
         <Animated.View style={{ transform: [...offset.getTranslateTransform(), { scale: held ? 1.18 : 1 }] }}>
           <View
