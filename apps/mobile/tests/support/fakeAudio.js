@@ -14,8 +14,8 @@ function resetAudio() {
     prepare: async () => {},
     decibels: -20,
     mode: {},
-    /** The temporary files that recorders have made. */
-    files: new Set(),
+    /** Where recorders put their temporary files. */
+    files: new Map(),
     recorders: [],
     players: [],
     /** Lets time pass for every recorder and player. */
@@ -70,7 +70,7 @@ class AudioRecorder extends SharedObject {
     if (this.state !== 'idle') throw new Error('AudioRecorder has already been prepared');
     await audio.prepare();
     this.uri = `file:///cache/recording-${audio.recorders.length}${this.options.extension}`;
-    audio.files.add(this.uri);
+    audio.files.set(this.uri, Uint8Array.of(1, 2, 3));
     this.state = 'prepared';
   }
 
