@@ -9,7 +9,7 @@ APP := cd apps/mobile &&
 INSTALLED := node_modules/.installed
 PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build native icons ios android format
+.PHONY: help setup dev test lint types unit web e2e build native icons bench import-preview ios android format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -55,6 +55,14 @@ native: setup ## Generate both phone projects, and check their settings and our 
 icons: setup ## Render the icons and the splash from their SVG drawings
 	scripts/find-chromium.sh
 	$(APP) node --experimental-strip-types --no-warnings scripts/renderIcons.mjs
+
+bench: web ## Time the stores without a JIT, and the screens in Chromium
+	scripts/find-chromium.sh
+	$(APP) node bench/runStores.js
+	$(APP) node bench/runScreens.js
+
+import-preview: setup ## Print as JSON what FILE=path would import
+	@node packages/formats/scripts/importPreview.js "$$FILE"
 
 ios: setup ## Build and run on iOS (needs Xcode)
 	$(APP) expo run:ios

@@ -69,5 +69,7 @@ module.exports = {
     'expo-local-authentication',
     ['expo-secure-store', { configureAndroidBackup: false }],
     './plugins/withJournalStorage',
+    './plugins/withCloud',
+    './plugins/withWidgets',
   ],
 };

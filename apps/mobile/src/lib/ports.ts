@@ -10,3 +10,8 @@ export type Presence = 'active' | 'inactive' | 'background';
 export interface AppPresence {
   onChange(listener: (presence: Presence) => void): () => void;
 }
+
+export interface Network {
+  /** Called when the device has a connection again after being without one. */
+  onReconnect(listener: () => void): () => void;
+}

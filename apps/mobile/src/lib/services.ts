@@ -4,12 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import { createBilling } from './billing';
 import { systemClock } from './clock';
 import { deviceSecrets as systemSecrets } from './deviceSecrets';
 import type { JournalServices } from './journalServices';
 import { privateFiles } from './privateFiles';
 import { createReminders } from './reminders';
-import { createTestBilling } from './testBilling';
 
 // Every device service that a store uses is wired here. Tests and benchmarks replace this one module.
 
@@ -20,7 +20,7 @@ const real: JournalServices = {
   disk: systemDisk,
   deviceSecrets: systemSecrets,
   reminders: createReminders(systemClock),
-  billing: createTestBilling(systemDisk, systemClock),
+  billing: createBilling(systemDisk, systemClock),
 };
 
 export const { clock, disk, deviceSecrets, reminders, billing }: JournalServices = __DEV__
@@ -29,5 +29,10 @@ export const { clock, disk, deviceSecrets, reminders, billing }: JournalServices
   : real;
 
 export { appPresence } from './appPresence';
+export * from './authenticator';
+export * from './cloud';
+export * from './homeWidgets';
+export { network } from './network';
+export * from './systemCalendar';
 export const newId: IdSource = randomUUID;
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;

@@ -8,10 +8,15 @@ import { loadDrafts } from './draftStore';
 import { loadEntitlement } from './entitlementStore';
 import { auditJournal, loadJournal } from './journalStore';
 import { loadLibrary } from './libraryStore';
+import { loadLock, watchLock } from './lockStore';
+import { watchBilling } from './purchaseActions';
 import { watchReminderTaps } from './reminderStore';
 import { loadSettings, refreshLanguage } from './settingsStore';
+import { calendarSurface } from './surfaces/calendarSurface';
 import { followJournal, refreshSurfaces } from './surfaces/followJournal';
 import { reminderSurface } from './surfaces/reminderSurface';
+import { widgetSurface } from './surfaces/widgetSurface';
+import { watchSync } from './syncStore';
 
 interface AppState {
   /** `failed` is storage that did not answer. Nothing is written, or shown as empty, until it does. */
@@ -50,6 +55,7 @@ export async function startApp(): Promise<void> {
       loadLibrary(),
       loadJournal().then(loadDrafts),
     ]);
+    await loadLock();
   } catch {
     stopApp();
     useAppStore.setState({ phase: 'failed' });
@@ -59,7 +65,10 @@ export async function startApp(): Promise<void> {
   stops = [
     watchClock(),
     watchReminderTaps(),
-    followJournal([reminderSurface]),
+    followJournal([reminderSurface, calendarSurface, widgetSurface]),
+    watchLock(),
+    watchBilling(),
+    watchSync(),
     appPresence.onChange((presence) => presence === 'active' && handleForeground()),
     auditSoon(),
   ];

@@ -28,3 +28,7 @@ export async function restorePurchases(): Promise<PurchaseEnd> {
   await adoptEntitlement(entitlement);
   return entitlement.pro ? 'restored' : 'nothing-to-restore';
 }
+
+export function watchBilling(): () => void {
+  return () => undefined;
+}

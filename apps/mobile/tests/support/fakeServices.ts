@@ -1,18 +1,28 @@
 import { countingIds, ManualClock, MemoryReminders } from '@journal/core/testing';
 import { MemoryDisk } from '@journal/storage/testing';
 
-import { createTestBilling } from '@/lib/testBilling';
+import { resetAuthenticator } from './fakeAuthenticator';
+import { createFakeBilling, resetBilling } from './fakeBilling';
+import { resetCalendar } from './fakeCalendar';
+import { resetCloud } from './fakeCloud';
+import { resetWidgets } from './fakeWidgets';
 
 // Stands in for src/lib/services.ts: a phone that a test owns.
 
+export * from './fakeAuthenticator';
+export * from './fakeCalendar';
+export * from './fakeCloud';
+export * from './fakeWidgets';
+
 const secrets = new Map();
 const presenceListeners = new Set();
+const reconnectListeners = new Set();
 
 export const clock = new ManualClock();
 export const disk = new MemoryDisk();
 export const newId = countingIds();
 export const reminders = new MemoryReminders(clock);
-export const billing = createTestBilling(disk, clock);
+export const billing = createFakeBilling(disk, clock);
 export const system = { languageTag: 'en-US' };
 export const systemLanguageTag = () => system.languageTag;
 
@@ -32,7 +42,18 @@ export const appPresence = {
   },
 };
 
+export const network = {
+  onReconnect(listener) {
+    reconnectListeners.add(listener);
+    return () => reconnectListeners.delete(listener);
+  },
+  reconnect() {
+    for (const listener of [...reconnectListeners]) listener();
+  },
+};
+
 export function resetPhone() {
+  for (const reset of [resetAuthenticator, resetBilling, resetCalendar, resetCloud, resetWidgets]) reset();
   clock.set('2027-01-06', '12:00', 'UTC');
   disk.reset();
   reminders.reset();

@@ -1,0 +1,5 @@
+export async function loadLock(): Promise<void> {}
+
+export function watchLock(): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,3 @@
+export function watchSync(): () => void {
+  return () => undefined;
+}

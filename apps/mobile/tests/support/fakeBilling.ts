@@ -1,0 +1,3 @@
+export { createTestBilling as createFakeBilling } from '@/lib/testBilling';
+
+export function resetBilling() {}
