@@ -48,6 +48,7 @@ export default function Button({
 
   return (
     <Touchable
+      aria-label={label}
       aria-busy={busy}
       onPress={() => busy || onPress()}
       {...props}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import ListCell from './ListCell';
+
 interface ListProps<Item> extends FlashListProps<Item> {
   /** Room under the last row, such as for a floating button. */
   clearance?: number;
@@ -17,6 +19,7 @@ export default function List<Item>({ clearance = 24, ...props }: ListProps<Item>
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -51,7 +51,7 @@ export default function TextField({
         {...props}
         className={cn(
           'min-h-12 w-full rounded-input border bg-card px-3 py-3 text-base text-ink web:outline-none',
-          props.multiline && 'min-h-24 web:field-sizing-content',
+          props.multiline && 'min-h-24 web:resize-none web:field-sizing-content',
           error ? 'border-accent' : 'border-line-strong focus:border-action',
           className,
         )}
