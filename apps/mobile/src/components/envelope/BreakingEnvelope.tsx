@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { Skin } from '@/theme/skins';
 
 import { through, type Marks } from './choreography';
 import HoldRing from './HoldRing';
+import Layer from './Layer';
 import MovingEnvelope from './MovingEnvelope';
 import SealLayer from './SealLayer';
 import SealPulse from './SealPulse';
@@ -74,7 +75,7 @@ function BreakingEnvelope({
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, straining]}>
+    <Layer style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, straining]}>
       <MovingEnvelope
         skin={skin}
         marks={marks}
@@ -101,7 +102,7 @@ function BreakingEnvelope({
           <WaxCrumb key={crumb.x} {...crumb} seal={seal} unit={unit} snap={snap} />
         ))}
       </MovingEnvelope>
-    </Animated.View>
+    </Layer>
   );
 }
 

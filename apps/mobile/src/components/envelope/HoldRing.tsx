@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { through } from './choreography';
+import Layer from './Layer';
 import { SEAL_Y, WIDTH } from './shapes';
 
 interface HoldRingProps {
@@ -45,16 +46,16 @@ export default function HoldRing({ color, unit, hold, snap }: HoldRingProps): Re
   );
 
   return (
-    <Animated.View style={[{ position: 'absolute', ...place }, whole]}>
+    <Layer style={[{ position: 'absolute', ...place }, whole]}>
       <Svg width={side} height={side} viewBox={VIEW_BOX}>
         <Circle r={RADIUS} fill="none" stroke={color} strokeOpacity={0.2} strokeWidth={2.6} />
       </Svg>
       <View className="absolute inset-y-0 right-0 overflow-hidden" style={{ width: reach }}>
-        <Animated.View style={[{ width: side, marginLeft: -reach }, first]}>{halfRing}</Animated.View>
+        <Layer style={[{ width: side, marginLeft: -reach }, first]}>{halfRing}</Layer>
       </View>
       <View className="absolute inset-y-0 left-0 overflow-hidden" style={{ width: reach }}>
-        <Animated.View style={[{ width: side }, second]}>{halfRing}</Animated.View>
+        <Layer style={[{ width: side }, second]}>{halfRing}</Layer>
       </View>
-    </Animated.View>
+    </Layer>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { BEATS, through } from './choreography';
+import Layer from './Layer';
 
 interface LeafProps {
   progress: SharedValue<number>;
@@ -53,12 +54,12 @@ export default function Leaf({
       className="absolute inset-x-0"
       style={{ top: hingeY - length, height: 2 * length }}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, turning]}>
+      <Layer style={[StyleSheet.absoluteFill, turning]}>
         <View className="absolute inset-x-0" style={{ top: lies === 'below' ? length : 0, height: length }}>
           {children}
-          <Animated.View style={[StyleSheet.absoluteFill, dimming]}>{shade}</Animated.View>
+          <Layer style={[StyleSheet.absoluteFill, dimming]}>{shade}</Layer>
         </View>
-      </Animated.View>
+      </Layer>
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
 import { BEATS, envelopeDrop, through, type Marks } from './choreography';
@@ -14,6 +13,7 @@ import FlapOutside from './FlapOutside';
 import FlapShadow from './FlapShadow';
 import FoldedSheet from './FoldedSheet';
 import Inscription from './Inscription';
+import Layer from './Layer';
 import Leaf from './Leaf';
 import { FLAP_EDGES, FLAP_LENGTH, HEIGHT, WIDTH } from './shapes';
 
@@ -43,7 +43,6 @@ export default function MovingEnvelope({
   const { x, y, width, height } = marks.envelope;
   const unit = width / WIDTH;
   const part = { look: skin.envelope, fine: true };
-  const paper = skin.paper[useScheme()];
 
   const sinking = useAnimatedStyle(() => ({
     opacity: 1 - through(progress.get(), [0.62, BEATS.leave[1]]),
@@ -71,7 +70,7 @@ export default function MovingEnvelope({
 
   return (
     <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
-      <Animated.View style={[place, sinking]}>
+      <Layer style={[place, sinking]}>
         <View
           className="absolute inset-0 rounded"
           style={{
@@ -88,13 +87,11 @@ export default function MovingEnvelope({
         >
           {drawing(<FlapInside {...part} />, -FLAP_LENGTH, FLAP_LENGTH)}
         </Leaf>
-      </Animated.View>
-      <FoldedSheet paper={paper} marks={marks} progress={progress} written={written} />
-      <Animated.View style={[place, sinking]}>
+      </Layer>
+      <FoldedSheet papers={skin.paper} marks={marks} progress={progress} written={written} />
+      <Layer style={[place, sinking]}>
         {drawing(<EnvelopePocket {...part} />)}
-        <Animated.View style={[StyleSheet.absoluteFill, lifting]}>
-          {drawing(<FlapShadow {...part} />)}
-        </Animated.View>
+        <Layer style={[StyleSheet.absoluteFill, lifting]}>{drawing(<FlapShadow {...part} />)}</Layer>
         <Inscription text={inscription} color={skin.envelope.ink} size={12 * unit} middle={179 * unit} />
         <Leaf
           {...flap}
@@ -107,7 +104,7 @@ export default function MovingEnvelope({
           {onFlap}
         </Leaf>
         {children}
-      </Animated.View>
+      </Layer>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, { type AnimatedStyle } from 'react-native-reanimated';
+import type { AnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
+import Layer from './Layer';
 import { SEAL_REACH, SEAL_Y, WIDTH } from './shapes';
 
 interface SealLayerProps extends PropsWithChildren {
@@ -16,10 +17,10 @@ export default function SealLayer({ unit, motion, children }: SealLayerProps): R
   const side = 2 * SEAL_REACH;
   const place = { left: (WIDTH / 2 - SEAL_REACH) * unit, top: (SEAL_Y - SEAL_REACH) * unit };
   return (
-    <Animated.View style={[{ position: 'absolute', ...place }, motion]}>
+    <Layer style={[{ position: 'absolute', ...place }, motion]}>
       <Svg width={side * unit} height={side * unit} viewBox={`${-SEAL_REACH} ${-SEAL_REACH} ${side} ${side}`}>
         {children}
       </Svg>
-    </Animated.View>
+    </Layer>
   );
 }

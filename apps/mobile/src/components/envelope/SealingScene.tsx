@@ -1,7 +1,7 @@
 import type { Day } from '@journal/core';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, {
+import {
   Easing,
   ReduceMotion,
   useAnimatedStyle,
@@ -16,6 +16,7 @@ import { haptic } from '@/lib/haptics';
 import type { Skin } from '@/theme/skins';
 
 import { envelopeIn, through, type Marks } from './choreography';
+import Layer from './Layer';
 import MovingEnvelope from './MovingEnvelope';
 import SealLayer from './SealLayer';
 import { WIDTH } from './shapes';
@@ -98,7 +99,7 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
       className="flex-1 self-stretch overflow-hidden"
       onLayout={(event) => setRoom(event.nativeEvent.layout)}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, giving]}>
+      <Layer style={[StyleSheet.absoluteFill, giving]}>
         {marks && (
           <MovingEnvelope skin={skin} marks={marks} progress={progress} written inscription={day(dueDate)}>
             <SealLayer unit={unit} motion={pressing}>
@@ -106,7 +107,7 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
             </SealLayer>
           </MovingEnvelope>
         )}
-      </Animated.View>
+      </Layer>
     </View>
   );
 }

@@ -15,13 +15,12 @@ const PARTS = {
   tuck: { above: null, shade: [0.16, 0.05], lines: [] },
 };
 
-export const SHADE = '#3d2405';
-
 /** Where the letter's printed border runs. */
 const MARGIN = 9.5;
 
 interface SheetPanelProps {
   paper: Paper;
+  shadeColor: string;
   part: keyof typeof PARTS;
   width: number;
   height: number;
@@ -31,6 +30,7 @@ interface SheetPanelProps {
 /** A third of the sheet. */
 export default function SheetPanel({
   paper,
+  shadeColor,
   part,
   width,
   height,
@@ -48,9 +48,9 @@ export default function SheetPanel({
     <Svg width={width} height={height}>
       <Defs>
         <LinearGradient id={id('crease')} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={SHADE} stopOpacity={shade[0]} />
-          <Stop offset="0.4" stopColor={SHADE} stopOpacity={0.01} />
-          <Stop offset="1" stopColor={SHADE} stopOpacity={shade[1]} />
+          <Stop offset="0" stopColor={shadeColor} stopOpacity={shade[0]} />
+          <Stop offset="0.4" stopColor={shadeColor} stopOpacity={0.01} />
+          <Stop offset="1" stopColor={shadeColor} stopOpacity={shade[1]} />
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={paper.sheet} />

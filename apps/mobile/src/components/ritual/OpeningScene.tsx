@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 
-import { BreakingEnvelope, envelopeIn, through, type Box } from '@/components/envelope';
+import { BreakingEnvelope, envelopeIn, Layer, through, type Box } from '@/components/envelope';
 import { Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
@@ -58,9 +58,9 @@ export default function OpeningScene({
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <View className="flex-1" onLayout={(event) => setScene(event.nativeEvent.layout)}>
-        <Animated.View style={[{ flexGrow: 3, justifyContent: 'flex-end' }, hushing]}>
+        <Layer style={[{ flexGrow: 3, justifyContent: 'flex-end' }, hushing]}>
           <StageHeading stage={stage} heading={heading} detail={detail} />
-        </Animated.View>
+        </Layer>
         <View
           className="mx-8 my-4 min-h-16 shrink grow basis-64 items-center justify-center"
           onLayout={(event) => setRoom(event.nativeEvent.layout)}
@@ -74,7 +74,7 @@ export default function OpeningScene({
             onLetGo={() => setLetGo(true)}
           />
         </View>
-        <Animated.View style={[{ flexGrow: 3, minHeight: 120 }, hushing]}>
+        <Layer style={[{ flexGrow: 3, minHeight: 120 }, hushing]}>
           <View className="min-h-30 items-center gap-2 px-6 pb-2">
             <Text
               variant="meta"
@@ -87,7 +87,7 @@ export default function OpeningScene({
               <StageButton quiet stage={stage} label={t('ritual.withoutHolding')} onPress={open} />
             )}
           </View>
-        </Animated.View>
+        </Layer>
         {marks ? (
           <BreakingEnvelope
             skin={skin}

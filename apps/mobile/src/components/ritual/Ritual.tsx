@@ -1,14 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { through } from '@/components/envelope';
+import { Layer, through } from '@/components/envelope';
+import { Appear } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
 
@@ -61,26 +57,28 @@ export default function Ritual({
   }
 
   const replay = phase === 'letter' && (
-    <StageButton quiet stage={stage} icon="refresh" label={t('ritual.replay')} onPress={handleReplay} />
+    <Appear rise={0}>
+      <StageButton quiet stage={stage} icon="refresh" label={t('ritual.replay')} onPress={handleReplay} />
+    </Appear>
   );
 
   return (
     <RitualStage stage={stage} onClose={onClose} accessory={accessory ?? replay}>
       <View className="flex-1">
         {phase !== 'letter' && (
-          <Animated.View aria-hidden={phase === 'inking'} style={[StyleSheet.absoluteFill, leaving]}>
+          <Layer aria-hidden={phase === 'inking'} style={[StyleSheet.absoluteFill, leaving]}>
             <OpeningScene {...scene} onUnfolded={() => setPhase('inking')} />
-          </Animated.View>
+          </Layer>
         )}
         {phase !== 'envelope' && (
-          <Animated.View
+          <Layer
             needsOffscreenAlphaCompositing={phase === 'inking'}
             style={[StyleSheet.absoluteFill, appearing]}
           >
             <LetterPage stage={stage} footer={footer}>
               {letter}
             </LetterPage>
-          </Animated.View>
+          </Layer>
         )}
       </View>
     </RitualStage>
