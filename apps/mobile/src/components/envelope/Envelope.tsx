@@ -20,12 +20,13 @@ interface EnvelopeProps {
 }
 
 const FINE_FROM_WIDTH = 120;
+const GRAIN_FROM_WIDTH = 240;
 
 /** A still picture, and always decoration. */
 function Envelope({ skin, width, opened = false }: EnvelopeProps): ReactNode {
   const unit = width / WIDTH;
   const fine = width >= FINE_FROM_WIDTH;
-  const part = { look: skin.envelope, fine };
+  const part = { look: skin.envelope, fine, grain: width >= GRAIN_FROM_WIDTH };
   const above = opened ? FLAP_LENGTH : 0;
   const height = (above + HEIGHT) * unit;
   const { sheet, line, faded } = skin.paper.light;

@@ -6,11 +6,18 @@ import PaperFace, { type PartProps } from './PaperFace';
 import { FLAP_EDGES, inset } from './shapes';
 
 /** The open flap, which stands above the hinge. */
-export default function FlapInside({ look, fine }: PartProps): ReactNode {
+export default function FlapInside({ look, fine, grain }: PartProps): ReactNode {
   const shape = `${FLAP_EDGES[look.flap]}Z`;
   return (
     <G transform="scale(1 -1)">
-      <PaperFace look={{ ...look, stripes: undefined }} fine={fine} shape={shape} lit={0} shaded={0.06} />
+      <PaperFace
+        look={{ ...look, stripes: undefined }}
+        fine={fine}
+        grain={grain}
+        shape={shape}
+        lit={0}
+        shaded={0.06}
+      />
       <G transform={inset(0.9)}>
         <LinerFace look={look} fine={fine} shape={shape} shade={[0.12, 0]} />
       </G>

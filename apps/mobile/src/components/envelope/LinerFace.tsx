@@ -5,7 +5,7 @@ import type { PartProps } from './PaperFace';
 import { FLAP_LENGTH, linerPrint } from './shapes';
 import { usePaintIds } from './usePaintIds';
 
-interface LinerFaceProps extends PartProps {
+interface LinerFaceProps extends Omit<PartProps, 'grain'> {
   shape: string;
   /** The depth of its shade at the hinge, and a flap's length away. */
   shade: [near: number, far: number];

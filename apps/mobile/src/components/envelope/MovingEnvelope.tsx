@@ -42,7 +42,7 @@ export default function MovingEnvelope({
 }: MovingEnvelopeProps): ReactNode {
   const { x, y, width, height } = marks.envelope;
   const unit = width / WIDTH;
-  const part = { look: skin.envelope, fine: true };
+  const part = { look: skin.envelope, fine: true, grain: true };
 
   const sinking = useAnimatedStyle(() => ({
     opacity: 1 - through(progress.get(), [0.62, BEATS.leave[1]]),

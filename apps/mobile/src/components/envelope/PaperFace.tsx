@@ -8,8 +8,10 @@ import { usePaintIds } from './usePaintIds';
 
 export interface PartProps {
   look: EnvelopeLook;
-  /** False for a small picture, where grain and print would not be seen. */
+  /** False for a small picture, where soft shadows and print would not be seen. */
   fine: boolean;
+  /** The paper's fibres: the costliest detail, and seen only in a large picture. */
+  grain: boolean;
 }
 
 interface PaperFaceProps extends PartProps {
@@ -20,12 +22,12 @@ interface PaperFaceProps extends PartProps {
 }
 
 const BORDER = `M0 0H${WIDTH}V8H0ZM0 ${HEIGHT - 8}H${WIDTH}V${HEIGHT}H0ZM0 8H8V${HEIGHT - 8}H0ZM${WIDTH - 8} 8H${WIDTH}V${HEIGHT - 8}H${WIDTH - 8}Z`;
-let grain: [dark: string, pale: string] | undefined;
+let drawnFibres: [dark: string, pale: string] | undefined;
 
 /** One piece of the envelope's paper, with its light, grain and cut edge. */
-export default function PaperFace({ look, fine, shape, lit, shaded }: PaperFaceProps): ReactNode {
+export default function PaperFace({ look, fine, grain, shape, lit, shaded }: PaperFaceProps): ReactNode {
   const { id, url } = usePaintIds();
-  const hairs = fine && paperGrain();
+  const hairs = grain && paperGrain();
 
   return (
     <G>
@@ -64,5 +66,5 @@ export default function PaperFace({ look, fine, shape, lit, shaded }: PaperFaceP
 }
 
 function paperGrain(): [string, string] {
-  return (grain ??= [fibres(1), fibres(5000)]);
+  return (drawnFibres ??= [fibres(1), fibres(5000)]);
 }
