@@ -19,6 +19,18 @@ import { updateSettings } from '@/stores/settingsStore';
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
 const DevelopmentSection: ComponentType | null = __DEV__ ? require('@/dev/DevelopmentSection').default : null;
 
+const PAGES = {
+  reminders: { icon: 'notifications-outline', tone: 'notice', name: 'reminders.title' },
+  skins: { icon: 'color-palette-outline', tone: 'accent', name: 'settings.skins' },
+  templates: { icon: 'documents-outline', tone: 'action', name: 'settings.templates' },
+  tags: { icon: 'pricetags-outline', tone: 'info', name: 'settings.tags' },
+  emotions: { icon: 'heart-outline', tone: 'accent', name: 'settings.emotions' },
+  calendar: { icon: 'calendar-outline', tone: 'accent', name: 'settings.calendar' },
+  data: { icon: 'swap-vertical-outline', tone: 'action', name: 'settings.data' },
+  sync: { icon: 'cloud-outline', tone: 'info', name: 'settings.sync' },
+  lock: { icon: 'lock-closed-outline', tone: 'notice', name: 'settings.lock' },
+} as const;
+
 export default function SettingsRoute(): ReactNode {
   const { t } = useWords();
   const { watch } = useRefusalHandler();
@@ -27,6 +39,11 @@ export default function SettingsRoute(): ReactNode {
   const source = useEntitlementStore((state) => state.entitlement.source);
   const decisionCount = useJournalStore((state) => state.decisions.length);
   const [restoring, run] = useBusy();
+
+  function linkTo(page: keyof typeof PAGES): ReactNode {
+    const { name, ...look } = PAGES[page];
+    return <MenuRow {...look} label={t(name)} onPress={() => router.push(`/settings/${page}`)} />;
+  }
 
   return (
     <Screen title={t('common.settings')} onBack={goBack}>
@@ -42,18 +59,21 @@ export default function SettingsRoute(): ReactNode {
           choice={settings.language}
           onChoose={(language) => watch(updateSettings({ language }))}
         />
-        <MenuRow
-          icon="notifications-outline"
-          tone="notice"
-          label={t('reminders.title')}
-          onPress={() => router.push('/settings/reminders')}
-        />
-        <MenuRow
-          icon="color-palette-outline"
-          tone="accent"
-          label={t('settings.skins')}
-          onPress={() => router.push('/settings/skins')}
-        />
+        {linkTo('reminders')}
+        {linkTo('skins')}
+      </MenuGroup>
+
+      <MenuGroup title={t('settings.writing')}>
+        {linkTo('templates')}
+        {linkTo('tags')}
+        {linkTo('emotions')}
+      </MenuGroup>
+
+      <MenuGroup title={t('settings.journal')}>
+        {linkTo('calendar')}
+        {linkTo('data')}
+        {linkTo('sync')}
+        {linkTo('lock')}
       </MenuGroup>
 
       {DevelopmentSection && <DevelopmentSection />}
