@@ -111,6 +111,7 @@ test('a keyboard opens the letter without holding, and the focus follows it', as
 
   await page.keyboard.press('Space');
   await expect(page.locator('[aria-live]', { hasText: 'The seal is broken' })).toBeAttached();
+  expect(await journal.text(/Keep holding/).count()).toBe(0);
   await expect(page.getByRole('heading', { name: 'Your letter' })).toBeFocused();
   await expect(journal.button('Replay')).toBeVisible();
   await expectAccessible(page);

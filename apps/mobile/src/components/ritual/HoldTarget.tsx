@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
-import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
+import { GestureDetector, PointerType, useLongPressGesture } from 'react-native-gesture-handler';
 import {
   Easing,
   ReduceMotion,
@@ -57,9 +57,9 @@ export default function HoldTarget({
     testID: 'hold-to-open',
     minDuration: HOLD_MS,
     maxDistance: 80,
-    onBegin: () => {
+    onBegin: ({ pointerType }) => {
       'worklet';
-      if (spent.get()) return;
+      if (spent.get() || pointerType === PointerType.KEY) return;
       pressing.set(true);
       hold.set(withTiming(1, FILLING));
     },
