@@ -3,15 +3,23 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { OfferButtons, PaywallHero, PlanComparison, ProFeatureList } from '@/components/paywall';
+import {
+  OfferButtons,
+  PaywallHero,
+  PlanComparison,
+  ProFeatureList,
+  PurchaseTerms,
+} from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useOffers } from '@/hooks/useOffers';
 import { useWords } from '@/i18n/useWords';
+import { BILLING_LINKS, openLink } from '@/lib/billingLinks';
 import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
 import { goBack } from '@/screens/navigation';
 import { useEntitlementStore } from '@/stores/entitlementStore';
 import { buyPro, restorePurchases, sellsForTest } from '@/stores/purchaseActions';
+import { showToast } from '@/stores/toastStore';
 
 export default function PaywallRoute(): ReactNode {
   const { t } = useWords();
@@ -33,6 +41,10 @@ export default function PaywallRoute(): ReactNode {
     });
   }
 
+  function handleOpen(url: string): void {
+    openLink(url).catch(() => showToast(t('paywall.linkFailed'), 'problem'));
+  }
+
   const footer = source !== 'lifetime' && (
     <>
       {sellsForTest() && (
@@ -48,12 +60,18 @@ export default function PaywallRoute(): ReactNode {
           action={{ label: t('common.retry'), onPress: retryOffers }}
         />
       )}
+      {offers === 'no-store' && <Banner icon="storefront-outline" message={t('paywall.noStore')} />}
       {Array.isArray(offers) && (
         <OfferButtons
           offers={offers.filter(({ kind }) => kind !== source)}
           buying={busy && request !== 'restore' ? request : null}
           onBuy={handleRequest}
         />
+      )}
+      {Array.isArray(offers) && !pro && (
+        <Text variant="caption" className="text-center">
+          {t('paywall.renews')}
+        </Text>
       )}
       <Button
         variant="quiet"
@@ -70,6 +88,7 @@ export default function PaywallRoute(): ReactNode {
       <PaywallHero pro={pro} reason={reason} />
       <PlanComparison />
       <ProFeatureList />
+      <PurchaseTerms source={source} links={BILLING_LINKS} onOpen={handleOpen} />
     </Screen>
   );
 }

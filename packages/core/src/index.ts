@@ -24,6 +24,7 @@ export * from './reviews';
 export * from './search';
 export * from './settings';
 export * from './shareCard';
+export * from './storePurchases';
 export * from './text';
 export * from './timeline';
 export * from './todayGroups';

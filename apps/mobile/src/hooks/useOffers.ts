@@ -1,15 +1,20 @@
 import type { Offer } from '@journal/core';
 import { useEffect, useState } from 'react';
 
+import { network } from '@/lib/services';
 import { fetchOffers } from '@/stores/purchaseActions';
 
-type Offers = Offer[] | 'loading' | 'unreachable';
+type Offers = Offer[] | 'loading' | 'unreachable' | 'no-store';
 
 export function useOffers(): [offers: Offers, retry: () => void] {
   const [offers, setOffers] = useState<Offers>('loading');
 
   useEffect(() => {
-    if (offers === 'loading') void fetchOffers().then((answer) => setOffers(answer ?? 'unreachable'));
+    if (offers === 'unreachable') return network.onReconnect(() => setOffers('loading'));
+    if (offers !== 'loading') return;
+    void fetchOffers().then((answer) =>
+      setOffers(answer?.length === 0 ? 'no-store' : (answer ?? 'unreachable')),
+    );
   }, [offers]);
 
   return [offers, () => setOffers('loading')];

@@ -1,4 +1,4 @@
-import { NO_ENTITLEMENT, PLANS, type Entitlement, type PlanLimits } from '@journal/core';
+import { isSameStanding, NO_ENTITLEMENT, PLANS, type Entitlement, type PlanLimits } from '@journal/core';
 import { ENTITLEMENT_SLOT, openSlot } from '@journal/storage';
 import { create } from 'zustand';
 
@@ -27,6 +27,11 @@ export async function loadEntitlement(): Promise<void> {
 
 /** The store's word holds even where the disk is full: it is asked again at the next start. */
 export async function adoptEntitlement(entitlement: Entitlement): Promise<void> {
-  await slot.update(() => entitlement).catch(() => undefined);
-  useEntitlementStore.setState({ entitlement });
+  await slot
+    .update((stored) => (isSameStanding(stored, entitlement) ? stored : entitlement))
+    .catch(() => undefined);
+  // Most checks only confirm, and a change here has every reminder and widget planned again.
+  useEntitlementStore.setState((state) =>
+    isSameStanding(state.entitlement, entitlement) ? state : { entitlement },
+  );
 }

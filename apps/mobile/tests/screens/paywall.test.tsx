@@ -1,11 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { billing } from '../support/fakeServices';
+import { fakeStore } from '../support/fakeBilling';
+import { network } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
-afterEach(() => jest.restoreAllMocks());
 
 test('a subscriber who cancels an upgrade keeps Pro', async () => {
   await openApp('/settings', {});
@@ -13,7 +12,7 @@ test('a subscriber who cancels an upgrade keeps Pro', async () => {
   await press('Subscribe');
   await press('You have Pro, Subscription');
 
-  jest.spyOn(billing, 'buy').mockResolvedValue({ status: 'cancelled' });
+  fakeStore.sheet = 'cancelled';
   await press('Buy lifetime');
 
   expect(await screen.findByText('Purchase cancelled. Nothing has changed.')).toBeOnTheScreen();
@@ -22,9 +21,28 @@ test('a subscriber who cancels an upgrade keeps Pro', async () => {
 
 test('a store that does not answer leaves Pro in force', async () => {
   await openApp('/settings', { pro: true });
-  jest.spyOn(billing, 'restore').mockRejectedValue(new Error('offline'));
+  fakeStore.line = 'down';
   await press('Restore purchases');
 
   expect(await screen.findByText(/^The store did not answer/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'You have Pro, Lifetime' })).toBeOnTheScreen();
+});
+
+test("the store's prices and the renewal terms appear once the connection returns", async () => {
+  fakeStore.line = 'down';
+  await openApp('/paywall', {});
+  expect(await screen.findByText(/^The store did not answer/)).toBeOnTheScreen();
+
+  fakeStore.line = 'up';
+  await act(async () => network.reconnect());
+  expect(await screen.findByText('€14,99 · yearly')).toBeOnTheScreen();
+  expect(screen.getByText('€39,99 · one payment')).toBeOnTheScreen();
+  expect(screen.getByText(/renews automatically/)).toBeOnTheScreen();
+});
+
+test('a phone without a store says so, and offers nothing', async () => {
+  fakeStore.listed = [];
+  await openApp('/paywall', {});
+  expect(await screen.findByText(/^Pro cannot be bought on this device/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Buy lifetime' })).toBeNull();
 });

@@ -15,21 +15,27 @@ interface OfferButtonsProps {
 export default function OfferButtons({ offers, buying, onBuy }: OfferButtonsProps): ReactNode {
   const { t } = useWords();
 
+  function priceLine({ kind, price, period }: Offer): string {
+    const once = kind === 'lifetime' && t('paywall.once');
+    const repeating = period && t(`paywall.every.${period.unit}`, { count: period.count });
+    return [price, once || repeating].filter(Boolean).join(' · ');
+  }
+
   return (
     <View className="flex-row flex-wrap gap-2">
-      {offers.map(({ kind, price }) => (
-        <View key={kind} className="max-w-full grow gap-1">
+      {offers.map((offer) => (
+        <View key={offer.kind} className="max-w-full grow basis-[8.5rem] gap-1">
           <Button
-            variant={kind === 'lifetime' ? 'primary' : 'tinted'}
-            label={t(`paywall.buy.${kind}`)}
-            busy={buying === kind}
-            onPress={() => onBuy(kind)}
+            variant={offer.kind === 'lifetime' ? 'primary' : 'tinted'}
+            label={t(`paywall.buy.${offer.kind}`)}
+            accessibilityHint={priceLine(offer)}
+            busy={buying === offer.kind}
+            onPress={() => onBuy(offer.kind)}
+            className="px-3"
           />
-          {price !== null && (
-            <Text variant="caption" className="text-center">
-              {price}
-            </Text>
-          )}
+          <Text variant="label" className="text-center tabular-nums">
+            {priceLine(offer)}
+          </Text>
         </View>
       ))}
     </View>

@@ -56,6 +56,28 @@ export default {
     lifetime: 'Buy lifetime',
     subscription: 'Subscribe',
   },
+  once: 'one payment',
+  every: {
+    day_one: 'daily',
+    day_other: 'every {{count}} days',
+    week_one: 'weekly',
+    week_other: 'every {{count}} weeks',
+    month_one: 'monthly',
+    month_other: 'every {{count}} months',
+    year_one: 'yearly',
+    year_other: 'every {{count}} years',
+  },
+  renews: 'A subscription renews until you cancel.',
+  renewal:
+    'A subscription is charged to your store account, and renews automatically for the same period and price. To stop it, cancel in your store account at least 24 hours before the period ends.',
+  upgrade: 'Buying lifetime does not cancel a subscription. Cancel it in your store account.',
+  links: {
+    manage: 'Manage subscription',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+  },
+  linkFailed: 'The page could not be opened.',
+  noStore: 'Pro cannot be bought on this device. Check that its app store is signed in and allows purchases.',
   restore: 'Restore purchases',
   loading: 'Asking the store…',
   ends: {

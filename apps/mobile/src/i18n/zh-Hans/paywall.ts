@@ -59,6 +59,24 @@ export default {
     lifetime: '购买终身版',
     subscription: '订阅',
   },
+  once: '一次付费',
+  every: {
+    day: '每 {{count}} 天',
+    week: '每 {{count}} 周',
+    month: '每 {{count}} 个月',
+    year: '每 {{count}} 年',
+  },
+  renews: '订阅会自动续期，直到你取消。',
+  renewal:
+    '订阅费用从你的商店账户扣除，并按相同的周期和价格自动续期。如需停止，请在当前周期结束至少 24 小时前，到商店账户中取消。',
+  upgrade: '购买终身版不会取消订阅，请到商店账户中取消。',
+  links: {
+    manage: '管理订阅',
+    terms: '使用条款',
+    privacy: '隐私政策',
+  },
+  linkFailed: '无法打开这个页面。',
+  noStore: '这台设备上无法购买 Pro。请确认应用商店已登录，并且允许购买。',
   restore: '恢复购买',
   loading: '正在连接商店…',
   ends: {

@@ -59,6 +59,24 @@ export default {
     lifetime: '購買終身版',
     subscription: '訂閱',
   },
+  once: '一次付費',
+  every: {
+    day: '每 {{count}} 天',
+    week: '每 {{count}} 週',
+    month: '每 {{count}} 個月',
+    year: '每 {{count}} 年',
+  },
+  renews: '訂閱會自動續訂，直到你取消。',
+  renewal:
+    '訂閱費用會向你的商店帳號收取，並依相同的週期與價格自動續訂。如要停止，請在目前週期結束至少 24 小時前，到商店帳號中取消。',
+  upgrade: '購買終身版不會取消訂閱，請到商店帳號中取消。',
+  links: {
+    manage: '管理訂閱',
+    terms: '使用條款',
+    privacy: '隱私權政策',
+  },
+  linkFailed: '無法開啟這個頁面。',
+  noStore: '這部裝置上無法購買 Pro。請確認商店已登入，並且允許購買。',
   restore: '回復購買項目',
   loading: '正在連線至商店…',
   ends: {
