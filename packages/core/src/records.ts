@@ -21,7 +21,10 @@ export interface DecisionFields {
   templateId: string | null;
 }
 
-/** Edits counted for each device, so that merging can tell "later" from "meanwhile" without a clock. */
+/**
+ * The edits that led to a value, so that merging can tell "later" from "meanwhile" without a clock. Each entry
+ * counts one unbroken run by one device: `{ phone: 2, 'tablet@2': 1 }` is two edits there, then one here.
+ */
 export type Revision = Record<string, number>;
 
 /** An edit that lost to one made at the same time on another device. */
@@ -141,6 +144,15 @@ export function isTombstone(record: JournalRecord): record is Tombstone {
   return 'deletedAt' in record;
 }
 
+export function editCount(revision: Revision): number {
+  return Object.values(revision).reduce((sum, count) => sum + count, 0);
+}
+
+/** With one count for each device, an edit to a conflict's winner would pass for the heir of the loser too. */
 export function nextRevision(revision: Revision, deviceId: string): Revision {
-  return { ...revision, [deviceId]: (revision[deviceId] ?? 0) + 1 };
+  const edits = editCount(revision);
+  const runFrom = (start: number): string => (start === 0 ? deviceId : `${deviceId}@${start}`);
+  const ongoing = Object.entries(revision).find(([run, count]) => run === runFrom(edits - count));
+  const [run, count] = ongoing ?? [runFrom(edits), 0];
+  return { ...revision, [run]: count + 1 };
 }
