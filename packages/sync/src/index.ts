@@ -1,1 +1,4 @@
-export {};
+export * from './engine';
+export { withinTime } from './guardedFolder';
+export * from './ports';
+export * from './schedule';

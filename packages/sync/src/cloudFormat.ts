@@ -1,0 +1,79 @@
+import { checkFields, checkReviewFields, isTombstone, mediaOf, type JournalRecord } from '@journal/core';
+import { isJournalRecord, type Guard } from '@journal/storage';
+
+import { digest } from './digest';
+import type { CloudFile } from './ports';
+
+const CLOUD_FORMAT = 1;
+const HEADER = /^decision-journal (\d+) (\w*)\n/;
+const PART_NAME = /^part~(\w+)~(\w+)~([\w.-]+)\.txt$/;
+const MEDIA_NAME = /^media~([\w.-]+)~[\w.-]+~([\w.-]+)$/;
+const MEDIA_FILE = /\.(?:jpg|m4a|webm)$/;
+
+export const LIBRARY_PART = 'library';
+
+export interface PartFile extends CloudFile {
+  part: string;
+  /** Names the versions inside, so a listing alone shows whether there is anything to read. */
+  summary: string;
+  deviceId: string;
+}
+
+export interface MediaCopy extends CloudFile {
+  decisionId: string;
+  file: string;
+}
+
+/** One of 256: an edit moves 0.4% of a large journal, and a first sync takes hundreds of files at most. */
+export const partOf = (decisionId: string): string => digest(decisionId).slice(0, 2);
+
+export const partName = (part: string, summary: string, deviceId: string): string =>
+  `part~${part}~${summary}~${deviceId}.txt`;
+export const mediaName = (decisionId: string, file: string, deviceId: string): string =>
+  `media~${decisionId}~${deviceId}~${file}`;
+
+export function partFiles(listing: CloudFile[]): PartFile[] {
+  return listing.flatMap((entry) => {
+    const [, part, summary, deviceId] = PART_NAME.exec(entry.name) ?? [];
+    return part && summary && deviceId ? { ...entry, part, summary, deviceId } : [];
+  });
+}
+
+export function mediaCopies(listing: CloudFile[]): MediaCopy[] {
+  return listing.flatMap((entry) => {
+    const [, decisionId, file] = MEDIA_NAME.exec(entry.name) ?? [];
+    return decisionId && file ? { ...entry, decisionId, file } : [];
+  });
+}
+
+export function pack(content: unknown): string {
+  const body = JSON.stringify(content);
+  return `decision-journal ${CLOUD_FORMAT} ${digest(body)}\n${body}`;
+}
+
+export function unpack<T extends object>(text: string, isValid: Guard<T>): T | 'damaged' | 'newer' {
+  const [header = '', format, checksum] = HEADER.exec(text) ?? [];
+  if (Number(format) > CLOUD_FORMAT) return 'newer';
+  const body = text.slice(header.length);
+  if (checksum !== digest(body)) return 'damaged';
+  try {
+    const content: unknown = JSON.parse(body);
+    return isValid(content) ? content : 'damaged';
+  } catch {
+    return 'damaged';
+  }
+}
+
+/** The form's own rules, and no name that could land on the app's own files, such as `_slots` or a spare. */
+export function isAcceptableRecord(value: unknown): value is JournalRecord {
+  if (!isJournalRecord(value) || value.id.startsWith('_')) return false;
+  if (isTombstone(value)) return !('title' in value);
+  return (
+    !checkFields(value) &&
+    value.cycles.every(
+      ({ letter, review }) =>
+        (!review || !checkReviewFields(review)) &&
+        (!letter || mediaOf(letter.content).every(({ file }) => MEDIA_FILE.test(file))),
+    )
+  );
+}

@@ -1,0 +1,86 @@
+import { compareText, type Review, type StoredCycle, type StoredLetter } from '@journal/core';
+
+import { digest } from '../digest';
+import { byPrecedence, groupBy, survivors } from './versions';
+
+// A cycle and its twins are taken apart into letters, reviews and terms, and put together again. The result
+// depends only on those parts, never on which device held what, so the order of merges cannot matter.
+
+const TWIN_MARK = '_twin-';
+
+type Terms = Omit<StoredCycle, 'id' | 'letter' | 'review'>;
+type Lettered = StoredCycle & { letter: StoredLetter };
+type Reviewed = StoredCycle & { review: Review };
+
+/** A cycle that has no id yet. `key` names the letter or review that it is there for. */
+interface Strand extends Pick<StoredCycle, 'letter' | 'review'> {
+  key: string;
+  terms: Terms;
+}
+
+function termsOf({ revision, dueDate, lengthDays, startDate, expectation }: StoredCycle): Terms {
+  return { revision, dueDate, lengthDays, startDate, expectation };
+}
+
+// A backup copies a draft with its letter's id, so two phones can seal different words under one id.
+const letterKey = (letter: StoredLetter): string => `letter ${letter.sealedAt} ${letter.id}`;
+const reviewKey = (review: Review): string => `review ${review.reviewedAt} ${review.id}`;
+
+function byOpening({ letter: a }: Lettered, { letter: b }: Lettered): number {
+  if (a.state === 'opened' && b.state === 'opened') {
+    return compareText(a.openedAt + a.openedOn, b.openedAt + b.openedOn);
+  }
+  return compareText(a.state, b.state);
+}
+
+function reviewStrands(family: StoredCycle[]): Map<string, Strand> {
+  const reviewed = family.filter((cycle): cycle is Reviewed => cycle.review !== null);
+  const strands = new Map<string, Strand>();
+  for (const [key, copies] of groupBy(reviewed, ({ review }) => reviewKey(review))) {
+    survivors(copies.map(({ review }) => review))
+      // Unlike precedence, this order rarely turns over when one of them is corrected again.
+      .sort((a, b) => compareText(Object.keys(a.revision).join(), Object.keys(b.revision).join()))
+      .forEach((review, place) => {
+        const placed = place === 0 ? key : `${key} ${place}`;
+        strands.set(placed, { key: placed, terms: termsOf(copies[0]), letter: null, review });
+      });
+  }
+  return strands;
+}
+
+/** A letter keeps the terms that it was sealed with, and the first review that was written after reading it. */
+function strandsOf(family: StoredCycle[]): Strand[] {
+  const reviews = reviewStrands(family);
+  const lettered = family.filter((cycle): cycle is Lettered => cycle.letter !== null);
+  const letters = [...groupBy(lettered, ({ letter }) => letterKey(letter))].map(([key, copies]): Strand => {
+    const [first] = copies.sort(byOpening);
+    const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
+    const review = reviews.get(answer)?.review ?? null;
+    reviews.delete(answer);
+    return { key, terms: termsOf(first), letter: first.letter, review };
+  });
+  return [...letters, ...reviews.values()];
+}
+
+function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]]): StoredCycle[] {
+  const strands = strandsOf(family);
+  const latest = family.map(termsOf).reduce((a, b) => (byPrecedence(a, b) <= 0 ? a : b));
+  if (!strands.some(({ terms }) => byPrecedence(terms, latest) === 0)) {
+    strands.push({ key: '', terms: latest, letter: null, review: null });
+  }
+  return strands
+    .sort((a, b) => byPrecedence(a.terms, b.terms) || compareText(a.key, b.key))
+    .map(({ key, terms, letter, review }, place) => ({
+      id: place === 0 ? id : id + TWIN_MARK + digest(key),
+      ...terms,
+      letter,
+      review,
+    }));
+}
+
+export function mergeCycles(cycles: readonly StoredCycle[]): StoredCycle[] {
+  const order = ({ startDate, dueDate, id }: StoredCycle): string => startDate + dueDate + id;
+  return [...groupBy(cycles, ({ id }) => id.split(TWIN_MARK)[0] ?? id)]
+    .flatMap(([id, family]) => mergeFamily(id, family))
+    .sort((a, b) => compareText(order(a), order(b)));
+}

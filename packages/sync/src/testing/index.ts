@@ -1,0 +1,2 @@
+export * from './memoryCloud';
+export * from './testDevice';
