@@ -72,12 +72,16 @@ export function checkCycleLength(lengthDays: number, limits: PlanLimits): Refusa
   return null;
 }
 
+export function canAddCycle(decision: Decision, limits: PlanLimits): boolean {
+  return decision.cycles.length < limits.cyclesPerDecision;
+}
+
 export function addCycle(
   decision: StoredDecision,
   lengthDays: number,
   context: RuleContext,
 ): Result<StoredDecision> {
-  if (decision.cycles.length >= context.limits.cyclesPerDecision) return refuse({ code: 'needs-pro' });
+  if (!canAddCycle(decision, context.limits)) return refuse({ code: 'needs-pro' });
   const refusal = checkCycleLength(lengthDays, context.limits);
   if (refusal) return refuse(refusal);
   const cycle: StoredCycle = {

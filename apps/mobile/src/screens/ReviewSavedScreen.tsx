@@ -1,4 +1,4 @@
-import type { ReviewedEntry } from '@journal/core';
+import { canAddCycle, type ReviewedEntry } from '@journal/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -33,7 +33,7 @@ export default function ReviewSavedScreen({
   const emotions = useLabels('emotion');
   const letter = useReviewLetter(entry);
   // Basic is offered nothing here: this is no moment to sell.
-  const offersCycle = decision.cycles.length < useLimits().cyclesPerDecision;
+  const offersCycle = canAddCycle(decision, useLimits());
   const [addingCycle, setAddingCycle] = useState(false);
   const showDecision = (): void => router.dismissTo(`/decision/${decision.id}`);
 

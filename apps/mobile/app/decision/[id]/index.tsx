@@ -1,4 +1,4 @@
-import { byAttention, type Decision } from '@journal/core';
+import { canAddCycle, byAttention, type Decision } from '@journal/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export default function DecisionRoute(): ReactNode {
   const decision = useDecision(id) ?? deleting;
   if (!decision) return <RefusedScreen title={t('decision.detail.title')} refusal={{ code: 'not-found' }} />;
 
-  const full = decision.cycles.length >= limits.cyclesPerDecision;
+  const full = !canAddCycle(decision, limits);
   const handleEdit = (): void => router.push(`/decision/${id}/edit`);
   const tools = (
     <>

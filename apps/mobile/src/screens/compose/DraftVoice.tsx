@@ -45,14 +45,6 @@ export default function DraftVoice({
 
   return (
     <>
-      <VoiceRecorder
-        paper={paper}
-        limitSeconds={voiceSeconds}
-        hasNote={note !== null}
-        onTake={handleTake}
-        onProblem={onProblem}
-        onRecordingChange={onRecordingChange}
-      />
       {note && (
         <View className="flex-row items-center gap-1 pr-2.5">
           <View className="flex-1">
@@ -66,6 +58,14 @@ export default function DraftVoice({
           />
         </View>
       )}
+      <VoiceRecorder
+        paper={paper}
+        limitSeconds={voiceSeconds}
+        hasNote={note !== null}
+        onTake={handleTake}
+        onProblem={onProblem}
+        onRecordingChange={onRecordingChange}
+      />
       <Sheet
         visible={removing}
         title={t('compose.voice.removeTitle')}
