@@ -9,7 +9,7 @@ APP := cd apps/mobile &&
 INSTALLED := node_modules/.installed
 PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build native icons bench import-preview ios android format
+.PHONY: help setup dev test lint types unit web e2e build native icons screenshots bench import-preview ios android format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -55,6 +55,10 @@ native: setup ## Generate both phone projects, and check their settings and our 
 icons: setup ## Render the icons and the splash from their SVG drawings
 	scripts/find-chromium.sh
 	$(APP) node --experimental-strip-types --no-warnings scripts/renderIcons.mjs
+
+screenshots: web ## Remake the README's pictures
+	scripts/find-chromium.sh
+	$(APP) SPEC_FOLDER=scripts playwright test
 
 bench: web ## Time the stores without a JIT, and the screens in Chromium
 	scripts/find-chromium.sh

@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: process.env.SPEC_FOLDER ?? 'e2e',
   globalSetup: './e2e/support/serveExport.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

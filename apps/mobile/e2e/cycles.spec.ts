@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 
 const EMPTY = 'No decisions yet — log your first';
@@ -114,16 +114,12 @@ test('Today turns over at midnight, untouched', async ({ journal, page }) => {
 });
 
 test('the decision screens have no serious accessibility fault', async ({ journal, page }) => {
-  async function check() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-  }
   await journal.open('/', { decisions: [buildDecision({ tagIds: ['home'], letter: { text: 'Hello' } })] });
   for (const name of ['All decisions', /^Move to Lisbon/, 'Edit']) {
     await journal.button(name).waitFor();
-    await check();
+    await expectAccessible(page);
     await journal.button(name).click();
   }
   await journal.textbox('Title').waitFor();
-  await check();
+  await expectAccessible(page);
 });

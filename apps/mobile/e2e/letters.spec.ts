@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 import { choosePhotos, paintPhoto, withCameraTags } from './support/photos';
 
@@ -21,11 +21,6 @@ async function seal(journal) {
   await expect(journal.text(/cannot be read or played until Fri, 5 Feb 2027/)).toBeVisible();
   await journal.button('Seal it').click();
   await expect(journal.text('Your letter is sealed')).toBeVisible();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
 test('acceptance 5: Basic letter limits', async ({ journal, page }) => {

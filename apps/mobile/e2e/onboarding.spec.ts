@@ -1,11 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
-
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 
 test('a fresh install leads through onboarding to Today, once', async ({ page, journal }) => {
   await journal.open('/');
   await expect(page).toHaveURL('/onboarding');
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   await journal.button('Get started').click();
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();

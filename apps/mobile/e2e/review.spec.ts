@@ -1,17 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision, generateJournal } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 
 const DUE_TODAY = { on: '2026-12-07', expectedOutcome: 'We settle in', confidence: 5 };
 const reviewOf = (decision) => `/cycle/${decision.cycles[0].id}/review`;
-
-async function expectAccessible(page) {
-  // Words that are still fading in would read as low in contrast.
-  await page.waitForTimeout(600);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
 
 async function saveOutcome(journal, outcome) {
   await journal.textbox('Actual outcome').fill(outcome);

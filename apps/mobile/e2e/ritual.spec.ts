@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
 
 import { expect, Journal, test } from './support/journal';
@@ -11,11 +10,6 @@ const data = { decisions: [decision] };
 
 const stored = (page) => page.evaluate(() => JSON.stringify(Object.entries(localStorage).sort()));
 const isOpened = async (page) => (await stored(page)).includes('openedAt');
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
 
 test('acceptance 4: Due-day order', async ({ journal, page }) => {
   await journal.open(`${cycle}/review`, data, DUE);

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 import { choosePhotos, paintPhoto } from './support/photos';
 
@@ -87,8 +87,7 @@ test('acceptance 11: Share card defaults', async ({ journal, page }) => {
   const full = await downloadCard(journal);
   expect(full.hasPhoto).toBe(true);
   expect(full.height).toBeGreaterThan(plain.height);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
+  await expectAccessible(page);
 
   await journal.button('Close').click();
   await journal.button(/^Share/).click();

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
 
 const decision = buildDecision();
@@ -17,10 +17,7 @@ test('a keyboard alone records, plays and scrubs, and keeps its focus', async ({
   await page.keyboard.press('Space');
   await expect(journal.button('Play')).toBeEnabled();
   await expect(journal.button('Hold to record')).toBeFocused();
-  const { violations } = await new AxeBuilder({ page })
-    .include('[aria-label="Hold to record"], [aria-label=Play], [role=slider]')
-    .analyze();
-  expect(violations).toEqual([]);
+  await expectAccessible(page);
 
   const slider = page.getByRole('slider');
   await slider.press('ArrowRight');

@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
 
 /** What axe finds serious or critical on the page as it is now, in a form that reads well in a failure. */
 export async function seriousFaults(page) {
@@ -6,4 +7,9 @@ export async function seriousFaults(page) {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
+}
+
+export async function expectAccessible(page) {
+  // Words that are still fading in read as low in contrast, so it looks again until they have arrived.
+  await expect.poll(() => seriousFaults(page)).toEqual([]);
 }

@@ -30,7 +30,10 @@ export function withCameraTags(photo) {
     '0002  0001 0002 00000002 4e000000  0002 0005 00000003 00000044  00000000',
     '00000026 00000001  0000002b 00000001  00000000 00000001',
   ];
-  const exif = Buffer.concat([Buffer.from('Exif\0\0'), Buffer.from(tiff.join('').replaceAll(' ', ''), 'hex')]);
+  const exif = Buffer.concat([
+    Buffer.from('Exif\0\0'),
+    Buffer.from(tiff.join('').replaceAll(' ', ''), 'hex'),
+  ]);
   const header = Buffer.from([0xff, 0xe1, 0, exif.length + 2]);
   const buffer = Buffer.concat([photo.buffer.subarray(0, 2), header, exif, photo.buffer.subarray(2)]);
   return { ...photo, buffer };

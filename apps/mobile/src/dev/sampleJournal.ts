@@ -15,7 +15,7 @@ import {
   type StoredDecision,
 } from '@journal/core';
 
-import { shiftMoment } from './sampleServices';
+import { shiftMoment } from './shiftMoment';
 import { STORIES, type Story, type StoryId } from './stories';
 
 interface Plot {

@@ -1,20 +1,16 @@
-import { addDays, epochMsAt, momentIn, reminderId, type Moment, type Reminders } from '@journal/core';
+import { reminderId, type Reminders } from '@journal/core';
 
 import type { JournalServices } from '@/lib/journalServices';
 import { createTestBilling } from '@/lib/testBilling';
 
 import { sampleDiskIn } from './sampleDisk';
 import { readDaysAhead, writeDaysAhead } from './sampleState';
+import { shiftMoment } from './shiftMoment';
 
 let daysAhead: number | null = null;
 
 export function inSample(): boolean {
   return daysAhead !== null;
-}
-
-export function shiftMoment({ zone, day, time, instant }: Moment, days: number): Moment {
-  const shiftMs = epochMsAt(zone, addDays(day, days), time) - epochMsAt(zone, day, time);
-  return momentIn(zone, Date.parse(instant) + shiftMs);
 }
 
 export async function moveSampleDate(days: number): Promise<void> {

@@ -8,9 +8,11 @@ import {
 
 const CHECK_EVERY_MS = 15_000;
 
-function currentPermission(): ReminderPermission {
+async function currentPermission(): Promise<ReminderPermission> {
   if (typeof Notification === 'undefined') return 'unavailable';
-  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  // Not `Notification.permission`, which holds up the page while it asks the browser.
+  const { state } = await navigator.permissions.query({ name: 'notifications' });
+  return state === 'prompt' ? 'undetermined' : state;
 }
 
 /** A page cannot schedule anything, so it watches the clock for as long as its tab is open. */
@@ -36,13 +38,13 @@ export function createReminders(clock: Clock): Reminders {
 
   return {
     worksWhileClosed: false,
-    permission: async () => currentPermission(),
+    permission: currentPermission,
     async requestPermission() {
-      if (currentPermission() === 'undetermined') await Notification.requestPermission();
+      if ((await currentPermission()) === 'undetermined') await Notification.requestPermission();
       return currentPermission();
     },
     async schedule(cycleId, fireAt, _kind, words) {
-      if (currentPermission() !== 'granted') return { status: 'denied' };
+      if ((await currentPermission()) !== 'granted') return { status: 'denied' };
       const id = reminderId(fireAt);
       pending.set(id, { cycleId, words });
       return { status: 'scheduled', id };

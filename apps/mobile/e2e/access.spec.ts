@@ -1,0 +1,73 @@
+import { expectAccessible } from './support/access';
+import { everyRoute, livedInJournal } from './support/everyRoute';
+import { expect, test } from './support/journal';
+
+test.setTimeout(300_000);
+
+async function visitEveryRoute(journal, { language, pro }, check) {
+  const sample = livedInJournal(language);
+  // Not onboarded at first, or /onboarding would lead to Today.
+  await journal.open('/onboarding', {
+    decisions: sample.decisions,
+    pro,
+    settings: { language, onboarded: false },
+  });
+  const start = journal.page.getByRole('button').last();
+  await start.waitFor();
+  await check();
+  await start.click();
+  await journal.page.getByRole('tablist').waitFor();
+
+  for (const path of everyRoute(sample).filter((route) => route !== '/onboarding')) {
+    await test.step(path, async () => {
+      await journal.page.goto(path);
+      await journal.page.getByRole('button').first().waitFor();
+      await check();
+    });
+  }
+}
+
+for (const [colorScheme, pro] of [
+  ['light', true],
+  ['dark', true],
+  ['light', false],
+]) {
+  test(`axe finds no serious fault on any route: ${colorScheme}, ${pro ? 'Pro' : 'Basic'}`, async ({
+    journal,
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
+    await visitEveryRoute(journal, { language: 'en', pro }, () => expectAccessible(page));
+  });
+}
+
+/** Runs in the page: the words that pass its edge, unless their row scrolls sideways. */
+function wordsPastTheEdge() {
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter(
+      (element) =>
+        element.checkVisibility() && !element.closest('[aria-hidden=true]') && !scrollsSideways(element),
+    )
+    .filter(
+      (element) =>
+        element.getBoundingClientRect().right > innerWidth + 1 || element.getBoundingClientRect().left < -1,
+    )
+    .map((element) => element.textContent);
+}
+
+for (const language of ['en', 'zh-Hant']) {
+  test(`no words pass the edge of any route at 320 px and 200% text: ${language}`, async ({
+    journal,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.addInitScript(() =>
+      addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+    );
+    await visitEveryRoute(journal, { language, pro: true }, () =>
+      expect.poll(() => page.evaluate(wordsPastTheEdge)).toEqual([]),
+    );
+  });
+}
