@@ -15,7 +15,7 @@ test('a fresh install leads through onboarding to Today, once', async ({ page, j
 
 test('a notification prompt that is never answered does not hold the user up', async ({ page, journal }) => {
   await page.addInitScript(() => {
-    Object.defineProperty(Notification, 'permission', { value: 'default' });
+    navigator.permissions.query = async () => ({ state: 'prompt' });
     Notification.requestPermission = () => new Promise(() => (window.wasAsked = true));
   });
   await journal.open('/');

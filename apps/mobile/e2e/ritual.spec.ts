@@ -1,5 +1,6 @@
 import { buildDecision } from '@journal/core/testing';
 
+import { expectAccessible } from './support/access';
 import { expect, Journal, test } from './support/journal';
 
 const WORDS = 'Remember the light on the river.';

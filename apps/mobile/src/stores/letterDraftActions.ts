@@ -1,7 +1,6 @@
 import {
   accept,
   BLANK_LETTER,
-  findCycle,
   isTombstone,
   mediaOf,
   refuse,
@@ -18,7 +17,7 @@ import { disk, newId } from '@/lib/services';
 
 import { attemptWrite } from './attempt';
 import { getDraft, saveDraft } from './draftStore';
-import { transact, useJournalStore } from './journalStore';
+import { cycleById, transact } from './journalStore';
 
 type LetterMedia = Pick<LetterContent, 'photos' | 'voice'>;
 /** A picker's or recorder's file, before it is stored. */
@@ -30,7 +29,7 @@ export const inLetterOrder = createQueue();
 function draftFor(cycleId: string): Result<LetterDraft> {
   const draft = getDraft('letter', cycleId);
   if (draft) return accept(draft);
-  const entry = findCycle(useJournalStore.getState().decisions, cycleId);
+  const entry = cycleById(cycleId);
   if (!entry) return refuse({ code: 'not-found' });
   if (entry.cycle.letter) return refuse({ code: 'already-sealed' });
   const decisionId = entry.decision.id;

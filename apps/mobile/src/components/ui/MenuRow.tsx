@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useWords } from '@/i18n/useWords';
-import type { Tone } from '@/theme';
+import { cn, type Tone } from '@/theme';
 
 import Badge from './Badge';
 import Icon, { type IconName } from './Icon';
@@ -53,7 +53,7 @@ export default function MenuRow({
         </View>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </View>
-      {pro ? <Badge label={t('common.pro')} tone="notice" /> : (trailing ?? chevron)}
+      {!pro && (trailing ?? chevron)}
     </>
   );
   if (!onPress) {
@@ -65,15 +65,23 @@ export default function MenuRow({
   }
 
   const hint = [pro && t('common.pro'), detail].filter(Boolean).join('. ');
+  // The mark lies over the row and not in it, so that the row has the same name on Basic and on Pro.
   return (
-    <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
-      accessibilityHint={hint}
-      onPress={onPress}
-      {...control}
-      className={LAYOUT}
-    >
-      {content}
-    </Touchable>
+    <View className="justify-center">
+      <Touchable
+        aria-label={value ? `${label}, ${value}` : label}
+        accessibilityHint={hint}
+        onPress={onPress}
+        {...control}
+        className={cn(LAYOUT, pro && 'pr-20')}
+      >
+        {content}
+      </Touchable>
+      {pro && (
+        <View pointerEvents="none" className="absolute right-3">
+          <Badge label={t('common.pro')} tone="notice" />
+        </View>
+      )}
+    </View>
   );
 }
