@@ -12,8 +12,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { AppFrame, ToastBar, Trouble } from '@/components/shell';
+import LockGate from '@/screens/LockGate';
+import LockOfferSheet from '@/screens/LockOfferSheet';
 import { useReminderTap } from '@/screens/useReminderTap';
 import { startApp, stopApp, useAppStore } from '@/stores/appStore';
+import { isCovered, useLockStore } from '@/stores/lockStore';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 import { usePalette, useScheme } from '@/theme';
 
@@ -26,7 +29,6 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 function Routes(): ReactNode {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
-  useReminderTap(true);
 
   // No native modal presentation: it would draw above the toast and the app lock.
   return (
@@ -39,9 +41,12 @@ function Routes(): ReactNode {
   );
 }
 
-function Toasts(): ReactNode {
+/** A tapped reminder and a toast both wait for the unlock: a toast is read aloud even where it is hidden. */
+function Arrivals(): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  return toast && <ToastBar key={toast.id} toast={toast} onExpire={dismissToast} />;
+  const covered = useLockStore(isCovered);
+  useReminderTap(!covered);
+  return toast && !covered && <ToastBar key={toast.id} toast={toast} onExpire={dismissToast} />;
 }
 
 export default function RootLayout(): ReactNode {
@@ -55,9 +60,14 @@ export default function RootLayout(): ReactNode {
   return (
     <AppFrame>
       <StatusBar style="auto" />
-      {phase === 'ready' && <Routes />}
+      {phase === 'ready' && (
+        <LockGate>
+          <Routes />
+          <LockOfferSheet />
+          <Arrivals />
+        </LockGate>
+      )}
       {phase === 'failed' && <Trouble kind="loadFailed" onRetry={() => void startApp()} />}
-      <Toasts />
     </AppFrame>
   );
 }

@@ -1,4 +1,5 @@
 export * from './agenda';
+export * from './appLock';
 export * from './batch';
 export * from './billing';
 export * from './cyclePreview';

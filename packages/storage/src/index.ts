@@ -2,6 +2,7 @@ export * from './draftShelf';
 export * from './envelope';
 export { recordKey, slotKey } from './keys';
 export type { LoadFault, LoadReport } from './loadRecords';
+export * from './lockSlot';
 export * from './media';
 export * from './photoPickSlot';
 export * from './ports';

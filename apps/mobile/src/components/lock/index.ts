@@ -1,0 +1,2 @@
+export { default as LockCover } from './LockCover';
+export { default as LockScreen } from './LockScreen';
