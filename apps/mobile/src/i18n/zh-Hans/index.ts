@@ -3,6 +3,7 @@ import compose from './compose';
 import decision from './decision';
 import labels from './labels';
 import letterBox from './letterBox';
+import lock from './lock';
 import mirror from './mirror';
 import onboarding from './onboarding';
 import paywall from './paywall';
@@ -22,6 +23,7 @@ export default {
   decision,
   labels,
   letterBox,
+  lock,
   mirror,
   onboarding,
   paywall,
