@@ -2,6 +2,7 @@ export * from './agenda';
 export * from './appLock';
 export * from './batch';
 export * from './billing';
+export * from './calendarChanges';
 export * from './cyclePreview';
 export * from './cycles';
 export * from './days';

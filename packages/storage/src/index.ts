@@ -1,3 +1,4 @@
+export * from './calendarSlot';
 export * from './draftShelf';
 export * from './envelope';
 export { recordKey, slotKey } from './keys';
@@ -10,3 +11,4 @@ export * from './queue';
 export * from './recordStore';
 export * from './schemas';
 export * from './slot';
+export * from './widgetSlot';

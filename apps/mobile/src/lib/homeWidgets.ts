@@ -1,1 +1,8 @@
-export {};
+import type { HomeWidgets } from './homeWidgetsPort';
+
+/** A browser has no widgets. Each phone has its own twin of this file. */
+export const homeWidgets: HomeWidgets = {
+  available: false,
+  show: () => Promise.reject(new Error('A browser has no widgets')),
+  hintAtLetters: null,
+};

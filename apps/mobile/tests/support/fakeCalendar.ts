@@ -1,1 +1,33 @@
-export function resetCalendar() {}
+const untouched = () => ({ access: false, userAllows: true, events: [], opened: 0, writesLeft: Infinity });
+
+/** The phone's side of calendar sync. Once `writesLeft` runs out, an event is made but the call fails. */
+export const phoneCalendar = untouched();
+
+let lastId = 0;
+
+export const systemCalendar = {
+  available: true,
+  hasAccess: async () => phoneCalendar.access,
+  requestAccess: async () => (phoneCalendar.access = phoneCalendar.userAllows),
+  async open() {
+    phoneCalendar.opened++;
+    return {
+      id: 'ours',
+      events: [...phoneCalendar.events],
+      async add(day, title) {
+        phoneCalendar.events.push({ id: `event-${++lastId}`, day, title });
+        if (--phoneCalendar.writesLeft <= 0) throw new Error('The calendar stopped answering');
+      },
+      async remove(eventId) {
+        phoneCalendar.events = phoneCalendar.events.filter(({ id }) => id !== eventId);
+      },
+    };
+  },
+  async clear() {
+    phoneCalendar.events = [];
+  },
+};
+
+export function resetCalendar() {
+  Object.assign(phoneCalendar, untouched());
+}

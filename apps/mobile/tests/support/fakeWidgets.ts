@@ -1,1 +1,15 @@
-export function resetWidgets() {}
+/** What the home screen and the lock screen were given. */
+export const homeScreen = { plans: [], hints: [], activitiesAllowed: true };
+
+export const homeWidgets = {
+  available: true,
+  show: async (plan) => void homeScreen.plans.push(plan),
+  async hintAtLetters(count, plan) {
+    if (count > 0 && !homeScreen.activitiesAllowed) throw new Error('Live activities are turned off');
+    homeScreen.hints.push({ count, plan });
+  },
+};
+
+export function resetWidgets() {
+  Object.assign(homeScreen, { plans: [], hints: [], activitiesAllowed: true });
+}

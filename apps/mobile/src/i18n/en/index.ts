@@ -14,8 +14,10 @@ import ritual from './ritual';
 import settings from './settings';
 import share from './share';
 import shell from './shell';
+import systemCalendar from './systemCalendar';
 import today from './today';
 import voice from './voice';
+import widgets from './widgets';
 
 export default {
   common,
@@ -34,6 +36,8 @@ export default {
   settings,
   share,
   shell,
+  systemCalendar,
   today,
   voice,
+  widgets,
 };

@@ -1,1 +1,53 @@
-export async function widgetSurface(): Promise<void> {}
+import { buildWidgetAgenda, keepingEarlier, lettersReadyOn, type WidgetPlan } from '@journal/core/widgets';
+import { openSlot, WIDGET_SLOT } from '@journal/storage';
+import { create } from 'zustand';
+
+import { disk, homeWidgets } from '@/lib/services';
+
+import type { Outlook } from './surface';
+
+const slot = openSlot(disk, WIDGET_SLOT);
+
+/** What the system was last given, so that a save which changes nothing shown costs no calls. */
+const told = create(() => ({ widgets: '', hint: '' }));
+
+async function showWidgets(current: WidgetPlan, { complete, now }: Outlook): Promise<void> {
+  const earlier = complete ? null : await slot.read();
+  const plan = earlier
+    ? { ...current, agenda: keepingEarlier(current.agenda, earlier.agenda, now.day) }
+    : current;
+  const planText = JSON.stringify(plan);
+  const signature = [planText, now.day, now.zone].join();
+  if (signature === told.getState().widgets) return;
+
+  told.setState({ widgets: '' });
+  // A full disk must not keep the widgets from being drawn, so neither waits for the other.
+  const outcomes = await Promise.allSettled([
+    slot.update((stored) => (JSON.stringify(stored) === planText ? stored : plan)),
+    homeWidgets.show(plan, now),
+  ]);
+  if (outcomes.every(({ status }) => status === 'fulfilled')) told.setState({ widgets: signature });
+}
+
+async function showHint(plan: WidgetPlan, { complete, fromScratch, limits, now }: Outlook): Promise<void> {
+  const count = limits.ritualWidgets ? lettersReadyOn(plan.agenda, now.day) : 0;
+  if (count === 0 && limits.ritualWidgets && !complete) return;
+  const signature = [count, plan.language, plan.ritualSkin].join();
+  // The system ends a live activity after some hours, so each return to the app looks again.
+  if (signature === told.getState().hint && !fromScratch) return;
+
+  told.setState({ hint: '' });
+  await homeWidgets.hintAtLetters?.(count, plan);
+  told.setState({ hint: signature });
+}
+
+export async function widgetSurface(outlook: Outlook): Promise<void> {
+  if (!homeWidgets.available) return;
+  const { agenda, now, language, limits, settings } = outlook;
+  const plan: WidgetPlan = {
+    agenda: buildWidgetAgenda(agenda, now.day),
+    language,
+    ritualSkin: limits.ritualWidgets ? settings.skin : null,
+  };
+  await Promise.allSettled([showHint(plan, outlook), showWidgets(plan, outlook)]);
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { TextWidget } from 'react-native-android-widget';
+
+import type { Hex } from '../face';
+
+interface FaceLineProps {
+  text: string;
+  size: number;
+  color: Hex;
+  ritual: boolean;
+  lines?: number;
+}
+
+// A widget cannot grow or scroll, so only its small print follows the system's text size.
+const LARGEST_SCALED = 14;
+
+export default function FaceLine({ text, size, color, ritual, lines = 1 }: FaceLineProps): ReactNode {
+  return (
+    <TextWidget
+      text={text}
+      maxLines={lines}
+      truncate="END"
+      allowFontScaling={size <= LARGEST_SCALED}
+      style={{
+        color,
+        fontSize: size,
+        fontWeight: '600',
+        ...(ritual && { fontFamily: 'serif', textAlign: 'center' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { languageOfTag } from '@journal/core';
+import { openSlot, WIDGET_SLOT } from '@journal/storage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
+
+import { systemClock } from '@/lib/clock';
+import { privateFiles } from '@/lib/privateFiles';
+
+import type { WidgetName } from '../face';
+import { neutralFace } from '../faces';
+import { drawFace, drawWidget } from './drawWidget';
+
+/** Runs with no app around it when a widget is added, resized or due an update. It never loads the journal. */
+export async function widgetTask({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Promise<void> {
+  const slot = openSlot({ keyValue: AsyncStorage, files: privateFiles }, WIDGET_SLOT);
+  const plan = await slot.read().catch(() => null);
+  renderWidget(
+    plan
+      ? drawWidget(widgetInfo.widgetName as WidgetName, plan, systemClock.now().day)
+      : drawFace(neutralFace({ language: languageOfTag(getLocales()[0].languageTag), ritualSkin: null })),
+  );
+}

@@ -1,0 +1,24 @@
+import type { Scheme } from '@/theme/palette';
+import { CLASSIC_SKIN, SKINS } from '@/theme/skins';
+import tokens from '@/theme/tokens.json';
+
+import type { FaceColors } from './face';
+
+/** The app's own colours, or for a ritual layout those of the stage on which the skin's envelope opens. */
+export function faceColors(ritualSkin: string | null, scheme: Scheme): FaceColors {
+  if (ritualSkin === null) {
+    const { card, ink, muted, action, accent, 'on-action': onMark } = tokens[scheme];
+    return { ground: card, ink, faded: muted, mark: action, onMark, paper: card, wax: accent } as FaceColors;
+  }
+  const { stage, envelope, seal } = SKINS.find(({ id }) => id === ritualSkin) ?? CLASSIC_SKIN;
+  const { ground, ink, faded } = stage[scheme];
+  return {
+    ground,
+    ink,
+    faded,
+    mark: ink,
+    onMark: ground,
+    paper: envelope.paper,
+    wax: seal.wax,
+  } as FaceColors;
+}

@@ -1,0 +1,80 @@
+import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  accessibilityElement,
+  accessibilityLabel,
+  background,
+  clipShape,
+  containerBackground,
+  font,
+  foregroundStyle,
+  frame,
+  lineLimit,
+  opacity,
+  padding,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+
+import type { Face } from '../face';
+
+/** The 7-day overview. It must stand alone, for the reason given at `figureLayout`. */
+export function weekLayout(face: Face, environment: WidgetEnvironment): ReactElement {
+  'widget';
+  const colors = environment.colorScheme === 'dark' ? face.dark : face.light;
+  const fill = frame({ maxWidth: 1000, maxHeight: 1000 });
+  const ground = environment.widgetContentMargins
+    ? [fill, containerBackground(colors.ground, 'widget')]
+    : [padding({ all: 16 }), fill, background(colors.ground)];
+  // A tinted home screen keeps only opacity, so a solid disc would swallow its date.
+  const tinted = environment.widgetRenderingMode !== 'fullColor';
+  const disc = tinted ? colors.mark + '40' : colors.mark;
+  const onDisc = tinted ? colors.ink : colors.onMark;
+
+  const line = (text: string, size: number, color: string): ReactElement => (
+    <Text
+      modifiers={[
+        font({ size, weight: 'semibold', design: face.ritual ? 'serif' : 'default' }),
+        foregroundStyle(color),
+        lineLimit(1),
+      ]}
+    >
+      {text}
+    </Text>
+  );
+
+  return (
+    <VStack
+      spacing={16}
+      modifiers={ground.concat(accessibilityElement(), accessibilityLabel(face.spoken), widgetURL(face.url))}
+    >
+      <HStack>
+        {line(face.heading, 14, colors.faded)}
+        <Spacer />
+        {line(face.caption, 14, colors.ink)}
+      </HStack>
+      <HStack spacing={0}>
+        {face.days.map((day) => (
+          <VStack key={day.date} spacing={5} modifiers={[frame({ maxWidth: 1000 })]}>
+            {line(day.weekday, 12, colors.faded)}
+            <VStack
+              modifiers={[
+                frame({ width: 34, height: 34 }),
+                background(day.due ? disc : '#00000000'),
+                clipShape('circle'),
+              ]}
+            >
+              {line(day.date, 16, day.due ? onDisc : colors.ink)}
+            </VStack>
+            <Image
+              systemName="envelope.fill"
+              size={12}
+              color={face.ritual ? colors.ink : colors.wax}
+              modifiers={[opacity(day.letter ? 1 : 0)]}
+            />
+          </VStack>
+        ))}
+      </HStack>
+    </VStack>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './glance';
+export * from './widgetAgenda';
