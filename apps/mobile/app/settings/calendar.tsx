@@ -55,7 +55,7 @@ export default function CalendarSettingsRoute(): ReactNode {
         <MenuRow
           icon="apps-outline"
           tone="notice"
-          label={t('widgets.about.three')}
+          label={t('widgets.about.homeScreen')}
           detail={t(homeWidgets.available ? 'widgets.about.howToAdd' : 'widgets.about.onPhones')}
         />
         <MenuRow

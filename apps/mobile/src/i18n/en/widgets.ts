@@ -16,11 +16,12 @@ export default {
   stale: 'Tap to update',
   about: {
     heading: 'Widgets',
-    three: 'Countdown, next review day, next 7 days',
-    howToAdd: 'Touch and hold your home screen to add one.',
-    onPhones: 'In the iPhone and Android apps.',
+    homeScreen: 'Home screen widgets',
+    howToAdd:
+      'A countdown, the next review day and the next 7 days. Touch and hold your home screen to add one.',
+    onPhones: 'A countdown, the next review day and the next 7 days, on iPhone and Android.',
     ritual: 'Ritual widgets',
-    ritualDetail: 'Drawn in your skin. On iPhone, a Live Activity shows when a letter is ready.',
+    ritualDetail: 'They match your ritual skin. On iPhone, a Live Activity shows when a letter is ready.',
     privacy: 'Widgets show only dates and counts, never a title or a letter.',
   },
 };

@@ -17,9 +17,9 @@ export default {
   stale: '轻点即可更新',
   about: {
     heading: '小组件',
-    three: '倒计时、下一个复盘日、未来 7 天',
-    howToAdd: '长按主屏幕即可添加。',
-    onPhones: '可在 iPhone 和 Android 应用中使用。',
+    homeScreen: '主屏幕小组件',
+    howToAdd: '倒计时、下一个复盘日、未来 7 天。长按主屏幕即可添加。',
+    onPhones: '倒计时、下一个复盘日、未来 7 天。可在 iPhone 和 Android 应用中使用。',
     ritual: '仪式小组件',
     ritualDetail: '换上你选的皮肤。在 iPhone 上，有信可拆时还会显示实时活动。',
     privacy: '小组件只显示日期和数量，不会显示标题或信件内容。',

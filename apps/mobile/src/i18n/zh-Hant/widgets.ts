@@ -17,9 +17,9 @@ export default {
   stale: '點一下即可更新',
   about: {
     heading: '小工具',
-    three: '倒數、下一個回顧日、未來 7 天',
-    howToAdd: '長按主畫面即可加入。',
-    onPhones: '可在 iPhone 和 Android App 中使用。',
+    homeScreen: '主畫面小工具',
+    howToAdd: '倒數、下一個回顧日、未來 7 天。長按主畫面即可加入。',
+    onPhones: '倒數、下一個回顧日、未來 7 天。可在 iPhone 和 Android App 中使用。',
     ritual: '儀式小工具',
     ritualDetail: '換上你選的外觀。在 iPhone 上，有信可拆時還會顯示即時動態。',
     privacy: '小工具只顯示日期和數量，不會顯示標題或信件內容。',
