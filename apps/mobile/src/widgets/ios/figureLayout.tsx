@@ -1,5 +1,11 @@
-import { Circle, HStack, Image, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
-import {
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+
+import type { Face } from '../face';
+
+// Globals of the widget's process. Importing them would load the library into the app for nothing.
+declare const { Circle, HStack, Image, Spacer, Text, VStack, ZStack }: typeof import('@expo/ui/swift-ui');
+declare const {
   accessibilityElement,
   accessibilityLabel,
   background,
@@ -12,15 +18,11 @@ import {
   multilineTextAlignment,
   padding,
   widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
-import type { WidgetEnvironment } from 'expo-widgets';
-import type { ReactElement } from 'react';
-
-import type { Face } from '../face';
+}: typeof import('@expo/ui/swift-ui/modifiers');
 
 /**
  * The countdown and the next review day. The directive turns a layout into a string that runs in the widget's
- * own process. It can use its arguments and @expo/ui's exports under their own names, and nothing else:
+ * own process. It can use its arguments and the globals above, and nothing else:
  * no helper, no constant, and no syntax that Babel would give a helper, such as a spread.
  */
 export function figureLayout(face: Face, environment: WidgetEnvironment): ReactElement {

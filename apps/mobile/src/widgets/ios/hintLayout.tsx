@@ -1,15 +1,17 @@
-import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
+import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
+import type { ReactElement } from 'react';
+
+import type { Face, FaceColors } from '../face';
+
+// Globals of the widget's process. Importing them would load the library into the app for nothing.
+declare const { HStack, Image, Spacer, Text, VStack }: typeof import('@expo/ui/swift-ui');
+declare const {
   accessibilityLabel,
   activityBackgroundTint,
   font,
   foregroundStyle,
   padding,
-} from '@expo/ui/swift-ui/modifiers';
-import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
-import type { ReactElement } from 'react';
-
-import type { Face, FaceColors } from '../face';
+}: typeof import('@expo/ui/swift-ui/modifiers');
 
 /** The live activity. It must stand alone, for the reason given at `figureLayout`. */
 export function hintLayout(face: Face, environment: LiveActivityEnvironment): LiveActivityLayout {

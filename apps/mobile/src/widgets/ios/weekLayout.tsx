@@ -1,5 +1,11 @@
-import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+
+import type { Face } from '../face';
+
+// Globals of the widget's process. Importing them would load the library into the app for nothing.
+declare const { HStack, Image, Spacer, Text, VStack }: typeof import('@expo/ui/swift-ui');
+declare const {
   accessibilityElement,
   accessibilityLabel,
   background,
@@ -12,11 +18,7 @@ import {
   opacity,
   padding,
   widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
-import type { WidgetEnvironment } from 'expo-widgets';
-import type { ReactElement } from 'react';
-
-import type { Face } from '../face';
+}: typeof import('@expo/ui/swift-ui/modifiers');
 
 /** The 7-day overview. It must stand alone, for the reason given at `figureLayout`. */
 export function weekLayout(face: Face, environment: WidgetEnvironment): ReactElement {
