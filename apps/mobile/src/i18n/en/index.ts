@@ -1,6 +1,8 @@
 import common from './common';
 import compose from './compose';
+import data from './data';
 import decision from './decision';
+import formats from './formats';
 import labels from './labels';
 import letterBox from './letterBox';
 import lock from './lock';
@@ -22,7 +24,9 @@ import widgets from './widgets';
 export default {
   common,
   compose,
+  data,
   decision,
+  formats,
   labels,
   letterBox,
   lock,

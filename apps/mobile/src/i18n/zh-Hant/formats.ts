@@ -1,0 +1,50 @@
+import type en from '../en/formats';
+import type { Translation } from '../translation';
+
+export default {
+  cover: '決策日記匯出',
+  details: '日記詳情',
+  letter: '已拆開的信',
+  review: '已儲存的回顧',
+  summary: '{{date}} · {{count}} 個決定',
+  sealed: '不含 {{count}} 封封存中的信。',
+  unreadable: '有 {{count}} 個決定無法讀取，未包含在內。',
+  colon: '：',
+  comma: '、',
+  cycle: '{{days}} 天週期：{{from}}至{{to}} · {{status}}',
+  letterDates: '{{sealed}}封存，{{opened}}拆開',
+  photoAbsent: '{{photo}} 未包含。',
+  voiceAbsent: '語音（{{seconds}} 秒）未包含。',
+  sample: {
+    title: '搬去里斯本',
+    context: '租約春天到期，工作在哪裡都能做。',
+    options: '搬過去|再住一年',
+    rationale: '不會有比現在更合適的時候了。',
+    expectedOutcome: '到夏天就有家的感覺。',
+  },
+  faults: {
+    'too-large': '檔案超過 {{limit}} MB。請拆分後分別匯入。',
+    'too-many-rows': '檔案超過 {{limit}} 列或 {{limit}} 個決定。請拆分後分別匯入。',
+    'not-utf8': '這不是 UTF-8 文字檔。請另存為 UTF-8（試算表請選「CSV UTF-8」）後再試。',
+    empty: '檔案裡沒有任何決定。',
+    'no-title-column':
+      '檔案缺少標題欄。請加上含「標題」或「title」的表頭，並用半形逗號、分號或定位字元分隔。',
+    'repeated-column': '有兩欄都是「{{field}}」。請重新命名或刪除其中一欄。',
+    'broken-quote': '第 {{row}} 列的引號沒有閉合，或儲存格內的引號沒有寫成兩個。請修正後再試。',
+    'no-headings': '檔案裡沒有可作為決定的標題。請用「# 搬去里斯本」這樣的一行開始每個決定，井號後要有空格。',
+  },
+  skips: {
+    'title-required': '沒有標題。',
+    'too-long': '{{field}}超過 {{limit}} 個字元。',
+    'bad-cycle-length': '週期「{{value}}」不是 1 到 {{limit}} 之間的整數天數。',
+    'unclear-number': '週期「{{value}}」有兩種讀法，請去掉分隔符號。',
+    'needs-pro': '30 天和 90 天以外的週期需要 Pro。',
+    duplicate: '日記裡或檔案前面已有相同的決定。',
+    'extra-cells': '儲存格比表頭多。含分隔符號的文字請加上引號。',
+    'later-cycle': '每個決定只匯入第一個週期。',
+    letter: '信件不會匯入。',
+    review: '回顧不會匯入。',
+    'front-matter': '檔案開頭的中繼資料不會匯入。',
+    'group-heading': '這個標題只用來為下面的決定分組。',
+  },
+} satisfies Translation<typeof en>;

@@ -1,0 +1,7 @@
+export * from './blocks';
+export * from './pages';
+export * from './writeCsv';
+export * from './writeHtml';
+export * from './writeIcs';
+export * from './writeMarkdown';
+export * from './writeZip';

@@ -1,0 +1,60 @@
+import JSZip from 'jszip';
+
+export interface ZipEntry {
+  name: string;
+  read(): Promise<Uint8Array>;
+}
+
+export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+
+/** JSZip does not write ZIP64. */
+export const ZIP_LIMITS = { bytes: 4_000_000_000, entries: 65_535 };
+
+function joined(chunks: Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+  let at = 0;
+  for (const chunk of chunks) {
+    whole.set(chunk, at);
+    at += chunk.length;
+  }
+  return whole;
+}
+
+/**
+ * Writes one archive while holding one entry at a time. JSZip is given a promise for each, and the next is
+ * kept only when the one before has been written out.
+ */
+export async function writeZip(entries: readonly ZipEntry[], write: WriteBytes): Promise<void> {
+  const zip = new JSZip();
+  const supply = new Map<string, (bytes: Uint8Array) => void>();
+  for (const { name } of entries) {
+    zip.file(name, new Promise<Uint8Array>((resolve) => supply.set(name, resolve)), { createFolders: false });
+  }
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+  // The stream has its own hold on each entry. The archive's would keep every photo in memory.
+  for (const { name } of entries) zip.remove(name);
+
+  const chunks: Uint8Array[] = [];
+  let onOutput = (): void => undefined;
+  const ended = new Promise<void>((resolve, reject) => {
+    stream.on('data', (chunk) => {
+      chunks.push(chunk);
+      onOutput();
+    });
+    stream.on('end', resolve).on('error', reject).resume();
+  });
+
+  for (const { name, read } of entries) {
+    const bytes = await read();
+    // An entry comes out all at once, when its checksum is known.
+    await new Promise<void>((resolve, reject) => {
+      onOutput = resolve;
+      ended.catch(reject);
+      supply.get(name)?.(bytes);
+      supply.delete(name);
+    });
+    await write(joined(chunks.splice(0)));
+  }
+  await ended;
+  if (chunks.length > 0) await write(joined(chunks));
+}

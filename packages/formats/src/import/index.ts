@@ -1,0 +1,3 @@
+export * from './admission';
+export * from './reading';
+export * from './readImport';

@@ -1,0 +1,70 @@
+import { Lexer, Tokenizer } from 'marked';
+
+// Marked's lexer is given one line at a time. Given a whole file it copies the rest after each block, and
+// recurses on nested lists and quotes, so a large or odd file would take minutes or overflow the stack.
+
+const LONGEST_MARKER_LINE = 1000;
+const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])[ \t]+(?:\[[ xX]\][ \t]+)?/;
+
+const tokenizer = new Tokenizer();
+// A tokenizer gets its rules from the lexer that it is handed to.
+const lexer = new Lexer({ gfm: true, tokenizer });
+
+export interface Line {
+  text: string;
+  /** Where it begins in the text. */
+  start: number;
+  number: number;
+  /** Part of a fenced block, where nothing is markup. */
+  code: boolean;
+}
+
+export interface Heading {
+  level: number;
+  text: string;
+}
+
+export function listItemOf(line: string): { indent: number; text: string } | undefined {
+  const match = LIST_MARKER.exec(line);
+  return match ? { indent: match[1]?.length ?? 0, text: line.slice(match[0].length) } : undefined;
+}
+
+function fenceIn(line: string): string | undefined {
+  const start = (listItemOf(line)?.text ?? line).trimStart();
+  return tokenizer.fences(start) && /^(?:`+|~+)/.exec(start)?.[0];
+}
+
+/** Visits the lines that hold something, until `visit` answers false. */
+export function eachLine(text: string, visit: (line: Line) => boolean | void): void {
+  let fence: string | undefined;
+  for (let start = 0, end = 0, number = 1; start < text.length; start = end + 1, number++) {
+    end = text.indexOf('\n', start);
+    if (end < 0) end = text.length;
+    if (end === start) continue;
+    const line = text.slice(start, end);
+    const marker = line.length <= LONGEST_MARKER_LINE && /```|~~~/.test(line) ? fenceIn(line) : undefined;
+    const code = Boolean(fence ?? marker);
+    if (!fence) fence = marker;
+    else if (marker?.startsWith(fence) && line.trim() === marker) fence = undefined;
+    if (visit({ text: line, start, number, code }) === false) return;
+  }
+}
+
+function headingFrom(token: { depth: number; text: string } | undefined): Heading | undefined {
+  // The tokenizer queues each heading for inline markup, which is never asked for.
+  lexer.inlineQueue.length = 0;
+  return token && { level: token.depth, text: token.text };
+}
+
+export function hashHeading(line: string): Heading | undefined {
+  return line.includes('#') ? headingFrom(tokenizer.heading(line)) : undefined;
+}
+
+export function underlinedHeading(above: string, line: string): Heading | undefined {
+  const possible = above.length + line.length <= LONGEST_MARKER_LINE && /^ {0,3}(?:==|--)/.test(line);
+  return possible ? headingFrom(tokenizer.lheading(`${above}\n${line}`)) : undefined;
+}
+
+export function isRule(line: string): boolean {
+  return line.length <= LONGEST_MARKER_LINE && tokenizer.hr(line) !== undefined;
+}
