@@ -1,4 +1,5 @@
 export { default as CardFrame } from './CardFrame';
+export { default as CardPhoto } from './CardPhoto';
 export { default as CardText } from './CardText';
 export { default as CycleCard } from './CycleCard';
 export { default as SheetPage } from './SheetPage';

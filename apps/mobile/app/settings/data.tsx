@@ -1,0 +1,19 @@
+import { lazy, Suspense, type ReactNode } from 'react';
+
+import { Screen } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { goBack } from '@/screens/navigation';
+
+// One piece, loaded on first use. Code shared by two such pieces would join a browser's start bundle.
+const DataSections = lazy(() => import('@/screens/data/DataSections'));
+
+export default function DataRoute(): ReactNode {
+  const { t } = useWords();
+  return (
+    <Screen title={t('data.title')} onBack={() => goBack('/settings')}>
+      <Suspense>
+        <DataSections />
+      </Suspense>
+    </Screen>
+  );
+}

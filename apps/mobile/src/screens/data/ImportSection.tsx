@@ -1,0 +1,60 @@
+import { readImport, type Reading } from '@journal/formats/import';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { ErrorText, MenuGroup, MenuRow } from '@/components/ui';
+import { fileFaultWords } from '@/i18n/importWords';
+import { useWords } from '@/i18n/useWords';
+import { withPickedFile } from '@/lib/pickFile';
+import { shareFile } from '@/lib/shareFile';
+import { sampleImportFile } from '@/stores/exportActions';
+import { usePalette } from '@/theme';
+
+import ImportSheet from './ImportSheet';
+
+export default function ImportSection(): ReactNode {
+  const { t } = useWords();
+  const palette = usePalette();
+  const [reading, setReading] = useState<Reading | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
+
+  // Busy only once a file has come: some browsers never say that the picker was cancelled.
+  async function pick(): Promise<void> {
+    setError(null);
+    try {
+      const read = await withPickedFile((file) => {
+        setBusy(true);
+        return readImport(file);
+      });
+      if (read?.ok) setReading(read.value);
+      else if (read) setError(fileFaultWords(read.refusal));
+    } catch {
+      setError(t('data.import.unreadable'));
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  function offerSample(): void {
+    shareFile(sampleImportFile()).catch(() => setError(t('data.export.refusals.failed')));
+  }
+
+  return (
+    <View className="gap-2">
+      <MenuGroup title={t('data.import.heading')} footnote={t('data.import.note')}>
+        <MenuRow
+          icon="download-outline"
+          tone="action"
+          label={t('data.import.pick')}
+          detail={t('data.import.pickDetail')}
+          trailing={busy ? <ActivityIndicator aria-hidden color={palette.action} /> : undefined}
+          onPress={() => busy || void pick()}
+        />
+        <MenuRow icon="document-outline" label={t('data.import.sample')} onPress={offerSample} />
+      </MenuGroup>
+      <ErrorText message={error} />
+      {reading && <ImportSheet reading={reading} onClose={() => setReading(null)} />}
+    </View>
+  );
+}

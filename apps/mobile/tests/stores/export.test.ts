@@ -1,0 +1,184 @@
+import { addCycle, fieldsOf } from '@journal/core';
+import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
+import { readImport } from '@journal/formats/import';
+import { recordKey } from '@journal/storage';
+
+import { t } from '@/i18n';
+import { deleteDecision, saveDecisionEdit } from '@/stores/decisionActions';
+import { useEntitlementStore } from '@/stores/entitlementStore';
+import {
+  exportCsv,
+  exportIcs,
+  exportLongImage,
+  exportMarkdown,
+  exportPdf,
+  exportZip,
+  markdownToCopy,
+} from '@/stores/exportActions';
+
+import { decisions, launch, logDecision, seed } from '../support/app';
+import { clock, disk } from '../support/fakeServices';
+
+const RICH = [exportCsv, exportPdf, exportLongImage, exportZip];
+const TITLES = ['=SUM(A1)', '<script>', '# x', '搬到里斯本'];
+
+async function storedPhoto(decisionId, file, content) {
+  await disk.files.writeText(decisionId, file, content);
+  return { file, bytes: content.length, width: 4, height: 3 };
+}
+
+/** Every export that holds decisions, as text. A ZIP is not compressed, so its contents show. */
+async function allExports() {
+  const chunks = [];
+  await unwrap(await exportZip()).fill(async (bytes) => void chunks.push(bytes));
+  return {
+    markdown: unwrap(await exportMarkdown()).text,
+    copy: unwrap(await markdownToCopy()),
+    csv: unwrap(await exportCsv()).text,
+    pdf: await unwrap(await exportPdf())[0].html(),
+    image: JSON.stringify(unwrap(await exportLongImage()).pages),
+    zip: String(Buffer.concat(chunks)),
+  };
+}
+
+async function readBack(name, text) {
+  const bytes = Buffer.from(text);
+  return unwrap(await readImport({ name, size: bytes.length, bytes: async () => bytes }));
+}
+
+test('no export has a trace of a sealed letter, and each has the opened one and the review', async () => {
+  const sealed = { text: 'ZEBRA', photos: [await storedPhoto('a', 'ZEBRA.jpg', 'ZEBRA!')] };
+  const missing = { file: 'gone.jpg', bytes: 9, width: 4, height: 3 };
+  const opened = { text: 'Be brave.', photos: [await storedPhoto('d', 'sea.jpg', 'PIXELS'), missing] };
+  await launch({
+    pro: true,
+    decisions: [
+      ...['a', 'b', 'c'].map((id) => buildDecision({ id, letter: sealed })),
+      buildDecision({
+        id: 'd',
+        on: '2026-11-01',
+        tagIds: ['home'],
+        letter: opened,
+        review: { lesson: 'Visit first.' },
+      }),
+    ],
+  });
+  const exports = await allExports();
+
+  for (const text of Object.values(exports)) {
+    for (const words of ['3 sealed letters not included.', 'Be brave.', 'Visit first.', 'Home'])
+      expect(text).toContain(words);
+    expect(text).not.toMatch(new RegExp(`ZEBRA|${btoa('ZEBRA!')}`));
+  }
+  expect(exports.pdf).toContain(btoa('PIXELS'));
+  expect(exports.markdown).toContain('Photo 1 not included.');
+  for (const part of ['![Photo 1](photos/d/sea.jpg)', 'PIXELS', 'Photo 2 not included.'])
+    expect(exports.zip).toContain(part);
+});
+
+test.each(['en', 'zh-Hans', 'zh-Hant'])(
+  'in %s, odd titles stay text and come back equal',
+  async (language) => {
+    const sixFields = TITLES.map((title) => ({
+      title,
+      context: `${title}\n\n- a`,
+      options: [title, 'a|b'],
+      rationale: '+1',
+      expectedOutcome: '@home',
+      cycleDays: 30,
+    }));
+    const lived = sixFields.map((fields, at) =>
+      buildDecision({
+        ...fields,
+        on: `2026-11-0${at + 1}`,
+        ...(at === 0 && { letter: { text: '# Dear me' }, review: {} }),
+      }),
+    );
+    lived[1] = unwrap(addCycle(lived[1], 365, contextOn('2026-12-01')));
+    await launch({ pro: true, decisions: lived, settings: { language } });
+    const { markdown, csv, pdf } = await allExports();
+
+    expect(csv).toMatch(
+      /^\ufefftitle,context,options,rationale,expectedOutcome,cycleDays,.*\r\n"'=SUM\(A1\)",/,
+    );
+    expect(pdf + markdown).not.toContain('<script>');
+    for (const [name, text, leftOut] of [
+      ['a.md', markdown, ['letter', 'review']],
+      ['a.csv', csv, ['later-cycle']],
+    ]) {
+      const { rows, skipped } = await readBack(name, text);
+      expect(rows).toMatchObject(sixFields);
+      expect(skipped.map(({ code }) => code)).toEqual(leftOut);
+    }
+    const labels = Object.keys(sixFields[0]).map((field) => t(`common.fields.${field}`));
+    expect((await readBack('a.csv', `${labels}\nA`)).unusedColumns).toEqual([]);
+  },
+);
+
+test('a journal of several batches is one CSV with one header', async () => {
+  await launch({
+    pro: true,
+    decisions: Array.from({ length: 250 }, (_, at) => buildDecision({ title: `Row ${at}` })),
+  });
+  const onProgress = jest.fn();
+  expect(
+    unwrap(await exportCsv(onProgress))
+      .text.trimEnd()
+      .split('\r\n'),
+  ).toHaveLength(251);
+  expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+});
+
+test.each(['Basic', 'a lapsed Pro'])('%s has Markdown and .ics, and no other export', async (plan) => {
+  await launch({ pro: plan !== 'Basic', decisions: [buildDecision()] });
+  useEntitlementStore.setState(({ entitlement }) => ({
+    entitlement: { ...entitlement, pro: false, source: 'none' },
+  }));
+  for (const action of RICH) expect((await action()).refusal).toEqual({ code: 'needs-pro' });
+  expect([(await exportMarkdown()).ok, exportIcs().ok]).toEqual([true, true]);
+});
+
+test('an empty journal, and one too long for the clipboard, say so', async () => {
+  await launch({ pro: true });
+  expect([(await exportZip()).refusal.code, exportIcs().refusal.code]).toEqual([
+    'nothing-to-export',
+    'no-review-days',
+  ]);
+  for (let count = 0; count < 41; count++) await logDecision({ context: 'x'.repeat(10_000) });
+  expect((await markdownToCopy()).refusal.code).toBe('too-large-to-copy');
+});
+
+test('an export says when a record could not be read', async () => {
+  seed({ decisions: [buildDecision()] });
+  disk.values.set(recordKey('cut'), '{"format":1,');
+  await launch();
+  expect(unwrap(await exportMarkdown()).text).toContain('1 decision could not be read and is not included.');
+});
+
+describe('the calendar file', () => {
+  const values = (name) => unwrap(exportIcs()).text.match(new RegExp(`(?<=^${name}:).*`, 'gm'));
+
+  test.each(['Pacific/Pago_Pago', 'Europe/Berlin', 'Pacific/Kiritimati'])(
+    'keeps the 12th in %s, also after an edit',
+    async (zone) => {
+      clock.set('2027-01-06', '23:30', zone);
+      await launch({
+        decisions: [buildDecision({ on: '2026-12-13' }), buildDecision({ on: '2026-10-01', review: {} })],
+      });
+      const waiting = decisions().find(({ cycles }) => !cycles[0].review);
+      unwrap(await saveDecisionEdit(waiting.id, { ...fieldsOf(waiting), title: 'Stay' }));
+      expect([values('DTSTART;VALUE=DATE'), values('DTEND;VALUE=DATE')]).toEqual([
+        ['20270112'],
+        ['20270113'],
+      ]);
+    },
+  );
+
+  test('keeps the UIDs of survivors', async () => {
+    await launch({ decisions: [buildDecision({ id: 'first' }), buildDecision({ cycleDays: 90 })] });
+    const [deleted, survivor] = values('UID');
+    unwrap(await deleteDecision('first'));
+    await logDecision();
+    expect(values('UID')).toEqual([expect.not.stringContaining(deleted), survivor]);
+  });
+});
