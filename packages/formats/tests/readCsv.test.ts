@@ -33,6 +33,7 @@ test.each([
     'cycleDays,expectedOutcome,rationale,options,context,title\n90,Happy,Now or never,Go | Stay|,"Sun, sea\nand rent",Move',
   ],
   ['a space after each separator', separatedBy(', ')],
+  ['a code fence around it', `\`\`\`csv\n${CLEAN}\`\`\``],
   ['its header repeated', `${CLEAN}${HEADER}\n`],
 ])('a file with %s reads as a clean one', async (_, text) => {
   expect(await readOk('a.csv', text)).toMatchObject({ decisions: [MOVE], skipped: [], unusedColumns: [] });
@@ -42,6 +43,7 @@ test.each([
   ['', 30],
   ['30 days', 30],
   ['90.0', 90],
+  ['9.00E+01', 90],
   ['90,00', 90],
   ['９０天', 90],
   [' 45D ', 45],

@@ -13,6 +13,7 @@ const decisionsOf = async (text) => (await readOk('notes.md', text)).decisions;
 test.each([
   ['nothing odd', CLEAN],
   ['a BOM and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['no-break spaces', CLEAN.replace(/([#-]) /g, '$1\u00a0')],
   ['no blank lines', CLEAN.replaceAll('\n\n', '\n')],
   ['underlined headings', CLEAN.replace('# Move', 'Move\n====').replace(/## (.*)/g, '$1\n---')],
   ['bold headings with colons', CLEAN.replace('Move', '**Move**').replace(/## (.*)/g, '## **$1:** ##')],

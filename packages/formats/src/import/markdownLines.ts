@@ -4,7 +4,7 @@ import { Lexer, Tokenizer } from 'marked';
 // recurses on nested lists and quotes, so a large or odd file would take minutes or overflow the stack.
 
 const LONGEST_MARKER_LINE = 1000;
-const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])[ \t]+(?:\[[ xX]\][ \t]+)?/;
+const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])\s+(?:\[[ xX]\][ \t]+)?/;
 
 const tokenizer = new Tokenizer();
 // A tokenizer gets its rules from the lexer that it is handed to.
@@ -57,7 +57,8 @@ function headingFrom(token: { depth: number; text: string } | undefined): Headin
 }
 
 export function hashHeading(line: string): Heading | undefined {
-  return line.includes('#') ? headingFrom(tokenizer.heading(line)) : undefined;
+  // A web page gives a no-break space after the hashes, and a Chinese keyboard a wide one.
+  return line.includes('#') ? headingFrom(tokenizer.heading(line.replace(/^(#{1,6})\s/, '$1 '))) : undefined;
 }
 
 export function underlinedHeading(above: string, line: string): Heading | undefined {

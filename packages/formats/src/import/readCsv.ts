@@ -82,7 +82,8 @@ export function readCsv(text: string): FileResult<Reading<RawRow>> {
     // A quote left open swallows the rows after it, so nothing that follows can be trusted.
     if (broken) fault = refuseFile({ code: 'broken-quote', row });
     if (fault || row <= header.row) return !fault;
-    // Two files pasted together.
+    // The end of a code fence that was copied with the table, and the header of a second file pasted below.
+    if (cells.length === 1 && header.known > 1 && textOf(cells[0]) === '```') return true;
     if (header.known > 1 && header.names.every((name, index) => name === textOf(cells[index]))) return true;
 
     const cell = (column: (typeof columns)[number]): string => textOf(cells[places.get(column) ?? -1]);

@@ -7,7 +7,7 @@ export default {
   letter: '已拆开的信',
   review: '已保存的复盘',
   summary: '{{date}} · {{count}} 个决定',
-  sealed: '不含 {{count}} 封封存中的信。',
+  sealed: '有 {{count}} 封信仍在封存中，未包含在内。',
   unreadable: '有 {{count}} 个决定无法读取，未包含在内。',
   colon: '：',
   comma: '、',

@@ -7,7 +7,7 @@ export default {
   letter: '已拆開的信',
   review: '已儲存的回顧',
   summary: '{{date}} · {{count}} 個決定',
-  sealed: '不含 {{count}} 封封存中的信。',
+  sealed: '有 {{count}} 封信仍在封存中，未包含在內。',
   unreadable: '有 {{count}} 個決定無法讀取，未包含在內。',
   colon: '：',
   comma: '、',

@@ -41,19 +41,18 @@ export default function ImportSection(): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
+      <ErrorText message={error} />
       <MenuGroup title={t('data.import.heading')} footnote={t('data.import.note')}>
         <MenuRow
           icon="download-outline"
           tone="action"
           label={t('data.import.pick')}
-          detail={t('data.import.pickDetail')}
           trailing={busy ? <ActivityIndicator aria-hidden color={palette.action} /> : undefined}
           onPress={() => busy || void pick()}
         />
         <MenuRow icon="document-outline" label={t('data.import.sample')} onPress={offerSample} />
       </MenuGroup>
-      <ErrorText message={error} />
       {reading && <ImportSheet reading={reading} onClose={() => setReading(null)} />}
     </View>
   );
