@@ -30,6 +30,9 @@ export default function ImportSummary({ reading, done, onSeePro }: ImportSummary
 
   return (
     <>
+      {names !== '' && (
+        <Banner tone="info" icon="information-circle-outline" message={t('data.import.unused', { names })} />
+      )}
       {rows.length === 0 && <Text variant="strong">{heading}</Text>}
       <RowList
         heading={heading}
@@ -55,9 +58,6 @@ export default function ImportSummary({ reading, done, onSeePro }: ImportSummary
             onPress: () => onSeePro({ code: capped[0] ? 'decision-cap' : 'needs-pro' }),
           }}
         />
-      )}
-      {names !== '' && (
-        <Banner tone="info" icon="information-circle-outline" message={t('data.import.unused', { names })} />
       )}
     </>
   );
