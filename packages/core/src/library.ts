@@ -25,7 +25,9 @@ export const BUILT_IN_EMOTIONS = [
 
 export type LabelKind = 'tag' | 'emotion';
 
-interface LibraryItem {
+export const LABEL_SHELVES = { tag: 'tags', emotion: 'emotions' } as const;
+
+export interface LibraryItem {
   id: string;
   /** The user's own words, which are never translated. Empty once deleted. */
   name: string;
@@ -40,6 +42,26 @@ export type TemplatePreset = Pick<
   DecisionFields,
   'context' | 'options' | 'rationale' | 'expectedOutcome' | 'importance' | 'tagIds'
 >;
+
+export const BLANK_PRESET: TemplatePreset = {
+  context: '',
+  options: [],
+  rationale: '',
+  expectedOutcome: '',
+  importance: 'normal',
+  tagIds: [],
+};
+
+export function presetOf({
+  context,
+  options,
+  rationale,
+  expectedOutcome,
+  importance,
+  tagIds,
+}: DecisionFields): TemplatePreset {
+  return { context, options, rationale, expectedOutcome, importance, tagIds };
+}
 
 export interface OwnTemplate extends LibraryItem {
   presetFields: TemplatePreset;

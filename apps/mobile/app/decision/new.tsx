@@ -4,20 +4,28 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
+import { TemplatePicker } from '@/components/templates';
 import { Button, Screen } from '@/components/ui';
 import { useDecisionDraft } from '@/hooks/useDecisionDraft';
 import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
+import { useTemplates } from '@/hooks/useTemplates';
 import { useWords } from '@/i18n/useWords';
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/CycleSheet';
 import { goBack } from '@/screens/navigation';
+import { useRefusalHandler } from '@/screens/useRefusalHandler';
 import { blankDecisionDraft, saveNewDecision } from '@/stores/decisionActions';
 import { getDraft } from '@/stores/draftStore';
+import { applyTemplate } from '@/stores/libraryActions';
 import { askForReminders, useReminderStore } from '@/stores/reminderStore';
 
 export default function NewDecisionRoute(): ReactNode {
   const { t } = useWords();
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
+  const templates = useTemplates();
+  const limits = useLimits();
+  const { report } = useRefusalHandler();
   const [blank] = useState(() => blankDecisionDraft(DEFAULT_CYCLE_DAYS));
   const { draft, restored, unsaved, change, changeFields, discard } = useDecisionDraft(
     getDraft('new'),
@@ -25,6 +33,12 @@ export default function NewDecisionRoute(): ReactNode {
   );
   const form = useRef<DecisionFormHandle>(null);
   const [picking, setPicking] = useState(false);
+
+  function handleTemplate(id: string | null): void {
+    const applied = applyTemplate(draft.fields, id);
+    if (applied.ok) changeFields(applied.value);
+    else report(applied.refusal);
+  }
 
   function handleNext(): void {
     if (!form.current?.validate()) return;
@@ -51,6 +65,13 @@ export default function NewDecisionRoute(): ReactNode {
       footer={<Button label={t('decision.form.next')} onPress={handleNext} />}
     >
       <DraftNotices restored={restored} unsaved={unsaved} onDiscard={discard} />
+      <TemplatePicker
+        templates={templates}
+        chosenId={draft.fields.templateId}
+        locked={!limits.templates}
+        onChoose={handleTemplate}
+        onNeedsPro={() => report({ code: 'needs-pro' })}
+      />
       <DecisionForm
         ref={form}
         fresh={!restored}

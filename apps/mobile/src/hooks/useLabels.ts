@@ -1,21 +1,19 @@
-import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS, type Label, type LabelKind } from '@journal/core';
+import { LABEL_SHELVES, livingItems, type Label, type LabelKind } from '@journal/core';
 import { useMemo } from 'react';
 
+import { builtInLabels } from '@/i18n/builtIns';
 import { useWords } from '@/i18n/useWords';
 import { useLibraryStore } from '@/stores/libraryStore';
 
 /** The built-in labels in today's language, then the user's own. */
 export function useLabels(kind: LabelKind): Label[] {
   const { t } = useWords();
-  const own = useLibraryStore(({ library }) => (kind === 'tag' ? library.tags : library.emotions));
-  return useMemo(() => {
-    const builtIn =
-      kind === 'tag'
-        ? BUILT_IN_TAGS.map((id) => ({ id, label: t(`labels.tags.${id}`), builtIn: true }))
-        : BUILT_IN_EMOTIONS.map((id) => ({ id, label: t(`labels.emotions.${id}`), builtIn: true }));
-    return [
-      ...builtIn,
-      ...own.filter((label) => !label.deleted).map(({ id, name }) => ({ id, label: name, builtIn: false })),
-    ];
-  }, [kind, own, t]);
+  const own = useLibraryStore(({ library }) => library[LABEL_SHELVES[kind]]);
+  return useMemo(
+    () => [
+      ...builtInLabels(kind, t),
+      ...livingItems(own).map(({ id, name }) => ({ id, label: name, builtIn: false })),
+    ],
+    [kind, own, t],
+  );
 }

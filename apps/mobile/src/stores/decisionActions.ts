@@ -8,6 +8,7 @@ import {
   isTombstone,
   refuse,
   rescheduleCycle,
+  withoutUnansweredPrompts,
   type Decision,
   type DecisionFields,
   type NewDecision,
@@ -18,15 +19,24 @@ import {
 import { newId } from '@/lib/services';
 
 import { dropDraft, dropObsoleteDrafts } from './draftStore';
+import { currentLimits } from './entitlementStore';
 import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
+import { templateById } from './libraryActions';
 import { ruleContext } from './ruleContext';
 
 export function blankDecisionDraft(cycleDays: string): NewDecisionDraft {
   return { kind: 'new', decisionId: newId(), fields: BLANK_DECISION, cycleDays };
 }
 
+/** Basic records no template. A draft that was begun from one before Pro ended still saves, with its words. */
+function settleTemplate(fields: DecisionFields): DecisionFields {
+  const answered = withoutUnansweredPrompts(fields, templateById(fields.templateId));
+  return currentLimits().templates ? answered : { ...answered, templateId: null };
+}
+
 /** Saving the same id again gives back the first decision, so a double tap or a retry makes only one. */
-export async function saveNewDecision(input: NewDecision): Promise<Result<Decision>> {
+export async function saveNewDecision(typed: NewDecision): Promise<Result<Decision>> {
+  const input = { ...typed, fields: settleTemplate(typed.fields) };
   const saved = await transact(async (transaction): Promise<Result<Decision>> => {
     const existing = await transaction.read(input.id);
     if (existing && isTombstone(existing)) return refuse({ code: 'not-found' });

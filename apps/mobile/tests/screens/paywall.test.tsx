@@ -1,5 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library';
 
+import { useSkin } from '@/hooks/useSkin';
+import { buyPro, checkEntitlement } from '@/stores/purchaseActions';
+import { useSettingsStore } from '@/stores/settingsStore';
+import { CLASSIC_SKIN, SKINS } from '@/theme/skins';
+
+import { launch } from '../support/app';
 import { fakeStore } from '../support/fakeBilling';
 import { network } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
@@ -45,4 +51,19 @@ test('a phone without a store says so, and offers nothing', async () => {
   await openApp('/paywall', {});
   expect(await screen.findByText(/^Pro cannot be bought on this device/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Buy lifetime' })).toBeNull();
+});
+
+test('a Pro skin has no effect on Basic, takes effect on Pro, and waits through a lapse', async () => {
+  const { id } = SKINS.find(({ pro }) => pro);
+  await launch({ settings: { skin: id } });
+  const { result } = await renderHook(useSkin);
+  expect(result.current).toBe(CLASSIC_SKIN);
+
+  await act(() => buyPro('subscription'));
+  expect(result.current.id).toBe(id);
+
+  fakeStore.account = [];
+  await act(checkEntitlement);
+  expect(result.current).toBe(CLASSIC_SKIN);
+  expect(useSettingsStore.getState().settings.skin).toBe(id);
 });

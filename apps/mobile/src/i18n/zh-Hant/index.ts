@@ -5,6 +5,7 @@ import decision from './decision';
 import formats from './formats';
 import labels from './labels';
 import letterBox from './letterBox';
+import library from './library';
 import lock from './lock';
 import mirror from './mirror';
 import onboarding from './onboarding';
@@ -17,6 +18,7 @@ import settings from './settings';
 import share from './share';
 import shell from './shell';
 import systemCalendar from './systemCalendar';
+import templates from './templates';
 import today from './today';
 import voice from './voice';
 import widgets from './widgets';
@@ -29,6 +31,7 @@ export default {
   formats,
   labels,
   letterBox,
+  library,
   lock,
   mirror,
   onboarding,
@@ -41,6 +44,7 @@ export default {
   share,
   shell,
   systemCalendar,
+  templates,
   today,
   voice,
   widgets,

@@ -1,0 +1,20 @@
+import type { Label } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, MenuGroup } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+export default function BuiltInLabels({ labels }: { labels: Label[] }): ReactNode {
+  const { t } = useWords();
+
+  return (
+    <MenuGroup title={t('library.builtIn')} footnote={t('library.builtInNote')}>
+      <View className="flex-row flex-wrap gap-2 p-4">
+        {labels.map(({ id, label }) => (
+          <Badge key={id} label={label} />
+        ))}
+      </View>
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton, Text } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface OwnLabelRowProps {
+  name: string;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export default function OwnLabelRow({ name, onRename, onDelete }: OwnLabelRowProps): ReactNode {
+  const { t } = useWords();
+
+  return (
+    <View className="min-h-14 flex-row items-center py-1 pl-4 pr-1">
+      <Text className="min-w-0 flex-1">{name}</Text>
+      <IconButton icon="pencil-outline" size={20} label={t('library.rename', { name })} onPress={onRename} />
+      <IconButton icon="trash-outline" size={20} label={t('library.delete', { name })} onPress={onDelete} />
+    </View>
+  );
+}

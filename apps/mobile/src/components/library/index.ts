@@ -1,0 +1,3 @@
+export { default as BuiltInLabels } from './BuiltInLabels';
+export { default as ConfirmSheet } from './ConfirmSheet';
+export { default as OwnLabelRow } from './OwnLabelRow';

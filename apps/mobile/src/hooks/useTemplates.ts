@@ -1,0 +1,12 @@
+import type { Template } from '@journal/core';
+import { useMemo } from 'react';
+
+import { useWords } from '@/i18n/useWords';
+import { listTemplates } from '@/stores/libraryActions';
+import { useLibraryStore } from '@/stores/libraryStore';
+
+export function useTemplates(): Template[] {
+  const { t } = useWords();
+  const own = useLibraryStore(({ library }) => library.templates);
+  return useMemo(() => listTemplates(own, t), [own, t]);
+}

@@ -1,0 +1,112 @@
+import { hasRoomForLabel, type Label, type LabelKind, type NamedItem } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+
+import { BuiltInLabels, ConfirmSheet, OwnLabelRow } from '@/components/library';
+import { MenuGroup, MenuRow, Screen, Sheet, TextField } from '@/components/ui';
+import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
+import { useWords } from '@/i18n/useWords';
+import { deleteLabel, newItemId, saveLabel } from '@/stores/libraryActions';
+
+import { goBack } from './navigation';
+import { useLibraryChange } from './useLibraryChange';
+import { useRefusalHandler } from './useRefusalHandler';
+
+export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): ReactNode {
+  const { t } = useWords();
+  const { report } = useRefusalHandler();
+  const { busy, problem, clearProblem, change } = useLibraryChange();
+  const limits = useLimits();
+  const labels = useLabels(kind);
+  const [addedId, setAddedId] = useState(newItemId);
+  const [naming, setNaming] = useState<string | null>(null);
+  // Kept by id, so that a sheet closed by accident opens again with what was typed.
+  const [typed, setTyped] = useState<Record<string, string>>({});
+  const [deleting, setDeleting] = useState<Label | null>(null);
+  const own = labels.filter(({ builtIn }) => !builtIn);
+  const full = !hasRoomForLabel(own.length, limits);
+  const item: NamedItem | null =
+    naming === null
+      ? null
+      : { id: naming, name: typed[naming] ?? own.find(({ id }) => id === naming)?.label ?? '' };
+
+  function handleClose(): void {
+    setNaming(null);
+    setDeleting(null);
+    clearProblem();
+  }
+
+  function handleSave(saved: NamedItem): void {
+    change(
+      () => saveLabel(kind, saved),
+      () => {
+        setTyped(({ [saved.id]: _spent, ...rest }) => rest);
+        if (saved.id === addedId) setAddedId(newItemId());
+        handleClose();
+      },
+    );
+  }
+
+  return (
+    <Screen title={t(`settings.${kind}s`)} onBack={() => goBack('/settings')}>
+      <MenuGroup
+        title={t('library.yours')}
+        footnote={
+          Number.isFinite(limits.ownLabels) ? t('library.room', { limit: limits.ownLabels }) : undefined
+        }
+      >
+        <MenuRow
+          icon="add"
+          tone="action"
+          label={t(`library.${kind}.add`)}
+          pro={full}
+          onPress={() => (full ? report({ code: 'needs-pro' }) : setNaming(addedId))}
+        />
+        {own.map((label) => (
+          <OwnLabelRow
+            key={label.id}
+            name={label.label}
+            onRename={() => setNaming(label.id)}
+            onDelete={() => setDeleting(label)}
+          />
+        ))}
+      </MenuGroup>
+      <BuiltInLabels labels={labels.filter(({ builtIn }) => builtIn)} />
+
+      {item && (
+        <Sheet
+          visible
+          title={t(`library.${kind}.${item.id === addedId ? 'add' : 'rename'}`)}
+          primary={{ label: t('common.save'), busy, onPress: () => handleSave(item) }}
+          onClose={handleClose}
+        >
+          <TextField
+            autoFocus
+            label={t('library.name')}
+            returnKeyType="done"
+            value={item.name}
+            error={problem?.message}
+            onChangeText={(name) => {
+              clearProblem();
+              setTyped({ ...typed, [item.id]: name });
+            }}
+            onSubmitEditing={() => handleSave(item)}
+          />
+        </Sheet>
+      )}
+      {deleting && (
+        <ConfirmSheet
+          title={t('library.deleteTitle', { name: deleting.label })}
+          message={t(`library.${kind}.deleteBody`)}
+          confirm={{
+            label: t('library.deleteConfirm'),
+            busy,
+            onPress: () => change(() => deleteLabel(kind, deleting.id), handleClose),
+          }}
+          error={problem?.message}
+          onClose={handleClose}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import {
+  accept,
+  eraseLabel,
+  eraseTemplate,
+  livingItems,
+  putLabel,
+  putTemplate,
+  switchTemplate,
+  type DecisionFields,
+  type LabelKind,
+  type Library,
+  type LibraryRefusalCode,
+  type NamedItem,
+  type OwnTemplate,
+  type Result,
+  type Template,
+  type TemplateInput,
+} from '@journal/core';
+import type { TFunction } from 'i18next';
+
+import { t } from '@/i18n';
+import { builtInLabels, builtInTemplates } from '@/i18n/builtIns';
+
+import { currentLimits } from './entitlementStore';
+import { changeLibrary, useLibraryStore } from './libraryStore';
+import { ruleContext } from './ruleContext';
+
+export type LibraryChange = Promise<Result<Library, LibraryRefusalCode>>;
+
+export { newId as newItemId } from '@/lib/services';
+
+export function saveLabel(kind: LabelKind, item: NamedItem): LibraryChange {
+  const builtInNames = builtInLabels(kind, t).map(({ label }) => label);
+  return changeLibrary((library) => putLabel(library, kind, item, builtInNames, ruleContext()));
+}
+
+export function deleteLabel(kind: LabelKind, id: string): LibraryChange {
+  return changeLibrary((library) => accept(eraseLabel(library, kind, id, ruleContext())));
+}
+
+export function saveTemplate(input: TemplateInput): LibraryChange {
+  const builtInNames = builtInTemplates(t).map(({ name }) => name);
+  return changeLibrary((library) => putTemplate(library, input, builtInNames, ruleContext()));
+}
+
+export function deleteTemplate(id: string): LibraryChange {
+  return changeLibrary((library) => accept(eraseTemplate(library, id, ruleContext())));
+}
+
+/** The user's own, then the built-in ones in today's language. */
+export function listTemplates(own: OwnTemplate[], translate: TFunction): Template[] {
+  return [
+    ...livingItems(own).map((template) => ({ ...template, builtIn: false })),
+    ...builtInTemplates(translate),
+  ];
+}
+
+export function templateById(id: string | null): Template | undefined {
+  if (id === null) return undefined;
+  return listTemplates(useLibraryStore.getState().library.templates, t).find(
+    (template) => template.id === id,
+  );
+}
+
+/** Gives the form's next values. `null` takes the template away again. */
+export function applyTemplate(fields: DecisionFields, id: string | null): Result<DecisionFields> {
+  return switchTemplate(fields, templateById(fields.templateId), templateById(id), currentLimits());
+}

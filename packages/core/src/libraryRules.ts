@@ -1,0 +1,134 @@
+import { BLANK_DECISION, checkFields, tidyFields } from './decisions';
+import { checkLength } from './fieldChecks';
+import {
+  BLANK_PRESET,
+  LABEL_SHELVES,
+  presetOf,
+  type LabelKind,
+  type Library,
+  type LibraryItem,
+  type TemplatePreset,
+} from './library';
+import { LIMITS } from './limits';
+import type { RuleContext } from './ports';
+import { nextRevision } from './records';
+import { accept, refuse, type Refusal, type RefusalCode, type Result } from './result';
+import { isBlank } from './text';
+
+export type LibraryRefusalCode =
+  RefusalCode | 'name-required' | 'name-taken' | 'item-deleted' | 'library-full';
+
+// The library is one stored value, and a UTF-16 unit takes at most three bytes.
+const MOST_TEMPLATE_UNITS = LIMITS.recordBytes / 3;
+
+/** The id of a new item is chosen before its first save, so a repeated save makes only one. */
+export interface NamedItem {
+  id: string;
+  name: string;
+}
+
+export interface TemplateInput extends NamedItem {
+  presetFields: TemplatePreset;
+}
+
+export function livingItems<Item extends LibraryItem>(items: Item[]): Item[] {
+  return items.filter(({ deleted }) => !deleted);
+}
+
+const comparable = (name: string): string => name.trim().normalize('NFKC').toLowerCase();
+
+function checkItem(
+  items: LibraryItem[],
+  { id, name }: NamedItem,
+  builtInNames: string[],
+): Refusal<LibraryRefusalCode> | null {
+  if (items.some((item) => item.id === id && item.deleted)) return { code: 'item-deleted' };
+  if (isBlank(name)) return { code: 'name-required', field: 'name' };
+  const others = [...builtInNames, ...items.filter((item) => item.id !== id).map((item) => item.name)];
+  if (others.some((other) => comparable(other) === comparable(name)))
+    return { code: 'name-taken', field: 'name' };
+  return checkLength('name', name.trim(), LIMITS.labelCharacters);
+}
+
+/** A save that changes nothing keeps its revision, so that it cannot win a merge against a real edit. */
+function put<Content extends NamedItem>(
+  items: (Content & LibraryItem)[],
+  content: Content,
+  deviceId: string,
+): (Content & LibraryItem)[] {
+  const held = items.find(({ id }) => id === content.id);
+  if (!held) return [...items, { ...content, revision: nextRevision({}, deviceId), deleted: false }];
+  const changed = { ...held, ...content };
+  if (JSON.stringify(changed) === JSON.stringify(held)) return items;
+  return items.map((item) =>
+    item === held ? { ...changed, revision: nextRevision(held.revision, deviceId) } : item,
+  );
+}
+
+function erase<Item extends LibraryItem>(
+  items: Item[],
+  id: string,
+  deviceId: string,
+  blank?: Partial<Item>,
+): Item[] {
+  return items.map((item) =>
+    item.id === id && !item.deleted
+      ? { ...item, ...blank, name: '', deleted: true, revision: nextRevision(item.revision, deviceId) }
+      : item,
+  );
+}
+
+export function hasRoomForLabel(ownCount: number, { ownLabels }: RuleContext['limits']): boolean {
+  return ownCount < ownLabels;
+}
+
+/** Adds or renames. Only adding meets the limit, so what was made on Pro can still be renamed. */
+export function putLabel(
+  library: Library,
+  kind: LabelKind,
+  { id, name }: NamedItem,
+  builtInNames: string[],
+  { limits, deviceId }: RuleContext,
+): Result<Library, LibraryRefusalCode> {
+  const shelf = LABEL_SHELVES[kind];
+  const labels = library[shelf];
+  const refusal = checkItem(labels, { id, name }, builtInNames);
+  if (refusal) return refuse(refusal);
+  const adding = !labels.some((label) => label.id === id);
+  if (adding && !hasRoomForLabel(livingItems(labels).length, limits)) return refuse({ code: 'needs-pro' });
+  return accept({ ...library, [shelf]: put(labels, { id, name: name.trim() }, deviceId) });
+}
+
+/** Decisions keep the id, and are not written to: a label that is gone is simply not shown. */
+export function eraseLabel(
+  library: Library,
+  kind: LabelKind,
+  id: string,
+  { deviceId }: RuleContext,
+): Library {
+  const shelf = LABEL_SHELVES[kind];
+  return { ...library, [shelf]: erase(library[shelf], id, deviceId) };
+}
+
+export function putTemplate(
+  library: Library,
+  { id, name, presetFields }: TemplateInput,
+  builtInNames: string[],
+  { limits, deviceId }: RuleContext,
+): Result<Library, LibraryRefusalCode> {
+  const fields = tidyFields({ ...BLANK_DECISION, ...presetFields, title: name });
+  const refusal = checkItem(library.templates, { id, name }, builtInNames) ?? checkFields(fields);
+  if (refusal) return refuse(refusal);
+  const adding = !library.templates.some((template) => template.id === id);
+  if (adding && !limits.templates) return refuse({ code: 'needs-pro' });
+  const content = { id, name: fields.title, presetFields: presetOf(fields) };
+  const templates = put(library.templates, content, deviceId);
+  const room = Math.max(MOST_TEMPLATE_UNITS, JSON.stringify(library.templates).length);
+  return JSON.stringify(templates).length > room
+    ? refuse({ code: 'library-full' })
+    : accept({ ...library, templates });
+}
+
+export function eraseTemplate(library: Library, id: string, { deviceId }: RuleContext): Library {
+  return { ...library, templates: erase(library.templates, id, deviceId, { presetFields: BLANK_PRESET }) };
+}
