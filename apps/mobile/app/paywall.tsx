@@ -1,7 +1,7 @@
 import type { PurchaseKind } from '@journal/core';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import {
   OfferButtons,
@@ -12,6 +12,7 @@ import {
 } from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useOffers } from '@/hooks/useOffers';
 import { useWords } from '@/i18n/useWords';
 import { BILLING_LINKS, openLink } from '@/lib/billingLinks';
@@ -27,6 +28,7 @@ export default function PaywallRoute(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const { pro, source } = useEntitlementStore((state) => state.entitlement);
   const [offers, retryOffers] = useOffers();
+  const largeText = useLargeText();
   const [busy, run] = useBusy();
   const [request, setRequest] = useState<PurchaseKind | 'restore'>('restore');
 
@@ -45,7 +47,7 @@ export default function PaywallRoute(): ReactNode {
     openLink(url).catch(() => showToast(t('paywall.linkFailed'), 'problem'));
   }
 
-  const footer = source !== 'lifetime' && (
+  const choices = source !== 'lifetime' && (
     <>
       {sellsForTest() && (
         <Text variant="caption" className="text-center">
@@ -83,9 +85,11 @@ export default function PaywallRoute(): ReactNode {
     </>
   );
 
+  // In large text the choices would cover the page, so they scroll with it.
   return (
-    <Screen closes title={t('paywall.title')} onBack={goBack} footer={footer}>
+    <Screen closes title={t('paywall.title')} onBack={goBack} footer={!largeText && choices}>
       <PaywallHero pro={pro} reason={reason} />
+      {largeText && choices && <View className="gap-2">{choices}</View>}
       <PlanComparison />
       <ProFeatureList />
       <PurchaseTerms source={source} links={BILLING_LINKS} onOpen={handleOpen} />

@@ -17,7 +17,9 @@ export default function OfferButtons({ offers, buying, onBuy }: OfferButtonsProp
 
   function priceLine({ kind, price, period }: Offer): string {
     const once = kind === 'lifetime' && t('paywall.once');
-    const repeating = period && t(`paywall.every.${period.unit}`, { count: period.count });
+    const repeating =
+      period &&
+      t(`paywall.${period.count === 1 ? 'each' : 'every'}.${period.unit}`, { length: period.count });
     return [price, once || repeating].filter(Boolean).join(' · ');
   }
 

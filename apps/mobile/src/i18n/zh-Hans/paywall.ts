@@ -60,11 +60,12 @@ export default {
     subscription: '订阅',
   },
   once: '一次付费',
+  each: { day: '每天', week: '每周', month: '每月', year: '每年' },
   every: {
-    day: '每 {{count}} 天',
-    week: '每 {{count}} 周',
-    month: '每 {{count}} 个月',
-    year: '每 {{count}} 年',
+    day: '每 {{length}} 天',
+    week: '每 {{length}} 周',
+    month: '每 {{length}} 个月',
+    year: '每 {{length}} 年',
   },
   renews: '订阅会自动续期，直到你取消。',
   renewal:

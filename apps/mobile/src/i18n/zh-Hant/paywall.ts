@@ -60,11 +60,12 @@ export default {
     subscription: '訂閱',
   },
   once: '一次付費',
+  each: { day: '每天', week: '每週', month: '每月', year: '每年' },
   every: {
-    day: '每 {{count}} 天',
-    week: '每 {{count}} 週',
-    month: '每 {{count}} 個月',
-    year: '每 {{count}} 年',
+    day: '每 {{length}} 天',
+    week: '每 {{length}} 週',
+    month: '每 {{length}} 個月',
+    year: '每 {{length}} 年',
   },
   renews: '訂閱會自動續訂，直到你取消。',
   renewal:
