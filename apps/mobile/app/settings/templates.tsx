@@ -28,7 +28,6 @@ export default function TemplateSettingsRoute(): ReactNode {
         key={id}
         {...templateLook(template)}
         label={name}
-        detail={builtIn ? template.presetFields.context.trim() : undefined}
         pro={builtIn && locked}
         onPress={() => (builtIn ? handleCreate(id) : router.push(`/settings/template/${id}`))}
       />
