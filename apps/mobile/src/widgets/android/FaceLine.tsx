@@ -25,7 +25,7 @@ export default function FaceLine({ text, size, color, ritual, lines = 1 }: FaceL
         color,
         fontSize: size,
         fontWeight: '600',
-        ...(ritual && { fontFamily: 'serif', textAlign: 'center' }),
+        ...(ritual && { textAlign: 'center' }),
       }}
     />
   );
