@@ -58,11 +58,13 @@ export default function CalendarSettingsRoute(): ReactNode {
           label={t('widgets.about.homeScreen')}
           detail={t(homeWidgets.available ? 'widgets.about.howToAdd' : 'widgets.about.onPhones')}
         />
+      </MenuGroup>
+
+      <MenuGroup footnote={t('widgets.about.ritualDetail')}>
         <MenuRow
           icon="mail-outline"
           tone="accent"
           label={t('widgets.about.ritual')}
-          detail={t('widgets.about.ritualDetail')}
           pro={!pro}
           onPress={() => (pro ? router.push('/settings/skins') : report({ code: 'needs-pro' }))}
         />
