@@ -1,14 +1,73 @@
-import type { ReactNode } from 'react';
+import type { Day } from '@journal/core';
+import { addMonths, dueOn, landingDay, markMonth, monthOf, nextReviewDay } from '@journal/core/calendar';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { DayHeading, MonthCard } from '@/components/calendar';
+import { List, Row } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
+import CycleRow from '@/screens/CycleRow';
 import JournalNotices from '@/screens/JournalNotices';
 import TabScreen from '@/screens/TabScreen';
 
 export default function CalendarRoute(): ReactNode {
-  const { t } = useWords();
-  return (
-    <TabScreen title={t('common.tabs.calendar')}>
+  const { t, day } = useWords();
+  const decisions = useDecisions();
+  const today = useToday();
+  // Until a day is picked, the selection follows today over midnight.
+  const [picked, setPicked] = useState<Day | null>(null);
+  const selected = picked ?? today;
+  const month = monthOf(selected);
+  const marks = useMemo(() => markMonth(decisions, month), [decisions, month]);
+  const entries = useMemo(() => dueOn(decisions, selected), [decisions, selected]);
+
+  function renderWayOn(): ReactNode {
+    const next = nextReviewDay(decisions, selected);
+    return next ? (
+      <Row
+        icon="arrow-forward"
+        tone="info"
+        title={t('calendar.nextReviewDay')}
+        meta={day(next, 'weekday')}
+        onPress={() => setPicked(next)}
+      />
+    ) : (
+      <Row
+        icon="add"
+        tone="action"
+        title={t('letterBox.firstDecision')}
+        meta={t('calendar.logDetail')}
+        onPress={() => router.push('/decision/new')}
+      />
+    );
+  }
+
+  const header = (
+    <View className="gap-3 pb-3">
       <JournalNotices />
+      <MonthCard
+        today={today}
+        selected={selected}
+        marks={marks}
+        onSelect={setPicked}
+        onTurn={(months) => setPicked(landingDay(decisions, addMonths(month, months), today))}
+      />
+      <DayHeading day={selected} marks={marks.get(selected)} onToday={() => setPicked(null)} />
+      {entries.length === 0 && renderWayOn()}
+    </View>
+  );
+
+  return (
+    <TabScreen title={t('common.tabs.calendar')} scrolls={false}>
+      <List
+        data={entries}
+        keyExtractor={({ cycle }) => cycle.id}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <CycleRow entry={item} />}
+      />
     </TabScreen>
   );
 }

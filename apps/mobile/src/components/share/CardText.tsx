@@ -5,6 +5,7 @@ import { Text } from '@/components/ui';
 import type { Paper } from '@/theme/skins';
 
 const KINDS = {
+  display: { fontSize: 38, lineHeight: 48 },
   title: { fontSize: 25, lineHeight: 33 },
   longTitle: { fontSize: 18, lineHeight: 26 },
   passage: { fontSize: 14, lineHeight: 22 },

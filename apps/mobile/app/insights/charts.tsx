@@ -1,0 +1,39 @@
+import { outcomesOverTime, ratingPairs } from '@journal/core/insights';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OutcomeChart, PairChart } from '@/components/insights';
+import { Screen } from '@/components/ui';
+import { useReviewed } from '@/hooks/useReviewed';
+import { useWords } from '@/i18n/useWords';
+import EmptyPage from '@/screens/insights/EmptyPage';
+import ProOnly from '@/screens/insights/ProOnly';
+import { goBack } from '@/screens/navigation';
+
+export default function ChartsRoute(): ReactNode {
+  const { t } = useWords();
+  const reviewed = useReviewed();
+  const quarters = useMemo(() => outcomesOverTime(reviewed), [reviewed]);
+  const pairs = useMemo(() => ratingPairs(reviewed), [reviewed]);
+  const title = t('insights.pages.charts.title');
+
+  return (
+    <ProOnly title={title}>
+      {quarters.length === 0 ? (
+        <EmptyPage
+          title={title}
+          icon="bar-chart-outline"
+          message={t('insights.charts.empty')}
+          detail={t('insights.charts.unrated')}
+        />
+      ) : (
+        <Screen title={title} onBack={() => goBack('/insights')}>
+          <View className="gap-3">
+            <OutcomeChart quarters={quarters} />
+            <PairChart pairs={pairs} />
+          </View>
+        </Screen>
+      )}
+    </ProOnly>
+  );
+}

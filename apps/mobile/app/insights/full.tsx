@@ -1,0 +1,70 @@
+import { byConfidence, byLabel, REVIEWS_FOR_PATTERNS, type Figures } from '@journal/core/insights';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GroupRow } from '@/components/insights';
+import { List, MenuGroup, PillGroup, Screen, Text } from '@/components/ui';
+import { useLabels } from '@/hooks/useLabels';
+import { useReviewed } from '@/hooks/useReviewed';
+import { useWords } from '@/i18n/useWords';
+import EmptyPage from '@/screens/insights/EmptyPage';
+import ProOnly from '@/screens/insights/ProOnly';
+import { goBack } from '@/screens/navigation';
+
+const GROUPINGS = ['confidence', 'tags', 'emotions'] as const;
+
+export default function FullReportRoute(): ReactNode {
+  const { t } = useWords();
+  const reviewed = useReviewed();
+  const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('confidence');
+  const labels = useLabels(grouping === 'tags' ? 'tag' : 'emotion');
+  const title = t('insights.pages.full.title');
+
+  const groups = useMemo((): { id: string; name: string; figures: Figures }[] => {
+    if (grouping === 'confidence') {
+      return byConfidence(reviewed).map(({ confidence, ...figures }) => ({
+        id: String(confidence),
+        name: t('insights.confidence', { value: confidence }),
+        figures,
+      }));
+    }
+    return byLabel(reviewed, grouping === 'tags' ? 'tagIds' : 'emotionIds', labels).map(
+      ({ label, ...figures }) => ({ id: label.id, name: label.label, figures }),
+    );
+  }, [reviewed, grouping, labels, t]);
+
+  const header = (
+    <View className="gap-2 pb-3">
+      <PillGroup
+        role="tab"
+        label={t('insights.full.groupBy')}
+        options={GROUPINGS.map((id) => ({ id, label: t(`common.fields.${id}`) }))}
+        selected={[grouping]}
+        onPress={setGrouping}
+      />
+      <Text variant="meta">{t(groups.length > 0 ? `insights.full.${grouping}` : 'insights.full.none')}</Text>
+    </View>
+  );
+
+  return (
+    <ProOnly title={title}>
+      {reviewed.length < REVIEWS_FOR_PATTERNS ? (
+        <EmptyPage title={title} icon="layers-outline" message={t('insights.tooFew')} />
+      ) : (
+        <Screen title={title} scrolls={false} onBack={() => goBack('/insights')}>
+          <List
+            data={groups}
+            keyExtractor={({ id }) => id}
+            ListHeaderComponent={header}
+            renderItem={({ item }) => (
+              // The key keeps a recycled row from staying open for another group.
+              <MenuGroup key={item.id}>
+                <GroupRow label={item.name} figures={item.figures} />
+              </MenuGroup>
+            )}
+          />
+        </Screen>
+      )}
+    </ProOnly>
+  );
+}

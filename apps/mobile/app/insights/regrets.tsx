@@ -1,0 +1,29 @@
+import { regretList } from '@journal/core/insights';
+import { useMemo, type ReactNode } from 'react';
+
+import { List, Screen, Text } from '@/components/ui';
+import { useReviewed } from '@/hooks/useReviewed';
+import { useWords } from '@/i18n/useWords';
+import RegretRow from '@/screens/insights/RegretRow';
+import { goBack } from '@/screens/navigation';
+
+export default function RegretsRoute(): ReactNode {
+  const { t } = useWords();
+  const reviewed = useReviewed();
+  const regrets = useMemo(() => regretList(reviewed), [reviewed]);
+
+  return (
+    <Screen title={t('insights.regrets.title')} scrolls={false} onBack={() => goBack('/insights')}>
+      <List
+        data={regrets}
+        keyExtractor={({ cycle }) => cycle.id}
+        ListHeaderComponent={
+          <Text variant="meta" className="pb-3">
+            {t(regrets.length > 0 ? 'insights.regrets.rule' : 'insights.regrets.empty')}
+          </Text>
+        }
+        renderItem={({ item }) => <RegretRow entry={item} />}
+      />
+    </Screen>
+  );
+}

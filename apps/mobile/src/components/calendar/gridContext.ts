@@ -1,0 +1,16 @@
+import type { Day } from '@journal/core';
+import type { DayMarks } from '@journal/core/calendar';
+import { createContext } from 'react';
+
+/** The smallest side of a day, in points. */
+export const DAY_SIZE = 44;
+
+export interface GridState {
+  today: Day;
+  selected: Day;
+  marks: ReadonlyMap<Day, DayMarks>;
+  onSelect: (day: Day) => void;
+}
+
+/** The library passes a day only its own props, among them a "today" from its own clock. Ours go round it. */
+export const GridContext = createContext<GridState | null>(null);

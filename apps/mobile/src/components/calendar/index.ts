@@ -1,0 +1,2 @@
+export { default as DayHeading } from './DayHeading';
+export { default as MonthCard } from './MonthCard';

@@ -1,0 +1,36 @@
+import { meanOf, type Figures } from '@journal/core/insights';
+import type { ReactNode } from 'react';
+
+import { useWords } from '@/i18n/useWords';
+
+import FigureRow from './FigureRow';
+import { countsText, meanText, percentText } from './figureWords';
+
+/** A group's average satisfaction. A tap shows all its figures, each with its counts and formula. */
+export default function GroupRow({ label, figures }: { label: string; figures: Figures }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const line = (kind: Exclude<keyof Figures, 'reviews'>, value: string, counts: string): string =>
+    t('insights.working', {
+      name: t(`insights.figures.${kind}.name`),
+      formula: t(`insights.figures.${kind}.formula`),
+      value,
+      counts,
+    });
+  const averages = (['satisfaction', 'regret'] as const).map((kind) =>
+    line(kind, meanText(figures[kind]), t('insights.ratings', { count: figures[kind].count })),
+  );
+  const rates = (['overconfidence', 'mismatch'] as const).map((kind) =>
+    line(kind, percentText(figures[kind]), countsText(figures[kind], words)),
+  );
+
+  return (
+    <FigureRow
+      label={label}
+      value={meanText(figures.satisfaction)}
+      counts={t('insights.reviews', { count: figures.reviews })}
+      fill={(meanOf(figures.satisfaction) ?? 0) / 5}
+      working={[...averages, ...rates]}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { RATING_STEPS, type RatingPair } from '@journal/core/insights';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useWords } from '@/i18n/useWords';
+import { cn } from '@/theme';
+
+import ChartCard from './ChartCard';
+import ChartLabel from './ChartLabel';
+
+const SMALLEST = 18;
+const LARGEST = 36;
+const AXIS = { width: 16 };
+const TOP_DOWN = [...RATING_STEPS].reverse();
+
+/** Confidence across and satisfaction up, with a disc wherever reviews fall. */
+export default function PairChart({ pairs }: { pairs: RatingPair[] }): ReactNode {
+  const { t } = useWords();
+  const most = Math.max(2, ...pairs.map(({ count }) => count));
+
+  function disc(confidence: number, satisfaction: number): ReactNode {
+    const pair = pairs.find((each) => each.confidence === confidence && each.satisfaction === satisfaction);
+    if (!pair) return null;
+    const size = SMALLEST + ((LARGEST - SMALLEST) * pair.count) / most;
+    return (
+      <View className="justify-center rounded-full bg-action" style={{ minWidth: size, height: size }}>
+        <ChartLabel className="font-semibold text-on-action">{pair.count}</ChartLabel>
+      </View>
+    );
+  }
+
+  return (
+    <ChartCard
+      title={t('insights.charts.pairs.title')}
+      caption={t('insights.charts.pairs.caption')}
+      lines={pairs.map((pair) => t('insights.charts.pairs.line', { ...pair }))}
+    >
+      <View style={{ gap: 3 }}>
+        <ChartLabel className="self-start font-medium">↑ {t('common.fields.satisfaction')}</ChartLabel>
+        {TOP_DOWN.map((satisfaction) => (
+          <View key={satisfaction} className="flex-row items-center" style={{ gap: 3 }}>
+            <View style={AXIS}>
+              <ChartLabel>{satisfaction}</ChartLabel>
+            </View>
+            {RATING_STEPS.map((confidence) => (
+              <View
+                key={confidence}
+                className={cn(
+                  'flex-1 items-center justify-center rounded-md border',
+                  confidence === satisfaction ? 'border-action bg-action-tint' : 'border-sunken bg-sunken',
+                )}
+                style={{ height: LARGEST + 6 }}
+              >
+                {disc(confidence, satisfaction)}
+              </View>
+            ))}
+          </View>
+        ))}
+        <View className="flex-row" style={{ gap: 3 }}>
+          <View style={AXIS} />
+          {RATING_STEPS.map((confidence) => (
+            <ChartLabel key={confidence} className="flex-1">
+              {confidence}
+            </ChartLabel>
+          ))}
+        </View>
+        <ChartLabel className="self-end font-medium">{t('common.fields.confidence')} →</ChartLabel>
+      </View>
+    </ChartCard>
+  );
+}

@@ -1,0 +1,21 @@
+import type en from '../en/calendar';
+import type { Translation } from '../translation';
+
+export default {
+  previous: '上个月',
+  next: '下个月',
+  showToday: '回到今天',
+  nothingDue: '没有到期的复盘',
+  nextReviewDay: '下一个复盘日',
+  logDetail: '它的复盘日会出现在这里',
+  marks: {
+    waiting: '{{count}} 项待复盘',
+    sealed: '{{count}} 封封存的信',
+    reviewed: '{{count}} 项已复盘',
+  },
+  key: {
+    waiting: '待复盘',
+    sealed: '封存的信',
+    reviewed: '已复盘',
+  },
+} satisfies Translation<typeof en>;

@@ -1,0 +1,30 @@
+import type en from '../en/reports';
+import type { Translation } from '../translation';
+
+export default {
+  year: '{{year}}年',
+  quarter: '{{year}}年第{{quarter}}季',
+  wholeYear: '{{year}}年全年',
+  empty: '還沒有報告',
+  emptyDetail: '完成第一次回顧後，就會有當季和當年的報告。',
+  byReviewDay: '回顧依寫下的那一天歸類，與到期日無關。',
+  card: {
+    year: '我這一年的決定',
+    quarter: '我這一季的決定',
+    onTime: '當天回顧',
+    average: '平均分，滿分 5',
+    written: '寫於 {{date}}',
+  },
+  quotes: {
+    title: '引用信件',
+    none: '不引用',
+    chosen: '已選 {{part}} 封，最多 {{total}} 封',
+    note: '只有你選取的已開啟的信會出現在卡片上。',
+  },
+  yearbook: {
+    years: '年份',
+    opened: '{{count}} 封來自過去自己的信',
+    waited: '封存 {{count}} 天後，於{{date}}開啟',
+    empty: '每開啟一封信，那一年的年鑑就多一頁。',
+  },
+} satisfies Translation<typeof en>;

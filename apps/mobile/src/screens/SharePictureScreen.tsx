@@ -1,0 +1,68 @@
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { View, type HostInstance } from 'react-native';
+
+import { SheetPage } from '@/components/share';
+import { Button, ErrorText } from '@/components/ui';
+import { useBusy } from '@/hooks/useBusy';
+import { useWords } from '@/i18n/useWords';
+import { capturePicture } from '@/lib/capturePicture';
+import { shareFile } from '@/lib/shareFile';
+
+const CARD_STYLE = { width: '100%', maxWidth: 340, boxShadow: '0 6px 24px rgba(15, 23, 42, 0.18)' } as const;
+
+interface SharePictureScreenProps {
+  fileName: string;
+  /** The card is not whole yet, so Share waits. */
+  drawing?: boolean;
+  onClose: () => void;
+  /** What the card shows. It must not change while the picture is taken. */
+  renderChoices: (busy: boolean) => ReactNode;
+  renderCard: (picture: Ref<HostInstance>) => ReactNode;
+}
+
+/** Any card, under its choices, with the button that shares it as a PNG. */
+export default function SharePictureScreen({
+  fileName,
+  drawing = false,
+  onClose,
+  renderChoices,
+  renderCard,
+}: SharePictureScreenProps): ReactNode {
+  const { t } = useWords();
+  const picture = useRef<HostInstance>(null);
+  const [failed, setFailed] = useState(false);
+  const [busy, run] = useBusy();
+
+  async function share(): Promise<void> {
+    setFailed(false);
+    try {
+      const uri = await capturePicture(picture);
+      await shareFile({ uri, name: fileName, mimeType: 'image/png' });
+    } catch {
+      setFailed(true);
+    }
+  }
+
+  return (
+    <SheetPage
+      title={t('share.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText message={failed ? t('share.failed') : null} />
+          <Button
+            icon="share-outline"
+            label={t('share.action')}
+            busy={busy || drawing}
+            onPress={() => run(share)}
+          />
+        </>
+      }
+    >
+      {renderChoices(busy)}
+      <View className="grow items-center justify-center pb-2">
+        <View style={CARD_STYLE}>{renderCard(picture)}</View>
+      </View>
+    </SheetPage>
+  );
+}

@@ -1,0 +1,33 @@
+import { parsePeriod, reportOf, type PeriodReport } from '@journal/core/insights';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+
+import { useDecisions } from '@/hooks/useJournal';
+import { useLabels } from '@/hooks/useLabels';
+import { useWords } from '@/i18n/useWords';
+
+import EmptyPage from './EmptyPage';
+import ProOnly from './ProOnly';
+
+/** The report of the period that the address names, for those who may see it. */
+export default function LinkedReport({ render }: { render: (report: PeriodReport) => ReactNode }): ReactNode {
+  const { t } = useWords();
+  const { period: id } = useLocalSearchParams<{ period: string }>();
+  const decisions = useDecisions();
+  const emotions = useLabels('emotion');
+  const report = useMemo(() => {
+    const period = parsePeriod(id);
+    return period && reportOf(decisions, period, emotions);
+  }, [decisions, id, emotions]);
+  const title = t('insights.pages.reports.title');
+
+  return (
+    <ProOnly title={title}>
+      {report ? (
+        render(report)
+      ) : (
+        <EmptyPage title={title} icon="help-circle-outline" message={t('shell.notFound')} />
+      )}
+    </ProOnly>
+  );
+}

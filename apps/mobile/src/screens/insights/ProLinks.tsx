@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { MenuGroup, MenuRow, Section } from '@/components/ui';
+import { useLimits } from '@/hooks/usePlan';
+import { useWords } from '@/i18n/useWords';
+
+const PAGES = [
+  { id: 'full', icon: 'layers-outline', tone: 'info' },
+  { id: 'charts', icon: 'bar-chart-outline', tone: 'action' },
+  { id: 'reports', icon: 'newspaper-outline', tone: 'notice' },
+  { id: 'yearbook', icon: 'book-outline', tone: 'accent' },
+] as const;
+
+export default function ProLinks(): ReactNode {
+  const { t } = useWords();
+  const { fullReports } = useLimits();
+  return (
+    <Section title={t('insights.more')}>
+      <MenuGroup>
+        {PAGES.map(({ id, icon, tone }) => (
+          <MenuRow
+            key={id}
+            icon={icon}
+            tone={tone}
+            label={t(`insights.pages.${id}.title`)}
+            detail={t(`insights.pages.${id}.detail`)}
+            pro={!fullReports}
+            onPress={() => router.push(fullReports ? `/insights/${id}` : '/paywall')}
+          />
+        ))}
+      </MenuGroup>
+    </Section>
+  );
+}

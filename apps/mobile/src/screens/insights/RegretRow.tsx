@@ -1,0 +1,25 @@
+import type { ReviewedEntry } from '@journal/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Row } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+export default function RegretRow({
+  entry: { decision, cycle, review },
+}: {
+  entry: ReviewedEntry;
+}): ReactNode {
+  const { t, day } = useWords();
+  return (
+    <Row
+      icon="rainy-outline"
+      tone="accent"
+      title={decision.title}
+      status={t('insights.regrets.regret', { value: review.regret })}
+      meta={t('insights.confidence', { value: cycle.expectation.confidence })}
+      spoken={day(review.reviewedOn)}
+      onPress={() => router.push(`/decision/${decision.id}`)}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { byUrgency, cycleEntries } from '../cycles';
+import type { Day } from '../days';
+import type { CycleEntry, Decision } from '../records';
+import { firstDayOf, monthOf, type Month } from './months';
+
+/** The cycles that fall due on one day, counted. */
+export interface DayMarks {
+  waiting: number;
+  reviewed: number;
+  /** Letters that are still sealed. */
+  sealed: number;
+}
+
+/** Only the days on which something falls due. A reviewed cycle stays on its due day. */
+export function markMonth(decisions: readonly Decision[], month: Month): Map<Day, DayMarks> {
+  const [first, last] = [firstDayOf(month), `${month}-31`];
+  const days = new Map<Day, DayMarks>();
+  for (const decision of decisions) {
+    for (const cycle of decision.cycles) {
+      if (cycle.dueDate < first || cycle.dueDate > last) continue;
+      const marks = days.get(cycle.dueDate) ?? { waiting: 0, reviewed: 0, sealed: 0 };
+      marks[cycle.review ? 'reviewed' : 'waiting']++;
+      if (cycle.letter?.state === 'sealed') marks.sealed++;
+      days.set(cycle.dueDate, marks);
+    }
+  }
+  return days;
+}
+
+/** What still waits comes first. */
+export function dueOn(decisions: readonly Decision[], day: Day): CycleEntry[] {
+  return cycleEntries(decisions, (cycle) => cycle.dueDate === day).sort(
+    (a, b) => Number(a.cycle.review !== null) - Number(b.cycle.review !== null) || byUrgency(a, b),
+  );
+}
+
+export function nextReviewDay(decisions: readonly Decision[], after: Day): Day | null {
+  let next: Day | null = null;
+  for (const decision of decisions) {
+    for (const { dueDate, review } of decision.cycles) {
+      if (!review && dueDate > after && (next === null || dueDate < next)) next = dueDate;
+    }
+  }
+  return next;
+}
+
+/** The day that a month opens on: today, else its first due day, else the 1st. */
+export function landingDay(decisions: readonly Decision[], month: Month, today: Day): Day {
+  if (monthOf(today) === month) return today;
+  return [...markMonth(decisions, month).keys()].sort()[0] ?? firstDayOf(month);
+}

@@ -1,0 +1,2 @@
+export * from './dueDays';
+export * from './months';

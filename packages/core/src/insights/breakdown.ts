@@ -1,0 +1,39 @@
+import type { Label } from '../library';
+import type { ReviewedEntry } from '../mirror';
+import { figuresOf, type Figures } from './figures';
+
+export const RATING_STEPS: readonly number[] = [1, 2, 3, 4, 5];
+
+export interface ConfidenceGroup extends Figures {
+  confidence: number;
+}
+
+export interface LabelGroup extends Figures {
+  label: Label;
+}
+
+/** Surest first, without the levels that no review has. */
+export function byConfidence(entries: readonly ReviewedEntry[]): ConfidenceGroup[] {
+  return RATING_STEPS.map((confidence) => ({
+    confidence,
+    ...figuresOf(entries.filter(({ cycle }) => cycle.expectation.confidence === confidence)),
+  }))
+    .filter(({ reviews }) => reviews > 0)
+    .reverse();
+}
+
+/** Most reviewed first. A review counts under each of its decision's labels. */
+export function byLabel(
+  entries: readonly ReviewedEntry[],
+  field: 'tagIds' | 'emotionIds',
+  labels: readonly Label[],
+): LabelGroup[] {
+  const members = new Map<string, ReviewedEntry[]>(labels.map(({ id }) => [id, []]));
+  for (const entry of entries) {
+    for (const id of entry.decision[field]) members.get(id)?.push(entry);
+  }
+  return labels
+    .map((label) => ({ label, ...figuresOf(members.get(label.id) ?? []) }))
+    .filter(({ reviews }) => reviews > 0)
+    .sort((a, b) => b.reviews - a.reviews);
+}

@@ -1,0 +1,78 @@
+import { compareText, statusOf } from '../cycles';
+import type { Day } from '../days';
+import type { Label } from '../library';
+import type { ReviewedEntry } from '../mirror';
+import type { Decision } from '../records';
+import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, type Rate } from './figures';
+
+export const REVIEWS_FOR_PATTERNS = 3;
+
+export interface Overview {
+  decisions: number;
+  reviews: number;
+  sealedLetters: number;
+  /** Reviewed on the due day, out of reviewed and overdue. */
+  onTime: Rate;
+}
+
+/** Every emotion that ties for first place, and on how many of the regretted decisions each was felt. */
+export interface RegretEmotion extends Rate {
+  emotions: Label[];
+}
+
+export interface BiasSnapshot {
+  overconfidence: Rate;
+  mismatch: Rate;
+  regretEmotion: RegretEmotion;
+}
+
+export function overviewOf(decisions: readonly Decision[], today: Day): Overview {
+  const reviewed = reviewedEntries(decisions);
+  let [overdue, sealedLetters] = [0, 0];
+  for (const decision of decisions) {
+    for (const cycle of decision.cycles) {
+      if (statusOf(cycle, today) === 'overdue') overdue++;
+      if (cycle.letter?.state === 'sealed') sealedLetters++;
+    }
+  }
+  return {
+    decisions: decisions.length,
+    reviews: reviewed.length,
+    sealedLetters,
+    onTime: { count: countOnTime(reviewed), total: reviewed.length + overdue },
+  };
+}
+
+const isRegretted = ({ review }: ReviewedEntry): boolean =>
+  review.regret !== null && review.regret >= HIGH_REGRET;
+
+/** Counts what was felt when deciding, and each decision once however many of its reviews regret it. */
+function regretEmotionOf(entries: readonly ReviewedEntry[], emotions: readonly Label[]): RegretEmotion {
+  const regretted = new Set(entries.filter(isRegretted).map(({ decision }) => decision));
+  const counts = new Map<string, number>();
+  for (const { emotionIds } of regretted) {
+    for (const id of emotionIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  }
+  const count = emotions.reduce((most, { id }) => Math.max(most, counts.get(id) ?? 0), 0);
+  return { emotions: emotions.filter(({ id }) => counts.get(id) === count), count, total: regretted.size };
+}
+
+/** Null while there are too few reviews. An emotion that was deleted from `emotions` is passed over. */
+export function biasSnapshotOf(
+  entries: readonly ReviewedEntry[],
+  emotions: readonly Label[],
+): BiasSnapshot | null {
+  if (entries.length < REVIEWS_FOR_PATTERNS) return null;
+  const { overconfidence, mismatch } = figuresOf(entries);
+  return { overconfidence, mismatch, regretEmotion: regretEmotionOf(entries, emotions) };
+}
+
+/** Made with high confidence and much regretted: most regret first, then the newest review. */
+export function regretList(entries: readonly ReviewedEntry[]): ReviewedEntry[] {
+  return entries
+    .filter((entry) => isRegretted(entry) && (entry.cycle.expectation.confidence ?? 0) >= HIGH_CONFIDENCE)
+    .sort(
+      ({ review: a }, { review: b }) =>
+        (b.regret ?? 0) - (a.regret ?? 0) || compareText(b.reviewedAt, a.reviewedAt),
+    );
+}

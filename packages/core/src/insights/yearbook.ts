@@ -1,0 +1,58 @@
+import { compareText } from '../cycles';
+import { daysBetween, type Day } from '../days';
+import type { OpenedEntry } from '../letterBox';
+import type { Decision, OpenedLetter } from '../records';
+import { firstCharacters, fitsIn, isBlank } from '../text';
+import { isWithin, yearOf, type Period } from './periods';
+
+export const MOST_QUOTES = 3;
+const QUOTE_CHARACTERS = 140;
+
+export interface Quote {
+  cycleId: string;
+  text: string;
+  writtenOn: Day;
+}
+
+/** The years in which a letter was opened, latest first. */
+export function openingYears(decisions: readonly Decision[]): number[] {
+  const years = new Set<number>();
+  for (const decision of decisions) {
+    for (const { letter } of decision.cycles) {
+      if (letter?.state === 'opened') years.add(yearOf(letter.openedOn));
+    }
+  }
+  return [...years].sort((a, b) => b - a);
+}
+
+/** A year's letters in the order that they were opened. */
+export function yearbookOf(decisions: readonly Decision[], year: number): OpenedEntry[] {
+  const within = isWithin({ year, quarter: null });
+  const pages: OpenedEntry[] = [];
+  for (const decision of decisions) {
+    for (const cycle of decision.cycles) {
+      const { letter } = cycle;
+      if (letter?.state === 'opened' && within(letter.openedOn)) pages.push({ decision, cycle, letter });
+    }
+  }
+  return pages.sort((a, b) => compareText(a.letter.openedAt, b.letter.openedAt));
+}
+
+export function daysSealed({ sealedOn, openedOn }: OpenedLetter): number {
+  return daysBetween(sealedOn, openedOn);
+}
+
+/** Only an annual report quotes, and only that year's opened letters that have words. */
+export function quotableLetters(decisions: readonly Decision[], { year, quarter }: Period): OpenedEntry[] {
+  if (quarter !== null) return [];
+  return yearbookOf(decisions, year).filter(({ letter }) => !isBlank(letter.content.text));
+}
+
+/** A letter's opening words, cut between words where it has any. */
+export function quoteOf({ cycle, letter }: OpenedEntry): Quote {
+  const whole = letter.content.text.trim().replace(/\s+/g, ' ');
+  const text = fitsIn(whole, QUOTE_CHARACTERS)
+    ? whole
+    : `${firstCharacters(whole, QUOTE_CHARACTERS).replace(/ [!-~]{0,20}$/, '')}…`;
+  return { cycleId: cycle.id, text, writtenOn: letter.sealedOn };
+}
