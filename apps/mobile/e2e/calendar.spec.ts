@@ -9,8 +9,7 @@ const others = [
 ];
 
 test('acceptance 9: Calendar tap', async ({ journal, page }) => {
-  await journal.open('/', { decisions: [on12th, ...others] });
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await journal.open('/calendar', { decisions: [on12th, ...others] });
   await expect(journal.button('Wed, 6 Jan 2027, Today, Nothing due')).toHaveAttribute('aria-pressed', 'true');
   await expect(journal.button('Sun, 3 Jan 2027, 1 reviewed')).toBeVisible();
   await expect(journal.button(/Move to Lisbon/)).toBeHidden();

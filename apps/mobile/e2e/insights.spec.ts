@@ -31,7 +31,7 @@ test('Basic reads its rates with their counts and formulas, and its regrets', as
   await journal.button(/^Mirror/).click();
   await expect(page).toHaveURL('/insights/mirror');
   await journal.button('Back').click();
-  await journal.button('Full report').click();
+  await journal.button(/^Full report/).click();
   await expect(page).toHaveURL('/paywall');
 });
 
@@ -44,18 +44,18 @@ test('Pro reads the full report, the charts and the yearbook', async ({ journal,
     await journal.button('Back').click();
   }
 
-  await visit('Full report', async () => {
+  await visit(/^Full report/, async () => {
     await expect(journal.button(/^Confidence 4/)).toContainText(/2 reviews.*3\.0/);
     await page.getByRole('tab', { name: 'Tags' }).click();
     await journal.button(/^Career/).click();
     await expect(journal.text(/Overconfidence: 0% · 0 of 1/)).toBeVisible();
   });
-  await visit('Charts', async () => {
+  await visit(/^Charts/, async () => {
     await expect(page.getByRole('img', { name: 'Q4 2026: 2.8 of 5, from 5 ratings.' })).toBeVisible();
     await journal.button('Show as text: Confidence against satisfaction').click();
     await expect(journal.text('Confidence 5, satisfaction 1: 1 review.')).toBeVisible();
   });
-  await visit('Opening yearbook', async () => {
+  await visit(/^Opening yearbook/, async () => {
     await expect(journal.text('2 letters from your past self')).toBeVisible();
     await expect(journal.text('Be brave.')).toBeVisible();
   });

@@ -7,7 +7,7 @@ import { useWords } from '@/i18n/useWords';
 import { cn } from '@/theme';
 
 import DayMark from './DayMark';
-import { DAY_SIZE, GridContext } from './gridContext';
+import { GridContext } from './gridContext';
 import { marksInWords } from './marksInWords';
 
 export default function DayCell({ date }: { date?: { dateString: Day; day: number } }): ReactNode {
@@ -36,14 +36,13 @@ export default function DayCell({ date }: { date?: { dateString: Day; day: numbe
     >
       <View
         className={cn(
-          'items-center justify-center rounded-card border',
+          'min-h-11 items-center justify-center rounded-card border',
           selected
             ? 'border-action bg-action'
             : isToday
               ? 'border-action bg-action-tint'
               : 'border-transparent',
         )}
-        style={{ minHeight: DAY_SIZE }}
       >
         <Text
           maxFontSizeMultiplier={1.6}

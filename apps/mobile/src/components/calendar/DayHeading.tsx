@@ -17,14 +17,22 @@ interface DayHeadingProps {
 export default function DayHeading({ day, marks, onToday }: DayHeadingProps): ReactNode {
   const words = useWords();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-2 pt-2">
-      <View aria-live="polite" className="shrink grow basis-48">
-        <Text variant="subheading" level={2}>
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Text variant="subheading" level={2} className="shrink">
           {words.day(day, 'weekday')}
         </Text>
-        <Text variant="meta">{marksInWords(marks, words).join(' · ')}</Text>
+        <Button
+          variant="quiet"
+          size="small"
+          label={words.t('calendar.showToday')}
+          onPress={onToday}
+          className="-mx-3"
+        />
       </View>
-      <Button variant="tinted" size="small" label={words.t('calendar.showToday')} onPress={onToday} />
+      <Text variant="meta" aria-live="polite" className="-mt-2">
+        {marksInWords(marks, words).join(' · ')}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { addDays } from '@journal/core';
 import { firstDayOf, monthOf } from '@journal/core/calendar';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components/ui';
@@ -8,9 +8,8 @@ import { useWords } from '@/i18n/useWords';
 import { weekStart } from '@/lib/weekStart';
 
 import DayMark from './DayMark';
-import { DAY_SIZE, GridContext, type GridState } from './gridContext';
-
-const MonthGrid = lazy(() => import('./MonthGrid'));
+import { MonthGrid } from './firstUse';
+import { GridContext, type GridState } from './gridContext';
 
 const A_SUNDAY = '2023-01-01';
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
@@ -51,9 +50,7 @@ export default function MonthCard({ onTurn, ...grid }: MonthCardProps): ReactNod
         ))}
       </View>
       <GridContext value={grid}>
-        <Suspense fallback={<View style={{ height: (DAY_SIZE + 4) * 5 }} />}>
-          <MonthGrid month={month} weekStart={firstWeekday} />
-        </Suspense>
+        <MonthGrid month={month} weekStart={firstWeekday} />
       </GridContext>
       <View
         aria-hidden

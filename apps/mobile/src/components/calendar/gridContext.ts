@@ -2,9 +2,6 @@ import type { Day } from '@journal/core';
 import type { DayMarks } from '@journal/core/calendar';
 import { createContext } from 'react';
 
-/** The smallest side of a day, in points. */
-export const DAY_SIZE = 44;
-
 export interface GridState {
   today: Day;
   selected: Day;

@@ -20,7 +20,7 @@ export default function AverageRow({ kind, average }: AverageRowProps): ReactNod
       counts={t('insights.ratings', { count: average.count })}
       fill={(meanOf(average) ?? 0) / 5}
       tone={kind === 'regret' ? 'accent' : 'action'}
-      working={[t(`insights.figures.${kind}.formula`)]}
+      working={[{ formula: t(`insights.figures.${kind}.formula`) }]}
     />
   );
 }

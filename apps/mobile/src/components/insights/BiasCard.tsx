@@ -48,7 +48,7 @@ export default function BiasCard({ bias, reviews }: BiasCardProps): ReactNode {
         label={t('insights.figures.regretEmotion.name')}
         value={regretEmotion.emotions.map(({ label }) => label).join(t('insights.separator')) || DASH}
         counts={countsText(regretEmotion, words)}
-        working={[t('insights.figures.regretEmotion.formula')]}
+        working={[{ formula: t('insights.figures.regretEmotion.formula') }]}
       />
     </MenuGroup>
   );

@@ -2,8 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/i18n/useWords';
-import { TONES, usePalette, type Tone } from '@/theme';
+import { cn, TONES, usePalette, type Tone } from '@/theme';
+
+export interface Working {
+  /** Names the figure, where a row explains several. */
+  result?: string;
+  formula: string;
+}
 
 interface FigureRowProps {
   label: string;
@@ -13,8 +20,8 @@ interface FigureRowProps {
   /** How full its bar is, from 0 to 1. Without it there is no bar. */
   fill?: number;
   tone?: Tone;
-  /** How it is worked out, a paragraph each. Shown on a tap. */
-  working: string[];
+  /** Shown on a tap. */
+  working: Working[];
 }
 
 export default function FigureRow({
@@ -27,6 +34,7 @@ export default function FigureRow({
 }: FigureRowProps): ReactNode {
   const { t } = useWords();
   const palette = usePalette();
+  const large = useLargeText();
   const [open, setOpen] = useState(false);
 
   return (
@@ -38,7 +46,7 @@ export default function FigureRow({
         className="gap-2 px-4 py-3"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <View className="shrink grow basis-32">
+          <View className={cn('shrink grow', large ? 'basis-full' : 'basis-[8rem]')}>
             <Text variant="strong">{label}</Text>
             <View className="flex-row items-center gap-1">
               <Text variant="meta" className="shrink tabular-nums">
@@ -61,11 +69,12 @@ export default function FigureRow({
         )}
       </Touchable>
       {open && (
-        <View className="mx-4 mb-3 gap-2 rounded-input bg-sunken p-3">
-          {working.map((line) => (
-            <Text key={line} variant="meta" className="text-ink">
-              {line}
-            </Text>
+        <View className="mx-4 mb-3 gap-3 rounded-input bg-sunken p-3">
+          {working.map(({ result, formula }) => (
+            <View key={formula}>
+              {result !== undefined && <Text variant="label">{result}</Text>}
+              <Text variant="meta">{formula}</Text>
+            </View>
           ))}
         </View>
       )}

@@ -3,20 +3,17 @@ import type { ReactNode } from 'react';
 
 import { useWords } from '@/i18n/useWords';
 
-import FigureRow from './FigureRow';
+import FigureRow, { type Working } from './FigureRow';
 import { countsText, meanText, percentText } from './figureWords';
 
 /** A group's average satisfaction. A tap shows all its figures, each with its counts and formula. */
 export default function GroupRow({ label, figures }: { label: string; figures: Figures }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const line = (kind: Exclude<keyof Figures, 'reviews'>, value: string, counts: string): string =>
-    t('insights.working', {
-      name: t(`insights.figures.${kind}.name`),
-      formula: t(`insights.figures.${kind}.formula`),
-      value,
-      counts,
-    });
+  const line = (kind: Exclude<keyof Figures, 'reviews'>, value: string, counts: string): Working => ({
+    result: t('insights.result', { name: t(`insights.figures.${kind}.name`), value, counts }),
+    formula: t(`insights.figures.${kind}.formula`),
+  });
   const averages = (['satisfaction', 'regret'] as const).map((kind) =>
     line(kind, meanText(figures[kind]), t('insights.ratings', { count: figures[kind].count })),
   );

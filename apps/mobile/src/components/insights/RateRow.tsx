@@ -22,7 +22,7 @@ export default function RateRow({ kind, rate }: { kind: keyof typeof RATE_TONES;
       counts={countsText(rate, words)}
       fill={(percentOf(rate) ?? 0) / 100}
       tone={RATE_TONES[kind]}
-      working={[words.t(`insights.figures.${kind}.formula`)]}
+      working={[{ formula: words.t(`insights.figures.${kind}.formula`) }]}
     />
   );
 }

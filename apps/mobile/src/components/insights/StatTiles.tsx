@@ -17,7 +17,7 @@ export default function StatTiles({ tiles }: StatTilesProps): ReactNode {
         <Card
           key={label}
           accessible
-          className={cn('grow items-center gap-0.5 px-1', large ? 'basis-40' : 'basis-20')}
+          className={cn('grow items-center gap-0.5 px-1', large ? 'basis-40' : 'basis-[5rem]')}
         >
           <Text variant="display" className={cn('tabular-nums', TONES[tone].text)}>
             {value}

@@ -5,7 +5,7 @@ export default {
     sealedLetters: 'Sealed letters',
     openedLetters: 'Letters opened',
   },
-  mirrorDetail: 'What you expected, and what happened',
+  mirrorDetail: 'Your past self, beside you now',
   bias: 'Bias snapshot',
   tooFew: 'Review 3 decisions to see patterns.',
   soFar: '{{part}} of {{total}} so far',
@@ -18,7 +18,7 @@ export default {
   confidence: 'Confidence {{value}}',
   separator: ', ',
   workingHint: 'Shows how this is worked out',
-  working: '{{name}}: {{value}} · {{counts}}\n{{formula}}',
+  result: '{{name}}: {{value}} · {{counts}}',
   figures: {
     onTime: {
       name: 'On-time rate',

@@ -19,7 +19,7 @@ export default {
   confidence: '信心 {{value}}',
   separator: '、',
   workingHint: '显示计算方法',
-  working: '{{name}}：{{value}} · {{counts}}\n{{formula}}',
+  result: '{{name}}：{{value}} · {{counts}}',
   figures: {
     onTime: {
       name: '按时复盘率',

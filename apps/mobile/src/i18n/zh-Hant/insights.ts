@@ -19,7 +19,7 @@ export default {
   confidence: '信心 {{value}}',
   separator: '、',
   workingHint: '顯示計算方式',
-  working: '{{name}}：{{value}} · {{counts}}\n{{formula}}',
+  result: '{{name}}：{{value}} · {{counts}}',
   figures: {
     onTime: {
       name: '準時回顧率',

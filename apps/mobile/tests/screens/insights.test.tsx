@@ -1,0 +1,57 @@
+import { NO_ENTITLEMENT } from '@journal/core';
+import { buildDecision } from '@journal/core/testing';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import * as ScreenCapture from 'expo-screen-capture';
+
+import { useEntitlementStore } from '@/stores/entitlementStore';
+
+import { openApp } from '../support/openApp';
+
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+}));
+
+const decisions = [buildDecision({ on: '2026-10-01', letter: { text: 'Be brave.' }, review: {} })];
+const LOCKED = 'This page comes with Pro';
+const button = (name) => screen.getByRole('button', { name });
+const captureBlocks = () =>
+  ScreenCapture.preventScreenCaptureAsync.mock.calls.length -
+  ScreenCapture.allowScreenCaptureAsync.mock.calls.length;
+
+test('with fewer than three reviews, Insights says what it waits for', async () => {
+  await openApp('/insights', { decisions });
+  expect(screen.getByText('Review 3 decisions to see patterns.')).toBeOnTheScreen();
+  expect(screen.queryByText('Overconfidence')).toBeNull();
+});
+
+test.each(['full', 'charts', 'reports', 'yearbook', 'report/2026', 'report/2026/share'])(
+  'a link to %s does not let Basic in',
+  async (page) => {
+    await openApp(`/insights/${page}`, { decisions });
+    expect(screen.getByText(LOCKED)).toBeOnTheScreen();
+  },
+);
+
+test('the yearbook blocks capture, and closes when Pro lapses', async () => {
+  await openApp('/insights/yearbook', { decisions, pro: true });
+  expect(screen.getByText('Be brave.')).toBeOnTheScreen();
+  expect(captureBlocks()).toBe(1);
+
+  await act(async () => useEntitlementStore.setState({ entitlement: NO_ENTITLEMENT }));
+  expect(screen.getByText(LOCKED)).toBeOnTheScreen();
+  expect(screen.queryByText('Be brave.')).toBeNull();
+  expect(captureBlocks()).toBe(0);
+});
+
+test('capture is blocked while letters are picked, and allowed again for the card', async () => {
+  await openApp('/insights/report/2026/share', { decisions, pro: true });
+  await fireEvent.press(button('Quote letters, None'));
+  expect(captureBlocks()).toBe(1);
+  await fireEvent.press(screen.getByRole('checkbox'));
+  await fireEvent.press(button('Done'));
+  expect(screen.getByText('Be brave.')).toBeOnTheScreen();
+  expect(captureBlocks()).toBe(0);
+});
