@@ -1,5 +1,5 @@
 import { firstDayOf, type Month } from '@journal/core/calendar';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 // The package's index would also bring its agenda, timeline and recycling list.
 import Calendar from 'react-native-calendars/src/calendar';
 
@@ -11,7 +11,7 @@ const EDGE_TO_EDGE = { paddingLeft: 0, paddingRight: 0 };
 const NoHeader = (): ReactNode => null;
 
 /** Keyed by month: when the library turns a page itself, it announces the month in English. */
-export default function MonthGrid({ month, weekStart }: { month: Month; weekStart: number }): ReactNode {
+function MonthGrid({ month, weekStart }: { month: Month; weekStart: number }): ReactNode {
   return (
     <Calendar
       key={month}
@@ -25,3 +25,5 @@ export default function MonthGrid({ month, weekStart }: { month: Month; weekStar
     />
   );
 }
+
+export default memo(MonthGrid);

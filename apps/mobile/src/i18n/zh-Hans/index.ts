@@ -1,8 +1,10 @@
+import calendar from './calendar';
 import common from './common';
 import compose from './compose';
 import data from './data';
 import decision from './decision';
 import formats from './formats';
+import insights from './insights';
 import labels from './labels';
 import letterBox from './letterBox';
 import library from './library';
@@ -12,6 +14,7 @@ import onboarding from './onboarding';
 import paywall from './paywall';
 import refusals from './refusals';
 import reminders from './reminders';
+import reports from './reports';
 import review from './review';
 import ritual from './ritual';
 import settings from './settings';
@@ -24,11 +27,13 @@ import voice from './voice';
 import widgets from './widgets';
 
 export default {
+  calendar,
   common,
   compose,
   data,
   decision,
   formats,
+  insights,
   labels,
   letterBox,
   library,
@@ -38,6 +43,7 @@ export default {
   paywall,
   refusals,
   reminders,
+  reports,
   review,
   ritual,
   settings,

@@ -1,0 +1,66 @@
+import type { Day } from '@journal/core';
+import type { DayMarks } from '@journal/core/calendar';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text, Touchable } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { cn } from '@/theme';
+
+import DayMark from './DayMark';
+import { marksInWords } from './marksInWords';
+
+interface DayButtonProps {
+  day: Day;
+  marks: DayMarks | undefined;
+  selected: boolean;
+  isToday: boolean;
+  onSelect: (day: Day) => void;
+}
+
+function DayButton({ day, marks, selected, isToday, onSelect }: DayButtonProps): ReactNode {
+  const words = useWords();
+  const name = [
+    words.day(day, 'weekday'),
+    isToday && words.t('common.tabs.today'),
+    ...marksInWords(marks, words),
+  ];
+
+  return (
+    <Touchable
+      aria-label={name.filter(Boolean).join(', ')}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      onPress={() => onSelect(day)}
+      className="w-full"
+      style={{ padding: 2 }}
+    >
+      <View
+        className={cn(
+          'min-h-11 items-center justify-center rounded-card border',
+          selected || isToday ? 'border-action' : 'border-transparent',
+          selected ? 'bg-action' : isToday && 'bg-action-tint',
+        )}
+      >
+        <Text
+          maxFontSizeMultiplier={1.6}
+          className={cn(
+            'tabular-nums',
+            (marks || isToday) && 'font-bold',
+            selected ? 'text-on-action' : isToday ? 'text-action' : !marks && 'text-muted',
+          )}
+        >
+          {Number(day.slice(-2))}
+        </Text>
+        <View className="flex-row items-center" style={{ height: 12, gap: 1 }}>
+          {marks && marks.waiting > marks.sealed && <DayMark kind="waiting" inverted={selected} />}
+          {marks && marks.sealed > 0 && <DayMark kind="sealed" inverted={selected} />}
+          {marks && marks.reviewed > 0 && <DayMark kind="reviewed" inverted={selected} />}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+// A tap draws two days again, and not the whole month.
+export default memo(DayButton);
