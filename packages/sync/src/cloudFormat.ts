@@ -64,6 +64,11 @@ export function unpack<T extends object>(text: string, isValid: Guard<T>): T | '
   }
 }
 
+/** The decisions, tombstones aside, that can still be made out in a damaged file. */
+export function decisionIdsIn(text: string): string[] {
+  return [...text.matchAll(/"id":"([\w.-]+)","title"/g)].map(([, id = '']) => id);
+}
+
 /** The form's own rules, and no name that could land on the app's own files, such as `_slots` or a spare. */
 export function isAcceptableRecord(value: unknown): value is JournalRecord {
   if (!isJournalRecord(value) || value.id.startsWith('_')) return false;

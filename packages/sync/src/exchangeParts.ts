@@ -1,7 +1,7 @@
 import { compareText } from '@journal/core';
 import { chunksOf } from '@journal/storage';
 
-import { pack, partName, unpack, type PartFile } from './cloudFormat';
+import { decisionIdsIn, pack, partName, unpack, type PartFile } from './cloudFormat';
 import { groupBy } from './merge/versions';
 import { surveyParts, type Part } from './parts';
 import { isStored, send, type Pass } from './pass';
@@ -18,6 +18,13 @@ interface Exchange {
   damaged: boolean;
 }
 
+/** Whether the cloud's own copy, not just a short read of it, is the damaged one and holds a deleted decision. */
+function keepsDeleted({ local }: Pass, file: PartFile, text: string): boolean {
+  const { deletedIds } = local.view();
+  const whole = new TextEncoder().encode(text).length >= file.bytes;
+  return whole && decisionIdsIn(text).some((id) => deletedIds.has(id));
+}
+
 async function fetchFiles(pass: Pass, exchange: Exchange, absorbed: Set<string>): Promise<void> {
   const { part, files, intact } = exchange;
   for (const file of files) {
@@ -25,12 +32,16 @@ async function fetchFiles(pass: Pass, exchange: Exchange, absorbed: Set<string>)
     if (absorbed.has(file.name) && !current) continue;
     const text = await pass.cloud.read(file.name);
     await pass.pace();
-    const content = text === null ? null : unpack(text, part.accepts);
-    if (content === null) pass.backlog.receiving = true;
-    else if (content === 'newer') pass.backlog.newerFiles++;
+    if (text === null) {
+      pass.backlog.receiving = true;
+      continue;
+    }
+    const content = unpack(text, part.accepts);
+    if (content === 'newer') pass.backlog.newerFiles++;
     else if (content !== 'damaged') intact.set(file, content);
     // This device has what the file should hold, so it is simply replaced.
     else if (current || file.deviceId === pass.local.deviceId) absorbed.add(file.name);
+    else if (keepsDeleted(pass, file, text)) await pass.cloud.remove(file.name);
     else {
       exchange.damaged = true;
       pass.backlog.damagedFiles++;
