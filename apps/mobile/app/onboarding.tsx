@@ -4,9 +4,10 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageSwitch, Welcome } from '@/components/onboarding';
-import { Button, Text } from '@/components/ui';
+import { Button, MenuGroup, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
+import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
 import { askForReminders } from '@/stores/reminderStore';
 import { updateSettings } from '@/stores/settingsStore';
@@ -30,6 +31,9 @@ export default function OnboardingRoute(): ReactNode {
         <Welcome />
         <View className="gap-3">
           <LanguageSwitch onChoose={(language) => watch(updateSettings({ language }))} />
+          <MenuGroup>
+            <CloudSyncSwitch />
+          </MenuGroup>
           <Button label={t('onboarding.start')} onPress={handleStart} />
           <Text variant="caption" className="text-center">
             {t('onboarding.note')}

@@ -12,3 +12,4 @@ export * from './recordStore';
 export * from './schemas';
 export * from './slot';
 export * from './widgetSlot';
+export * from './syncSlot';

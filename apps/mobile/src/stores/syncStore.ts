@@ -1,3 +1,58 @@
+import type { Result } from '@journal/core';
+
+import { cloud } from '@/lib/services';
+
+import { attemptWrite } from './attempt';
+import { updateSettings, useSettingsStore } from './settingsStore';
+import type { SyncSession } from './syncSession';
+import { useSyncStore } from './syncState';
+
+export * from './syncState';
+
+let current: { stopper: AbortController; session: Promise<SyncSession> } | null = null;
+
+function stop(): void {
+  if (!current) return;
+  current.stopper.abort();
+  current = null;
+  useSyncStore.setState(useSyncStore.getInitialState());
+}
+
+function followSetting(): void {
+  if (!useSettingsStore.getState().settings.cloudSync || !cloud.service) return stop();
+  if (current) return;
+  const stopper = new AbortController();
+  const session = import('./syncSession').then(({ startSyncSession }) => startSyncSession(stopper.signal));
+  current = { stopper, session };
+}
+
+/** The engine and the cloud's library are loaded only while sync is on. */
 export function watchSync(): () => void {
-  return () => undefined;
+  followSetting();
+  const unsubscribe = useSettingsStore.subscribe(followSetting);
+  return () => {
+    unsubscribe();
+    stop();
+  };
+}
+
+/** The user's own request, so the system may ask for consent. The status tells how it went. */
+export async function syncNow(): Promise<void> {
+  if (!current) return;
+  await cloud.askForAccess().catch(() => undefined);
+  await (await current?.session)?.now();
+}
+
+/** Turning it off deletes nothing, here or in the cloud. */
+export async function setCloudSync(cloudSync: boolean): Promise<Result<void>> {
+  const saved = await updateSettings({ cloudSync });
+  if (saved.ok) void syncNow();
+  return saved;
+}
+
+/** Merges this journal with that of the account that the phone has now. */
+export async function adoptCloudAccount(): Promise<Result<void>> {
+  const forgotten = await attemptWrite(async () => (await current?.session)?.forgetAccount());
+  if (forgotten.ok) await syncNow();
+  return forgotten;
 }

@@ -1,1 +1,25 @@
-export function resetCloud() {}
+import { CloudError } from '@journal/sync';
+import { MemoryCloud } from '@journal/sync/testing';
+
+/** The phone's account, and what each account's cloud holds. A null account is signed out. */
+export const sky = { account: 'first', consented: true, consents: true, clouds: {} };
+
+export const cloudOf = (account = 'first') => (sky.clouds[account] ??= new MemoryCloud());
+
+export const cloud = {
+  service: 'icloud',
+  async askForAccess() {
+    sky.consented ||= sky.consents;
+  },
+  async connect() {
+    if (!sky.account || !sky.consented) throw new CloudError('signed-out');
+    // Loaded late, because that module is made of this one.
+    const { disk } = require('./fakeServices');
+    return { account: sky.account, folder: cloudOf(sky.account).folderOn(disk) };
+  },
+};
+
+export function resetCloud() {
+  Object.assign(sky, { account: 'first', consented: true, consents: true, clouds: {} });
+  cloud.service = 'icloud';
+}

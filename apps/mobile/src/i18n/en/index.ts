@@ -20,6 +20,7 @@ import ritual from './ritual';
 import settings from './settings';
 import share from './share';
 import shell from './shell';
+import sync from './sync';
 import systemCalendar from './systemCalendar';
 import templates from './templates';
 import today from './today';
@@ -49,6 +50,7 @@ export default {
   settings,
   share,
   shell,
+  sync,
   systemCalendar,
   templates,
   today,

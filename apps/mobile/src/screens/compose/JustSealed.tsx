@@ -5,13 +5,16 @@ import { Platform, View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { SerifText } from '@/components/letter';
-import { Appear, Button, Card, Icon, Screen, Text } from '@/components/ui';
+import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
+import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
 import { usePalette } from '@/theme';
+
+import CloudSyncSwitch from '../CloudSyncSwitch';
 
 const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 
@@ -68,6 +71,11 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
             <Text variant="meta">{t(`compose.keeping.${KEEPING}`)}</Text>
           </View>
         </Card>
+      )}
+      {first && cloud.service && (
+        <MenuGroup>
+          <CloudSyncSwitch />
+        </MenuGroup>
       )}
     </Screen>
   );

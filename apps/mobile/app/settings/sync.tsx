@@ -1,0 +1,83 @@
+import { momentIn } from '@journal/core';
+import type { ReactNode } from 'react';
+
+import { Banner, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
+import { useBusy } from '@/hooks/useBusy';
+import { useWords } from '@/i18n/useWords';
+import { clock, cloud } from '@/lib/services';
+import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
+import { goBack } from '@/screens/navigation';
+import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { useSyncStatus } from '@/screens/useSyncStatus';
+import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/syncStore';
+
+export default function SyncSettingsRoute(): ReactNode {
+  const { t, day } = useWords();
+  const { watch } = useRefusalHandler();
+  const { status, on } = useSyncStatus();
+  const { running, syncedAt, backlog } = useSyncStore();
+  const [asking, run] = useBusy();
+  const last = syncedAt && momentIn(clock.now().zone, Date.parse(syncedAt));
+
+  return (
+    <Screen title={t('settings.sync')} onBack={() => goBack('/settings')}>
+      <MenuGroup footnote={cloud.service ? t('sync.offNote') : t('sync.absentNote')}>
+        <CloudSyncSwitch />
+        {on && (
+          <MenuRow
+            icon="time-outline"
+            label={t('sync.last')}
+            value={last ? t('reminders.at', { date: day(last.day), time: last.time }) : t('sync.never')}
+          />
+        )}
+      </MenuGroup>
+
+      {status === 'other-account' && (
+        <Banner
+          icon="person-circle-outline"
+          message={t('sync.otherAccount')}
+          action={{ label: t('sync.adoptAccount'), onPress: () => watch(adoptCloudAccount()) }}
+        />
+      )}
+      {(['damagedFiles', 'newerFiles'] as const).map((kind) =>
+        backlog?.[kind] ? (
+          <Banner
+            key={kind}
+            icon="alert-circle-outline"
+            message={t(`sync.${kind}`, { count: backlog[kind] })}
+          />
+        ) : null,
+      )}
+      {on && (
+        <Button
+          variant="tinted"
+          icon="sync-outline"
+          label={t('sync.now')}
+          busy={running || asking}
+          onPress={() => run(syncNow)}
+        />
+      )}
+
+      <MenuGroup title={t('sync.about.heading')}>
+        <MenuRow
+          icon="mail-outline"
+          tone="accent"
+          label={t('sync.about.carried')}
+          detail={t('sync.about.carriedDetail')}
+        />
+        <MenuRow
+          icon="shield-checkmark-outline"
+          tone="action"
+          label={t('sync.about.own')}
+          detail={t('sync.about.ownDetail')}
+        />
+        <MenuRow
+          icon="phone-portrait-outline"
+          tone="notice"
+          label={t('sync.about.apart')}
+          detail={t('sync.about.apartDetail')}
+        />
+      </MenuGroup>
+    </Screen>
+  );
+}

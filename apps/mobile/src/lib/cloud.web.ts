@@ -1,0 +1,1 @@
+export { absentCloud as cloud } from './cloudAbsent';

@@ -1,0 +1,7 @@
+import type { Cloud } from './cloudPort';
+
+export const absentCloud: Cloud = {
+  service: null,
+  askForAccess: () => Promise.resolve(),
+  connect: () => Promise.reject(new Error('There is no cloud here')),
+};

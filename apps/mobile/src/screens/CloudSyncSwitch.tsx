@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { SwitchRow } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+import { setCloudSync } from '@/stores/syncStore';
+
+import { useRefusalHandler } from './useRefusalHandler';
+import { useSyncStatus } from './useSyncStatus';
+
+/** A row for a `MenuGroup`: the switch, with the status line under it. */
+export default function CloudSyncSwitch(): ReactNode {
+  const { t } = useWords();
+  const { watch } = useRefusalHandler();
+  const { status, on, line } = useSyncStatus();
+  return (
+    <SwitchRow
+      icon={status === 'absent' ? 'cloud-offline-outline' : 'cloud-outline'}
+      tone="info"
+      label={t('settings.sync')}
+      detail={line}
+      disabled={status === 'absent'}
+      on={on}
+      onChange={(wanted) => watch(setCloudSync(wanted))}
+    />
+  );
+}

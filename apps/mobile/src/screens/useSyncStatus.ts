@@ -1,0 +1,25 @@
+import { useSettings } from '@/hooks/useSettings';
+import { useWords } from '@/i18n/useWords';
+import { cloud } from '@/lib/services';
+import { selectSyncStatus, useSyncStore, type SyncStatus } from '@/stores/syncStore';
+
+interface SyncWords {
+  status: SyncStatus | 'off' | 'absent';
+  on: boolean;
+  line: string;
+}
+
+export function useSyncStatus(): SyncWords {
+  const { t } = useWords();
+  const { cloudSync } = useSettings();
+  const status = useSyncStore(selectSyncStatus);
+  if (!cloud.service) return { status: 'absent', on: false, line: t('sync.absent') };
+
+  const service = t(`sync.${cloud.service}.name`);
+  if (!cloudSync) return { status: 'off', on: false, line: t('sync.off', { service }) };
+  const line =
+    status === 'signed-out' || status === 'unavailable'
+      ? t(`sync.${cloud.service}.${status}`)
+      : t(`sync.status.${status}`, { service });
+  return { status, on: true, line };
+}

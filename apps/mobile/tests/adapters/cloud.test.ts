@@ -1,0 +1,120 @@
+import { Platform } from 'react-native';
+
+import { connectToICloud } from '@/lib/cloudApple';
+import { askForDriveAccess, connectToDrive } from '@/lib/cloudDrive';
+
+import { fetchDrive, phone, resetNatives } from '../support/cloudNatives';
+
+jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageCloudKitIOS', () => ({
+  __esModule: true,
+  default: require('../support/cloudNatives').cloudKit,
+}));
+jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageLocalFileSystem', () => ({
+  __esModule: true,
+  default: require('../support/cloudNatives').transfers,
+}));
+jest.mock('expo', () => {
+  const natives = require('../support/cloudNatives');
+  return { requireOptionalNativeModule: () => (natives.phone.linked ? natives.cloudAccess : null) };
+});
+jest.mock('expo-file-system', () => ({
+  File: require('../support/cloudNatives').File,
+  Paths: { cache: 'file:///My%20Caches' },
+}));
+
+const onApple = Platform.OS === 'ios';
+const connect = onApple ? connectToICloud : connectToDrive;
+const PHOTO = 'file:///My%20Journal/photo.jpg';
+const fails = (call, fault) => expect(call).rejects.toMatchObject({ fault, message: fault });
+let folder;
+
+beforeEach(async () => {
+  // The library never clears its request timers.
+  jest.useFakeTimers();
+  globalThis.fetch = fetchDrive;
+  resetNatives();
+  phone.local.set('/My Journal/photo.jpg', 'pixels');
+  ({ folder } = await connect());
+});
+afterEach(() => jest.useRealTimers());
+
+test('text is written, listed with its size, replaced, read and removed', async () => {
+  for (const name of ['a', 'b', 'c']) await folder.write(name, 'first');
+  expect(await folder.write('c', 'head\n里斯本')).toBe(onApple ? 'queued' : 'stored');
+  expect(await folder.read('c')).toBe('head\n里斯本');
+  expect(await folder.list()).toEqual(
+    Object.entries({ a: 5, b: 5, c: 14 }).map(([name, bytes]) => ({ name, bytes, state: 'stored' })),
+  );
+  await folder.remove('c');
+  expect([...phone.files.keys()]).toEqual(['a', 'b']);
+});
+
+test('a file that has gone is no error', async () => {
+  const answers = [await folder.read('gone'), await folder.download('gone', 1), await folder.remove('gone')];
+  expect(answers).toEqual([null, null, undefined]);
+});
+
+test('media moves as a file, twice if need be, and a copy of the wrong size is thrown away', async () => {
+  await folder.upload('media', PHOTO);
+  for (let run = 0; run < 2; run++)
+    expect(await folder.download('media', 6)).toBe('file:///My%20Caches/media');
+  expect(phone.local.get('/My Caches/media')).toBe('pixels');
+  expect(await folder.download('media', 7)).toBeNull();
+  expect(phone.local.has('/My Caches/media')).toBe(false);
+});
+
+test('signed out, or without our module, it says which', async () => {
+  phone.signedIn = false;
+  await fails(connect(), 'signed-out');
+  phone.linked = false;
+  await fails(connect(), 'unavailable');
+});
+
+if (onApple) {
+  test('a file that iCloud has not brought yet is listed, and left alone', async () => {
+    phone.files.set('far', 'text');
+    phone.distant.add('far');
+    expect(await folder.list()).toHaveLength(1);
+    const answers = [await folder.read('far'), await folder.download('far', 4), await folder.remove('far')];
+    expect(answers).toEqual([null, null, undefined]);
+  });
+
+  test('the listing tells an upload that waits from one that has no room', async () => {
+    await folder.write('a', 'text');
+    phone.online = false;
+    expect(await folder.list()).toMatchObject([{ state: 'queued' }]);
+    phone.full = true;
+    expect(await folder.list()).toMatchObject([{ state: 'refused' }]);
+  });
+
+  test('signing out in the middle is noticed', async () => {
+    phone.signedIn = false;
+    await fails(folder.write('a', 'text'), 'signed-out');
+  });
+} else {
+  test('a full Drive is named, and the empty file that it leaves shows by its size', async () => {
+    phone.full = true;
+    await fails(folder.write('a', 'text'), 'full');
+    await fails(folder.upload('media', PHOTO), 'full');
+    expect(await folder.list()).toMatchObject([{ name: 'media', bytes: 0 }]);
+  });
+
+  test('without a connection, a file is not taken for missing', async () => {
+    phone.online = false;
+    for (const call of [connect, folder.list, () => folder.read('a')]) await fails(call(), 'unreachable');
+  });
+
+  test('an expired token is forgotten, so the next try works', async () => {
+    phone.token = 'expired';
+    await fails(connect(), 'unreachable');
+    expect((await connect()).account).toBe('someone');
+  });
+
+  test('consent is asked for only on request, and Play services are needed', async () => {
+    phone.signedIn = false;
+    await askForDriveAccess();
+    expect((await connect()).account).toBe('someone');
+    phone.playServices = false;
+    await fails(connect(), 'unavailable');
+  });
+}
