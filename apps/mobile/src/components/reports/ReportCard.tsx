@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { countsText, meanText, percentText, periodName } from '@/components/insights';
-import { CardFrame, CardText } from '@/components/share';
+import { CardFrame, CardPassage, CardText } from '@/components/share';
 import { useWords } from '@/i18n/useWords';
 import type { Paper } from '@/theme/skins';
 
@@ -74,14 +74,12 @@ export default function ReportCard({ ref, report, quotes, paper }: ReportCardPro
         ))}
       </View>
       {quotes.map(({ cycleId, text, writtenOn }) => (
-        <View key={cycleId} style={{ gap: 2 }}>
-          <CardText kind="label" paper={paper} tone="accent">
-            {t('reports.card.written', { date: day(writtenOn) })}
-          </CardText>
-          <CardText kind="passage" paper={paper}>
-            {text}
-          </CardText>
-        </View>
+        <CardPassage
+          key={cycleId}
+          label={t('reports.card.written', { date: day(writtenOn) })}
+          text={text}
+          paper={paper}
+        />
       ))}
     </CardFrame>
   );

@@ -9,6 +9,7 @@ import type { Skin } from '@/theme/skins';
 
 import CardDates from './CardDates';
 import CardFrame from './CardFrame';
+import CardPassage from './CardPassage';
 import CardPhoto from './CardPhoto';
 import CardText from './CardText';
 
@@ -71,14 +72,12 @@ export default function CycleCard({
         </View>
       )}
       {passages.map(({ kind, text }) => (
-        <View key={kind} style={{ gap: 2 }}>
-          <CardText kind="label" paper={paper} tone="faded">
-            {t(kind === 'letter' ? 'share.letter' : `common.fields.${kind}`)}
-          </CardText>
-          <CardText kind="passage" paper={paper}>
-            {text}
-          </CardText>
-        </View>
+        <CardPassage
+          key={kind}
+          label={t(kind === 'letter' ? 'share.letter' : `common.fields.${kind}`)}
+          text={text}
+          paper={paper}
+        />
       ))}
     </CardFrame>
   );

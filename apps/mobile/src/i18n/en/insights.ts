@@ -55,8 +55,7 @@ export default {
   regrets: {
     title: 'Regret list',
     rule: 'Confidence 4 or 5 then, regret 4 or 5 at the review.',
-    empty:
-      'Nothing here. This lists decisions that you made with confidence 4 or 5 and reviewed with regret 4 or 5.',
+    empty: 'None so far. This lists decisions that you were sure of and came to regret.',
     regret: 'Regret {{value}}',
     all: 'See all {{total}}',
   },
@@ -68,7 +67,7 @@ export default {
     },
     charts: {
       title: 'Charts',
-      detail: 'Outcomes over time and against confidence',
+      detail: 'Outcomes, by time and confidence',
     },
     reports: {
       title: 'Quarters and years',

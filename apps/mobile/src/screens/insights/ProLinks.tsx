@@ -18,17 +18,21 @@ export default function ProLinks(): ReactNode {
   return (
     <Section title={t('insights.more')}>
       <MenuGroup>
-        {PAGES.map(({ id, icon, tone }) => (
-          <MenuRow
-            key={id}
-            icon={icon}
-            tone={tone}
-            label={t(`insights.pages.${id}.title`)}
-            detail={t(`insights.pages.${id}.detail`)}
-            pro={!fullReports}
-            onPress={() => router.push(fullReports ? `/insights/${id}` : '/paywall')}
-          />
-        ))}
+        {PAGES.map(({ id, icon, tone }) => {
+          const [label, detail] = [t(`insights.pages.${id}.title`), t(`insights.pages.${id}.detail`)];
+          return (
+            <MenuRow
+              key={id}
+              icon={icon}
+              tone={tone}
+              label={label}
+              detail={detail}
+              aria-label={`${label}, ${detail}`}
+              pro={!fullReports}
+              onPress={() => router.push(fullReports ? `/insights/${id}` : '/paywall')}
+            />
+          );
+        })}
       </MenuGroup>
     </Section>
   );
