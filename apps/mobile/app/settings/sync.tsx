@@ -40,7 +40,7 @@ export default function SyncSettingsRoute(): ReactNode {
         />
       )}
       {(['damagedFiles', 'newerFiles'] as const).map((kind) =>
-        backlog?.[kind] ? (
+        on && backlog?.[kind] ? (
           <Banner
             key={kind}
             icon="alert-circle-outline"

@@ -75,10 +75,7 @@ export function startSyncSession(signal: AbortSignal): SyncSession {
     }),
     network.onReconnect(() => void schedule.now()),
   ];
-  const stopListening = (): void => stops.forEach((stop) => stop());
-  // Sync may have been turned off again while this code was loading.
-  if (signal.aborted) stopListening();
-  signal.addEventListener('abort', stopListening);
+  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
   void schedule.now();
 
   return {

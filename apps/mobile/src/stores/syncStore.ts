@@ -9,21 +9,21 @@ import { useSyncStore } from './syncState';
 
 export * from './syncState';
 
-let current: { stopper: AbortController; session: Promise<SyncSession> } | null = null;
+let current: { stopper: AbortController; session: SyncSession } | null = null;
 
 function stop(): void {
-  if (!current) return;
-  current.stopper.abort();
+  current?.stopper.abort();
   current = null;
-  useSyncStore.setState(useSyncStore.getInitialState());
 }
 
 function followSetting(): void {
   if (!useSettingsStore.getState().settings.cloudSync || !cloud.service) return stop();
   if (current) return;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run the engine's code at every start
+  const { startSyncSession } = require('./syncSession') as typeof import('./syncSession');
+  useSyncStore.setState(useSyncStore.getInitialState());
   const stopper = new AbortController();
-  const session = import('./syncSession').then(({ startSyncSession }) => startSyncSession(stopper.signal));
-  current = { stopper, session };
+  current = { stopper, session: startSyncSession(stopper.signal) };
 }
 
 /** The engine and the cloud's library are loaded only while sync is on. */
@@ -40,7 +40,7 @@ export function watchSync(): () => void {
 export async function syncNow(): Promise<void> {
   if (!current) return;
   await cloud.askForAccess().catch(() => undefined);
-  await (await current?.session)?.now();
+  await current?.session.now();
 }
 
 /** Turning it off deletes nothing, here or in the cloud. */
@@ -52,7 +52,7 @@ export async function setCloudSync(cloudSync: boolean): Promise<Result<void>> {
 
 /** Merges this journal with that of the account that the phone has now. */
 export async function adoptCloudAccount(): Promise<Result<void>> {
-  const forgotten = await attemptWrite(async () => (await current?.session)?.forgetAccount());
+  const forgotten = await attemptWrite(async () => current?.session.forgetAccount());
   if (forgotten.ok) await syncNow();
   return forgotten;
 }
