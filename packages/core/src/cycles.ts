@@ -21,13 +21,6 @@ export function statusOf(cycle: Cycle, today: Day): CycleStatus {
   return today === cycle.dueDate ? 'due' : 'overdue';
 }
 
-export function findCycle(decisions: readonly Decision[], cycleId: string): CycleEntry | undefined {
-  for (const decision of decisions) {
-    for (const cycle of decision.cycles) if (cycle.id === cycleId) return { decision, cycle };
-  }
-  return undefined;
-}
-
 export function cycleEntries(decisions: readonly Decision[], keep: (cycle: Cycle) => boolean): CycleEntry[] {
   const entries: CycleEntry[] = [];
   for (const decision of decisions) {

@@ -1,8 +1,9 @@
 import { PLANS, type PlanLimits } from '@journal/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useWords } from '@/i18n/useWords';
 import { cn } from '@/theme';
 
@@ -23,7 +24,7 @@ const COLUMNS = {
 
 export default function PlanComparison(): ReactNode {
   const { t } = useWords();
-  const columns = COLUMNS[useWindowDimensions().fontScale > 1.15 ? 'large' : 'regular'];
+  const columns = COLUMNS[useLargeText() ? 'large' : 'regular'];
   const amount = (limit: number): string =>
     Number.isFinite(limit) ? limit.toLocaleString('en') : t('paywall.unlimited');
 

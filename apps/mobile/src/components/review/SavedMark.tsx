@@ -1,9 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Appear, IconDisc, Text, type IconName } from '@/components/ui';
-import { moveFocusTo } from '@/lib/assistive';
+import { Appear, IconDisc, Text, type IconName, useArrivalFocus } from '@/components/ui';
 
 interface SavedMarkProps {
   icon?: IconName;
@@ -13,8 +11,7 @@ interface SavedMarkProps {
 
 /** A quiet success, since the news is not always good. It takes the focus, so its screen sets `keepsFocus`. */
 export default function SavedMark({ icon = 'checkmark', headline, detail }: SavedMarkProps): ReactNode {
-  const heading = useRef<HostInstance>(null);
-  useFocusEffect(useCallback(() => moveFocusTo(heading.current), []));
+  const heading = useArrivalFocus();
 
   return (
     <View className="items-center gap-3">

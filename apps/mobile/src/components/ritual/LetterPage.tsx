@@ -1,12 +1,10 @@
-import { useFocusEffect } from 'expo-router';
-import { use, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View, type HostInstance } from 'react-native';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
-import { CoveredContext, Text } from '@/components/ui';
+import { CoveredContext, Text, useArrivalFocus } from '@/components/ui';
 import { useAppActive } from '@/hooks/useAppActive';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useWords } from '@/i18n/useWords';
-import { moveFocusTo } from '@/lib/assistive';
 import type { Stage } from '@/theme/skins';
 
 import { PAGE } from './pageLayout';
@@ -21,9 +19,8 @@ export default function LetterPage({ stage, footer, children }: LetterPageProps)
   const { t } = useWords();
   const active = useAppActive();
   const locked = use(CoveredContext);
-  const heading = useRef<HostInstance>(null);
+  const heading = useArrivalFocus();
   useCaptureBlock();
-  useFocusEffect(useCallback(() => moveFocusTo(heading.current), []));
 
   return (
     <View className="flex-1">

@@ -1,9 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { SerifText } from '@/components/letter';
-import { moveFocusTo } from '@/lib/assistive';
+import { useArrivalFocus } from '@/components/ui';
 import type { Stage } from '@/theme/skins';
 
 interface StageHeadingProps {
@@ -13,8 +12,7 @@ interface StageHeadingProps {
 }
 
 export default function StageHeading({ stage, heading, detail }: StageHeadingProps): ReactNode {
-  const title = useRef<HostInstance>(null);
-  useFocusEffect(useCallback(() => moveFocusTo(title.current), []));
+  const title = useArrivalFocus();
 
   return (
     <View className="gap-2 px-6">

@@ -64,12 +64,15 @@ export default function MenuRow({
     );
   }
 
-  const hint = [pro && t('common.pro'), detail].filter(Boolean).join('. ');
+  // A button's name must hold all its visible words. A switch is named by its label alone.
+  const isSwitch = control.role === 'switch';
+  const name = [label, value, !isSwitch && detail].filter(Boolean).join(', ');
+  const hint = [pro && t('common.pro'), isSwitch && detail].filter(Boolean).join('. ');
   // The mark lies over the row and not in it, so that the row has the same name on Basic and on Pro.
   return (
     <View className="justify-center">
       <Touchable
-        aria-label={value ? `${label}, ${value}` : label}
+        aria-label={name}
         accessibilityHint={hint}
         onPress={onPress}
         {...control}

@@ -1,13 +1,12 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useWords } from '@/i18n/useWords';
-import { moveFocusTo } from '@/lib/assistive';
 import { cn } from '@/theme';
 
 import IconButton from './IconButton';
 import Text from './Text';
+import { useArrivalFocus } from './useArrivalFocus';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -32,14 +31,7 @@ export default function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useWords();
-  const heading = useRef<HostInstance>(null);
-
-  // The control that led here is hidden now, and the focus would be lost with it.
-  useFocusEffect(
-    useCallback(() => {
-      if (!keepsFocus) moveFocusTo(heading.current);
-    }, [keepsFocus]),
-  );
+  const heading = useArrivalFocus(!keepsFocus);
 
   return (
     <View

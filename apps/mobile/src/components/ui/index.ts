@@ -28,3 +28,4 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as Text, type TextProps } from './Text';
 export { default as TextField, type TextFieldProps } from './TextField';
 export { default as Touchable, type TouchableProps } from './Touchable';
+export { useArrivalFocus } from './useArrivalFocus';
