@@ -36,6 +36,7 @@ function Routes(): ReactNode {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="cycle/[id]/share" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="insights/report/[period]/share" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
     </ThemeProvider>
   );

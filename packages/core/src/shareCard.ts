@@ -34,7 +34,7 @@ export interface ShareCard {
 const widthOf = (character: string): number => (character >= '\u2e80' ? 2 : 1);
 
 /** The text cut to `room`, between words where it has any, and the room that it took. */
-function excerpt(text: string, room: number): { text: string; width: number } {
+export function excerpt(text: string, room: number): { text: string; width: number } {
   let width = 0;
   let end = 0;
   for (const character of splitGraphemes(text)) {

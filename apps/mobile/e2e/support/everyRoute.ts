@@ -19,7 +19,12 @@ export function livedInJournal(language = 'en') {
 export function everyRoute({ decisions, cycleFor }) {
   return readdirSync(join(__dirname, '../../app'), { recursive: true })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => `/${file.replaceAll(sep, '/')}`.replace('/(tabs)', '').replace(/(\/index)?\.tsx$/, ''))
+    .map((file) =>
+      `/${file.replaceAll(sep, '/')}`
+        .replace('/(tabs)', '')
+        .replace('[period]', '2026')
+        .replace(/(\/index)?\.tsx$/, ''),
+    )
     .map((path) => path.replace('[id]', cycleFor[path.split('/').at(-1)] ?? decisions[0].id) || '/')
     .sort();
 }

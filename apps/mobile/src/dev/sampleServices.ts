@@ -1,5 +1,6 @@
 import { reminderId, type Reminders } from '@journal/core';
 
+import { absentCloud } from '@/lib/cloudAbsent';
 import type { JournalServices } from '@/lib/journalServices';
 import { createTestBilling } from '@/lib/testBilling';
 
@@ -45,6 +46,9 @@ export function realOrSample(real: JournalServices): JournalServices {
     clock,
     reminders: rehearsed(real.reminders),
     billing: createTestBilling(disk, clock),
+    cloud: absentCloud,
+    homeWidgets: { ...real.homeWidgets, available: false },
+    systemCalendar: { ...real.systemCalendar, available: false },
     deviceSecrets: {
       get: (name) => real.deviceSecrets.get(`sample.${name}`),
       set: (name, value) => real.deviceSecrets.set(`sample.${name}`, value),

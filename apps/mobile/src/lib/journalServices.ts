@@ -1,7 +1,10 @@
 import type { Billing, Clock, Reminders } from '@journal/core';
 import type { Disk } from '@journal/storage';
 
+import type { Cloud } from './cloudPort';
+import type { HomeWidgets } from './homeWidgetsPort';
 import type { DeviceSecrets } from './ports';
+import type { SystemCalendar } from './systemCalendarPort';
 
 /** Whatever holds, dates or shows a journal. The sample journal of a development build has its own of each. */
 export interface JournalServices {
@@ -10,4 +13,7 @@ export interface JournalServices {
   deviceSecrets: DeviceSecrets;
   reminders: Reminders;
   billing: Billing;
+  cloud: Cloud;
+  homeWidgets: HomeWidgets;
+  systemCalendar: SystemCalendar;
 }

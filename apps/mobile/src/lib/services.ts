@@ -6,10 +6,13 @@ import { getLocales } from 'expo-localization';
 
 import { createBilling } from './billing';
 import { systemClock } from './clock';
+import { cloud as platformCloud } from './cloud';
 import { deviceSecrets as systemSecrets } from './deviceSecrets';
+import { homeWidgets as platformWidgets } from './homeWidgets';
 import type { JournalServices } from './journalServices';
 import { privateFiles } from './privateFiles';
 import { createReminders } from './reminders';
+import { systemCalendar as platformCalendar } from './systemCalendar';
 
 // Every device service that a store uses is wired here. Tests and benchmarks replace this one module.
 
@@ -21,18 +24,28 @@ const real: JournalServices = {
   deviceSecrets: systemSecrets,
   reminders: createReminders(systemClock),
   billing: createBilling(systemDisk, systemClock),
+  cloud: platformCloud,
+  homeWidgets: platformWidgets,
+  systemCalendar: platformCalendar,
 };
 
-export const { clock, disk, deviceSecrets, reminders, billing }: JournalServices = __DEV__
+export const {
+  clock,
+  disk,
+  deviceSecrets,
+  reminders,
+  billing,
+  cloud,
+  homeWidgets,
+  systemCalendar,
+}: JournalServices = __DEV__
   ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
     require('@/dev/sampleServices').realOrSample(real)
   : real;
 
 export { appPresence } from './appPresence';
-export * from './authenticator';
-export * from './cloud';
-export * from './homeWidgets';
+export { authenticator } from './authenticator';
 export { network } from './network';
-export * from './systemCalendar';
+export { sweepSharedFiles } from './shareFile';
 export const newId: IdSource = randomUUID;
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;

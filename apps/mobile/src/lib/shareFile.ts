@@ -29,7 +29,7 @@ export function shareFile(shared: SharedFile): Promise<void> {
 }
 
 /** For the start of the app: by then nobody is reading what was shared, and it may hold private words. */
-export function sweepSharedFiles(): void {
+export async function sweepSharedFiles(): Promise<void> {
   const folder = new Directory(Paths.cache, FOLDER);
   if (folder.exists) folder.delete();
 }

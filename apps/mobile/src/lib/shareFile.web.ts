@@ -17,4 +17,4 @@ export async function shareFile(shared: SharedFile): Promise<void> {
 }
 
 /** A download leaves no copy with the app. */
-export function sweepSharedFiles(): void {}
+export async function sweepSharedFiles(): Promise<void> {}

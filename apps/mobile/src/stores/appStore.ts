@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { appPresence } from '@/lib/services';
+import { appPresence, sweepSharedFiles } from '@/lib/services';
 
 import { refreshClock, watchClock } from './clockStore';
 import { loadDevice } from './deviceStore';
@@ -73,4 +73,5 @@ export async function startApp(): Promise<void> {
     auditSoon(),
   ];
   useAppStore.setState({ phase: 'ready' });
+  await sweepSharedFiles().catch(() => undefined);
 }

@@ -77,6 +77,6 @@ test('a failed share does not block the next', async () => {
 test('the sweep removes what was shared and nothing else', async () => {
   mockFiles.set('file:///cache/recording.m4a', 'voice');
   await shareFile(csv('one'));
-  sweepSharedFiles();
+  await sweepSharedFiles();
   expect([...mockFiles.values()]).toEqual(['voice']);
 });

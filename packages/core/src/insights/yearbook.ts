@@ -2,11 +2,13 @@ import { compareText } from '../cycles';
 import { daysBetween, type Day } from '../days';
 import type { OpenedEntry } from '../letterBox';
 import type { Decision, OpenedLetter } from '../records';
-import { firstCharacters, fitsIn, isBlank } from '../text';
+import { excerpt } from '../shareCard';
+import { isBlank } from '../text';
 import { isWithin, yearOf, type Period } from './periods';
 
 export const MOST_QUOTES = 3;
-const QUOTE_CHARACTERS = 140;
+/** In Latin letters. */
+const QUOTE_ROOM = 140;
 
 export interface Quote {
   cycleId: string;
@@ -50,9 +52,6 @@ export function quotableLetters(decisions: readonly Decision[], { year, quarter 
 
 /** A letter's opening words, cut between words where it has any. */
 export function quoteOf({ cycle, letter }: OpenedEntry): Quote {
-  const whole = letter.content.text.trim().replace(/\s+/g, ' ');
-  const text = fitsIn(whole, QUOTE_CHARACTERS)
-    ? whole
-    : `${firstCharacters(whole, QUOTE_CHARACTERS).replace(/ [!-~]{0,20}$/, '')}…`;
+  const { text } = excerpt(letter.content.text.trim().replace(/\s+/g, ' '), QUOTE_ROOM);
   return { cycleId: cycle.id, text, writtenOn: letter.sealedOn };
 }

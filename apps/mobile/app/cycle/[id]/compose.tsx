@@ -2,9 +2,7 @@ import { checkCanCompose, type Result } from '@journal/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { SealingScene } from '@/components/envelope';
 import { useCycle } from '@/hooks/useJournal';
-import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import Composer from '@/screens/compose/Composer';
@@ -13,28 +11,24 @@ import RefusedScreen from '@/screens/RefusedScreen';
 import { sealDraft } from '@/stores/letterActions';
 
 /** While `storing`, the cycle already has its letter, which must not be taken for a refusal. */
-type Stage = 'writing' | 'storing' | 'pressing' | 'sealed';
+type Stage = 'writing' | 'storing' | 'sealed';
 
 export default function ComposeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { t } = useWords();
   const entry = useCycle(id);
   const today = useToday();
-  const skin = useSkin();
   const [stage, setStage] = useState<Stage>('writing');
 
   async function handleSeal(): Promise<Result<unknown>> {
     setStage('storing');
     const sealed = await sealDraft(id);
-    setStage(sealed.ok ? 'pressing' : 'writing');
+    setStage(sealed.ok ? 'sealed' : 'writing');
     return sealed;
   }
 
   if (!entry) return <RefusedScreen title={t('compose.title')} refusal={{ code: 'not-found' }} />;
   if (stage === 'sealed') return <JustSealed {...entry} />;
-  if (stage === 'pressing') {
-    return <SealingScene skin={skin} dueDate={entry.cycle.dueDate} onDone={() => setStage('sealed')} />;
-  }
   const refusal = stage === 'writing' && checkCanCompose(entry.cycle, today);
   if (refusal) return <RefusedScreen title={t('compose.title')} refusal={refusal} />;
   return <Composer {...entry} onSeal={handleSeal} />;

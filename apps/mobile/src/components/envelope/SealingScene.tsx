@@ -53,7 +53,7 @@ function marksIn({ width, height }: LayoutRectangle): Marks {
   };
 }
 
-/** Fills its parent. The sheet folds and slides in, the flap closes and the wax is pressed; then it is still. */
+/** The sheet folds, the envelope rises from beneath the parent, and the wax is pressed. Then it is still. */
 export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProps): ReactNode {
   const { day } = useWords();
   const reduced = useReducedMotion();
@@ -95,10 +95,7 @@ export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProp
   const unit = marks ? marks.envelope.width / WIDTH : 0;
 
   return (
-    <View
-      className="flex-1 self-stretch overflow-hidden"
-      onLayout={(event) => setRoom(event.nativeEvent.layout)}
-    >
+    <View className="flex-1 self-stretch" onLayout={(event) => setRoom(event.nativeEvent.layout)}>
       <Layer style={[StyleSheet.absoluteFill, giving]}>
         {marks && (
           <MovingEnvelope skin={skin} marks={marks} progress={progress} written inscription={day(dueDate)}>

@@ -49,7 +49,7 @@ export default function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="flex-1">
+      <View className={cn('flex-1', !tab && 'py-2')}>
         <Text ref={heading} level={1} variant={tab ? 'display' : 'subheading'} numberOfLines={2}>
           {title}
         </Text>

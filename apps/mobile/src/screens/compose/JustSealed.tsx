@@ -1,9 +1,9 @@
 import { daysBetween, type CycleEntry } from '@journal/core';
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Envelope } from '@/components/envelope';
+import { SealingScene } from '@/components/envelope';
 import { SerifText } from '@/components/letter';
 import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
@@ -12,13 +12,13 @@ import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
-import { usePalette } from '@/theme';
+import { cn, usePalette } from '@/theme';
 
 import CloudSyncSwitch from '../CloudSyncSwitch';
 
 const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 
-/** What follows the wax: the envelope, its day and, the first time, where the letter is kept. */
+/** The paper folds and the wax is pressed. Then come its day and, the first time, where the letter is kept. */
 export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
   const { t, day } = useWords();
   const skin = useSkin();
@@ -26,10 +26,12 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
   const { ink } = usePalette();
   const { seenNotices } = useSettings();
   const [first] = useState(!seenNotices.includes('letter-keeping'));
+  const [pressed, setPressed] = useState(false);
 
-  useEffect(() => {
+  function handlePressed(): void {
+    setPressed(true);
     if (first) void markNoticeSeen('letter-keeping');
-  }, [first]);
+  }
 
   const footer = (
     <View className="flex-row flex-wrap gap-x-3 gap-y-2">
@@ -50,33 +52,44 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
 
   return (
     <Screen title={t('compose.sealed.title')} footer={footer}>
-      <Appear rise={0} style={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 28 }}>
-        <Envelope skin={skin} width={272} />
-        <View className="max-w-full gap-1">
-          <SerifText color={ink} className="text-center text-2xl">
-            {t('common.opensOn', { date: day(cycle.dueDate) })}
-          </SerifText>
-          <Text variant="meta" className="text-center">
-            {t('common.daysLeft', { count: Math.max(0, daysBetween(today, cycle.dueDate)) })}
-          </Text>
+      <View className="-mx-4 -mb-6 grow overflow-hidden px-4 pb-6">
+        <View className="min-h-80 grow">
+          <SealingScene skin={skin} dueDate={cycle.dueDate} onDone={handlePressed} />
         </View>
-      </Appear>
-      {first && (
-        <Card className="flex-row">
-          <Icon name="shield-checkmark-outline" color="action" />
-          <View className="flex-1 gap-1">
-            <Text variant="label" level={2}>
-              {t('compose.keeping.title')}
-            </Text>
-            <Text variant="meta">{t(`compose.keeping.${KEEPING}`)}</Text>
+        {/* The words take their room from the start, so that the envelope does not move when they come. */}
+        <Appear key={String(pressed)} rise={0}>
+          <View
+            aria-hidden={!pressed}
+            pointerEvents={pressed ? 'auto' : 'none'}
+            className={cn('gap-6', !pressed && 'opacity-0')}
+          >
+            <View className={cn('gap-1', !first && 'pb-16')}>
+              <SerifText color={ink} className="text-center text-2xl">
+                {t('common.opensOn', { date: day(cycle.dueDate) })}
+              </SerifText>
+              <Text variant="meta" className="text-center">
+                {t('common.daysLeft', { count: Math.max(0, daysBetween(today, cycle.dueDate)) })}
+              </Text>
+            </View>
+            {first && (
+              <Card className="flex-row">
+                <Icon name="shield-checkmark-outline" color="action" />
+                <View className="flex-1 gap-1">
+                  <Text variant="label" level={2}>
+                    {t('compose.keeping.title')}
+                  </Text>
+                  <Text variant="meta">{t(`compose.keeping.${KEEPING}`)}</Text>
+                </View>
+              </Card>
+            )}
+            {first && cloud.service && (
+              <MenuGroup>
+                <CloudSyncSwitch />
+              </MenuGroup>
+            )}
           </View>
-        </Card>
-      )}
-      {first && cloud.service && (
-        <MenuGroup>
-          <CloudSyncSwitch />
-        </MenuGroup>
-      )}
+        </Appear>
+      </View>
     </Screen>
   );
 }

@@ -27,7 +27,6 @@ export default function ProLinks(): ReactNode {
               tone={tone}
               label={label}
               detail={detail}
-              aria-label={`${label}, ${detail}`}
               pro={!fullReports}
               onPress={() => router.push(fullReports ? `/insights/${id}` : '/paywall')}
             />
