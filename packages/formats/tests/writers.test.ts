@@ -151,7 +151,7 @@ test('a ZIP reads each entry only after the one before is written', async () => 
       return new Uint8Array(100_000).fill(value);
     },
   }));
-  await writeZip(entries, async (bytes) => void written.push(bytes));
+  await writeZip(entries, async (bytes) => void written.push(bytes.slice()));
 
   expect(writtenAtRead).toEqual([0, 1, 2]);
   const zip = await JSZip.loadAsync(Buffer.concat(written), { checkCRC32: true });

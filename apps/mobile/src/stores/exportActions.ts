@@ -4,6 +4,7 @@ import {
   decisionBlocks,
   imagePages,
   isPhoto,
+  joinBytes,
   keepPhotos,
   pdfParts,
   photoPath,
@@ -14,6 +15,7 @@ import {
   writeZip,
   ZIP_LIMITS,
   type Block,
+  type PhotoBlock,
   type WriteBytes,
 } from '@journal/formats/export';
 
@@ -53,6 +55,7 @@ export interface LongImage {
 
 export interface ZipFile {
   name: string;
+  /** Call it once: it lets go of what it has written. */
   fill(write: WriteBytes): Promise<void>;
 }
 
@@ -151,25 +154,28 @@ export function exportLongImage(onProgress?: OnProgress): Promise<ExportResult<L
 
 export function exportZip(onProgress?: OnProgress): Promise<ExportResult<ZipFile>> {
   return withSource('rich', async (source) => {
-    const pieces = await inBatches(source, async (batch) => {
+    const encode = (blocks: Block[]): Uint8Array => new TextEncoder().encode(writeMarkdown(blocks));
+    const markdown = [encode(coverOf(source))];
+    const photos = new Map<string, PhotoBlock>();
+    await inBatches(source, async (batch) => {
       const blocks = (await Promise.all(batch.map((each) => blocksWithPhotos(each, source.words)))).flat();
-      return { markdown: writeMarkdown(blocks), photos: blocks.filter(isPhoto) };
+      markdown.push(encode(blocks));
+      for (const block of blocks.filter(isPhoto)) photos.set(photoPath(block), block);
     });
-    const markdown = writeMarkdown(coverOf(source)) + pieces.map((piece) => piece.markdown).join('');
-    // Two letters can share a photo after a merge.
-    const photos = [
-      ...new Map(pieces.flatMap((piece) => piece.photos).map((each) => [photoPath(each), each])),
+    const sizes = [
+      ...markdown.map(({ length }) => length),
+      ...[...photos.values()].map(({ photo }) => photo.bytes),
     ];
-    const bytes = photos.reduce((sum, [, { photo }]) => sum + photo.bytes, markdown.length);
-    if (bytes > ZIP_LIMITS.bytes || photos.length >= ZIP_LIMITS.entries)
+    if (sizes.reduce((sum, size) => sum + size) > ZIP_LIMITS.bytes || photos.size >= ZIP_LIMITS.entries) {
       return refuse({ code: 'too-large-to-zip' });
+    }
 
     const entries = [
-      { name: `${source.fileName}.md`, read: () => Promise.resolve(new TextEncoder().encode(markdown)) },
-      ...photos.map(([name, block], index) => ({
+      { name: `${source.fileName}.md`, read: () => Promise.resolve(joinBytes(markdown.splice(0))) },
+      ...[...photos].map(([name, block], index) => ({
         name,
         read: () => {
-          onProgress?.((index + 1) / photos.length);
+          onProgress?.((index + 1) / photos.size);
           return readPhoto(block);
         },
       })),

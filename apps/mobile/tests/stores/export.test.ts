@@ -30,7 +30,7 @@ async function storedPhoto(decisionId, file, content) {
 /** Every export that holds decisions, as text. A ZIP is not compressed, so its contents show. */
 async function allExports() {
   const chunks = [];
-  await unwrap(await exportZip()).fill(async (bytes) => void chunks.push(bytes));
+  await unwrap(await exportZip()).fill(async (bytes) => void chunks.push(bytes.slice()));
   return {
     markdown: unwrap(await exportMarkdown()).text,
     copy: unwrap(await markdownToCopy()),

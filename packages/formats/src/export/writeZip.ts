@@ -5,19 +5,36 @@ export interface ZipEntry {
   read(): Promise<Uint8Array>;
 }
 
+/** `bytes` is valid only until the write has ended. */
 export type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 /** JSZip does not write ZIP64. */
 export const ZIP_LIMITS = { bytes: 4_000_000_000, entries: 65_535 };
 
-function joined(chunks: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
+const WRITE_BYTES = 512 * 1024;
+
+export function joinBytes(pieces: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
   let at = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, at);
-    at += chunk.length;
+  for (const piece of pieces) {
+    whole.set(piece, at);
+    at += piece.length;
   }
   return whole;
+}
+
+/** JSZip gives out 16 KB at a time. One buffer gathers them into few writes, and leaves no garbage. */
+async function flush(chunks: Uint8Array[], buffer: Uint8Array, write: WriteBytes): Promise<void> {
+  let used = 0;
+  for (const chunk of chunks.splice(0)) {
+    if (used + chunk.length > buffer.length) {
+      await write(buffer.subarray(0, used));
+      used = 0;
+    }
+    buffer.set(chunk, used);
+    used += chunk.length;
+  }
+  if (used > 0) await write(buffer.subarray(0, used));
 }
 
 /**
@@ -35,6 +52,7 @@ export async function writeZip(entries: readonly ZipEntry[], write: WriteBytes):
   for (const { name } of entries) zip.remove(name);
 
   const chunks: Uint8Array[] = [];
+  const buffer = new Uint8Array(WRITE_BYTES);
   let onOutput = (): void => undefined;
   const ended = new Promise<void>((resolve, reject) => {
     stream.on('data', (chunk) => {
@@ -53,8 +71,8 @@ export async function writeZip(entries: readonly ZipEntry[], write: WriteBytes):
       supply.get(name)?.(bytes);
       supply.delete(name);
     });
-    await write(joined(chunks.splice(0)));
+    await flush(chunks, buffer, write);
   }
   await ended;
-  if (chunks.length > 0) await write(joined(chunks));
+  await flush(chunks, buffer, write);
 }
