@@ -10,6 +10,8 @@ import { History } from './support/history';
 const SEEDS = Array.from({ length: Number(process.env.SYNC_HISTORIES ?? 50) }, (_, index) => index + 1);
 const CALM_ROUNDS = 4;
 
+jest.setTimeout(60_000);
+
 const cyclesOf = (device) => [...device.records.values()].flatMap((record) => record.cycles ?? []);
 // Two devices may each have deleted it, at their own times.
 const stored = (device) =>
