@@ -52,6 +52,11 @@ export function tidyFields(fields: DecisionFields): DecisionFields {
   };
 }
 
+/** Whether saving `typed` would leave `held` as it is. */
+export function hasFields(held: DecisionFields, typed: DecisionFields): boolean {
+  return JSON.stringify(tidyFields(typed)) === JSON.stringify(fieldsOf(held));
+}
+
 /** Expects tidied fields. */
 export function checkFields(fields: DecisionFields): Refusal | null {
   if (isBlank(fields.title)) return { code: 'title-required', field: 'title' };
@@ -114,7 +119,7 @@ export function editDecision(
   const fields = tidyFields(edited);
   const refusal = checkFields(fields);
   if (refusal) return refuse(refusal);
-  if (JSON.stringify(fields) === JSON.stringify(fieldsOf(decision))) return accept(decision);
+  if (hasFields(decision, edited)) return accept(decision);
 
   // A slip can be mended on the first day. After that, or once sealed, the expectation is history.
   const cycles = decision.cycles.map((cycle) =>

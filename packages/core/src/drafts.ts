@@ -1,4 +1,5 @@
-import type { Decision, DecisionFields, LetterContent, ReviewFields } from './records';
+import { fieldsOf } from './decisions';
+import type { Decision, DecisionFields, LetterContent, Review, ReviewFields, Revision } from './records';
 
 /** Its decision id is chosen before the first save, so a repeated save cannot make a second decision. */
 export interface NewDecisionDraft {
@@ -9,10 +10,22 @@ export interface NewDecisionDraft {
   cycleDays: string;
 }
 
+/** The decision as the form first showed it. A save must not replace what sync has brought since. */
+export interface EditBasis {
+  revision: Revision;
+  fields: DecisionFields;
+}
+
+export function editBasisOf(decision: Decision): EditBasis {
+  return { revision: decision.revision, fields: fieldsOf(decision) };
+}
+
 export interface EditDraft {
   kind: 'edit';
   decisionId: string;
   fields: DecisionFields;
+  /** Where the form gives none, it is taken when the draft is first stored. */
+  basis?: EditBasis;
 }
 
 export interface LetterDraft {
@@ -29,6 +42,8 @@ export interface ReviewDraft {
   decisionId: string;
   cycleId: string;
   fields: ReviewFields;
+  /** The review that it corrects, as it then was. Null for a first review. */
+  basis: Review | null;
   /** Once the old expectation has been seen, remembered confidence is no longer asked. */
   revealed: boolean;
 }

@@ -8,6 +8,7 @@ export function firstReviewDraft({ decision, cycle }: CycleEntry): ReviewDraft {
     decisionId: decision.id,
     cycleId: cycle.id,
     fields: reviewFieldsOf(cycle.review ?? BLANK_REVIEW),
+    basis: cycle.review,
     revealed: cycle.review !== null,
   };
 }
@@ -18,10 +19,4 @@ export function answerReview(draft: ReviewDraft, answers: Partial<ReviewFields>)
   if (draft.revealed) fields.rememberedConfidence = draft.fields.rememberedConfidence;
   const movedOn = 'satisfaction' in answers || 'regret' in answers || 'soundness' in answers;
   return { ...draft, fields, revealed: draft.revealed || movedOn };
-}
-
-/** False for a draft that was saved as it is, and whose erasing was cut short. */
-export function changesReview({ fields }: ReviewDraft, saved: ReviewFields): boolean {
-  const tidied = { ...fields, actualOutcome: fields.actualOutcome.trim(), lesson: fields.lesson.trim() };
-  return JSON.stringify(reviewFieldsOf(tidied)) !== JSON.stringify(reviewFieldsOf(saved));
 }

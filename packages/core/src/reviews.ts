@@ -21,6 +21,16 @@ export function reviewFieldsOf(source: ReviewFields): ReviewFields {
   return { actualOutcome, satisfaction, regret, lesson, emotionId, rememberedConfidence, soundness };
 }
 
+function tidyAnswers(answers: ReviewFields): ReviewFields {
+  const { actualOutcome, lesson } = answers;
+  return reviewFieldsOf({ ...answers, actualOutcome: actualOutcome.trim(), lesson: lesson.trim() });
+}
+
+/** Whether saving `typed` would leave `held` as it is. */
+export function hasAnswers(held: ReviewFields, typed: ReviewFields): boolean {
+  return JSON.stringify(tidyAnswers(typed)) === JSON.stringify(reviewFieldsOf(held));
+}
+
 /** The second lock, and "ritual first". A saved review can always be corrected. */
 export function checkCanReview(cycle: Cycle, today: Day): Refusal | null {
   if (cycle.review) return null;
@@ -44,15 +54,10 @@ export function recordReview(
   answers: ReviewFields,
   context: RuleContext,
 ): Result<StoredCycle> {
-  const fields = {
-    ...reviewFieldsOf(answers),
-    actualOutcome: answers.actualOutcome.trim(),
-    lesson: answers.lesson.trim(),
-  };
+  const fields = tidyAnswers(answers);
   const refusal = checkCanReview(cycle, context.now.day) ?? checkReviewFields(fields);
   if (refusal) return refuse(refusal);
-  if (cycle.review && JSON.stringify(fields) === JSON.stringify(reviewFieldsOf(cycle.review)))
-    return accept(cycle);
+  if (cycle.review && hasAnswers(cycle.review, fields)) return accept(cycle);
 
   const first = cycle.review ?? {
     id: context.newId(),

@@ -2,8 +2,8 @@ import {
   answerReview,
   batchOutcome,
   BLANK_REVIEW,
-  changesReview,
   firstReviewDraft,
+  hasAnswers,
   mirrorPairs,
   nextInBatch,
   readJudgement,
@@ -85,8 +85,8 @@ describe('a review draft', () => {
 
   test('left behind by its own save is no correction', () => {
     const saved = { ...BLANK_REVIEW, actualOutcome: 'Fine' };
-    expect(changesReview(answerReview(blank, { actualOutcome: 'Fine\n' }), saved)).toBe(false);
-    expect(changesReview(answerReview(blank, { actualOutcome: 'Fine', regret: 0 }), saved)).toBe(true);
+    expect(hasAnswers(saved, { ...blank.fields, actualOutcome: 'Fine\n' })).toBe(true);
+    expect(hasAnswers(saved, { ...blank.fields, actualOutcome: 'Fine', regret: 0 })).toBe(false);
   });
 });
 

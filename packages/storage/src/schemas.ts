@@ -61,6 +61,10 @@ const reviewFields = v.object({
   soundness: v.nullable(v.picklist(['yes', 'partly', 'no'])),
 });
 
+const review = v.nullable(
+  v.object({ ...reviewFields.entries, id: name, reviewedAt: text, reviewedOn: day, revision }),
+);
+
 const cycle = v.object({
   id: name,
   lengthDays: count,
@@ -69,9 +73,7 @@ const cycle = v.object({
   expectation: v.object({ outcome: text, confidence: rating }),
   revision,
   letter: v.nullable(letter),
-  review: v.nullable(
-    v.object({ ...reviewFields.entries, id: name, reviewedAt: text, reviewedOn: day, revision }),
-  ),
+  review,
 });
 
 const decision = v.object({
@@ -98,7 +100,12 @@ export const isJournalRecord = guardOf<JournalRecord>(
 export const isDraft = guardOf<Draft>(
   v.variant('kind', [
     v.object({ kind: v.literal('new'), decisionId: name, fields: decisionFields, cycleDays: text }),
-    v.object({ kind: v.literal('edit'), decisionId: name, fields: decisionFields }),
+    v.object({
+      kind: v.literal('edit'),
+      decisionId: name,
+      fields: decisionFields,
+      basis: v.optional(v.object({ revision, fields: decisionFields })),
+    }),
     v.object({
       kind: v.literal('letter'),
       decisionId: name,
@@ -111,6 +118,7 @@ export const isDraft = guardOf<Draft>(
       decisionId: name,
       cycleId: name,
       fields: reviewFields,
+      basis: review,
       revealed: v.boolean(),
     }),
   ]),

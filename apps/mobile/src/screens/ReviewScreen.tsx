@@ -1,9 +1,12 @@
-import { changesReview, type Cycle, type CycleEntry } from '@journal/core';
+import type { Cycle, CycleEntry } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
+import { useCycle } from '@/hooks/useJournal';
+import { waitingDraft } from '@/hooks/useReviewDraft';
 import { useWords } from '@/i18n/useWords';
-import { dropDraft, getDraft } from '@/stores/draftStore';
+import { dropDraft } from '@/stores/draftStore';
+import { lastReviewedCycleId } from '@/stores/reviewActions';
 
 import { goBack } from './navigation';
 import ReviewFormScreen from './ReviewFormScreen';
@@ -15,22 +18,24 @@ interface ReviewScreenProps {
   entry: CycleEntry;
 }
 
-function hasUnsavedCorrection({ id, review }: Cycle): boolean {
-  const draft = getDraft('review', id);
-  return review !== null && draft !== undefined && changesReview(draft, review);
-}
-
 function firstStage(cycle: Cycle): Stage {
   if (!cycle.review) return 'writing';
-  return hasUnsavedCorrection(cycle) ? 'correcting' : 'reading';
+  return waitingDraft(cycle) ? 'correcting' : 'reading';
 }
 
 /** One cycle's review: the form, then Then and Now, and the form again to correct it. */
-export default function ReviewScreen({ entry }: ReviewScreenProps): ReactNode {
+export default function ReviewScreen({ entry: opened }: ReviewScreenProps): ReactNode {
   const { t } = useWords();
+  const [cycleId, setCycleId] = useState(opened.cycle.id);
+  const entry = useCycle(cycleId) ?? opened;
   const { cycle } = entry;
   const [stage, setStage] = useState(() => firstStage(cycle));
   const [asking, setAsking] = useState(false);
+
+  function handleSaved(): void {
+    setCycleId(lastReviewedCycleId());
+    setStage('justSaved');
+  }
 
   function discardCorrection(): void {
     void dropDraft('review', cycle.id);
@@ -51,7 +56,7 @@ export default function ReviewScreen({ entry }: ReviewScreenProps): ReactNode {
   const correcting = stage === 'correcting';
   const cancel = {
     label: t('common.cancel'),
-    onPress: () => (hasUnsavedCorrection(cycle) ? setAsking(true) : discardCorrection()),
+    onPress: () => (waitingDraft(cycle) ? setAsking(true) : discardCorrection()),
   };
   return (
     <>
@@ -60,7 +65,7 @@ export default function ReviewScreen({ entry }: ReviewScreenProps): ReactNode {
         title={t(correcting ? 'review.correctTitle' : 'review.title')}
         secondary={correcting ? cancel : undefined}
         onBack={goBack}
-        onSaved={() => setStage('justSaved')}
+        onSaved={handleSaved}
       />
       <Sheet
         visible={asking}

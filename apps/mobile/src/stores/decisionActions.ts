@@ -4,21 +4,23 @@ import {
   BLANK_DECISION,
   conceal,
   createDecision,
-  editDecision,
+  editBasisOf,
   isTombstone,
   refuse,
   rescheduleCycle,
   withoutUnansweredPrompts,
   type Decision,
   type DecisionFields,
+  type EditBasis,
   type NewDecision,
   type NewDecisionDraft,
   type Result,
 } from '@journal/core';
+import { editFrom } from '@journal/sync/meanwhile';
 
 import { newId } from '@/lib/services';
 
-import { dropDraft, dropObsoleteDrafts } from './draftStore';
+import { dropDraft, dropObsoleteDrafts, getDraft } from './draftStore';
 import { currentLimits } from './entitlementStore';
 import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
 import { templateById } from './libraryActions';
@@ -52,8 +54,14 @@ export async function saveNewDecision(typed: NewDecision): Promise<Result<Decisi
   return saved;
 }
 
-export async function saveDecisionEdit(id: string, fields: DecisionFields): Promise<Result<Decision>> {
-  const saved = await changeDecision(id, (decision, context) => editDecision(decision, fields, context));
+export async function saveDecisionEdit(
+  id: string,
+  fields: DecisionFields,
+  basis: EditBasis | undefined = getDraft('edit', id)?.basis,
+): Promise<Result<Decision>> {
+  const saved = await changeDecision(id, (decision, context) =>
+    editFrom(basis ?? editBasisOf(decision), decision, fields, context),
+  );
   if (saved.ok) await dropDraft('edit', id);
   return saved;
 }

@@ -1,8 +1,16 @@
-import { draftName, isSpent, nameOfDraft, type Draft, type DraftKind, type Result } from '@journal/core';
+import {
+  draftName,
+  editBasisOf,
+  isSpent,
+  nameOfDraft,
+  type Draft,
+  type DraftKind,
+  type Result,
+} from '@journal/core';
 import { openDraftShelf } from '@journal/storage';
 import { create } from 'zustand';
 
-import { disk } from '@/lib/services';
+import { disk, newId } from '@/lib/services';
 
 import { attemptWrite } from './attempt';
 import { decisionById, useJournalStore } from './journalStore';
@@ -36,15 +44,38 @@ function isObsolete(draft: Draft): boolean {
   return isSpent(draft, decisionById(draft.decisionId));
 }
 
+/**
+ * A backup copies a draft to a second phone. Under one id, a save on either would make the other's words look
+ * spent, so each start gives a waiting draft an id of its own.
+ */
+async function renew(draft: Draft): Promise<Draft> {
+  if (draft.kind !== 'letter' && draft.kind !== 'new') return draft;
+  // With a record missing, there is no telling whether its draft is spent.
+  const unsure = useJournalStore.getState().faults.some(({ id }) => id === draft.decisionId);
+  if (unsure || isObsolete(draft)) return draft;
+  const renewed = draft.kind === 'new' ? { ...draft, decisionId: newId() } : { ...draft, letterId: newId() };
+  return (await attemptWrite(() => shelf.put(nameOfDraft(draft), renewed))).ok ? renewed : draft;
+}
+
 /** Needs the journal, to drop a draft that outlived its seal or its decision. */
 export async function loadDrafts(): Promise<void> {
-  const stored = await shelf.load();
+  const stored = await Promise.all((await shelf.load()).map(renew));
   useDraftStore.setState({ drafts: Object.fromEntries(stored.map((draft) => [nameOfDraft(draft), draft])) });
   await dropObsoleteDrafts();
 }
 
+function withBasis(draft: Draft): Draft {
+  if (draft.kind !== 'edit' || draft.basis) return draft;
+  const decision = decisionById(draft.decisionId);
+  return {
+    ...draft,
+    basis: getDraft('edit', draft.decisionId)?.basis ?? (decision && editBasisOf(decision)),
+  };
+}
+
 /** Memory first, unlike every other save: typing cannot wait for the disk. */
-export async function saveDraft(draft: Draft): Promise<Result<void>> {
+export async function saveDraft(typed: Draft): Promise<Result<void>> {
+  const draft = withBasis(typed);
   // A keystroke or blur that lands just after the seal must not leave the words behind.
   if (isObsolete(draft)) return { ok: true, value: undefined };
   const name = nameOfDraft(draft);

@@ -1,11 +1,27 @@
-import { recordReview, type Decision, type Result, type ReviewFields } from '@journal/core';
+import { hasAnswers, refuse, type Decision, type Result, type ReviewFields } from '@journal/core';
+import { reviewFrom } from '@journal/sync/meanwhile';
 
-import { dropDraft } from './draftStore';
-import { changeCycle } from './journalStore';
+import { dropDraft, getDraft } from './draftStore';
+import { changeDecision, cycleById } from './journalStore';
 
-/** Saves a cycle's review, or corrects it. */
+let lastReviewedId = '';
+
+/** The cycle that the last save went to: a twin, where the one that it was written for had another review. */
+export function lastReviewedCycleId(): string {
+  return lastReviewedId;
+}
+
+/** Saves a cycle's review, or corrects the one that its draft was begun from. */
 export async function saveReview(cycleId: string, fields: ReviewFields): Promise<Result<Decision>> {
-  const saved = await changeCycle(cycleId, (cycle, context) => recordReview(cycle, fields, context));
-  if (saved.ok) await dropDraft('review', cycleId);
+  const entry = cycleById(cycleId);
+  if (!entry) return refuse({ code: 'not-found' });
+  const { basis } = getDraft('review', cycleId) ?? { basis: entry.cycle.review };
+  const saved = await changeDecision(entry.decision.id, (decision, context) =>
+    reviewFrom({ cycleId, basis, fields }, decision, context),
+  );
+  if (!saved.ok) return saved;
+  const holders = saved.value.cycles.filter(({ review }) => review && hasAnswers(review, fields));
+  lastReviewedId = (holders.find(({ id }) => id === cycleId) ?? holders[0])?.id ?? cycleId;
+  await dropDraft('review', cycleId);
   return saved;
 }

@@ -8,6 +8,9 @@ import { byPrecedence, groupBy, survivors } from './versions';
 
 const TWIN_MARK = '_twin-';
 
+/** The id that a cycle shares with its twins. */
+export const familyOf = (cycleId: string): string => cycleId.split(TWIN_MARK)[0] ?? cycleId;
+
 type Terms = Omit<StoredCycle, 'id' | 'letter' | 'review'>;
 type Lettered = StoredCycle & { letter: StoredLetter };
 type Reviewed = StoredCycle & { review: Review };
@@ -80,7 +83,7 @@ function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]]): Store
 
 export function mergeCycles(cycles: readonly StoredCycle[]): StoredCycle[] {
   const order = ({ startDate, dueDate, id }: StoredCycle): string => startDate + dueDate + id;
-  return [...groupBy(cycles, ({ id }) => id.split(TWIN_MARK)[0] ?? id)]
+  return [...groupBy(cycles, ({ id }) => familyOf(id))]
     .flatMap(([id, family]) => mergeFamily(id, family))
     .sort((a, b) => compareText(order(a), order(b)));
 }

@@ -16,7 +16,7 @@ function editsOf(decision: StoredDecision): RivalEdit[] {
   );
 }
 
-function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDecision {
+export function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDecision {
   const [winner, ...rivalEdits] = survivors([...editsOf(a), ...editsOf(b)]) as [RivalEdit, ...RivalEdit[]];
   const { id, createdAt, createdOn } = a.createdAt + a.createdOn <= b.createdAt + b.createdOn ? a : b;
   return {

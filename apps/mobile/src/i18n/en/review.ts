@@ -28,7 +28,7 @@ export default {
   },
   emotion: 'How do you feel about it now?',
   save: 'Save review',
-  savedElsewhere: 'This review was saved on another device meanwhile. Saving here replaces it.',
+  savedElsewhere: 'A review was saved on another device meanwhile. Save yours, and both are kept.',
   discard: {
     title: 'Discard your changes?',
     detail: 'The review stays as you last saved it.',

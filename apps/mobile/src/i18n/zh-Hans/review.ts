@@ -31,7 +31,7 @@ export default {
   },
   emotion: '现在的心情如何？',
   save: '保存复盘',
-  savedElsewhere: '这次复盘刚刚已在另一台设备上保存。在这里保存会替换它。',
+  savedElsewhere: '另一台设备刚刚保存了一份复盘。在这里保存后，两份都会保留。',
   discard: {
     title: '放弃这些修改？',
     detail: '复盘将保持上次保存的内容。',

@@ -31,7 +31,7 @@ export default {
   },
   emotion: '現在的心情如何？',
   save: '儲存回顧',
-  savedElsewhere: '這次回顧剛剛已在另一部裝置上儲存。在這裡儲存會取代它。',
+  savedElsewhere: '另一部裝置剛剛儲存了一份回顧。在這裡儲存後，兩份都會保留。',
   discard: {
     title: '捨棄這些修改？',
     detail: '回顧會維持上次儲存的內容。',

@@ -1,0 +1,147 @@
+import {
+  answerReview,
+  BLANK_LETTER,
+  BLANK_REVIEW,
+  editBasisOf,
+  editDecision,
+  fieldsOf,
+  firstReviewDraft,
+  recordReview,
+  sealLetter,
+  withCycle,
+} from '@journal/core';
+import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
+import { TestDevice } from '@journal/sync/testing';
+
+import { saveDecisionEdit } from '@/stores/decisionActions';
+import { getDraft, saveDraft } from '@/stores/draftStore';
+import { cycleById } from '@/stores/journalStore';
+import { sealDraft, unsealLetter } from '@/stores/letterActions';
+import { writeLetterText } from '@/stores/letterDraftActions';
+import { lastReviewedCycleId, saveReview } from '@/stores/reviewActions';
+import { syncNow } from '@/stores/syncStore';
+
+import { decisions, launch, restart } from '../support/app';
+import { clock, cloudOf } from '../support/fakeServices';
+
+let tablet;
+let cycleId;
+const onTablet = (day = '2027-02-05') => ({ ...contextOn(day), deviceId: 'tablet' });
+const saying = (actualOutcome) => ({ ...BLANK_REVIEW, actualOutcome });
+const outcomes = () => decisions()[0].cycles.map(({ review }) => review.actualOutcome);
+
+async function syncBoth() {
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+  await syncNow();
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+  expect(tablet.view().decisions).toEqual(decisions());
+}
+
+async function share(story = {}, today = '2027-02-05') {
+  const decision = buildDecision({ id: 'lisbon', ...story });
+  cycleId = decision.cycles[0].id;
+  clock.set(today);
+  tablet = await new TestDevice('tablet').start();
+  await tablet.save(decision);
+  await launch({ decisions: [decision], settings: { cloudSync: true } });
+}
+
+async function arrives(rule) {
+  await tablet.save(unwrap(rule(tablet.records.get('lisbon'))));
+  await syncBoth();
+}
+
+const cycleChanges = (rule) => arrives((held) => withCycle(held, cycleId, rule));
+const reviewArrives = (outcome) => cycleChanges((cycle) => recordReview(cycle, saying(outcome), onTablet()));
+const titleArrives = (title) => arrives((held) => editDecision(held, { ...held, title }, onTablet()));
+const beginReview = (outcome) =>
+  saveDraft(answerReview(firstReviewDraft(cycleById(cycleId)), { actualOutcome: outcome }));
+
+describe('a review that is being written when another arrives', () => {
+  test.each([
+    ['a first review', {}],
+    ['a review after a letter', { letter: { text: 'Dear me' }, opened: true }],
+    ['a correction', { review: {} }],
+  ])('keeps both, as %s', async (_, story) => {
+    await share(story);
+    await beginReview('Mine');
+    await reviewArrives('Theirs at first');
+    await reviewArrives('Theirs');
+    await restart();
+    await Promise.all([saveReview(cycleId, saying('Mine')), saveReview(cycleId, saying('Mine'))]);
+    await syncBoth();
+
+    expect(outcomes().sort()).toEqual(['Mine', 'Theirs']);
+    expect(cycleById(lastReviewedCycleId()).cycle.review.actualOutcome).toBe('Mine');
+    expect(decisions()[0].cycles.filter(({ letter }) => letter)).toHaveLength(story.letter ? 1 : 0);
+  });
+
+  test('corrects its own review where that has moved to a twin', async () => {
+    await share({}, '2027-02-06');
+    unwrap(await saveReview(cycleId, saying('Mine')));
+    await beginReview('Mine, corrected');
+    await reviewArrives('Theirs');
+    unwrap(await saveReview(cycleId, saying('Mine, corrected')));
+    await syncBoth();
+    expect(outcomes()).toEqual(['Theirs', 'Mine, corrected']);
+  });
+});
+
+describe('an edit that is being typed when another arrives', () => {
+  const titles = () => [decisions()[0].title, ...decisions()[0].rivalEdits.map(({ fields }) => fields.title)];
+
+  test('is shown, and keeps the other readable', async () => {
+    await share();
+    const fields = { ...fieldsOf(decisions()[0]), title: 'Mine' };
+    await saveDraft({ kind: 'edit', decisionId: 'lisbon', fields });
+    await titleArrives('Theirs at first');
+    await titleArrives('Theirs');
+    await saveDraft({ kind: 'edit', decisionId: 'lisbon', fields });
+    await restart();
+    unwrap(await saveDecisionEdit('lisbon', fields));
+    await syncBoth();
+    expect(titles()).toEqual(['Mine', 'Theirs']);
+
+    unwrap(await saveDecisionEdit('lisbon', { ...fields, title: 'Mine again' }));
+    await syncBoth();
+    expect(titles()).toEqual(['Mine again', 'Theirs']);
+  });
+
+  test('changes nothing where nothing was typed', async () => {
+    await share();
+    const basis = editBasisOf(decisions()[0]);
+    await titleArrives('Theirs');
+    unwrap(await saveDecisionEdit('lisbon', basis.fields, basis));
+    expect(titles()).toEqual(['Theirs']);
+  });
+});
+
+describe('a letter that is being written when another arrives', () => {
+  const letterArrives = (id) =>
+    cycleChanges((cycle) =>
+      sealLetter(cycle, id, { ...BLANK_LETTER, text: 'Theirs' }, onTablet('2027-01-06')),
+    );
+
+  test('replaces nothing, and waits for the review as a draft', async () => {
+    await share({}, '2027-01-06');
+    await writeLetterText(cycleId, 'Mine');
+    await letterArrives('other');
+    expect((await sealDraft(cycleId)).refusal.code).toBe('already-sealed');
+
+    clock.set('2027-02-05');
+    await restart();
+    expect(unwrap(await unsealLetter(cycleId)).cycles[0].letter.content.text).toBe('Theirs');
+    unwrap(await saveReview(cycleId, saying('Fine')));
+    expect(getDraft('letter', cycleId).content.text).toBe('Mine');
+  });
+
+  test('is not taken for that letter where both began as one draft, copied by a backup', async () => {
+    await share({}, '2027-01-06');
+    await writeLetterText(cycleId, 'Begun');
+    const { letterId } = getDraft('letter', cycleId);
+    await restart();
+    await writeLetterText(cycleId, 'Begun, and finished here');
+    await letterArrives(letterId);
+    expect(getDraft('letter', cycleId).content.text).toBe('Begun, and finished here');
+  });
+});
