@@ -29,30 +29,40 @@ export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
 }
 
+const WALL_CLOCK: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
 const wallClocks = new Map<string, Intl.DateTimeFormat>();
 
+function createWallClock(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK, timeZone });
+  } catch {
+    // Hermes refuses some names that a phone gives its own zone, such as US/Pacific on iOS and GMT+08:00 on
+    // Android. Given no name, it uses that same zone.
+    return new Intl.DateTimeFormat('en-US', WALL_CLOCK);
+  }
+}
+
 function wallClockOf(zone: string): Intl.DateTimeFormat {
-  const wallClock =
-    wallClocks.get(zone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone: zone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+  const wallClock = wallClocks.get(zone) ?? createWallClock(zone);
   wallClocks.set(zone, wallClock);
   return wallClock;
 }
 
-/** Takes the zone as an argument because `Date` on Hermes keeps the one that the app started in. */
+/** Takes the device's zone as an argument because `Date` on Hermes keeps the one that the app started in. */
 export function momentIn(zone: string, epochMs: number): Moment {
   const date = new Date(epochMs);
   const parts = wallClockOf(zone).formatToParts(date);
   const { year, month, day, hour, minute } = Object.fromEntries(parts.map((part) => [part.type, part.value]));
-  return { instant: date.toISOString(), day: `${year}-${month}-${day}`, time: `${hour}:${minute}`, zone };
+  // On Android, Hermes asks for hours from 1 to 24 whichever cycle it is given.
+  const time = `${String(Number(hour) % 24).padStart(2, '0')}:${minute}`;
+  return { instant: date.toISOString(), day: `${year}-${month}-${day}`, time, zone };
 }
 
 /** When a zone's clocks show this time: the first of a repeated time, and just after a skipped one. */
