@@ -50,14 +50,15 @@ async function ensureChannel(): Promise<Notifications.NotificationChannel | null
 
 export function createReminders(clock: Clock): Reminders {
   let lastPermission: ReminderPermission | undefined;
+  let asked = false;
 
   async function permission(): Promise<ReminderPermission> {
     const channel = await ensureChannel();
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
     const silenced = channel?.importance === Notifications.AndroidImportance.NONE;
-    // Android 13 says "denied" before it has ever asked, so `canAskAgain` tells the two apart.
+    // Android 13 gives the same answer before its first prompt as after one refusal, so only we know which.
     if (status === 'granted') lastPermission = silenced ? 'denied' : 'granted';
-    else lastPermission = canAskAgain ? 'undetermined' : 'denied';
+    else lastPermission = canAskAgain && !asked ? 'undetermined' : 'denied';
     return lastPermission;
   }
 
@@ -66,7 +67,10 @@ export function createReminders(clock: Clock): Reminders {
     permission,
 
     async requestPermission() {
-      if ((await permission()) === 'undetermined') await Notifications.requestPermissionsAsync();
+      if ((await permission()) === 'undetermined') {
+        await Notifications.requestPermissionsAsync();
+        asked = true;
+      }
       return permission();
     },
 

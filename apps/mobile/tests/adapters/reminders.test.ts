@@ -16,7 +16,7 @@ jest.mock('expo-notifications', () => {
     AndroidImportance: { NONE: 2, HIGH: 6 },
     setNotificationChannelAsync: async (id) => ({ id, importance: mockSystem.importance }),
     getPermissionsAsync: async () => mockSystem.permission,
-    requestPermissionsAsync: async () => (mockSystem.permission = { status: 'granted', canAskAgain: true }),
+    requestPermissionsAsync: async () => (mockSystem.permission = mockSystem.answer),
     scheduleNotificationAsync: async (request) => {
       if (OS === 'android' && request.trigger.type === 'calendar')
         throw new Error('Not supported on Android');
@@ -39,6 +39,7 @@ beforeEach(() => {
   mockSystem.requests.clear();
   Object.assign(mockSystem, {
     permission: { status: 'granted', canAskAgain: true },
+    answer: { status: 'granted', canAskAgain: true },
     importance: 6,
     launchResponse: null,
   });
@@ -81,6 +82,16 @@ test('"denied" before the first prompt still leads to the prompt', async () => {
     'undetermined',
     'granted',
   ]);
+});
+
+test('a first refusal counts as one, though Android would ask again, until it is undone in Settings', async () => {
+  mockSystem.permission = { status: onAndroid ? 'denied' : 'undetermined', canAskAgain: true };
+  mockSystem.answer = { status: 'denied', canAskAgain: onAndroid };
+  const adapter = createReminders(clock);
+  expect([await adapter.requestPermission(), await adapter.permission()]).toEqual(['denied', 'denied']);
+
+  mockSystem.permission = { status: 'granted', canAskAgain: true };
+  expect(await adapter.permission()).toBe('granted');
 });
 
 test('a channel that was switched off counts as a refusal on Android', async () => {
