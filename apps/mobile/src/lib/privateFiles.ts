@@ -19,12 +19,24 @@ async function ifPresent<T>(
   return file.exists ? read(file) : null;
 }
 
-/** Writes are not atomic, so a file gets its name only once it is whole. */
+async function remove(folder: string, name: string): Promise<void> {
+  await ifPresent(folder, name, (file) => file.delete());
+}
+
+/**
+ * Writes are not atomic, so a file gets its name only once it is whole. What a kill leaves half written is still
+ * listed, so that deleting a decision removes it too.
+ */
 async function place(folder: string, name: string, fill: (partial: File) => Promise<void>): Promise<void> {
   new Directory(Paths.document, ROOT, folder).create({ intermediates: true, idempotent: true });
   const partialName = name + PARTIAL_SUFFIX;
-  await fill(fileAt(folder, partialName));
-  await fileAt(folder, partialName).move(fileAt(folder, name), { overwrite: true });
+  try {
+    await fill(fileAt(folder, partialName));
+    await fileAt(folder, partialName).move(fileAt(folder, name), { overwrite: true });
+  } catch (error) {
+    await remove(folder, partialName);
+    throw error;
+  }
 }
 
 export const privateFiles: PrivateFiles = {
@@ -37,7 +49,5 @@ export const privateFiles: PrivateFiles = {
   writeText: (folder, name, text) => place(folder, name, (partial) => partial.write(text)),
   adopt: (folder, name, temporaryUri) =>
     place(folder, name, (partial) => new File(temporaryUri).move(partial, { overwrite: true })),
-  remove: async (folder, name) => {
-    await ifPresent(folder, name, (file) => file.delete());
-  },
+  remove,
 };
