@@ -22,7 +22,7 @@ const player = ({ covered = false, file = 'note.m4a' } = {}) => (
   </CoveredContext>
 );
 
-const slider = () => screen.getByRole('slider');
+const slider = () => screen.getByRole('adjustable');
 const sounding = () => audio.players.filter(({ playing, released }) => playing && !released);
 const positions = () => sounding().map(({ currentTime }) => currentTime);
 

@@ -64,7 +64,8 @@ export default function Scrubber({ note, paper, playback }: ScrubberProps): Reac
   return (
     <View
       accessible
-      role="slider"
+      // Not role="slider": iOS gives that no trait, and VoiceOver's swipes would do nothing.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={t('voice.position')}
       aria-valuemin={0}
