@@ -1,3 +1,4 @@
+const { execFileSync } = require('node:child_process');
 const { globSync, readFileSync } = require('node:fs');
 const { join } = require('node:path');
 
@@ -20,6 +21,11 @@ const infoPlist = () => readPlist(`${IOS_APP}/Info.plist`);
 const entitlements = () => readPlist(`${IOS_APP}/DecisionJournal.entitlements`);
 const androidManifest = async () => (await readXml(`${ANDROID_MAIN}/AndroidManifest.xml`)).manifest;
 
+function linkedModules(platform) {
+  const command = [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'];
+  return JSON.parse(execFileSync(process.execPath, command, { cwd: APP, encoding: 'utf8' })).modules;
+}
+
 module.exports = {
   ANDROID_MAIN,
   APP,
@@ -28,6 +34,7 @@ module.exports = {
   entitlements,
   find,
   infoPlist,
+  linkedModules,
   read,
   readXml,
 };

@@ -1,9 +1,8 @@
 const assert = require('node:assert/strict');
-const { execFileSync } = require('node:child_process');
 const { test } = require('node:test');
 
 const { ios } = require('../../../app.config');
-const { APP, entitlements, infoPlist } = require('../project');
+const { entitlements, infoPlist, linkedModules } = require('../project');
 
 test('iOS may use one iCloud container, which the Files app does not show', () => {
   const containers = [`iCloud.${ios.bundleIdentifier}`];
@@ -15,11 +14,6 @@ test('iOS may use one iCloud container, which the Files app does not show', () =
 
 for (const platform of ['apple', 'android']) {
   test(`the cloud module is linked for ${platform}`, () => {
-    const linker = require.resolve('expo/bin/autolinking');
-    const command = [linker, 'resolve', '--platform', platform, '--json'];
-    assert.match(
-      execFileSync(process.execPath, command, { cwd: APP, encoding: 'utf8' }),
-      /CloudAccessModule/,
-    );
+    assert.match(JSON.stringify(linkedModules(platform)), /CloudAccessModule/);
   });
 }

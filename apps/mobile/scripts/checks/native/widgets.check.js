@@ -2,7 +2,16 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
 const { android, scheme } = require('../../../app.config');
-const { ANDROID_MAIN, androidManifest, entitlements, find, infoPlist, IOS_APP, read } = require('../project');
+const {
+  ANDROID_MAIN,
+  androidManifest,
+  linkedModules,
+  entitlements,
+  find,
+  infoPlist,
+  IOS_APP,
+  read,
+} = require('../project');
 
 const TARGET = 'ios/ExpoWidgetsTarget';
 const NAMES = /WIDGET_NAMES = \[(.+?)\]/s.exec(read('src/widgets/face.ts'))[1].match(/\w+/g);
@@ -50,4 +59,11 @@ test("Android's picker names every widget in each language of the app", () => {
 test("a widget's links use the app's own scheme", () => {
   const schemes = [...read('src/widgets/faces.ts').matchAll(/'(\w+):\/\//g)].map((match) => match[1]);
   assert.deepEqual([...new Set(schemes)], [scheme]);
+});
+
+// On Android it would add a C++ build, Glance and two more bundles, for nothing that the app calls.
+test('expo-widgets is linked for iOS alone', () => {
+  const links = (platform) =>
+    linkedModules(platform).some(({ packageName }) => packageName === 'expo-widgets');
+  assert.deepEqual([links('apple'), links('android')], [true, false]);
 });
