@@ -1,3 +1,5 @@
+import { LIMITS } from '@journal/core';
+
 // How text is written into a cell and read back. Each pair of rules undoes the other.
 
 /** What a spreadsheet would run. An apostrophe that is already there gets a second, so that it survives. */
@@ -11,7 +13,9 @@ export function joinOptions(options: readonly string[]): string {
   return options.map((option) => option.replace(/[|｜]/g, '\\$&').replace(/\\$/, '\\ ')).join('|');
 }
 
-/** A Chinese keyboard types the wide bar. */
+/** A Chinese keyboard types the wide bar. Of a list that is too long, gives just enough to show that. */
 export function splitOptions(cell: string): string[] {
-  return cell.split(/(?<!\\)[|｜]/).map((option) => option.replace(/\\([|｜])/g, '$1'));
+  return cell
+    .split(/(?<!\\)[|｜](?:[\s\u200b-\u200d\u2060|｜]*[|｜])?/, LIMITS.options + 2)
+    .map((option) => option.replace(/\\([|｜])/g, '$1'));
 }

@@ -2,6 +2,8 @@
 
 const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', nbsp: '\u00a0' };
 const LAST_CODE_POINT = 0x10ffff;
+/** Far past what any field holds. Such a line is left as it is, to be refused for its length. */
+const LONGEST_LINE = 250_000;
 
 const asEntity = (character: string): string => `&#${character.charCodeAt(0)};`;
 
@@ -21,6 +23,7 @@ export function escapeText(text: string): string {
 }
 
 export function unescapeLine(line: string): string {
+  if (line.length > LONGEST_LINE) return line;
   return line.replace(
     /`[^`]+`|\\([!-/:-@[-`{-~])|&#(\d{1,7});|&(\w{2,4});/g,
     (whole, escaped?: string, code?: string, name?: string) => {

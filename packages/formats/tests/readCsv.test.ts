@@ -1,5 +1,6 @@
 import { PLANS } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
+import Papa from 'papaparse';
 
 import { decision, placesOf, read, readOk } from './support';
 import { planImport, readImport } from '../src/import';
@@ -101,6 +102,38 @@ test.each([
   [{ code: 'too-many-rows', limit: 20_000 }, `title\n${'A\n'.repeat(20_001)}`],
 ])('a whole file is refused with %j', async (refusal, content) => {
   expect(await read('a.csv', content)).toEqual({ ok: false, refusal });
+});
+
+test.each([
+  ['quoted', `"${'a ""b"",\n'.repeat(200_000)}"`],
+  ['bare', 'a "b" '.repeat(300_000)],
+])('a %s cell that no record could hold costs only its own row', async (_, cell) => {
+  const reading = await readOk('a.csv', `title,context\nA,a\nBig,${cell}\nB,"b\nb"\n,c`);
+  expect(reading.rows.map(({ title }) => title)).toEqual(['A', 'B']);
+  expect(placesOf(reading)).toEqual([
+    [3, 'record-too-large'],
+    [5, 'title-required'],
+  ]);
+});
+
+test.each([',', ', '])(
+  'a file of several megabytes, with "%s" between cells, loses no row or line',
+  async (separator) => {
+    const contexts = Array.from({ length: 3000 }, (_, at) => `${at}${'\nSun, sea'.repeat(100 + (at % 7))}`);
+    const rows = contexts.map((context) => `Move${separator}"${context}"`);
+    const reading = await readOk('a.csv', ['title,context', ...rows].join('\n').replaceAll('\n', '\r\n'));
+    expect(reading.rows.map(({ row, context }) => [row, context])).toEqual(
+      contexts.map((context, at) => [at + 2, context]),
+    );
+  },
+);
+
+test('millions of stray quotes are refused without the parser being given them all', async () => {
+  const parse = jest.spyOn(Papa, 'parse');
+  const { refusal } = await read('a.csv', `title,context\nA,"${'a"'.repeat(3_000_000)}`);
+  expect(refusal).toEqual({ code: 'broken-quote', row: 2 });
+  expect(Math.max(...parse.mock.calls.map(([text]) => text.length))).toBeLessThan(1_500_000);
+  parse.mockRestore();
 });
 
 test('a file over 20 MB is refused unread', async () => {

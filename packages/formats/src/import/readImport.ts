@@ -16,6 +16,7 @@ import { readMarkdown } from './readMarkdown';
 /** Room in a record for its ids, dates and cycle. */
 const RECORD_OVERHEAD_BYTES = 2000;
 const MOST_BYTES_PER_UNIT = 3;
+const SLICE_LENGTH = 65_536;
 
 export interface ImportFile {
   name: string;
@@ -30,6 +31,17 @@ function decode(bytes: Uint8Array): string | null {
   } catch {
     return null;
   }
+}
+
+/** In slices, because one replace over millions of line ends holds them all at once. */
+function withLineFeeds(text: string): string {
+  if (!text.includes('\r')) return text;
+  const slices: string[] = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = start + SLICE_LENGTH + Number(text[start + SLICE_LENGTH] === '\n');
+    slices.push(text.slice(start, end).split(/\r\n?/).join('\n'));
+  }
+  return slices.join('');
 }
 
 function isTooLarge(row: ImportRow): boolean {
@@ -65,9 +77,10 @@ function isCsv(name: string, text: string): boolean {
 export async function readImport(file: ImportFile): Promise<FileResult<Reading>> {
   if (file.size > LIMITS.importBytes)
     return refuseFile({ code: 'too-large', limit: LIMITS.importBytes / 1e6 });
-  const text = decode(await file.bytes())?.replace(/\r\n?/g, '\n');
+  const decoded = decode(await file.bytes());
   // UTF-16 and many binary files decode without a fault, but no text has a NUL.
-  if (text === undefined || text.includes('\0')) return refuseFile({ code: 'not-utf8' });
+  if (decoded === null || decoded.includes('\0')) return refuseFile({ code: 'not-utf8' });
+  const text = withLineFeeds(decoded);
   if (text.trim() === '') return refuseFile({ code: 'empty' });
 
   const read = isCsv(file.name, text) ? readCsv(text) : readMarkdown(text);

@@ -1,4 +1,4 @@
-import { accept, LIMITS } from '@journal/core';
+import { accept, isBlank, LIMITS } from '@journal/core';
 
 import { outlineOf, type Section } from './outline';
 import { refuseFile, type FileResult, type RawRow, type Reading, type Skip } from './reading';
@@ -37,7 +37,10 @@ function fillOptions(row: RawRow, { body, children }: Section): Section[] {
   const { items, rest } = listOf(body);
   const headed = items.length > 0 ? [] : children.filter(({ kind }) => !kind);
   const named = items.concat(headed.map(({ text }) => text));
-  for (const option of named.length > 0 ? named : proseOf(rest).split('\n')) row.options.push(option);
+  for (const option of named.length > 0 ? named : proseOf(rest).split('\n')) {
+    // One too many is enough to have the decision refused.
+    if (row.options.length <= LIMITS.options && !isBlank(option)) row.options.push(option);
+  }
   if (named.length > 0) row.context = joinProse(row.context, proseOf(rest));
   return headed.length > 0
     ? children.filter((child) => child.body.trim() || child.children.length > 0)

@@ -9,15 +9,19 @@ const isHuge = (body: string): boolean => body.length > LIMITS.recordBytes * 2;
 /** The words as written, with escapes undone and without the rules that only divide a page. */
 export function proseOf(body: string): string {
   if (isHuge(body)) return body;
-  let [prose, previous] = ['', 0];
+  const lines: string[] = [];
+  let [previous, filled] = [0, 0];
   eachLine(body, ({ text, number, code }) => {
     if (!code && isRule(text)) previous += 2;
     else {
-      prose += '\n'.repeat(Math.max(1, number - previous)) + (code ? text : unescapeLine(text.trimEnd()));
+      lines.push('\n'.repeat(Math.max(1, number - previous)) + (code ? text : unescapeLine(text.trimEnd())));
       previous = number;
+      if (text.trim() !== '') filled++;
     }
+    // No field has room for more, so what has been read is enough to have it refused.
+    return filled <= LIMITS.longFieldCharacters;
   });
-  return prose.trim();
+  return lines.join('').trim();
 }
 
 /** Each list item is an option, with what is indented under it. `rest` is the source around the list. */

@@ -1,0 +1,83 @@
+import { LIMITS } from '@journal/core';
+import Papa from 'papaparse';
+
+// The parser holds every cell and every fault of a row at once, so it is given the file a window at a time.
+
+/** No row that makes a decision is longer. */
+const LONGEST_ROW = LIMITS.recordBytes;
+/** Rows are taken from its first part alone, so each is seen whole, with the quote that closes it. */
+const WINDOW = LONGEST_ROW * 1.25;
+
+export interface CsvRow {
+  /** Of a row that is too long, only those at its start. */
+  cells: string[];
+  row: number;
+  fault?: 'broken' | 'too-long';
+}
+
+export const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+/** A quote after ", " opens a cell for the person who typed it, but would not for the parser. */
+function tightenQuotes(text: string, separator: string): string {
+  if (!text.includes(`${separator} "`)) return text;
+  const quoted = `"[^"]*(?:""[^"]*){0,${LIMITS.longFieldCharacters}}"`;
+  const quotedCell = new RegExp(`(^|${separator}) *(${quoted})(?= *(?:${separator}|$))`, 'gm');
+  return text.replace(quotedCell, '$1$2');
+}
+
+/** Steps over a row without reading its cells. Gives where the next begins, or -1 for a broken quote. */
+function endOfRow(text: string, separator: string): number {
+  const quoteOrEnd = new RegExp(`(?:^|${separator}) *"|\n`, 'g');
+  const cellEnd = new RegExp(` *(?=${separator}|\n|$)`, 'y');
+  for (let found = quoteOrEnd.exec(text); found; found = quoteOrEnd.exec(text)) {
+    if (found[0] === '\n') return quoteOrEnd.lastIndex;
+    let closing = text.indexOf('"', quoteOrEnd.lastIndex);
+    while (closing >= 0 && text[closing + 1] === '"') closing = text.indexOf('"', closing + 2);
+    cellEnd.lastIndex = closing + 1;
+    if (closing < 0 || !cellEnd.test(text)) return -1;
+    quoteOrEnd.lastIndex = cellEnd.lastIndex;
+  }
+  return text.length;
+}
+
+/** Visits every row, until `visit` answers false. */
+export function eachRow(text: string, delimiter: string, visit: (row: CsvRow) => boolean): void {
+  let [rest, row, going] = [text, 0, true];
+  while (going && rest !== '') {
+    const last = rest.length <= WINDOW;
+    // The parser would drop a BOM, as of a second file pasted below, and count from after it.
+    const window = tightenQuotes(rest.slice(0, WINDOW).replace(/^\ufeff+/, ''), delimiter);
+    let [read, cutShort] = [0, [] as string[]];
+    Papa.parse<string[]>(window, {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step: ({ data, errors, meta }, parser) => {
+        // The row at the window's edge is read again, with the next.
+        const atEdge = !last && meta.cursor > Math.min(LONGEST_ROW, window.length - 1);
+        if (atEdge) cutShort = data;
+        else {
+          read = meta.cursor;
+          going = visit({ cells: data, row: ++row, ...(errors.length > 0 && { fault: 'broken' }) });
+        }
+        if (atEdge || !going) parser.abort();
+      },
+    });
+    if (last || !going) return;
+
+    if (read > 0) rest = rest.slice(afterLines(rest, window.slice(0, read)));
+    else {
+      const end = endOfRow(rest, delimiter);
+      going = visit({ cells: cutShort, row: ++row, fault: end < 0 ? 'broken' : 'too-long' }) && end >= 0;
+      rest = rest.slice(end);
+    }
+  }
+}
+
+/** Where `text` has had as many lines as `lines`, which may have lost spaces to `tightenQuotes`. */
+function afterLines(text: string, lines: string): number {
+  let end = 0;
+  for (let at = lines.indexOf('\n'); at >= 0; at = lines.indexOf('\n', at + 1))
+    end = text.indexOf('\n', end) + 1;
+  return end;
+}
