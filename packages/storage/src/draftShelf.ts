@@ -1,6 +1,6 @@
 import type { Draft } from '@journal/core';
 
-import { decode, encode } from './envelope';
+import { decode, encodeWithinLimit } from './envelope';
 import { draftKey, isDraftKey } from './keys';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
@@ -9,6 +9,8 @@ import { isDraft } from './schemas';
 export interface DraftShelf {
   /** Skips a draft that cannot be read, and leaves its bytes. */
   load(): Promise<Draft[]>;
+  /** What a restart would find. Rejects for a draft that cannot be read. */
+  read(name: string): Promise<Draft | null>;
   /** `null` erases. Keystrokes that arrive during a write share the next one. */
   put(name: string, draft: Draft | null): Promise<void>;
 }
@@ -21,19 +23,28 @@ export function openDraftShelf(keyValue: KeyValueStore): DraftShelf {
     const draft = waiting.get(name)?.draft;
     waiting.delete(name);
     const key = draftKey(name);
-    return draft ? keyValue.setItem(key, encode({ write: 1, value: draft })) : keyValue.removeItem(key);
+    return draft
+      ? keyValue.setItem(key, encodeWithinLimit({ write: 1, value: draft }))
+      : keyValue.removeItem(key);
+  }
+
+  async function readKey(key: string): Promise<Draft | null> {
+    const text = await keyValue.getItem(key);
+    if (text === null) return null;
+    const decoded = decode(text, isDraft);
+    if (decoded.state !== 'ok') throw new Error(`The draft is ${decoded.state}`);
+    return decoded.value;
   }
 
   return {
     load: () =>
       enqueue(async () => {
         const keys = (await keyValue.getAllKeys()).filter(isDraftKey);
-        const rows = keys.length > 0 ? await keyValue.multiGet(keys) : [];
-        return rows.flatMap(([, text]) => {
-          const decoded = decode(text ?? '', isDraft);
-          return decoded.state === 'ok' ? [decoded.value] : [];
-        });
+        const drafts = await Promise.all(keys.map((key) => readKey(key).catch(() => null)));
+        return drafts.flatMap((draft) => draft ?? []);
       }),
+
+    read: (name) => enqueue(() => readKey(draftKey(name))),
 
     put(name, draft) {
       const written = waiting.get(name)?.written ?? enqueue(() => write(name));

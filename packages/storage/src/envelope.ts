@@ -1,4 +1,9 @@
-export const FORMAT_VERSION = 1;
+import { LIMITS } from '@journal/core';
+
+const FORMAT_VERSION = 1;
+const MOST_UTF8_BYTES_PER_UNIT = 3;
+
+export class RecordTooLargeError extends Error {}
 
 /** A stored value with the number of times that it has been written on this device. */
 export interface Versioned<T> {
@@ -12,6 +17,15 @@ export type Guard<T> = (value: unknown) => value is T;
 
 export function encode<T>({ write, value }: Versioned<T>): string {
   return JSON.stringify({ format: FORMAT_VERSION, write, value });
+}
+
+/** Android stores a row of any size, but cannot read one of over 2 MB back. */
+export function encodeWithinLimit<T>(entry: Versioned<T>): string {
+  const text = encode(entry);
+  const mayExceed = text.length * MOST_UTF8_BYTES_PER_UNIT > LIMITS.recordBytes;
+  if (mayExceed && new TextEncoder().encode(text).length > LIMITS.recordBytes)
+    throw new RecordTooLargeError();
+  return text;
 }
 
 export function decode<T>(text: string, isValid: Guard<T>): Decoded<T> {

@@ -13,3 +13,4 @@ export * from './schemas';
 export * from './slot';
 export * from './widgetSlot';
 export * from './syncSlot';
+export * from './looseMedia';

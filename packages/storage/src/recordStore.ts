@@ -1,13 +1,20 @@
-import { isTombstone, LIMITS, type JournalRecord, type StoredDecision, type Tombstone } from '@journal/core';
+import { isTombstone, type JournalRecord, type StoredDecision, type Tombstone } from '@journal/core';
 
-import { encode, type Versioned } from './envelope';
+import { encode, encodeWithinLimit, type Versioned } from './envelope';
 import { recordKey } from './keys';
 import { CHUNK_SIZE, decodeRecord, loadRecords, type LoadReport } from './loadRecords';
 import type { Disk } from './ports';
 import { breathe, chunksOf, createQueue } from './queue';
-import { isSpareName, readSpare, settleFolder, spareName, writeOfSpare, writeSpare } from './spares';
-
-export class RecordTooLargeError extends Error {}
+import {
+  isSpareName,
+  laterSpare,
+  readSpare,
+  renewSpare,
+  settleFolder,
+  spareName,
+  writeOfSpare,
+  writeSpare,
+} from './spares';
 
 /** What a task may do while it has the journal to itself. Each call rejects where storage fails. */
 export interface Transaction {
@@ -19,16 +26,7 @@ export interface Transaction {
   erase(tombstone: Tombstone): Promise<void>;
 }
 
-const MOST_UTF8_BYTES_PER_UNIT = 3;
 const AUDIT_CHUNK_SIZE = 25;
-
-function encodeWithinLimit(entry: Versioned<JournalRecord>): string {
-  const text = encode(entry);
-  const mayExceed = text.length * MOST_UTF8_BYTES_PER_UNIT > LIMITS.recordBytes;
-  if (mayExceed && new TextEncoder().encode(text).length > LIMITS.recordBytes)
-    throw new RecordTooLargeError();
-  return text;
-}
 
 /** One decision, one key, one write. Nothing is written before `load` has ended. */
 export class RecordStore {
@@ -36,16 +34,23 @@ export class RecordStore {
   private readonly enqueueUpkeep = createQueue();
   /** The spare that each known record should have. */
   private readonly spareNames = new Map<string, string>();
+  /** Loaded records that have not been compared with their spares yet. */
+  private readonly unchecked = new Set<string>();
+  private onReplaced: (record: JournalRecord) => void = () => undefined;
   private faultyIds = new Set<string>();
   private loaded = false;
 
   constructor(private readonly disk: Disk) {}
 
-  load(keep: (record: JournalRecord) => void): Promise<LoadReport> {
+  /** `onReplaced` is told of a record that later turns out to be behind its spare, and gives way to it. */
+  load(keep: (record: JournalRecord) => void, onReplaced = keep): Promise<LoadReport> {
     return this.enqueue(async () => {
       this.spareNames.clear();
+      this.unchecked.clear();
+      this.onReplaced = onReplaced;
       const report = await loadRecords(this.disk, (entry) => {
         this.spareNames.set(entry.value.id, spareName(entry));
+        this.unchecked.add(entry.value.id);
         keep(entry.value);
       });
       this.faultyIds = new Set(report.faults.map((fault) => fault.id));
@@ -67,23 +72,29 @@ export class RecordStore {
     await this.enqueueUpkeep(() => Promise.resolve());
   }
 
-  /**
-   * Mends what a kill left behind: stale spares, and deletes that stopped half way. Where a spare is ahead of
-   * its record, the record is replaced and `onReplaced` is told. Slow, so it runs after the first screen.
-   */
-  async audit(onReplaced: (record: JournalRecord) => void): Promise<void> {
+  /** Mends what a kill left behind: stale spares, and deletes that stopped half way. Slow, so run it late. */
+  async audit(): Promise<void> {
     for (const ids of chunksOf([...this.spareNames.keys()], AUDIT_CHUNK_SIZE)) {
       const suspects = await this.enqueueUpkeep(() => this.unsettledAmong(ids));
       for (const id of suspects) {
         // A folder that cannot be mended now is tried again at the next start.
-        await this.transact(() => this.enqueueUpkeep(() => this.mend(id, onReplaced))).catch(() => undefined);
+        await this.transact(() => this.enqueueUpkeep(() => this.mend(id))).catch(() => undefined);
       }
       await breathe();
     }
   }
 
   private readonly transaction: Transaction = {
-    read: async (id) => (await this.readEntry(id))?.value ?? null,
+    read: async (id) => {
+      const entry = await this.readEntry(id);
+      if (!entry || !this.unchecked.has(id)) return entry?.value ?? null;
+      // A save or a sync can come before the audit, and must not build on a record that was rolled back.
+      const spare = await laterSpare(this.disk.files, entry);
+      // A delete that was cut short is left to the audit, so that a save made since can overrule it.
+      const latest = spare && !isTombstone(spare.value) ? await this.replaceWith(spare) : entry;
+      this.unchecked.delete(id);
+      return latest.value;
+    },
 
     write: async (decision) => {
       const entry = this.nextEntry(decision);
@@ -137,7 +148,7 @@ export class RecordStore {
   private noteWritten(entries: Versioned<JournalRecord>[]): void {
     for (const entry of entries) this.spareNames.set(entry.value.id, spareName(entry));
     void this.enqueueUpkeep(async () => {
-      for (const entry of entries) await settleFolder(this.disk.files, entry).catch(() => undefined);
+      for (const entry of entries) await renewSpare(this.disk.files, entry).catch(() => undefined);
       if (entries.length > 1) await breathe();
     });
   }
@@ -148,20 +159,24 @@ export class RecordStore {
       const expected = this.spareNames.get(id);
       const names = listings[index] ?? [];
       const owned = expected?.startsWith('deleted') ? names : names.filter(isSpareName);
-      return owned.length !== 1 || owned[0] !== expected;
+      const settled = owned.length === 1 && owned[0] === expected;
+      if (settled) this.unchecked.delete(id);
+      return !settled;
     });
   }
 
-  private async mend(id: string, onReplaced: (record: JournalRecord) => void): Promise<void> {
-    let entry = await this.readEntry(id);
-    const spare = await readSpare(this.disk.files, id);
-    if (!entry || spare?.state === 'newer') return;
-    if (spare?.state === 'ok' && spare.write > entry.write && !isTombstone(entry.value)) {
-      await this.disk.keyValue.setItem(recordKey(id), encode(spare));
-      this.spareNames.set(id, spareName(spare));
-      onReplaced(spare.value);
-      entry = spare;
-    }
-    await settleFolder(this.disk.files, entry);
+  private async replaceWith(spare: Versioned<JournalRecord>): Promise<Versioned<JournalRecord>> {
+    await this.disk.keyValue.setItem(recordKey(spare.value.id), encode(spare));
+    this.spareNames.set(spare.value.id, spareName(spare));
+    this.onReplaced(spare.value);
+    return spare;
+  }
+
+  private async mend(id: string): Promise<void> {
+    const { files } = this.disk;
+    const entry = await this.readEntry(id);
+    if (!entry || (await readSpare(files, id))?.state === 'newer') return;
+    const spare = await laterSpare(files, entry);
+    await settleFolder(files, spare ? await this.replaceWith(spare) : entry);
   }
 }

@@ -16,6 +16,7 @@ const texts = v.array(text);
 const count = v.number();
 // Ids and file names become paths, and records also arrive from the cloud.
 const name = v.pipe(text, v.regex(/^\w[\w.-]*$/));
+export const storedName = name;
 const day = v.pipe(text, v.isoDate());
 const time = v.pipe(text, v.isoTime());
 const rating = v.nullable(v.picklist([0, 1, 2, 3, 4, 5]));

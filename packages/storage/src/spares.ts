@@ -24,11 +24,25 @@ export function writeSpare(files: PrivateFiles, entry: Versioned<JournalRecord>)
   return files.writeText(entry.value.id, spareName(entry), encode(entry));
 }
 
+function hasLaterSpare(names: string[], { write }: Versioned<JournalRecord>): boolean {
+  return names.some((name) => writeOfSpare(name) > write);
+}
+
+/** After a save. Another browser tab may have saved or deleted since, and its spare then stands. */
+export async function renewSpare(files: PrivateFiles, entry: Versioned<JournalRecord>): Promise<void> {
+  const names = await files.names(entry.value.id);
+  if (!hasLaterSpare(names, entry)) await settleFolder(files, entry, names);
+}
+
 /** Leaves one current spare. For a deleted decision it leaves nothing else, media included. */
-export async function settleFolder(files: PrivateFiles, entry: Versioned<JournalRecord>): Promise<void> {
+export async function settleFolder(
+  files: PrivateFiles,
+  entry: Versioned<JournalRecord>,
+  listed?: string[],
+): Promise<void> {
   const { id } = entry.value;
   const current = spareName(entry);
-  const names = await files.names(id);
+  const names = listed ?? (await files.names(id));
   if (!names.includes(current)) await writeSpare(files, entry);
   for (const name of names) {
     if (name !== current && (isTombstone(entry.value) || isSpareName(name))) await files.remove(id, name);
@@ -43,6 +57,17 @@ export async function readSpare(files: PrivateFiles, id: string): Promise<Decode
     if (spare.state === 'newer' || (spare.state === 'ok' && spare.value.id === id)) return spare;
   }
   return names.length > 0 ? { state: 'damaged' } : null;
+}
+
+/** The spare that is ahead of a stored record. Nothing is ahead of a delete. */
+export async function laterSpare(
+  files: PrivateFiles,
+  entry: Versioned<JournalRecord>,
+): Promise<Versioned<JournalRecord> | null> {
+  const { id } = entry.value;
+  if (isTombstone(entry.value) || !hasLaterSpare(await files.names(id), entry)) return null;
+  const spare = await readSpare(files, id);
+  return spare?.state === 'ok' && spare.write > entry.write ? spare : null;
 }
 
 export async function setAside(files: PrivateFiles, id: string, damagedText: string): Promise<void> {

@@ -10,7 +10,7 @@ async function open(disk) {
   const records = new Map();
   const keep = (record) => records.set(record.id, record);
   const report = await store.load(keep);
-  await store.audit(keep);
+  await store.audit();
   return { store, records, ...report };
 }
 
@@ -124,6 +124,32 @@ describe('spare copies', () => {
     await save(store, lisbon);
     disk.values.set(recordKey('lisbon'), older);
     expect((await open(disk)).records.get('lisbon')).toEqual(lisbon);
+  });
+
+  test('win over a rolled-back store also where a save comes before the audit', async () => {
+    const { disk, store } = await journalWith({ ...lisbon, cycles: house.cycles });
+    const older = disk.values.get(recordKey('lisbon'));
+    await save(store, lisbon);
+    disk.values.set(recordKey('lisbon'), older);
+
+    const early = new RecordStore(disk);
+    await early.load(() => undefined);
+    await early.transact(async ({ read, write }) => write({ ...(await read('lisbon')), title: 'Porto' }));
+    await early.idle();
+    expect((await open(disk)).records.get('lisbon')).toEqual({ ...lisbon, title: 'Porto' });
+  });
+
+  test('are not written late over a delete from another tab', async () => {
+    const { disk, store } = await journalWith(lisbon);
+    const { store: otherTab } = await open(disk);
+    disk.before = async ({ target }) => {
+      if (target !== 'lisbon/') return;
+      disk.heal();
+      await otherTab.transact((transaction) => transaction.read('lisbon'));
+      await erase(otherTab, 'lisbon');
+    };
+    await save(store, { ...lisbon, title: 'Porto' });
+    expect(filesOf(disk, 'lisbon')).toEqual(['deleted-3.json']);
   });
 
   test("leave alone a folder's media when its record is gone", async () => {

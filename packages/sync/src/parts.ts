@@ -31,7 +31,11 @@ async function absorbRecords(
     try {
       const held = await transaction.read(record.id);
       const merged = held ? mergeRecords(held, record) : record;
-      if (held && stampOf(held) === stampOf(merged)) continue;
+      if (held && stampOf(held) === stampOf(merged)) {
+        // One that failed to load is left out of this device's file, which must then not replace the cloud's.
+        complete &&= local.holds(record.id);
+        continue;
+      }
       await (isTombstone(merged) ? transaction.erase(merged) : transaction.write(merged));
       written.push(merged);
     } catch {

@@ -1,19 +1,23 @@
 import {
+  accept,
   draftName,
   editBasisOf,
   isSpent,
+  isTombstone,
+  mediaOf,
   nameOfDraft,
   type Draft,
   type DraftKind,
+  type LetterContent,
   type Result,
 } from '@journal/core';
-import { openDraftShelf } from '@journal/storage';
+import { openDraftShelf, openLooseMedia, type LooseFile, type Verdict } from '@journal/storage';
 import { create } from 'zustand';
 
 import { disk, newId } from '@/lib/services';
 
 import { attemptWrite } from './attempt';
-import { decisionById, useJournalStore } from './journalStore';
+import { decisionById, transact, useJournalStore } from './journalStore';
 
 export type DraftOf<Kind extends DraftKind> = Extract<Draft, { kind: Kind }>;
 
@@ -24,6 +28,7 @@ interface DraftState {
 }
 
 const shelf = openDraftShelf(disk.keyValue);
+export const looseMedia = openLooseMedia(disk);
 
 export const useDraftStore = create<DraftState>(() => ({ drafts: {}, unsaved: false }));
 
@@ -62,6 +67,7 @@ export async function loadDrafts(): Promise<void> {
   const stored = await Promise.all((await shelf.load()).map(renew));
   useDraftStore.setState({ drafts: Object.fromEntries(stored.map((draft) => [nameOfDraft(draft), draft])) });
   await dropObsoleteDrafts();
+  await sweepLooseMedia();
 }
 
 function withBasis(draft: Draft): Draft {
@@ -101,4 +107,26 @@ export function dropDraft(kind: DraftKind, subjectId?: string): Promise<Result<u
 /** One that cannot be erased now is found again at the next start. */
 export async function dropObsoleteDrafts(): Promise<void> {
   await dropDrafts(isObsolete);
+}
+
+/** Asks what is stored, since memory does not know what a sealed letter holds. Nothing unread counts as empty. */
+async function judge({ decisionId, cycleId, file }: LooseFile): Promise<Verdict> {
+  const isIn = (content?: LetterContent): boolean =>
+    content !== undefined && mediaOf(content).some((media) => media.file === file);
+  const verdict = await transact(async (transaction): Promise<Result<Verdict>> => {
+    const record = await transaction.read(decisionId);
+    if (!record) return accept('unsure');
+    if (isTombstone(record)) return accept('unused');
+    if (record.cycles.some(({ letter }) => isIn(letter?.content))) return accept('used');
+    const stored = await shelf.read(draftName('letter', cycleId));
+    const onDisk = stored?.kind === 'letter' && isIn(stored.content);
+    if (onDisk !== isIn(getDraft('letter', cycleId)?.content)) return accept('unsure');
+    return accept(onDisk ? 'used' : 'unused');
+  });
+  return verdict.ok ? verdict.value : 'unsure';
+}
+
+/** Removes the photos and takes that left a draft, or never reached it. A failure waits for the next sweep. */
+export async function sweepLooseMedia(): Promise<void> {
+  await attemptWrite(() => looseMedia.sweep(judge));
 }

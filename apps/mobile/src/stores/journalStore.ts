@@ -49,18 +49,19 @@ export async function loadJournal(): Promise<void> {
     const decision = loaded.put(record);
     if (decision) decisions.push(decision);
     else deletedIds.add(record.id);
-  });
+  }, noteReplaced);
   index = loaded;
   const restoredCount = restoredIds.filter((id) => !deletedIds.has(id)).length;
   useJournalStore.setState({ decisions, deletedIds, faults, restoredCount });
 }
 
+function noteReplaced(record: JournalRecord): void {
+  remember([record]);
+  if (!isTombstone(record)) useJournalStore.setState((state) => ({ restoredCount: state.restoredCount + 1 }));
+}
+
 export function auditJournal(): Promise<void> {
-  return records.audit((record) => {
-    remember([record]);
-    if (!isTombstone(record))
-      useJournalStore.setState((state) => ({ restoredCount: state.restoredCount + 1 }));
-  });
+  return records.audit();
 }
 
 export function dismissRestoredNotice(): void {

@@ -4,7 +4,7 @@ import { missingMedia } from '@journal/storage';
 import { disk } from '@/lib/services';
 
 import { attemptWrite } from './attempt';
-import { dropObsoleteDrafts, getDraft } from './draftStore';
+import { dropObsoleteDrafts, getDraft, sweepLooseMedia } from './draftStore';
 import { changeCycle } from './journalStore';
 import { inLetterOrder } from './letterDraftActions';
 
@@ -21,7 +21,9 @@ async function seal(cycleId: string): Promise<Result<Decision>> {
   const sealed = await changeCycle(cycleId, (cycle, context) =>
     sealLetter(cycle, draft.letterId, draft.content, context),
   );
-  if (sealed.ok) await dropObsoleteDrafts();
+  if (!sealed.ok) return sealed;
+  await dropObsoleteDrafts();
+  await sweepLooseMedia();
   return sealed;
 }
 

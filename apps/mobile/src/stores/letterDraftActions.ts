@@ -1,7 +1,6 @@
 import {
   accept,
   BLANK_LETTER,
-  isTombstone,
   mediaOf,
   refuse,
   type LetterContent,
@@ -15,13 +14,14 @@ import { createQueue, storeMedia } from '@journal/storage';
 
 import { disk, newId } from '@/lib/services';
 
-import { attemptWrite } from './attempt';
-import { getDraft, saveDraft } from './draftStore';
-import { cycleById, transact } from './journalStore';
+import { attempt } from './attempt';
+import { getDraft, looseMedia, saveDraft, sweepLooseMedia } from './draftStore';
+import { cycleById } from './journalStore';
 
 type LetterMedia = Pick<LetterContent, 'photos' | 'voice'>;
 /** A picker's or recorder's file, before it is stored. */
 type Temporary<Media> = Omit<Media, keyof MediaFile> & { uri: string };
+type StoreFile = (extension: string, uri: string) => Promise<MediaFile>;
 
 /** Changes to a draft's media, and its seal, take turns. */
 export const inLetterOrder = createQueue();
@@ -41,42 +41,34 @@ async function amend(cycleId: string, changes: Partial<LetterContent>): Promise<
   return draft.ok ? saveDraft({ ...draft.value, content: { ...draft.value.content, ...changes } }) : draft;
 }
 
-/** Asks the stored record, since memory does not know what a sealed letter holds. A failure only wastes space. */
-async function removeLeftovers(decisionId: string, from: LetterContent, to: LetterContent): Promise<void> {
-  await transact(async (transaction) => {
-    const record = await transaction.read(decisionId);
-    const letters = record && !isTombstone(record) ? record.cycles.flatMap(({ letter }) => letter ?? []) : [];
-    const inUse = [to, ...letters.map(({ content }) => content)].flatMap(mediaOf).map(({ file }) => file);
-    for (const { file } of mediaOf(from))
-      if (!inUse.includes(file)) await disk.files.remove(decisionId, file);
-    return accept(undefined);
-  });
-}
-
 /**
- * A file goes only once a draft without it has been written; where that fails, the change is taken back.
- * A change that drops no file stays in memory like typed text, and the draft is marked unsaved.
+ * The change stays in memory even where the draft cannot be written, like typed text, and the draft is marked
+ * unsaved. A file goes only once neither memory nor the stored draft has it.
  */
 function changeMedia(
   cycleId: string,
-  change: (draft: LetterDraft) => Partial<LetterMedia> | Promise<Partial<LetterMedia>>,
+  change: (content: LetterContent, store: StoreFile) => Partial<LetterMedia> | Promise<Partial<LetterMedia>>,
 ): Promise<Result<void>> {
   return inLetterOrder(async () => {
     const draft = draftFor(cycleId);
     if (!draft.ok) return draft;
-    const { decisionId, content: before } = draft.value;
-    const changes = await attemptWrite(async () => change(draft.value));
-    if (!changes.ok) return changes;
+    const { decisionId, content } = draft.value;
+    const store: StoreFile = async (extension, uri) => {
+      const file = `${newId()}.${extension}`;
+      await looseMedia.note([{ decisionId, cycleId, file }]);
+      return storeMedia(disk.files, decisionId, file, uri);
+    };
 
-    const after = { ...before, ...changes.value };
-    const written = await amend(cycleId, changes.value);
-    if (!written.ok && written.refusal.code !== 'storage-failed') return written;
-    if (mediaOf(before).every((media) => mediaOf(after).includes(media))) return accept(undefined);
-    if (written.ok) await removeLeftovers(decisionId, before, after);
-    else if ((await amend(cycleId, { photos: before.photos, voice: before.voice })).ok) {
-      await removeLeftovers(decisionId, after, before);
-    }
-    return written;
+    const changed = await attempt(async (): Promise<Result<void>> => {
+      const changes = await change(content, store);
+      const kept = mediaOf({ ...content, ...changes });
+      const dropped = mediaOf(content).filter((media) => !kept.includes(media));
+      await looseMedia.note(dropped.map(({ file }) => ({ decisionId, cycleId, file })));
+      const written = await amend(cycleId, changes);
+      return !written.ok && written.refusal.code === 'storage-failed' ? accept(undefined) : written;
+    });
+    await sweepLooseMedia();
+    return changed;
   });
 }
 
@@ -88,21 +80,21 @@ export function addDraftPhoto(
   cycleId: string,
   { uri, width, height }: Temporary<Photo>,
 ): Promise<Result<void>> {
-  return changeMedia(cycleId, async ({ decisionId, content }) => {
-    const stored = await storeMedia(disk.files, decisionId, `${newId()}.jpg`, uri);
+  return changeMedia(cycleId, async (content, store) => {
+    const stored = await store('jpg', uri);
     return { photos: [...content.photos, { ...stored, width, height }] };
   });
 }
 
 export function removeDraftPhoto(cycleId: string, file: string): Promise<Result<void>> {
-  return changeMedia(cycleId, ({ content }) => ({
+  return changeMedia(cycleId, (content) => ({
     photos: content.photos.filter((photo) => photo.file !== file),
   }));
 }
 
 /** A `step` of -1 is one place earlier. */
 export function moveDraftPhoto(cycleId: string, file: string, step: number): Promise<Result<void>> {
-  return changeMedia(cycleId, ({ content }) => {
+  return changeMedia(cycleId, (content) => {
     const photos = [...content.photos];
     const from = photos.findIndex((photo) => photo.file === file);
     if (photos[from] && photos[from + step]) photos.splice(from + step, 0, ...photos.splice(from, 1));
@@ -114,8 +106,8 @@ export function setDraftVoice(
   cycleId: string,
   { uri, extension, seconds, waveform }: Temporary<VoiceNote> & { extension: string },
 ): Promise<Result<void>> {
-  return changeMedia(cycleId, async ({ decisionId }) => {
-    const stored = await storeMedia(disk.files, decisionId, `${newId()}.${extension}`, uri);
+  return changeMedia(cycleId, async (_, store) => {
+    const stored = await store(extension, uri);
     return { voice: { ...stored, seconds, waveform } };
   });
 }

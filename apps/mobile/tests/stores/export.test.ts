@@ -1,4 +1,4 @@
-import { addCycle, fieldsOf } from '@journal/core';
+import { addCycle, fieldsOf, searchDecisions } from '@journal/core';
 import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
 import { readImport } from '@journal/formats/import';
 import { recordKey } from '@journal/storage';
@@ -46,7 +46,7 @@ async function readBack(name, text) {
   return unwrap(await readImport({ name, size: bytes.length, bytes: async () => bytes }));
 }
 
-test('no export has a trace of a sealed letter, and each has the opened one and the review', async () => {
+test('no export or search has a trace of a sealed letter, and each has the opened one and the review', async () => {
   const sealed = { text: 'ZEBRA', photos: [await storedPhoto('a', 'ZEBRA.jpg', 'ZEBRA!')] };
   const missing = { file: 'gone.jpg', bytes: 9, width: 4, height: 3 };
   const opened = { text: 'Be brave.', photos: [await storedPhoto('d', 'sea.jpg', 'PIXELS'), missing] };
@@ -63,13 +63,17 @@ test('no export has a trace of a sealed letter, and each has the opened one and 
       }),
     ],
   });
+  // Its day has come, but nobody has opened it.
+  clock.set('2027-02-05');
   const exports = await allExports();
+  expect(['zebra', 'brave'].map((word) => searchDecisions(decisions(), word).length)).toEqual([0, 1]);
 
   for (const text of Object.values(exports)) {
     for (const words of ['3 sealed letters not included.', 'Be brave.', 'Visit first.', 'Home'])
       expect(text).toContain(words);
     expect(text).not.toMatch(new RegExp(`ZEBRA|${btoa('ZEBRA!')}`));
   }
+  expect(unwrap(exportIcs()).text).not.toContain('ZEBRA');
   expect(exports.pdf).toContain(btoa('PIXELS'));
   expect(exports.markdown).toContain('Photo 1 not included.');
   for (const part of ['![Photo 1](photos/d/sea.jpg)', 'PIXELS', 'Photo 2 not included.'])

@@ -1,6 +1,6 @@
 import { mediaOf } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
-import { missingMedia } from '@journal/storage';
+import { missingMedia, recordKey } from '@journal/storage';
 
 import { getDraft, saveDraft, useDraftStore } from '@/stores/draftStore';
 import { useJournalStore } from '@/stores/journalStore';
@@ -88,18 +88,59 @@ describe('a draft', () => {
     expect(mediaFiles()).toEqual([photos[1].file]);
   });
 
-  test.each([
+  const CHANGES = [
+    ['adding a photo', () => addPhoto()],
     ['removing a photo', () => removeDraftPhoto(cycleId, draft().photos[0].file)],
     ['replacing the take', () => record(20)],
-  ])('stays whole where %s cannot be written', async (_, change) => {
-    const before = await compose();
-    failDraftWrites();
-    expect(await change()).toEqual({ ok: false, refusal: { code: 'storage-failed' } });
-    expect(draft()).toEqual(before);
+  ];
 
-    await restart();
-    expect(draft()).toEqual(before);
+  test.each(CHANGES)('is whole, with no stray file, after a kill at any write of %s', async (_, change) => {
+    for (let allowed = 0; allowed < 8; allowed++) {
+      await quit();
+      resetPhone();
+      const before = await compose();
+      disk.failWritesAfter(allowed);
+      await change();
+      const after = draft();
+      await restart();
+
+      expect([before, after]).toContainEqual(draft());
+      expect(mediaFiles().sort()).toEqual(
+        mediaOf(draft())
+          .map(({ file }) => file)
+          .sort(),
+      );
+    }
+  });
+
+  test('keeps a second take that cannot be written, and the first until the second is sealed', async () => {
+    const before = await compose(0);
+    disk.before = ({ kind, target }) => {
+      if (kind === 'write' && !target.endsWith('.m4a')) throw new Error('No space left on device');
+    };
+    unwrap(await record(20));
+    expect([draft().voice.seconds, useDraftStore.getState().unsaved]).toEqual([20, true]);
     expect(await missing(before)).toEqual([]);
+
+    disk.heal();
+    unwrap(await sealDraft(cycleId));
+    const { voice } = await openOnTheDay();
+    expect([voice.seconds, mediaFiles()]).toEqual([20, [voice.file]]);
+  });
+
+  test.each([
+    ['absent', () => disk.values.delete(recordKey(decision.id))],
+    ['damaged', () => disk.values.set(recordKey(decision.id), '{')],
+  ])('never sweeps the take of a sealed letter whose record is %s', async (_, spoil) => {
+    await launch({ decisions: [decision] });
+    failDraftWrites();
+    await record();
+    disk.failWritesAfter(1);
+    unwrap(await sealDraft(cycleId));
+    await quit();
+    spoil();
+    await launch();
+    expect([decisions(), mediaFiles().length]).toEqual([[], 1]);
   });
 
   test('holds on to a first take that cannot be written, says so, and seals it later', async () => {

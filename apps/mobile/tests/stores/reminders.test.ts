@@ -108,3 +108,31 @@ test('a reminder that the system turns down fails no save, and is reported and t
   appPresence.become('active');
   expect([await pending(), useReminderStore.getState().failed]).toEqual([['review-2027-02-05T09:00'], false]);
 });
+
+test.each(['cancel', 'pendingIds'])(
+  'a system that fails at %s is still given the new reminder',
+  async (call) => {
+    await launch({});
+    const broken = jest.spyOn(reminders, call).mockRejectedValue(new Error('Busy'));
+    await logDecision();
+    await settle();
+    broken.mockRestore();
+    expect(await reminders.pendingIds()).toEqual(['review-2027-02-05T09:00']);
+  },
+);
+
+test('a system that does not say whether reminders are allowed is reported, and asked again', async () => {
+  await launch({});
+  const broken = jest.spyOn(reminders, 'permission').mockRejectedValue(new Error('Busy'));
+  await logDecision();
+  await settle();
+  broken.mockRestore();
+  expect(useReminderStore.getState().failed).toBe(true);
+
+  appPresence.become('active');
+  await settle();
+  expect([useReminderStore.getState().failed, await reminders.pendingIds()]).toEqual([
+    false,
+    ['review-2027-02-05T09:00'],
+  ]);
+});

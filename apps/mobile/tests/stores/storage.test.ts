@@ -101,6 +101,27 @@ test('a full disk refuses a save and keeps its draft; a retry makes one decision
   expect([titles(), getDraft('new')]).toEqual([['Move to Lisbon'], undefined]);
 });
 
+test('a paste too large to be read back is not stored, and the draft before it is kept', async () => {
+  await launch({});
+  const draft = { kind: 'new', decisionId: 'new', fields: input.fields, cycleDays: '30' };
+  await saveDraft(draft);
+  const pasted = await saveDraft({ ...draft, fields: { ...input.fields, context: '字'.repeat(700_000) } });
+  expect([pasted.ok, getDraft('new').fields.context.length]).toEqual([false, 700_000]);
+  await restart();
+  expect(getDraft('new').fields).toEqual(input.fields);
+});
+
+test('drafts that are damaged or cannot be read keep neither the journal nor other drafts from loading', async () => {
+  await launch({ decisions: pair });
+  for (const decisionId of ['a', 'b']) await saveDraft({ kind: 'edit', decisionId, fields: input.fields });
+  await quit();
+  disk.values.set('draft/new:', '{"format":1,');
+  disk.before = ({ target }) => (target === 'draft/edit:a' ? Promise.reject(new Error('I/O')) : undefined);
+  await launch();
+  expect([useAppStore.getState().phase, titles()]).toEqual(['ready', ['A', 'B']]);
+  expect(getDraft('edit', 'b').fields).toEqual(input.fields);
+});
+
 test('two taps on Save make one decision', async () => {
   await launch({});
   const results = await Promise.all([saveNewDecision(input), saveNewDecision(input)]);

@@ -1,7 +1,8 @@
 import { BLANK_LETTER, BLANK_REVIEW, editDecision, recordReview, sealLetter, withCycle } from '@journal/core';
 import { buildDecision, contextOn, generateJournal, unwrap } from '@journal/core/testing';
+import { recordKey } from '@journal/storage';
 import { CloudError } from '@journal/sync';
-import { TestDevice } from '@journal/sync/testing';
+import { partOf, TestDevice } from '@journal/sync/testing';
 
 import { deleteDecision, saveDecisionEdit } from '@/stores/decisionActions';
 import { useDraftStore } from '@/stores/draftStore';
@@ -144,6 +145,22 @@ test('an edit made during an upload arrives, and nothing is doubled', async () =
   expect(tablet.view().decisions).toEqual(decisions());
   expect(decisions()).toMatchObject([{ title: 'Porto', rivalEdits: [], cycles: [{ id: cycleId }] }]);
   expect(cloudOf().files.size).toBe(1);
+});
+
+test('a record that failed to load once is not dropped from the cloud', async () => {
+  const neighbour = Array.from({ length: 5000 }, (_, n) => `n${n}`).find(
+    (id) => partOf(id) === partOf('lisbon'),
+  );
+  await launchSyncing([plain, buildDecision({ id: neighbour, title: 'Next door' })]);
+  await quit();
+  let failures = 2;
+  disk.before = ({ target }) => {
+    if (target === recordKey('lisbon') && failures-- > 0) throw new Error('I/O');
+  };
+  await launch();
+  await syncNow();
+  expect(decisions()).toHaveLength(1);
+  expect(cloudOf().dump()).toContain('Move to Lisbon');
 });
 
 test('twenty and twenty decisions make forty on Basic, and own tags come too', async () => {

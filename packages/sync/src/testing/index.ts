@@ -1,2 +1,3 @@
 export * from './memoryCloud';
 export * from './testDevice';
+export { partOf } from '../cloudFormat';

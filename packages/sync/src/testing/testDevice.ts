@@ -44,7 +44,7 @@ export class TestDevice implements LocalJournal {
   }
 
   audit(): Promise<void> {
-    return this.store.audit((record) => this.remember([record]));
+    return this.store.audit();
   }
 
   save(record: JournalRecord): Promise<void> {

@@ -23,6 +23,16 @@ async function place(reminder: PlannedReminder): Promise<boolean> {
   return answer?.status === 'scheduled';
 }
 
+async function cancelUnplanned(plan: PlannedReminder[]): Promise<boolean> {
+  const planned = new Set(plan.map((reminder) => reminder.id));
+  try {
+    await reminders.cancel((await reminders.pendingIds()).filter((id) => !planned.has(id)));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export async function reminderSurface({
   agenda,
   complete,
@@ -32,22 +42,24 @@ export async function reminderSurface({
   limits,
   language,
 }: Outlook): Promise<void> {
-  const permission = await reminders.permission();
+  const permission = await reminders.permission().catch(() => null);
+  if (!permission) {
+    toldSignature = '';
+    return useReminderStore.setState({ failed: true });
+  }
   const plan = planReminders(agenda, now, settings, limits);
   const signature = JSON.stringify([plan, permission, language, now.zone, complete]);
   if (signature === toldSignature && !fromScratch) return;
   toldSignature = '';
 
-  if (complete) {
-    const planned = new Set(plan.map((reminder) => reminder.id));
-    await reminders.cancel((await reminders.pendingIds()).filter((id) => !planned.has(id)));
-  }
+  // A stale reminder that cannot be cancelled must not keep the new ones from being placed.
+  const tidy = !complete || (await cancelUnplanned(plan));
   // Android lists saved requests and not live alarms, so even the pending ones are placed again.
   const scheduled: PlannedReminder[] = [];
   for (const reminder of permission === 'granted' ? plan : []) {
     if (await place(reminder)) scheduled.push(reminder);
   }
   const failed = permission === 'granted' && scheduled.length < plan.length;
-  if (!failed) toldSignature = signature;
+  if (tidy && !failed) toldSignature = signature;
   useReminderStore.setState({ permission, scheduled, failed });
 }
