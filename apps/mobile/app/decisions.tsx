@@ -7,8 +7,8 @@ import {
   type StatusFilter,
 } from '@journal/core';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
 
 import { CycleSummary } from '@/components/cycle';
 import { PillStrip, SearchBox } from '@/components/decision';
@@ -17,6 +17,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
+import { moveFocusTo } from '@/lib/assistive';
 import JournalNotices from '@/screens/JournalNotices';
 import { goBack } from '@/screens/navigation';
 import { useJournalStore } from '@/stores/journalStore';
@@ -30,6 +31,7 @@ export default function AllDecisionsRoute(): ReactNode {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<StatusFilter>('all');
   const [tagId, setTagId] = useState<string | null>(null);
+  const searchBox = useRef<HostInstance>(null);
   const searched = useDeferredValue(query);
 
   const sorted = useMemo(() => newestDecisionsFirst(decisions), [decisions]);
@@ -40,8 +42,13 @@ export default function AllDecisionsRoute(): ReactNode {
   }, [sorted, tagId, searched, today]);
   const tagOptions = tags.filter(({ id }) => usedTagIds.has(id) || id === tagId);
 
-  function handleShowAll(): void {
+  function handleClear(): void {
     setQuery('');
+    moveFocusTo(searchBox.current);
+  }
+
+  function handleShowAll(): void {
+    handleClear();
     setStatus('all');
     setTagId(null);
   }
@@ -96,7 +103,13 @@ export default function AllDecisionsRoute(): ReactNode {
   return (
     <Screen title={t('today.all.title')} scrolls={false} onBack={goBack}>
       <View className="px-4 pb-1">
-        <SearchBox query={query} onChange={setQuery} onFocus={() => prepareSearch(decisions)} />
+        <SearchBox
+          ref={searchBox}
+          onClear={handleClear}
+          query={query}
+          onChange={setQuery}
+          onFocus={() => prepareSearch(decisions)}
+        />
       </View>
       {/* A new search starts from the top. */}
       <List

@@ -1,7 +1,7 @@
 import type { PurchaseKind } from '@journal/core';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import {
   OfferButtons,
@@ -12,7 +12,6 @@ import {
 } from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useLargeText } from '@/hooks/useLargeText';
 import { useOffers } from '@/hooks/useOffers';
 import { useWords } from '@/i18n/useWords';
 import { BILLING_LINKS, openLink } from '@/lib/billingLinks';
@@ -22,13 +21,17 @@ import { useEntitlementStore } from '@/stores/entitlementStore';
 import { buyPro, restorePurchases, sellsForTest } from '@/stores/purchaseActions';
 import { showToast } from '@/stores/toastStore';
 
+/** Choices that need more of the window than this would cover the page, so they scroll with it. */
+const FOOTER_SHARE = 0.4;
+
 export default function PaywallRoute(): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const { pro, source } = useEntitlementStore((state) => state.entitlement);
   const [offers, retryOffers] = useOffers();
-  const largeText = useLargeText();
+  const { height } = useWindowDimensions();
+  const [choicesHeight, setChoicesHeight] = useState(0);
   const [busy, run] = useBusy();
   const [request, setRequest] = useState<PurchaseKind | 'restore'>('restore');
 
@@ -48,7 +51,7 @@ export default function PaywallRoute(): ReactNode {
   }
 
   const choices = source !== 'lifetime' && (
-    <>
+    <View className="gap-2" onLayout={({ nativeEvent }) => setChoicesHeight(nativeEvent.layout.height)}>
       {sellsForTest() && (
         <Text variant="caption" className="text-center">
           {t('paywall.testPurchase')}
@@ -82,14 +85,14 @@ export default function PaywallRoute(): ReactNode {
         busy={busy && request === 'restore'}
         onPress={() => handleRequest('restore')}
       />
-    </>
+    </View>
   );
 
-  // In large text the choices would cover the page, so they scroll with it.
+  const tall = choicesHeight > height * FOOTER_SHARE;
   return (
-    <Screen closes title={t('paywall.title')} onBack={goBack} footer={!largeText && choices}>
+    <Screen closes title={t('paywall.title')} onBack={goBack} footer={!tall && choices}>
       <PaywallHero pro={pro} reason={reason} />
-      {largeText && choices && <View className="gap-2">{choices}</View>}
+      {tall && choices}
       <PlanComparison />
       <ProFeatureList />
       <PurchaseTerms source={source} links={BILLING_LINKS} onOpen={handleOpen} />

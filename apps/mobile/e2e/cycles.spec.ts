@@ -104,6 +104,36 @@ test('a draft survives a reload, and a fault in the title is scrolled to', async
   await expect(journal.textbox('Rationale')).toHaveValue('');
 });
 
+test('a title of 120 characters is seen whole, and one more is refused and never cut', async ({
+  journal,
+}) => {
+  const longest = `${'搬去里斯本'.repeat(23)}${'👨‍👩‍👧‍👦'.repeat(5)}`;
+  const title = journal.textbox('Title');
+  await journal.open('/decision/new', {});
+  await title.fill(`${longest}吗`);
+  await expect(journal.text(/up to 120 characters/)).toBeVisible();
+  await expect(title).toHaveValue(`${longest}吗`);
+
+  await title.press('Backspace');
+  await title.press('Enter');
+  await expect(title).toHaveValue(longest);
+  expect(await title.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+  expect(await title.evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
+  await journal.button('Next').click();
+  await journal.button('Save').click();
+  await expect(journal.text(longest)).toBeVisible();
+});
+
+test('a cycle added under a long review comes into view', async ({ journal }) => {
+  const review = { actualOutcome: 'We stayed.\n'.repeat(30) };
+  const decision = buildDecision({ on: '2026-12-01', review });
+  await journal.open(`/decision/${decision.id}`, { decisions: [decision], pro: true });
+  await journal.button('Add cycle').click();
+  await journal.radio(/^90 days/).click();
+  await journal.button('Save').click();
+  await expect(journal.text('90-day cycle')).toBeInViewport();
+});
+
 test('Today turns over at midnight, untouched', async ({ journal, page }) => {
   await journal.open('/metadata.json', { decisions: [buildDecision({ letter: { text: 'Hello' } })] });
   await journal.setClock('2027-02-04T23:59:48Z');

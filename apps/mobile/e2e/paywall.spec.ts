@@ -79,3 +79,14 @@ test('at the cap, the form outlasts a closed Paywall, and a purchase saves it on
   await page.goto('/decisions');
   await expect(journal.radio(/^All\s*26$/)).toBeVisible();
 });
+
+test('in large text on a small screen, the choices do not cover what Pro offers', async ({
+  page,
+  journal,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await journal.open('/paywall', {});
+  await expect(journal.button('Subscribe')).toBeInViewport();
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  await expect(journal.text('Room for every decision')).toBeInViewport({ ratio: 1 });
+});

@@ -59,6 +59,8 @@ export default function NewDecisionRoute(): ReactNode {
 
   return (
     <Screen
+      // A discarded draft starts the page afresh, focus included.
+      key={String(restored)}
       title={t('decision.form.newTitle')}
       keepsFocus={!restored}
       onBack={goBack}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Banner, MenuGroup, MenuRow, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
@@ -25,7 +26,13 @@ export default function CalendarSettingsRoute(): ReactNode {
 
   return (
     <Screen title={t('systemCalendar.title')} onBack={() => goBack('/settings')}>
-      {!available && <Banner tone="info" icon="globe-outline" message={t('systemCalendar.browser')} />}
+      {!available && (
+        <Banner
+          tone="info"
+          icon="globe-outline"
+          message={t(Platform.OS === 'web' ? 'systemCalendar.browser' : 'systemCalendar.absentHere')}
+        />
+      )}
       {problem && (
         <Banner
           icon="alert-circle-outline"

@@ -21,14 +21,14 @@ const DevelopmentSection: ComponentType | null = __DEV__ ? require('@/dev/Develo
 
 const PAGES = {
   reminders: { icon: 'notifications-outline', tone: 'notice', name: 'reminders.title' },
-  skins: { icon: 'color-palette-outline', tone: 'accent', name: 'settings.skins' },
+  skins: { icon: 'color-palette-outline', tone: 'accent', name: 'ritual.picker.title' },
   templates: { icon: 'documents-outline', tone: 'action', name: 'settings.templates' },
   tags: { icon: 'pricetags-outline', tone: 'info', name: 'settings.tags' },
   emotions: { icon: 'heart-outline', tone: 'accent', name: 'settings.emotions' },
-  calendar: { icon: 'calendar-outline', tone: 'accent', name: 'settings.calendar' },
-  data: { icon: 'swap-vertical-outline', tone: 'action', name: 'settings.data' },
+  calendar: { icon: 'calendar-outline', tone: 'accent', name: 'systemCalendar.title' },
+  data: { icon: 'swap-vertical-outline', tone: 'action', name: 'data.title' },
   sync: { icon: 'cloud-outline', tone: 'info', name: 'settings.sync' },
-  lock: { icon: 'lock-closed-outline', tone: 'notice', name: 'settings.lock' },
+  lock: { icon: 'lock-closed-outline', tone: 'notice', name: 'lock.title' },
 } as const;
 
 export default function SettingsRoute(): ReactNode {

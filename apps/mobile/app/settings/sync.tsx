@@ -1,10 +1,11 @@
 import { momentIn } from '@journal/core';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Banner, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import { clock, cloud } from '@/lib/services';
+import { clock } from '@/lib/services';
 import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
@@ -21,7 +22,7 @@ export default function SyncSettingsRoute(): ReactNode {
 
   return (
     <Screen title={t('settings.sync')} onBack={() => goBack('/settings')}>
-      <MenuGroup footnote={cloud.service ? t('sync.offNote') : t('sync.absentNote')}>
+      <MenuGroup footnote={t(Platform.OS === 'web' ? 'sync.absentNote' : 'sync.offNote')}>
         <CloudSyncSwitch />
         {on && (
           <MenuRow

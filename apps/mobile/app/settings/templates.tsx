@@ -46,7 +46,7 @@ export default function TemplateSettingsRoute(): ReactNode {
         />
         {templates.filter(({ builtIn }) => !builtIn).map(rowOf)}
       </MenuGroup>
-      <MenuGroup title={t('library.builtIn')} footnote={t('templates.builtInNote')}>
+      <MenuGroup title={t('library.builtIn')} footnote={locked ? undefined : t('templates.builtInNote')}>
         {templates.filter(({ builtIn }) => builtIn).map(rowOf)}
       </MenuGroup>
     </Screen>

@@ -1,8 +1,10 @@
 import { hasRoomForLabel, type Label, type LabelKind, type NamedItem } from '@journal/core';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { BuiltInLabels, ConfirmSheet, OwnLabelRow } from '@/components/library';
 import { MenuGroup, MenuRow, Screen, Sheet, TextField } from '@/components/ui';
+import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
@@ -24,6 +26,8 @@ export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): React
   const [typed, setTyped] = useState<Record<string, string>>({});
   const [deleting, setDeleting] = useState<Label | null>(null);
   const own = labels.filter(({ builtIn }) => !builtIn);
+  // A deleted label counts until its sheet has closed, because a sheet keeps the focus to itself.
+  const list = useFocusOnRemoval(own.filter(({ id }) => id !== deleting?.id).length + (deleting ? 1 : 0));
   const full = !hasRoomForLabel(own.length, limits);
   const item: NamedItem | null =
     naming === null
@@ -49,28 +53,30 @@ export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): React
 
   return (
     <Screen title={t(`settings.${kind}s`)} onBack={() => goBack('/settings')}>
-      <MenuGroup
-        title={t('library.yours')}
-        footnote={
-          Number.isFinite(limits.ownLabels) ? t('library.room', { limit: limits.ownLabels }) : undefined
-        }
-      >
-        <MenuRow
-          icon="add"
-          tone="action"
-          label={t(`library.${kind}.add`)}
-          pro={full}
-          onPress={() => (full ? report({ code: 'needs-pro' }) : setNaming(addedId))}
-        />
-        {own.map((label) => (
-          <OwnLabelRow
-            key={label.id}
-            name={label.label}
-            onRename={() => setNaming(label.id)}
-            onDelete={() => setDeleting(label)}
+      <View ref={list}>
+        <MenuGroup
+          title={t('library.yours')}
+          footnote={
+            Number.isFinite(limits.ownLabels) ? t('library.room', { limit: limits.ownLabels }) : undefined
+          }
+        >
+          <MenuRow
+            icon="add"
+            tone="action"
+            label={t(`library.${kind}.add`)}
+            pro={full}
+            onPress={() => (full ? report({ code: 'needs-pro' }) : setNaming(addedId))}
           />
-        ))}
-      </MenuGroup>
+          {own.map((label) => (
+            <OwnLabelRow
+              key={label.id}
+              name={label.label}
+              onRename={() => setNaming(label.id)}
+              onDelete={() => setDeleting(label)}
+            />
+          ))}
+        </MenuGroup>
+      </View>
       <BuiltInLabels labels={labels.filter(({ builtIn }) => builtIn)} />
 
       {item && (

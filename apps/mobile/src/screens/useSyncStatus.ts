@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
 import { cloud } from '@/lib/services';
@@ -13,7 +15,13 @@ export function useSyncStatus(): SyncWords {
   const { t } = useWords();
   const { cloudSync } = useSettings();
   const status = useSyncStore(selectSyncStatus);
-  if (!cloud.service) return { status: 'absent', on: false, line: t('sync.absent') };
+  if (!cloud.service) {
+    return {
+      status: 'absent',
+      on: false,
+      line: t(Platform.OS === 'web' ? 'sync.absent' : 'sync.absentHere'),
+    };
+  }
 
   const service = t(`sync.${cloud.service}.name`);
   if (!cloudSync) return { status: 'off', on: false, line: t('sync.off', { service }) };

@@ -32,5 +32,6 @@ test('without a cloud the switch cannot be turned on', async () => {
   await openApp('/settings/sync', { settings: { cloudSync: true } });
   expect(syncSwitch()).toBeDisabled();
   expect(syncSwitch()).not.toBeChecked();
-  expect(screen.getByText('Not available in a browser')).toBeOnTheScreen();
+  expect(screen.getByText('Not available here')).toBeOnTheScreen();
+  expect(screen.queryByText(/browser/)).toBeNull();
 });

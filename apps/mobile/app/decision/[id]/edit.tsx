@@ -86,7 +86,13 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
   );
 
   return (
-    <Screen title={t('decision.form.editTitle')} onBack={leave} footer={footer}>
+    <Screen
+      // A discarded draft starts the page afresh, focus included.
+      key={String(restored)}
+      title={t('decision.form.editTitle')}
+      onBack={leave}
+      footer={footer}
+    >
       <DraftNotices restored={restored} unsaved={unsaved} onDiscard={discard} />
       <DecisionForm
         ref={form}

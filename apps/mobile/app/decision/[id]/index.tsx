@@ -26,6 +26,7 @@ export default function DecisionRoute(): ReactNode {
   const emotions = useLabels('emotion');
   const limits = useLimits();
   const [adding, setAdding] = useState(false);
+  const [addedId, setAddedId] = useState<string>();
   // Held, so that the page stays whole while it slides away after the delete.
   const [deleting, setDeleting] = useState<Decision | null>(null);
   const decision = useDecision(id) ?? deleting;
@@ -46,7 +47,13 @@ export default function DecisionRoute(): ReactNode {
   );
 
   return (
-    <Screen title={t('decision.detail.title')} onBack={goBack} trailing={tools}>
+    <Screen
+      // A new cycle goes above the reviewed ones, so the page starts again at its top.
+      key={addedId}
+      title={t('decision.detail.title')}
+      onBack={goBack}
+      trailing={tools}
+    >
       <DecisionHeading fields={decision} tags={tags} />
       <HibernationNotice decision={decision} />
       <View className="gap-3">
@@ -79,7 +86,10 @@ export default function DecisionRoute(): ReactNode {
         decisionId={id}
         visible={adding}
         onClose={() => setAdding(false)}
-        onAdded={() => setAdding(false)}
+        onAdded={(cycleId) => {
+          setAdding(false);
+          setAddedId(cycleId);
+        }}
       />
       {deleting && (
         <DeleteDecisionSheet decision={decision} onDeleted={goBack} onClose={() => setDeleting(null)} />

@@ -45,7 +45,8 @@ function DayButton({ day, marks, selected, isToday, onSelect }: DayButtonProps):
         <Text
           maxFontSizeMultiplier={1.6}
           className={cn(
-            'tabular-nums',
+            // A browser ignores the multiplier above.
+            'tabular-nums web:text-[length:min(1rem,24px)]',
             (marks || isToday) && 'font-bold',
             selected ? 'text-on-action' : isToday ? 'text-action' : !marks && 'text-muted',
           )}

@@ -91,10 +91,13 @@ export default function DecisionForm({
           placeholder={t('decision.form.titleHint')}
           note={titleLength >= COUNTER_FROM ? `${titleLength}/${LIMITS.titleCharacters}` : undefined}
           autoFocus={fresh}
+          multiline
+          // A browser does not know `submitBehavior`.
+          blurOnSubmit
           returnKeyType="done"
           value={fields.title}
           error={titleRefusal?.field === 'title' ? words.refusal(titleRefusal) : null}
-          onChangeText={(title) => onChange({ title })}
+          onChangeText={(title) => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
           className="min-h-14 text-lg font-semibold"
         />
         {fresh && <Text variant="caption">{t('decision.form.onlyTitle')}</Text>}

@@ -3,6 +3,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Button, IconButton, Text, TextField } from '@/components/ui';
+import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useWords } from '@/i18n/useWords';
 
 type Options = Pick<DecisionFields, 'options' | 'chosenOption'>;
@@ -23,6 +24,7 @@ export default function OptionRows({
   const { t } = words;
   const [addedRow, setAddedRow] = useState<number>();
   const rows = options.length > 0 ? options : [''];
+  const addButton = useFocusOnRemoval(rows.length);
   const refusals = rows.map((text) => checkLength('options', text.trim()));
 
   function handleAdd(): void {
@@ -90,6 +92,7 @@ export default function OptionRows({
       })}
       {rows.length < LIMITS.options && (
         <Button
+          ref={addButton}
           variant="quiet"
           size="small"
           icon="add"

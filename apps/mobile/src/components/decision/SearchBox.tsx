@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { View, type HostInstance } from 'react-native';
 
 import { Icon, IconButton, TextField } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
@@ -8,13 +8,16 @@ interface SearchBoxProps {
   query: string;
   onChange: (query: string) => void;
   onFocus: () => void;
+  onClear: () => void;
+  ref: Ref<HostInstance>;
 }
 
-export default function SearchBox({ query, onChange, onFocus }: SearchBoxProps): ReactNode {
+export default function SearchBox({ query, onChange, onFocus, onClear, ref }: SearchBoxProps): ReactNode {
   const { t } = useWords();
   return (
     <View className="justify-center">
       <TextField
+        ref={ref}
         hideLabel
         label={t('today.all.search')}
         placeholder={t('today.all.searchHint')}
@@ -34,7 +37,7 @@ export default function SearchBox({ query, onChange, onFocus }: SearchBoxProps):
           size={20}
           color="hint"
           label={t('today.all.clearSearch')}
-          onPress={() => onChange('')}
+          onPress={onClear}
           className="absolute right-0.5"
         />
       )}

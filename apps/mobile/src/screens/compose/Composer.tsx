@@ -101,9 +101,12 @@ export default function Composer({ decision, cycle, onSeal }: ComposerProps): Re
         />
       ) : (
         <View className="grow gap-3">
-          <Text variant="meta" className="-mt-2">
-            {decision.title} · {t('common.opensOn', { date: day(cycle.dueDate) })}
-          </Text>
+          <View className="-mt-2">
+            <Text variant="label" numberOfLines={1}>
+              {decision.title}
+            </Text>
+            <Text variant="meta">{t('common.opensOn', { date: day(cycle.dueDate) })}</Text>
+          </View>
           <PaperSheet paper={paper} className="mb-3 grow">
             <Dateline day={today} paper={paper} />
             <DraftText cycleId={cycle.id} paper={paper} onEdit={() => setProblem(null)} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton, Sheet, Text } from '@/components/ui';
 import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
+import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLetterDraft } from '@/hooks/useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
@@ -30,6 +31,7 @@ export default function DraftVoice({
   const { voiceSeconds } = useLimits();
   const note = useLetterDraft(cycle.id, 'voice');
   const [removing, setRemoving] = useState(false);
+  const recorder = useFocusOnRemoval(note ? 1 : 0);
 
   async function handleTake(take: VoiceTake): Promise<void> {
     const stored = await setDraftVoice(cycle.id, take);
@@ -58,14 +60,16 @@ export default function DraftVoice({
           />
         </View>
       )}
-      <VoiceRecorder
-        paper={paper}
-        limitSeconds={voiceSeconds}
-        hasNote={note !== null}
-        onTake={handleTake}
-        onProblem={onProblem}
-        onRecordingChange={onRecordingChange}
-      />
+      <View ref={recorder}>
+        <VoiceRecorder
+          paper={paper}
+          limitSeconds={voiceSeconds}
+          hasNote={note !== null}
+          onTake={handleTake}
+          onProblem={onProblem}
+          onRecordingChange={onRecordingChange}
+        />
+      </View>
       <Sheet
         visible={removing}
         title={t('compose.voice.removeTitle')}

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/components/data';
-import { Banner, Icon, MenuGroup, MenuRow, type IconName } from '@/components/ui';
+import { Banner, MenuGroup, MenuRow, type IconName } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { omissionsOf } from '@/stores/exportSource';
@@ -25,11 +25,7 @@ export default function ExportSection(): ReactNode {
         icon={icon}
         tone={tier === 'rich' ? 'notice' : 'info'}
         label={t(`data.export.${kind}`)}
-        trailing={
-          tier === 'rich' && !richExports ? (
-            <Icon name="lock-closed-outline" size={18} color="hint" />
-          ) : undefined
-        }
+        pro={tier === 'rich' && !richExports}
         onPress={() => start(kind)}
       />
       {running?.kind === kind && (
