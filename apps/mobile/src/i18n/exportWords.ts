@@ -16,7 +16,7 @@ function captions(): Record<Caption, string> {
     rivalEdit: t('decision.detail.rivalTitle'),
     expectedThen: t('decision.cycle.expectedThen'),
     feltAfter: t('decision.cycle.feltAfter'),
-    remembered: t('decision.cycle.remembered'),
+    remembered: t('review.remembered.name'),
     sound: t('decision.cycle.sound').replace(/[?？]$/, ''),
   };
 }
@@ -60,7 +60,7 @@ export function exportWords(library: Library, today: Day): ExportWords {
     captions: captions(),
     fact: (caption, value) => caption + colon + value,
     rating: once((value: number) => t('common.outOfFive', { value })),
-    soundness: (answer) => t(`decision.cycle.soundness.${answer}`),
+    soundness: (answer) => t(`review.soundness.${answer}`),
     labels: (kind, ids) =>
       ids
         .map((id) => names[kind].get(id))

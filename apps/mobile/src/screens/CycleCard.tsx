@@ -98,7 +98,7 @@ export default function CycleCard({ entry, leads }: CycleCardProps): ReactNode {
           },
           Boolean(cycle.letter ?? cycle.review) && {
             icon: 'share-outline',
-            label: t('decision.cycle.share'),
+            label: t('share.title'),
             onPress: go('share'),
           },
         ]}

@@ -2,8 +2,9 @@ import { checkLength, daysBetween, isBlank, type CycleEntry, type Refusal } from
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type HostInstance } from 'react-native';
 
-import { DecisionHeading, EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/review';
-import { Banner, Button, ErrorText, Screen, TextField, type Action } from '@/components/ui';
+import { DecisionHeading } from '@/components/decision';
+import { EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/review';
+import { Banner, Button, ErrorText, Screen, Text, TextField, type Action } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLabels } from '@/hooks/useLabels';
 import { useReviewDraft } from '@/hooks/useReviewDraft';
@@ -100,11 +101,16 @@ export default function ReviewFormScreen({
   return (
     <Screen title={title} onBack={onBack} footer={footer} trailing={letter.shortcut}>
       {progress}
-      <DecisionHeading
-        title={decision.title}
-        meta={t('review.begun', { date: words.day(cycle.startDate), days: t('common.days', { count: age }) })}
-        detail={option && t('review.chose', { option })}
-      />
+      <DecisionHeading title={decision.title}>
+        <Text variant="meta">
+          {t('review.begun', { date: words.day(cycle.startDate), days: t('common.days', { count: age }) })}
+        </Text>
+        {option !== undefined && (
+          <Text variant="meta" numberOfLines={3}>
+            {t('review.chose', { option })}
+          </Text>
+        )}
+      </DecisionHeading>
       {letter.card}
       <TextField
         ref={outcomeInput}

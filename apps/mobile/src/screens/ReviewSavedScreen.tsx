@@ -3,9 +3,10 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DecisionHeading } from '@/components/decision';
 import { ThenAndNow } from '@/components/mirror';
-import { DecisionHeading, SavedMark } from '@/components/review';
-import { Appear, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
+import { SavedMark } from '@/components/review';
+import { Appear, Button, MenuGroup, MenuRow, Screen, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
@@ -42,7 +43,7 @@ export default function ReviewSavedScreen({
       <Button
         variant="secondary"
         icon="share-outline"
-        label={t('review.saved.share')}
+        label={t('share.title')}
         onPress={() => router.push(`/cycle/${cycle.id}/share`)}
         className="max-w-full grow"
       />
@@ -55,10 +56,9 @@ export default function ReviewSavedScreen({
       {justSaved ? (
         <SavedMark headline={t('review.saved.headline')} detail={decision.title} />
       ) : (
-        <DecisionHeading
-          title={decision.title}
-          meta={t('review.saved.reviewedOn', { date: day(review.reviewedOn) })}
-        />
+        <DecisionHeading title={decision.title}>
+          <Text variant="meta">{t('review.saved.reviewedOn', { date: day(review.reviewedOn) })}</Text>
+        </DecisionHeading>
       )}
       <Appear rise={justSaved ? 24 : 0} delay={justSaved ? 120 : 0}>
         <ThenAndNow entry={entry} paper={paper} emotions={emotions} />
@@ -73,7 +73,7 @@ export default function ReviewSavedScreen({
             onPress={() => setAddingCycle(true)}
           />
         )}
-        <MenuRow icon="create-outline" label={t('review.saved.correct')} onPress={onCorrect} />
+        <MenuRow icon="create-outline" label={t('decision.cycle.correct')} onPress={onCorrect} />
         <MenuRow icon="document-text-outline" label={t('review.saved.decision')} onPress={showDecision} />
       </MenuGroup>
       <AddCycleSheet

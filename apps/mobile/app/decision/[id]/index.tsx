@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AddCycleButton } from '@/components/cycle';
-import { DecisionHeading, FieldsView, hasDetails, RivalEdits } from '@/components/decision';
+import { DecisionBadges, DecisionHeading, FieldsView, hasDetails, RivalEdits } from '@/components/decision';
 import { Button, Card, IconButton, Screen, Section, Text } from '@/components/ui';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
@@ -54,7 +54,9 @@ export default function DecisionRoute(): ReactNode {
       onBack={goBack}
       trailing={tools}
     >
-      <DecisionHeading fields={decision} tags={tags} />
+      <DecisionHeading title={decision.title}>
+        <DecisionBadges fields={decision} tags={tags} />
+      </DecisionHeading>
       <HibernationNotice decision={decision} />
       <View className="gap-3">
         {[...decision.cycles].sort(byAttention).map((cycle, place) => (

@@ -1,35 +1,28 @@
-import type { DecisionFields, Label } from '@journal/core';
+import { countCharacters } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { Text } from '@/components/ui';
+
+/** A longer title is set smaller, or it would fill a small phone. */
+const LONG_TITLE = 40;
 
 interface DecisionHeadingProps {
-  fields: DecisionFields;
-  tags: Label[];
+  title: string;
   /** For a version of the decision that is not the current one. */
   minor?: boolean;
+  /** What goes under the title. */
+  children: ReactNode;
 }
 
-export default function DecisionHeading({ fields, tags, minor = false }: DecisionHeadingProps): ReactNode {
-  const { t } = useWords();
-  const own = tags.filter(({ id }) => fields.tagIds.includes(id));
-  const important = fields.importance === 'high';
-
+export default function DecisionHeading({ title, minor = false, children }: DecisionHeadingProps): ReactNode {
+  const size = countCharacters(title) > LONG_TITLE ? 'subheading' : 'title';
   return (
-    <View className="gap-2">
-      <Text selectable variant={minor ? 'strong' : 'title'} level={minor ? 3 : 2}>
-        {fields.title}
+    <View className="gap-1">
+      <Text selectable variant={minor ? 'strong' : size} level={minor ? 3 : 2}>
+        {title}
       </Text>
-      {(important || own.length > 0) && (
-        <View className="flex-row flex-wrap gap-2">
-          {important && <Badge tone="accent" icon="flag" label={t('decision.form.important')} />}
-          {own.map(({ id, label }) => (
-            <Badge key={id} icon="pricetag-outline" label={label} />
-          ))}
-        </View>
-      )}
+      {children}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import type { DecisionFields, Label } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RatingDots } from '@/components/rating';
 import { Badge, Icon, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 
 import Passage from './Passage';
-import RatingLine from './RatingLine';
 
 interface FieldsViewProps {
   fields: DecisionFields;
@@ -57,7 +57,7 @@ export default function FieldsView({ fields, emotions }: FieldsViewProps): React
       )}
       <Passage label={t('common.fields.rationale')} text={fields.rationale} />
       <Passage label={t('common.fields.expectedOutcome')} text={fields.expectedOutcome} />
-      <RatingLine label={t('common.fields.confidence')} value={fields.confidence} />
+      <RatingDots inline label={t('common.fields.confidence')} value={fields.confidence} />
       {felt.length > 0 && (
         <View className="gap-2">
           <Text variant="label" className="text-muted">

@@ -2,10 +2,9 @@ import type { Expectation } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RatingDots } from '@/components/rating';
 import { Badge, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-
-import RatingLine from './RatingLine';
 
 interface PastExpectationProps {
   expectation: Expectation;
@@ -27,7 +26,7 @@ export default function PastExpectation({ expectation }: PastExpectationProps): 
       ) : (
         <Text variant="meta">{t('decision.cycle.nothingExpected')}</Text>
       )}
-      <RatingLine label={t('common.fields.confidence')} value={expectation.confidence} />
+      <RatingDots inline label={t('common.fields.confidence')} value={expectation.confidence} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Card, Section, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 
+import DecisionBadges from './DecisionBadges';
 import DecisionHeading from './DecisionHeading';
 import FieldsView from './FieldsView';
 
@@ -21,7 +22,9 @@ export default function RivalEdits({ edits, tags, emotions }: RivalEditsProps): 
       <Text variant="meta">{t('decision.detail.rivalNote')}</Text>
       {edits.map(({ fields }, place) => (
         <Card key={place} className="gap-4 border-dashed border-line-strong">
-          <DecisionHeading minor fields={fields} tags={tags} />
+          <DecisionHeading minor title={fields.title}>
+            <DecisionBadges fields={fields} tags={tags} />
+          </DecisionHeading>
           <FieldsView fields={fields} emotions={emotions} />
         </Card>
       ))}

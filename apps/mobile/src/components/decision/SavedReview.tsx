@@ -2,10 +2,11 @@ import type { Label, Review } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RatingDots } from '@/components/rating';
 import { useWords } from '@/i18n/useWords';
+import { usePalette } from '@/theme';
 
 import Passage from './Passage';
-import RatingLine from './RatingLine';
 
 interface SavedReviewProps {
   review: Review;
@@ -14,16 +15,22 @@ interface SavedReviewProps {
 
 export default function SavedReview({ review, emotions }: SavedReviewProps): ReactNode {
   const { t } = useWords();
+  const { muted } = usePalette();
   return (
     <View className="gap-4 border-t border-line pt-4">
       <Passage label={t('common.fields.actualOutcome')} text={review.actualOutcome} />
       <Passage label={t('common.fields.lesson')} text={review.lesson} />
-      <RatingLine label={t('common.fields.satisfaction')} value={review.satisfaction} />
-      <RatingLine label={t('common.fields.regret')} value={review.regret} fill="bg-notice" />
-      <RatingLine label={t('decision.cycle.remembered')} value={review.rememberedConfidence} fill="bg-info" />
+      <RatingDots inline label={t('common.fields.satisfaction')} value={review.satisfaction} />
+      <RatingDots inline label={t('common.fields.regret')} value={review.regret} color={muted} />
+      <RatingDots
+        inline
+        label={t('review.remembered.name')}
+        value={review.rememberedConfidence}
+        color={muted}
+      />
       <Passage
         label={t('decision.cycle.sound')}
-        text={review.soundness && t(`decision.cycle.soundness.${review.soundness}`)}
+        text={review.soundness && t(`review.soundness.${review.soundness}`)}
       />
       <Passage
         label={t('decision.cycle.feltAfter')}

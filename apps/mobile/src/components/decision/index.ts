@@ -1,3 +1,4 @@
+export { default as DecisionBadges } from './DecisionBadges';
 export { default as DecisionForm, type DecisionFormHandle } from './DecisionForm';
 export { default as DecisionHeading } from './DecisionHeading';
 export { default as DraftNotices } from './DraftNotices';

@@ -2,6 +2,7 @@ import { fitsIn, isEditedSince, type Label, type ReviewedEntry } from '@journal/
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RatingDots } from '@/components/rating';
 import { Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { usePalette } from '@/theme';
@@ -9,7 +10,6 @@ import type { Paper } from '@/theme/skins';
 
 import ExpectedWords from './ExpectedWords';
 import Leaf from './Leaf';
-import Pips from './Pips';
 import Readings from './Readings';
 
 interface ThenAndNowProps {
@@ -43,7 +43,7 @@ export default function ThenAndNow({ entry, paper, emotions, brief = false }: Th
           colors={{ ground: paper.sheet, title: paper.accent, date: paper.faded }}
           wide={wide}
           ratings={
-            <Pips
+            <RatingDots
               label={t('common.fields.confidence')}
               value={confidence}
               color={paper.accent}
@@ -65,18 +65,8 @@ export default function ThenAndNow({ entry, paper, emotions, brief = false }: Th
           wide={wide}
           ratings={
             <>
-              <Pips
-                label={t('common.fields.satisfaction')}
-                value={review.satisfaction}
-                color={palette.action}
-                labelColor={palette.muted}
-              />
-              <Pips
-                label={t('common.fields.regret')}
-                value={review.regret}
-                color={palette.muted}
-                labelColor={palette.muted}
-              />
+              <RatingDots label={t('common.fields.satisfaction')} value={review.satisfaction} />
+              <RatingDots label={t('common.fields.regret')} value={review.regret} color={palette.muted} />
             </>
           }
         >

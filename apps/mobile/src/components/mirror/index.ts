@@ -1,5 +1,4 @@
 export { default as ExpectedWords } from './ExpectedWords';
 export { default as MirrorRow } from './MirrorRow';
-export { default as Pips } from './Pips';
 export { default as Tallies } from './Tallies';
 export { default as ThenAndNow } from './ThenAndNow';

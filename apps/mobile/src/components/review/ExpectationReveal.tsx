@@ -2,7 +2,8 @@ import { isEditedSince, type CycleEntry, type Rating } from '@journal/core';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { ExpectedWords, Pips } from '@/components/mirror';
+import { ExpectedWords } from '@/components/mirror';
+import { RatingDots } from '@/components/rating';
 import { RatingScale, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { announce, moveFocusTo } from '@/lib/assistive';
@@ -60,7 +61,7 @@ export default function ExpectationReveal({
         <RatingScale
           name={t('review.remembered.name')}
           question={t('review.remembered.question')}
-          ends={[t('review.remembered.low'), t('review.remembered.high')]}
+          ends={[t('decision.form.unsure'), t('decision.form.sure')]}
           value={remembered}
           onChange={onRemember}
         />
@@ -94,13 +95,13 @@ export default function ExpectationReveal({
             />
           </View>
           <View className="flex-row flex-wrap gap-x-8 gap-y-2">
-            <Pips
+            <RatingDots
               label={t('common.fields.confidence')}
               value={confidence}
               color={paper.accent}
               labelColor={paper.faded}
             />
-            <Pips
+            <RatingDots
               label={t('review.remembered.name')}
               value={remembered}
               color={paper.faded}

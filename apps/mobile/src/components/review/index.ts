@@ -1,4 +1,3 @@
-export { default as DecisionHeading } from './DecisionHeading';
 export { default as EmotionChoice } from './EmotionChoice';
 export { default as ExpectationReveal } from './ExpectationReveal';
 export { default as LetterCard } from './LetterCard';

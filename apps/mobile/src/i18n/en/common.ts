@@ -12,8 +12,6 @@ export default {
   notNow: 'Not now',
   settings: 'Settings',
   pro: 'Pro',
-  unrated: 'Not rated',
-  optional: 'Optional',
   outOfFive: '{{value}} of 5',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

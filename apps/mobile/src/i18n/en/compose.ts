@@ -44,7 +44,6 @@ export default {
   },
   sealed: {
     title: 'Your letter is sealed',
-    share: 'Share card',
   },
   keeping: {
     title: 'Where your letter is kept',

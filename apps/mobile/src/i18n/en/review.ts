@@ -8,8 +8,6 @@ export default {
   remembered: {
     name: 'Remembered confidence',
     question: 'How sure do you remember being?',
-    low: 'A guess',
-    high: 'Certain',
   },
   expected: {
     title: 'What you expected',
@@ -46,9 +44,7 @@ export default {
     title: 'Then and Now',
     headline: 'Review saved',
     reviewedOn: 'Reviewed on {{date}}',
-    share: 'Share card',
     another: 'Add another cycle',
-    correct: 'Correct this review',
     decision: 'See the decision',
   },
   batch: {

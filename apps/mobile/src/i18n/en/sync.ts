@@ -1,6 +1,7 @@
 export default {
   off: 'Keep a copy in your own {{service}}',
   absent: 'Not available in a browser',
+  absentHere: 'Not available here',
   absentNote: 'Your journal stays in this browser. Cloud sync is part of the iPhone and Android apps.',
   offNote: 'Turning sync off deletes nothing, on this device or in the cloud.',
   now: 'Sync now',

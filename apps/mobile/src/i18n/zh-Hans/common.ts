@@ -15,8 +15,6 @@ export default {
   notNow: '暂时不用',
   settings: '设置',
   pro: 'Pro',
-  unrated: '未评分',
-  optional: '选填',
   outOfFive: '{{value}} / 5',
   days: '{{count}} 天',
   daysLeft: '还有 {{count}} 天',
@@ -24,7 +22,7 @@ export default {
   dueToday: '今天到期',
   opensOn: '{{date}}开启',
   editedSince: '之后有修改',
-  toToday: '回到今天',
+  toToday: '前往“今天”',
   draftUnsaved: '草稿未能存储。内容仍在此页面上，请先腾出一些空间再离开。',
   tabs: {
     today: '今天',
@@ -52,6 +50,6 @@ export default {
     actualOutcome: '实际结果',
     satisfaction: '满意度',
     regret: '后悔程度',
-    lesson: '我会有什么不同的做法',
+    lesson: '下次会怎么做',
   },
 } satisfies Translation<typeof en>;

@@ -40,13 +40,12 @@ export default {
   },
   confirm: {
     title: '封存这封信？',
-    promise: '在 {{date}} 之前，这封信不能看，也不能听；封存后不能再修改。',
+    promise: '在{{date}}之前，这封信不能看，也不能听；封存后不能再修改。',
     seal: '确认封存',
     notYet: '再想想',
   },
   sealed: {
     title: '信已封存',
-    share: '分享卡片',
   },
   keeping: {
     title: '信保存在哪里',

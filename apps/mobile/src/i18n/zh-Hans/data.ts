@@ -26,9 +26,9 @@ export default {
   },
   export: {
     heading: '导出',
-    note: 'Markdown 包含决定、复盘和已拆开信件的文字。.ics 可把复盘日加入任意日历，不含标题。',
+    note: 'Markdown 包含决定、复盘和已开启信件的文字。.ics 可把复盘日加入任意日历，不含标题。',
     richHeading: 'Pro 的更多格式',
-    richNote: 'CSV 可用电子表格打开。PDF、长图和 ZIP 还包含已拆开信件里的照片。',
+    richNote: 'CSV 可用电子表格打开。PDF、长图和 ZIP 还包含已开启信件里的照片。',
     markdown: '导出 Markdown',
     copy: '复制 Markdown',
     copied: '已复制到剪贴板。',

@@ -12,7 +12,7 @@ export default {
   colon: '：',
   comma: '、',
   cycle: '{{days}} 天周期：{{from}}至{{to}} · {{status}}',
-  letterDates: '{{sealed}}封存，{{opened}}拆开',
+  letterDates: '{{sealed}}封存，{{opened}}开启',
   photoAbsent: '{{photo}} 未包含。',
   voiceAbsent: '语音（{{seconds}} 秒）未包含。',
   sample: {

@@ -23,7 +23,7 @@ export default {
   'media-missing': '有照片或录音已不在存储中。请移除或重新添加后再封存。',
   'no-letter': '这次复盘没有信。',
   'not-due': '{{date}}开启',
-  'letter-first': '请先打开你的信。',
+  'letter-first': '请先开启你的信。',
   'not-found': '这个决定已不在你的日记中。',
   'storage-failed': '保存失败，设备空间可能不足。内容没有丢失，请腾出空间后重试。',
 } satisfies Translation<typeof en>;

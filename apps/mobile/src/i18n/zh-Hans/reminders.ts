@@ -66,6 +66,6 @@ export default {
     followUp: '当晚再提醒',
     followUpDetail: '若尚未复盘，20:00 再提醒一次',
     boost: '重要决定再提醒一次',
-    boostDetail: '高重要度的决定在 14:00 再提醒',
+    boostDetail: '非常重要的决定在 14:00 再提醒',
   },
 } satisfies Translation<typeof en>;

@@ -13,7 +13,7 @@ export default {
     quarter: '我这一季的决定',
     onTime: '当天复盘',
     average: '平均分，满分 5',
-    written: '写于 {{date}}',
+    written: '写于{{date}}',
   },
   quotes: {
     title: '引用信件',

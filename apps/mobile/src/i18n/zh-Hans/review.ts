@@ -11,8 +11,6 @@ export default {
   remembered: {
     name: '记忆中的信心',
     question: '你记得自己当时有多确定？',
-    low: '只是猜测',
-    high: '十分确定',
   },
   expected: {
     title: '你当时的预期',
@@ -49,9 +47,7 @@ export default {
     title: '当时与现在',
     headline: '复盘已保存',
     reviewedOn: '复盘于{{date}}',
-    share: '分享卡片',
     another: '再添加一个周期',
-    correct: '修改这次复盘',
     decision: '查看这个决定',
   },
   batch: {

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   off: '在你自己的 {{service}} 中留一份',
   absent: '浏览器中无法使用',
+  absentHere: '这里无法使用',
   absentNote: '你的日记只保存在这个浏览器里。云同步仅在 iPhone 和 Android 应用中提供。',
   offNote: '关闭同步不会删除任何内容，本机和云端都会保留。',
   now: '立即同步',

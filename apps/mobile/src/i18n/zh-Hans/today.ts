@@ -7,7 +7,7 @@ export default {
   reviewAll: '复盘全部到期项',
   sections: { ready: '可以开启', overdue: '已逾期', upcoming: '即将到来' },
   nothingNear: '未来 {{days}} 天没有复盘。',
-  later: '之后还有 {{count}} 项，最近在 {{date}}',
+  later: '之后还有 {{count}} 项，最近在{{date}}',
   empty: {
     message: '还没有决定，记下第一个吧',
     detail: '搬家、换工作、一笔大开销，任何日后想回头看看的事。',
@@ -20,7 +20,7 @@ export default {
   },
   hero: {
     letters: '过去的你寄来 {{count}} 封信',
-    sealedOn: '封存于 {{date}}',
+    sealedOn: '封存于{{date}}',
     reviews: '有 {{count}} 个决定等你复盘',
     noRush: '等你静下来的时候就好。',
     dueInAll: '共有 {{count}} 次复盘在等你。',

@@ -15,8 +15,6 @@ export default {
   notNow: '暫時不用',
   settings: '設定',
   pro: 'Pro',
-  unrated: '未評分',
-  optional: '選填',
   outOfFive: '{{value}} / 5',
   days: '{{count}} 天',
   daysLeft: '還有 {{count}} 天',
@@ -24,7 +22,7 @@ export default {
   dueToday: '今天到期',
   opensOn: '{{date}}開啟',
   editedSince: '之後有修改',
-  toToday: '回到今天',
+  toToday: '前往「今天」',
   draftUnsaved: '草稿未能儲存。內容仍在此畫面上，請先騰出一些空間再離開。',
   tabs: {
     today: '今天',
@@ -52,6 +50,6 @@ export default {
     actualOutcome: '實際結果',
     satisfaction: '滿意度',
     regret: '後悔程度',
-    lesson: '我會有什麼不同的做法',
+    lesson: '下次會怎麼做',
   },
 } satisfies Translation<typeof en>;

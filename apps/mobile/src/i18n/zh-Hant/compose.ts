@@ -40,13 +40,12 @@ export default {
   },
   confirm: {
     title: '封存這封信？',
-    promise: '在 {{date}} 之前，這封信不能看，也不能聽；封存後不能再修改。',
+    promise: '在{{date}}之前，這封信不能看，也不能聽；封存後不能再修改。',
     seal: '確認封存',
     notYet: '再想想',
   },
   sealed: {
     title: '信已封存',
-    share: '分享卡片',
   },
   keeping: {
     title: '信保存在哪裡',

@@ -26,9 +26,9 @@ export default {
   },
   export: {
     heading: '匯出',
-    note: 'Markdown 包含決定、回顧和已拆開信件的文字。.ics 可把回顧日加入任何行事曆，不含標題。',
+    note: 'Markdown 包含決定、回顧和已開啟信件的文字。.ics 可把回顧日加入任何行事曆，不含標題。',
     richHeading: 'Pro 的更多格式',
-    richNote: 'CSV 可用試算表開啟。PDF、長圖和 ZIP 還包含已拆開信件裡的照片。',
+    richNote: 'CSV 可用試算表開啟。PDF、長圖和 ZIP 還包含已開啟信件裡的照片。',
     markdown: '匯出 Markdown',
     copy: '複製 Markdown',
     copied: '已複製到剪貼簿。',

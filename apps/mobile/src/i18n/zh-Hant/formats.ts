@@ -12,7 +12,7 @@ export default {
   colon: '：',
   comma: '、',
   cycle: '{{days}} 天週期：{{from}}至{{to}} · {{status}}',
-  letterDates: '{{sealed}}封存，{{opened}}拆開',
+  letterDates: '{{sealed}}封存，{{opened}}開啟',
   photoAbsent: '{{photo}} 未包含。',
   voiceAbsent: '語音（{{seconds}} 秒）未包含。',
   sample: {

@@ -23,7 +23,7 @@ export default {
   'media-missing': '有照片或錄音已不在儲存空間中。請移除或重新加入後再封存。',
   'no-letter': '這次回顧沒有信。',
   'not-due': '{{date}}開啟',
-  'letter-first': '請先打開你的信。',
+  'letter-first': '請先開啟你的信。',
   'not-found': '這個決定已不在你的日記中。',
   'storage-failed': '儲存失敗，裝置空間可能不足。內容沒有遺失，請騰出空間後再試一次。',
 } satisfies Translation<typeof en>;

@@ -66,6 +66,6 @@ export default {
     followUp: '當晚再提醒',
     followUpDetail: '若尚未回顧，20:00 再提醒一次',
     boost: '重要決定再提醒一次',
-    boostDetail: '高重要度的決定在 14:00 再提醒',
+    boostDetail: '非常重要的決定在 14:00 再提醒',
   },
 } satisfies Translation<typeof en>;

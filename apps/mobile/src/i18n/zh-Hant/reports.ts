@@ -13,7 +13,7 @@ export default {
     quarter: '我這一季的決定',
     onTime: '當天回顧',
     average: '平均分，滿分 5',
-    written: '寫於 {{date}}',
+    written: '寫於{{date}}',
   },
   quotes: {
     title: '引用信件',

@@ -11,8 +11,6 @@ export default {
   remembered: {
     name: '記憶中的信心',
     question: '你記得自己當時有多確定？',
-    low: '只是猜測',
-    high: '十分確定',
   },
   expected: {
     title: '你當時的預期',
@@ -49,9 +47,7 @@ export default {
     title: '當時與現在',
     headline: '回顧已儲存',
     reviewedOn: '回顧於{{date}}',
-    share: '分享卡片',
     another: '再新增一個週期',
-    correct: '修改這次回顧',
     decision: '查看這個決定',
   },
   batch: {

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export default {
   off: '在你自己的 {{service}} 中留一份',
   absent: '瀏覽器中無法使用',
+  absentHere: '這裡無法使用',
   absentNote: '你的日記只保存在這個瀏覽器裡。雲端同步僅在 iPhone 和 Android App 中提供。',
   offNote: '關閉同步不會刪除任何內容，本機和雲端都會保留。',
   now: '立即同步',
@@ -38,7 +39,7 @@ export default {
     heading: '同步方式',
     carried: '信在途中依然封存',
     carriedDetail:
-      '決定、回顧、標籤、情緒、範本和信都會同步，包括照片和語音。草稿、設定和 App 鎖只留在各自的裝置上。',
+      '決定、回顧、標籤、情緒、範本和信都會同步，包括照片和語音。草稿、設定和 App 鎖定只留在各自的裝置上。',
     own: '用的是你自己的雲端',
     ownDetail: '使用手機上已有的帳號，不會向我們的伺服器傳送任何內容。',
     apart: 'iPhone 與 Android 不互通',

@@ -7,7 +7,7 @@ export default {
   reviewAll: '回顧所有到期項目',
   sections: { ready: '可以開啟', overdue: '已逾期', upcoming: '即將到來' },
   nothingNear: '未來 {{days}} 天沒有回顧。',
-  later: '之後還有 {{count}} 項，最近在 {{date}}',
+  later: '之後還有 {{count}} 項，最近在{{date}}',
   empty: {
     message: '還沒有決定，記下第一個吧',
     detail: '搬家、換工作、一筆大開銷，任何日後想回頭看看的事。',
@@ -20,7 +20,7 @@ export default {
   },
   hero: {
     letters: '過去的你寄來 {{count}} 封信',
-    sealedOn: '封存於 {{date}}',
+    sealedOn: '封存於{{date}}',
     reviews: '有 {{count}} 個決定等你回顧',
     noRush: '等你靜下來的時候就好。',
     dueInAll: '共有 {{count}} 次回顧在等你。',

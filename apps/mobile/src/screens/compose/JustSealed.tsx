@@ -38,7 +38,7 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
       <Button
         variant="secondary"
         icon="share-outline"
-        label={t('compose.sealed.share')}
+        label={t('share.title')}
         onPress={() => router.push(`/cycle/${cycle.id}/share`)}
         className="max-w-full grow"
       />

@@ -1,0 +1,27 @@
+import type { DecisionFields, Label } from '@journal/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui';
+import { useWords } from '@/i18n/useWords';
+
+interface DecisionBadgesProps {
+  fields: DecisionFields;
+  tags: Label[];
+}
+
+export default function DecisionBadges({ fields, tags }: DecisionBadgesProps): ReactNode {
+  const { t } = useWords();
+  const own = tags.filter(({ id }) => fields.tagIds.includes(id));
+  const important = fields.importance === 'high';
+  if (!important && own.length === 0) return null;
+
+  return (
+    <View className="mt-1 flex-row flex-wrap gap-2">
+      {important && <Badge tone="accent" icon="flag" label={t('decision.form.important')} />}
+      {own.map(({ id, label }) => (
+        <Badge key={id} icon="pricetag-outline" label={label} />
+      ))}
+    </View>
+  );
+}
