@@ -9,7 +9,7 @@ import {
   type Label,
 } from '@journal/core';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { View, type HostInstance } from 'react-native';
+import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { MenuGroup, RatingScale, Section, SwitchRow, Text, TextField } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
@@ -92,8 +92,9 @@ export default function DecisionForm({
           note={titleLength >= COUNTER_FROM ? `${titleLength}/${LIMITS.titleCharacters}` : undefined}
           autoFocus={fresh}
           multiline
-          // A browser does not know `submitBehavior`.
+          // A browser does not know `submitBehavior`: Return adds no line only with both of these.
           blurOnSubmit
+          onSubmitEditing={Keyboard.dismiss}
           returnKeyType="done"
           value={fields.title}
           error={titleRefusal?.field === 'title' ? words.refusal(titleRefusal) : null}
