@@ -37,6 +37,9 @@ test('taps alone lead from a fresh install to Mirror, and back', async ({ journa
   await tap('See the review');
   await expect(page.getByRole('heading', { name: 'Then and Now' })).toBeVisible();
   await tap('Done');
+  await tap('Correct this review');
+  await expect(journal.textbox('Actual outcome')).toHaveValue('We came home');
+  await tap('Back');
   await tap('Back');
   await expect(journal.textbox('Search')).toBeVisible();
   await page.goBack();

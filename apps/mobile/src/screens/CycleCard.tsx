@@ -42,7 +42,7 @@ export default function CycleCard({ entry, leads }: CycleCardProps): ReactNode {
   const status = statusOf(cycle, today);
   const begunLetter = letterDraft && !isEmptyLetter(letterDraft.content);
 
-  const go = (page: 'compose' | 'ritual' | 'letter' | 'review' | 'share') => () =>
+  const go = (page: 'compose' | 'ritual' | 'letter' | 'review' | 'review?to=correct' | 'share') => () =>
     router.push(`/cycle/${cycle.id}/${page}`);
 
   return (
@@ -94,7 +94,7 @@ export default function CycleCard({ entry, leads }: CycleCardProps): ReactNode {
           cycle.review !== null && {
             icon: 'pencil-outline',
             label: t('decision.cycle.correct'),
-            onPress: go('review'),
+            onPress: go('review?to=correct'),
           },
           Boolean(cycle.letter ?? cycle.review) && {
             icon: 'share-outline',

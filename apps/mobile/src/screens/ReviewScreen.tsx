@@ -16,20 +16,22 @@ type Stage = 'writing' | 'correcting' | 'justSaved' | 'reading';
 
 interface ReviewScreenProps {
   entry: CycleEntry;
+  /** Opens a saved review in its form. */
+  toCorrect: boolean;
 }
 
-function firstStage(cycle: Cycle): Stage {
+function firstStage(cycle: Cycle, toCorrect: boolean): Stage {
   if (!cycle.review) return 'writing';
-  return waitingDraft(cycle) ? 'correcting' : 'reading';
+  return toCorrect || waitingDraft(cycle) ? 'correcting' : 'reading';
 }
 
 /** One cycle's review: the form, then Then and Now, and the form again to correct it. */
-export default function ReviewScreen({ entry: opened }: ReviewScreenProps): ReactNode {
+export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenProps): ReactNode {
   const { t } = useWords();
   const [cycleId, setCycleId] = useState(opened.cycle.id);
   const entry = useCycle(cycleId) ?? opened;
   const { cycle } = entry;
-  const [stage, setStage] = useState(() => firstStage(cycle));
+  const [stage, setStage] = useState(() => firstStage(cycle, toCorrect));
   const [asking, setAsking] = useState(false);
 
   function handleSaved(): void {

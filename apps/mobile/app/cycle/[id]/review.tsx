@@ -10,7 +10,7 @@ import ReviewScreen from '@/screens/ReviewScreen';
 
 export default function ReviewRoute(): ReactNode {
   const { t } = useWords();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, to } = useLocalSearchParams<{ id: string; to?: string }>();
   const entry = useCycle(id);
   const today = useToday();
 
@@ -18,5 +18,5 @@ export default function ReviewRoute(): ReactNode {
   const refusal = checkCanReview(entry.cycle, today);
   if (refusal?.code === 'letter-first') return <Redirect href={`/cycle/${id}/ritual`} />;
   if (refusal) return <RefusedScreen title={t('review.title')} refusal={refusal} />;
-  return <ReviewScreen key={id} entry={entry} />;
+  return <ReviewScreen key={id} entry={entry} toCorrect={to === 'correct'} />;
 }

@@ -1,10 +1,10 @@
-import { countCharacters } from '@journal/core';
+import { countCharacters, hasChinese } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 
-/** A longer title is set smaller, or it would fill a small phone. */
+/** In Latin letters. A longer title is set smaller, or it would fill a small phone. */
 const LONG_TITLE = 40;
 
 interface DecisionHeadingProps {
@@ -16,7 +16,8 @@ interface DecisionHeadingProps {
 }
 
 export default function DecisionHeading({ title, minor = false, children }: DecisionHeadingProps): ReactNode {
-  const size = countCharacters(title) > LONG_TITLE ? 'subheading' : 'title';
+  const width = countCharacters(title) * (hasChinese(title) ? 2 : 1);
+  const size = width > LONG_TITLE ? 'subheading' : 'title';
   return (
     <View className="gap-1">
       <Text selectable variant={minor ? 'strong' : size} level={minor ? 3 : 2}>

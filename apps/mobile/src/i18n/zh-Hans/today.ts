@@ -21,7 +21,7 @@ export default {
   hero: {
     letters: '过去的你寄来 {{count}} 封信',
     sealedOn: '封存于{{date}}',
-    reviews: '有 {{count}} 个决定等你复盘',
+    reviews: '有 {{count}} 次复盘在等你',
     noRush: '等你静下来的时候就好。',
     dueInAll: '共有 {{count}} 次复盘在等你。',
     dayUnit: '天',

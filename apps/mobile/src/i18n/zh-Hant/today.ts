@@ -21,7 +21,7 @@ export default {
   hero: {
     letters: '過去的你寄來 {{count}} 封信',
     sealedOn: '封存於{{date}}',
-    reviews: '有 {{count}} 個決定等你回顧',
+    reviews: '有 {{count}} 次回顧在等你',
     noRush: '等你靜下來的時候就好。',
     dueInAll: '共有 {{count}} 次回顧在等你。',
     dayUnit: '天',
