@@ -23,11 +23,12 @@ export type DraftOf<Kind extends DraftKind> = Extract<Draft, { kind: Kind }>;
 
 interface DraftState {
   drafts: Readonly<Record<string, Draft>>;
-  /** The last write failed, so a draft would not survive the app closing. */
+  /** A write failed, so a draft would not survive the app closing. */
   unsaved: boolean;
 }
 
 const shelf = openDraftShelf(disk.keyValue);
+const unsavedNames = new Set<string>();
 export const looseMedia = openLooseMedia(disk);
 
 export const useDraftStore = create<DraftState>(() => ({ drafts: {}, unsaved: false }));
@@ -64,6 +65,7 @@ async function renew(draft: Draft): Promise<Draft> {
 
 /** Needs the journal, to drop a draft that outlived its seal or its decision. */
 export async function loadDrafts(): Promise<void> {
+  unsavedNames.clear();
   const stored = await Promise.all((await shelf.load()).map(renew));
   useDraftStore.setState({ drafts: Object.fromEntries(stored.map((draft) => [nameOfDraft(draft), draft])) });
   await dropObsoleteDrafts();
@@ -79,6 +81,20 @@ function withBasis(draft: Draft): Draft {
   };
 }
 
+function showUnsaved(): void {
+  const unsaved = unsavedNames.size > 0;
+  useDraftStore.setState((state) => (state.unsaved === unsaved ? state : { unsaved }));
+}
+
+async function writeDraft(name: string): Promise<Result<void>> {
+  const held = (): Draft | null => useDraftStore.getState().drafts[name] ?? null;
+  const written = await attemptWrite(() => shelf.put(name, held()));
+  if (written.ok || !held()) unsavedNames.delete(name);
+  else unsavedNames.add(name);
+  showUnsaved();
+  return written;
+}
+
 /** Memory first, unlike every other save: typing cannot wait for the disk. */
 export async function saveDraft(typed: Draft): Promise<Result<void>> {
   const draft = withBasis(typed);
@@ -86,15 +102,20 @@ export async function saveDraft(typed: Draft): Promise<Result<void>> {
   if (isObsolete(draft)) return { ok: true, value: undefined };
   const name = nameOfDraft(draft);
   useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: draft } }));
-  const written = await attemptWrite(() => shelf.put(name, draft));
-  useDraftStore.setState((state) => (state.unsaved === !written.ok ? state : { unsaved: !written.ok }));
+  // Otherwise a draft that failed earlier would wait for its own next keystroke.
+  const retries = [...unsavedNames].filter((other) => other !== name).map(writeDraft);
+  const [written] = await Promise.all([writeDraft(name), ...retries]);
   return written;
 }
 
 async function dropDrafts(shouldDrop: (draft: Draft, name: string) => boolean): Promise<Result<unknown>> {
   const drafts = { ...useDraftStore.getState().drafts };
   const names = Object.entries(drafts).flatMap(([name, draft]) => (shouldDrop(draft, name) ? [name] : []));
-  for (const name of names) delete drafts[name];
+  for (const name of names) {
+    delete drafts[name];
+    unsavedNames.delete(name);
+  }
+  showUnsaved();
   if (names.length > 0) useDraftStore.setState({ drafts });
   return attemptWrite(() => Promise.all(names.map((name) => shelf.put(name, null))));
 }

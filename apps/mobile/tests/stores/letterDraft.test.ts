@@ -1,4 +1,4 @@
-import { mediaOf } from '@journal/core';
+import { fieldsOf, mediaOf } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 import { missingMedia, recordKey } from '@journal/storage';
 
@@ -152,6 +152,16 @@ describe('a draft', () => {
     disk.heal();
     unwrap(await sealDraft(cycleId));
     expect((await openOnTheDay()).voice.seconds).toBe(10);
+  });
+
+  test('that could not be written goes with the next draft that can', async () => {
+    await launch({ decisions: [decision] });
+    failDraftWrites();
+    await writeLetterText(cycleId, 'ZEBRA');
+    disk.heal();
+    await saveDraft({ kind: 'edit', decisionId: decision.id, fields: fieldsOf(decision) });
+    await restart();
+    expect(draft().text).toBe('ZEBRA');
   });
 
   test('never takes a file that a sealed letter uses', async () => {
