@@ -1,6 +1,6 @@
 import type { Moment } from './days';
 
-export const LOCK_AFTER_MS = 60_000;
+const LOCK_AFTER_MS = 60_000;
 
 /** A clock that went backwards hides how long the app was away, so it locks too. */
 export function locksOnReturn(left: Moment, now: Moment): boolean {

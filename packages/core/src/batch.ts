@@ -2,7 +2,7 @@ import { cycleEntries } from './cycles';
 import type { ReviewedEntry } from './mirror';
 import type { CycleEntry, Decision } from './records';
 
-export interface BatchOutcome {
+interface BatchOutcome {
   /** In the order of the queue. */
   reviewed: ReviewedEntry[];
   stillDue: number;

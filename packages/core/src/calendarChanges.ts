@@ -9,7 +9,7 @@ export interface ReviewDayEvent {
   title: string;
 }
 
-export interface CalendarChanges {
+interface CalendarChanges {
   add: Day[];
   removeIds: string[];
 }

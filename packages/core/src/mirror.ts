@@ -11,10 +11,10 @@ export interface MirrorPair extends ReviewedEntry {
   total: number;
 }
 
-export type MemoryReading = 'surer' | 'same' | 'lessSure';
-export type ResultReading = 'good' | 'mixed' | 'poor';
+type MemoryReading = 'surer' | 'same' | 'lessSure';
+type ResultReading = 'good' | 'mixed' | 'poor';
 
-export interface Judgement {
+interface Judgement {
   soundness: Soundness;
   result: ResultReading;
 }

@@ -1,7 +1,7 @@
 import { addDays, type Day, type TimeOfDay } from './days';
 import type { Settings } from './settings';
 
-export type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
+type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
 
 /** A time on the wall, wherever the user then is. */
 export interface WallTime {

@@ -63,7 +63,7 @@ interface Postmark {
   sealedOn: Day;
 }
 
-export interface SealedLetter extends Postmark {
+interface SealedLetter extends Postmark {
   state: 'sealed';
 }
 

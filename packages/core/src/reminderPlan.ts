@@ -15,7 +15,7 @@ export interface PlannedReminder {
 }
 
 /** iOS silently keeps only 64. */
-export const MOST_PENDING_REMINDERS = 60;
+const MOST_PENDING_REMINDERS = 60;
 const NEAR_DAYS = 7;
 const AFTERNOON: TimeOfDay = '14:00';
 const EVENING: TimeOfDay = '20:00';

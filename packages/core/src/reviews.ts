@@ -71,7 +71,7 @@ export function recordReview(
   });
 }
 
-export type NextStep = 'wait' | 'ritual' | 'review' | 'done';
+type NextStep = 'wait' | 'ritual' | 'review' | 'done';
 
 /** Where a tap on a cycle, or on its reminder, should lead. */
 export function nextStepOf(cycle: Cycle, today: Day): NextStep {

@@ -7,7 +7,7 @@ import { isBlank } from './text';
 /** Room for the body in Latin letters, some sixteen lines. A phone draws a much taller picture blank. */
 export const CARD_TEXT_ROOM = 600;
 
-export interface ShareChoices {
+interface ShareChoices {
   body: boolean;
   photos: boolean;
 }

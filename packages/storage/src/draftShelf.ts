@@ -6,7 +6,7 @@ import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import { isDraft } from './schemas';
 
-export interface DraftShelf {
+interface DraftShelf {
   /** Skips a draft that cannot be read, and leaves its bytes. */
   load(): Promise<Draft[]>;
   /** What a restart would find. Rejects for a draft that cannot be read. */

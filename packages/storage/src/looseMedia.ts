@@ -15,7 +15,7 @@ export interface LooseFile {
 export type Verdict = 'used' | 'unused' | 'unsure';
 
 /** Only a file that was noted here can be swept away, so one that has settled in a letter is out of reach. */
-export interface LooseMedia {
+interface LooseMedia {
   /** Call it before the file is stored or dropped. On a full disk the note lasts while the app runs. */
   note(files: LooseFile[]): Promise<void>;
   sweep(judge: (file: LooseFile) => Promise<Verdict>): Promise<void>;

@@ -159,4 +159,3 @@ export const isEntitlement = guardOf<Entitlement>(
 );
 
 export const isText = guardOf<string>(text);
-export const isTextMap = guardOf<Record<string, string>>(v.record(text, text));

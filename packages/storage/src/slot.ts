@@ -22,7 +22,7 @@ export interface SlotSpec<T> {
 }
 
 /** One small stored value. Both calls reject where storage fails or a newer release wrote it. */
-export interface Slot<T> {
+interface Slot<T> {
   read(): Promise<T>;
   /** Changes what is stored, not what was last read, so an early change cannot wipe the rest. */
   update(change: (current: T) => T): Promise<T>;

@@ -4,7 +4,7 @@ const AFTER_CHANGE_MS = 2000;
 const FIRST_RETRY_MS = 5000;
 const LONGEST_RETRY_MS = 15 * 60_000;
 
-export interface Schedule {
+interface Schedule {
   /** Resolves after a run that began after this call. */
   now(): Promise<void>;
   /** Changes that come close together share a run. */

@@ -4,11 +4,11 @@ import { figuresOf, type Figures } from './figures';
 
 export const RATING_STEPS: readonly number[] = [1, 2, 3, 4, 5];
 
-export interface ConfidenceGroup extends Figures {
+interface ConfidenceGroup extends Figures {
   confidence: number;
 }
 
-export interface LabelGroup extends Figures {
+interface LabelGroup extends Figures {
   label: Label;
 }
 

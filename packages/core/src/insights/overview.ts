@@ -7,7 +7,7 @@ import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, 
 
 export const REVIEWS_FOR_PATTERNS = 3;
 
-export interface Overview {
+interface Overview {
   decisions: number;
   reviews: number;
   sealedLetters: number;
@@ -16,7 +16,7 @@ export interface Overview {
 }
 
 /** Every emotion that ties for first place, and on how many of the regretted decisions each was felt. */
-export interface RegretEmotion extends Rate {
+interface RegretEmotion extends Rate {
   emotions: Label[];
 }
 

@@ -7,12 +7,12 @@ import { countOnTime, figuresOf, reviewedEntries, type Average, type Rate } from
 import { biasSnapshotOf, type BiasSnapshot } from './overview';
 import { isWithin, quarterOf, QUARTERS, type Period } from './periods';
 
-export interface PeriodCount {
+interface PeriodCount {
   period: Period;
   reviews: number;
 }
 
-export interface ReportYear extends PeriodCount {
+interface ReportYear extends PeriodCount {
   quarters: PeriodCount[];
 }
 

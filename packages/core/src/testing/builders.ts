@@ -21,7 +21,7 @@ export function unwrap<T>(result: Result<T, string>): T {
   return result.value;
 }
 
-export interface DecisionStory extends Partial<DecisionFields> {
+interface DecisionStory extends Partial<DecisionFields> {
   id?: string;
   /** The day on which it was logged, and its letter sealed. */
   on?: Day;

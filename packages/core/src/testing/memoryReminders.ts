@@ -9,7 +9,7 @@ import {
   type Scheduled,
 } from '../reminderPort';
 
-export interface HeldReminder extends ReminderWords {
+interface HeldReminder extends ReminderWords {
   cycleId: string | null;
   fireAt: WallTime;
   kind: ReminderKind;

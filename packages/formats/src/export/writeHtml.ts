@@ -28,7 +28,7 @@ function base64Of(bytes: Uint8Array): string {
   return text;
 }
 
-export type ReadPhoto = (block: PhotoBlock) => Promise<Uint8Array>;
+type ReadPhoto = (block: PhotoBlock) => Promise<Uint8Array>;
 
 /** A page to print. Its photos are inside it, because printing on iOS cannot read files. */
 export async function writeHtml(

@@ -1,6 +1,6 @@
 import JSZip from 'jszip';
 
-export interface ZipEntry {
+interface ZipEntry {
   name: string;
   read(): Promise<Uint8Array>;
 }

@@ -16,7 +16,7 @@ export interface Section extends Heading {
   children: Section[];
 }
 
-export interface Outline {
+interface Outline {
   /** Has no heading. Its body is what comes before the first. */
   root: Section;
   hasFrontMatter: boolean;

@@ -19,8 +19,8 @@ export interface ImportRow extends ImportedText, Placed {
 }
 
 /** Parts of a file that are no decision of their own. */
-export type LeftOutCode = 'letter' | 'review' | 'later-cycle' | 'front-matter' | 'group-heading';
-export type RowFaultCode = 'duplicate' | 'extra-cells' | 'unclear-number';
+type LeftOutCode = 'letter' | 'review' | 'later-cycle' | 'front-matter' | 'group-heading';
+type RowFaultCode = 'duplicate' | 'extra-cells' | 'unclear-number';
 
 export interface Skip extends Refusal<RefusalCode | LeftOutCode | RowFaultCode>, Placed {
   title?: string;
@@ -35,7 +35,7 @@ export interface Reading<Row = ImportRow> {
   unusedColumns: string[];
 }
 
-export type FileFaultCode =
+type FileFaultCode =
   | 'too-large'
   | 'too-many-rows'
   | 'not-utf8'

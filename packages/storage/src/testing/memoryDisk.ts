@@ -4,7 +4,7 @@ import { encode } from '../envelope';
 import { recordKey } from '../keys';
 import type { Disk, KeyValueStore, PrivateFiles } from '../ports';
 
-export interface DiskCall {
+interface DiskCall {
   kind: 'read' | 'write';
   /** A key, or `folder/name`. */
   target: string;

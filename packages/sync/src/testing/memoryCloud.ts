@@ -2,7 +2,7 @@ import type { MemoryDisk } from '@journal/storage/testing';
 
 import type { CloudFile, CloudFolder } from '../ports';
 
-export interface CloudCall {
+interface CloudCall {
   kind: keyof CloudFolder;
   name: string;
   bytes: number;
