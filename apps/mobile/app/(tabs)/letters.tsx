@@ -25,9 +25,8 @@ export default function LettersRoute(): ReactNode {
   const decisions = useDecisions();
   const box = useMemo(() => letterBoxOf(decisions), [decisions]);
   const [chosen, setChosen] = useState<Shelf>('sealed');
-  // The pill answers at once, and a shelf of drawn envelopes follows.
-  const shelf = useDeferredValue(chosen);
-  const empty = box[shelf].length === 0;
+  // The tab and the pill answer at once, and a shelf of drawn envelopes follows.
+  const shelf = useDeferredValue<Shelf | null>(chosen, null);
 
   const nextStep =
     decisions.length > 0
@@ -53,7 +52,7 @@ export default function LettersRoute(): ReactNode {
           />
         </ScrollView>
       </View>
-      {empty ? (
+      {!shelf ? null : box[shelf].length === 0 ? (
         <ScrollView tabIndex={0}>
           <EmptyState
             icon={ICONS[shelf]}

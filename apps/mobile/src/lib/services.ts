@@ -49,3 +49,5 @@ export { network } from './network';
 export { sweepSharedFiles } from './shareFile';
 export const newId: IdSource = randomUUID;
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;
+/** A timer and not a frame, because frames stop when the app leaves the screen. */
+export const afterPaint = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 120));

@@ -1,7 +1,7 @@
 import { buildAgenda } from '@journal/core';
-import { breathe, createQueue } from '@journal/storage';
+import { createQueue } from '@journal/storage';
 
-import { clock } from '@/lib/services';
+import { afterPaint, clock } from '@/lib/services';
 
 import { useClockStore } from '../clockStore';
 import { currentLimits, useEntitlementStore } from '../entitlementStore';
@@ -16,7 +16,7 @@ let waiting: { fromScratch: boolean } | null = null;
 
 async function rebuild(): Promise<void> {
   // The screen answers the tap first.
-  await breathe();
+  await afterPaint();
   const { decisions, faults } = useJournalStore.getState();
   const outlook: Outlook = {
     ...useSettingsStore.getState(),
