@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { LETTER_TYPE } from '@/components/letter';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { caretColors, Icon, Text, Touchable } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
 import { useLimitedText } from '@/hooks/useLimitedText';
 import { useWords } from '@/i18n/useWords';
@@ -51,7 +51,7 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
         aria-label={t('compose.yourLetter')}
         placeholder={promptAt(turn)}
         placeholderTextColor={paper.faded}
-        selectionColor={paper.accent}
+        {...caretColors(paper.accent)}
         maxFontSizeMultiplier={2}
         textAlignVertical="top"
         className={cn(

@@ -8,7 +8,9 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Layer } from '@/components/envelope';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const MOST_ZOOM = 5;
@@ -84,9 +86,9 @@ export default function Zoomable({ onSwipe, children }: ZoomableProps): ReactNod
   return (
     <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
       <GestureDetector gesture={gesture}>
-        <Animated.View collapsable={false} onLayout={handleLayout} style={{ flex: 1 }}>
-          <Animated.View style={[{ flex: 1, pointerEvents: 'none' }, zoomed]}>{children}</Animated.View>
-        </Animated.View>
+        <Layer collapsable={false} onLayout={handleLayout} style={{ flex: 1 }}>
+          <Layer style={[{ flex: 1, pointerEvents: 'none' }, zoomed]}>{children}</Layer>
+        </Layer>
       </GestureDetector>
     </GestureHandlerRootView>
   );

@@ -18,7 +18,7 @@ export default function NumberGrid({ label, numbers, value, format, onChange }: 
       <Text variant="label">{label}</Text>
       <View role="radiogroup" aria-label={label} className="-m-0.5 flex-row flex-wrap">
         {numbers.map((number) => (
-          <View key={number} className="min-w-1/6 p-0.5">
+          <View key={number} className="min-w-[16.66%] p-0.5">
             <ChoiceTile
               aria-label={`${label} ${format(number)}`}
               selected={number === value}

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@/i18n/useWords';
 
 import Appear from './Appear';
+import BesideKeyboard from './BesideKeyboard';
 import Button, { type ButtonProps } from './Button';
 import { CoveredContext } from './CoveredContext';
 import ErrorText from './ErrorText';
@@ -47,10 +48,8 @@ export default function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        className="flex-1 items-center justify-end"
-        style={{ paddingTop: insets.top + 24 }}
+      <BesideKeyboard
+        style={{ flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
       >
         <Appear rise={0} style={{ position: 'absolute', inset: 0 }}>
           <View
@@ -90,7 +89,7 @@ export default function Sheet({
             </View>
           </View>
         </Appear>
-      </KeyboardAvoidingView>
+      </BesideKeyboard>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { TextInput, View, type HostInstance, type TextInputProps } from 'react-n
 
 import { cn, usePalette } from '@/theme';
 
+import { caretColors } from './caretColors';
 import ErrorText from './ErrorText';
 import Text from './Text';
 
@@ -46,7 +47,7 @@ export default function TextField({
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColor={palette.hint}
-        selectionColor={palette.action}
+        {...caretColors(palette.action)}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
         className={cn(

@@ -29,3 +29,4 @@ export { default as Text, type TextProps } from './Text';
 export { default as TextField, type TextFieldProps } from './TextField';
 export { default as Touchable, type TouchableProps } from './Touchable';
 export { useArrivalFocus } from './useArrivalFocus';
+export { caretColors } from './caretColors';
