@@ -9,9 +9,9 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Layer } from '@/components/envelope';
-import { scheduleOnRN } from 'react-native-worklets';
 
 const MOST_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;
