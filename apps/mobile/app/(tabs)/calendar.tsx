@@ -1,14 +1,15 @@
 import type { Day } from '@journal/core';
 import { addMonths, dueOn, landingDay, markMonth, monthOf, nextReviewDay } from '@journal/core/calendar';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
 
 import { DayHeading, MonthCard } from '@/components/calendar';
 import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
+import { moveFocusTo } from '@/lib/assistive';
 import CycleRow from '@/screens/CycleRow';
 import JournalNotices from '@/screens/JournalNotices';
 import TabScreen from '@/screens/TabScreen';
@@ -24,6 +25,14 @@ export default function CalendarRoute(): ReactNode {
   const marks = useMemo(() => markMonth(decisions, month), [decisions, month]);
   const entries = useMemo(() => dueOn(decisions, selected), [decisions, selected]);
 
+  const heading = useRef<HostInstance>(null);
+
+  // The control that jumps goes away, and would take the focus with it.
+  function jumpTo(target: Day | null): void {
+    setPicked(target);
+    moveFocusTo(heading.current);
+  }
+
   function renderWayOn(): ReactNode {
     const next = nextReviewDay(decisions, selected);
     return next ? (
@@ -32,13 +41,13 @@ export default function CalendarRoute(): ReactNode {
         tone="info"
         title={t('calendar.nextReviewDay')}
         meta={day(next, 'weekday')}
-        onPress={() => setPicked(next)}
+        onPress={() => jumpTo(next)}
       />
     ) : (
       <Row
         icon="add"
         tone="action"
-        title={t('letterBox.firstDecision')}
+        title={t('today.logDecision')}
         meta={t('calendar.logDetail')}
         onPress={() => router.push('/decision/new')}
       />
@@ -55,7 +64,12 @@ export default function CalendarRoute(): ReactNode {
         onSelect={setPicked}
         onTurn={(months) => setPicked(landingDay(decisions, addMonths(month, months), today))}
       />
-      <DayHeading day={selected} marks={marks.get(selected)} onToday={() => setPicked(null)} />
+      <DayHeading
+        day={selected}
+        marks={marks.get(selected)}
+        ref={heading}
+        onToday={selected === today ? undefined : () => jumpTo(null)}
+      />
       {entries.length === 0 && renderWayOn()}
     </View>
   );

@@ -31,7 +31,7 @@ export default function LettersRoute(): ReactNode {
   const nextStep =
     decisions.length > 0
       ? { label: t('letterBox.toDecisions'), onPress: () => router.push('/decisions') }
-      : { label: t('letterBox.firstDecision'), onPress: () => router.push('/decision/new') };
+      : { label: t('today.logDecision'), onPress: () => router.push('/decision/new') };
 
   return (
     <TabScreen title={t('common.tabs.letters')} scrolls={false}>

@@ -1,6 +1,7 @@
 import {
   byAttention,
   canReschedule,
+  editBasisOf,
   fieldsOf,
   type Decision,
   type Refusal,
@@ -35,6 +36,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
     kind: 'edit',
     decisionId: id,
     fields: fieldsOf(decision),
+    basis: editBasisOf(decision),
   });
   const form = useRef<DecisionFormHandle>(null);
   const [busy, run] = useBusy();
@@ -48,7 +50,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
   async function handleSave(): Promise<void> {
     if (!form.current?.validate()) return;
     setRefusal(null);
-    const saved = await saveDecisionEdit(id, draft.fields);
+    const saved = await saveDecisionEdit(id, draft.fields, draft.basis);
     if (saved.ok) leave();
     else setRefusal(saved.refusal);
   }
@@ -62,7 +64,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
   // The length goes first: where it is refused, nothing has been saved.
   async function saveWithLength(cycleId: string, lengthDays: number): Promise<Result<Decision>> {
     const moved = await changeCycleLength(cycleId, lengthDays);
-    return moved.ok ? saveDecisionEdit(id, draft.fields) : moved;
+    return moved.ok ? saveDecisionEdit(id, draft.fields, draft.basis) : moved;
   }
 
   const footer = (

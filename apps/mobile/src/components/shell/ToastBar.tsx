@@ -13,12 +13,14 @@ const KINDS: Record<Toast['kind'], { icon: IconName; tone: Tone; shownMs: number
   problem: { icon: 'alert-circle', tone: 'accent', shownMs: 7000 },
 };
 
+const HEADER_HEIGHT = 56;
+
 interface ToastBarProps {
   toast: Toast;
   onExpire: () => void;
 }
 
-/** At the top, where no keyboard covers it. Taps pass through it. */
+/** Under the header, where no keyboard covers it. Taps pass through it. */
 export default function ToastBar({ toast, onExpire }: ToastBarProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { icon, tone, shownMs } = KINDS[toast.kind];
@@ -32,7 +34,7 @@ export default function ToastBar({ toast, onExpire }: ToastBarProps): ReactNode 
   return (
     <Appear
       rise={-12}
-      style={{ position: 'absolute', top: top + 8, left: 16, right: 16, pointerEvents: 'none' }}
+      style={{ position: 'absolute', top: top + HEADER_HEIGHT, left: 16, right: 16, pointerEvents: 'none' }}
     >
       <View
         role="alert"

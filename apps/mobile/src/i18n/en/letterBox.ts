@@ -15,7 +15,6 @@ export default {
   photos_other: '{{count}} photos',
   voice: 'Voice note',
   toDecisions: 'See your decisions',
-  firstDecision: 'Log a decision',
   empty: {
     sealed: 'No sealed letters',
     sealedDetail: 'Write to your future self from any decision whose review day is still ahead.',

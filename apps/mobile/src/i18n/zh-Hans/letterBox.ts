@@ -17,7 +17,6 @@ export default {
   photos: '{{count}} 张照片',
   voice: '语音',
   toDecisions: '查看你的决定',
-  firstDecision: '记下一个决定',
   empty: {
     sealed: '没有封存的信',
     sealedDetail: '只要复盘日还没到，就可以从那个决定里给未来的自己写信。',

@@ -17,7 +17,6 @@ export default {
   photos: '{{count}} 張照片',
   voice: '語音',
   toDecisions: '查看你的決定',
-  firstDecision: '記下一個決定',
   empty: {
     sealed: '沒有封存的信',
     sealedDetail: '只要回顧日還沒到，就可以從那個決定裡寫信給未來的自己。',
