@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LetterPaper } from '@/components/letter';
-import { Ritual, StageButton } from '@/components/ritual';
+import { Ritual } from '@/components/motion';
+import { StageButton } from '@/components/ritual';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';

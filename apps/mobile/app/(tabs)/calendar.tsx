@@ -33,26 +33,24 @@ export default function CalendarRoute(): ReactNode {
     moveFocusTo(heading.current);
   }
 
-  function renderWayOn(): ReactNode {
-    const next = nextReviewDay(decisions, selected);
-    return next ? (
-      <Row
-        icon="arrow-forward"
-        tone="info"
-        title={t('calendar.nextReviewDay')}
-        meta={day(next, 'weekday')}
-        onPress={() => jumpTo(next)}
-      />
-    ) : (
-      <Row
-        icon="add"
-        tone="action"
-        title={t('today.logDecision')}
-        meta={t('calendar.logDetail')}
-        onPress={() => router.push('/decision/new')}
-      />
-    );
-  }
+  const next = entries.length === 0 ? nextReviewDay(decisions, selected) : null;
+  const wayOn = next ? (
+    <Row
+      icon="arrow-forward"
+      tone="info"
+      title={t('calendar.nextReviewDay')}
+      meta={day(next, 'weekday')}
+      onPress={() => jumpTo(next)}
+    />
+  ) : (
+    <Row
+      icon="add"
+      tone="action"
+      title={t('today.logDecision')}
+      meta={t('calendar.logDetail')}
+      onPress={() => router.push('/decision/new')}
+    />
+  );
 
   const header = (
     <View className="gap-3 pb-3">
@@ -70,7 +68,7 @@ export default function CalendarRoute(): ReactNode {
         ref={heading}
         onToday={selected === today ? undefined : () => jumpTo(null)}
       />
-      {entries.length === 0 && renderWayOn()}
+      {entries.length === 0 && wayOn}
     </View>
   );
 

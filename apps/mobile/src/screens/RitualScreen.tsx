@@ -2,7 +2,8 @@ import { checkCanOpen, checkCanReview, daysBetween } from '@journal/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import { LetterPaper } from '@/components/letter';
-import { NotYet, Ritual, StageButton } from '@/components/ritual';
+import { Ritual } from '@/components/motion';
+import { NotYet, StageButton } from '@/components/ritual';
 import { Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';

@@ -5,11 +5,11 @@ import { useContext, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Zoomable } from '@/components/motion';
 import { CoveredContext, IconButton, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 
 import StoredPhoto from './StoredPhoto';
-import Zoomable from './Zoomable';
 
 interface PhotoViewerProps {
   decisionId: string;

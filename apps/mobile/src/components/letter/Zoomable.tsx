@@ -11,7 +11,7 @@ import {
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Layer } from '@/components/envelope';
+import Layer from '@/components/envelope/Layer';
 
 const MOST_ZOOM = 5;
 const DOUBLE_TAP_ZOOM = 2.5;

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAnimatedStyle } from 'react-native-reanimated';
 
-import { BreakingEnvelope, envelopeIn, Layer, through, type Box } from '@/components/envelope';
+import { envelopeIn, through, type Box } from '@/components/envelope';
+import BreakingEnvelope from '@/components/envelope/BreakingEnvelope';
+import Layer from '@/components/envelope/Layer';
 import { Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Layer, through } from '@/components/envelope';
+import { through } from '@/components/envelope';
+import Layer from '@/components/envelope/Layer';
 import { Appear } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SerifText } from '@/components/letter';
+import SerifText from '@/components/letter/SerifText';
 import { useArrivalFocus } from '@/components/ui';
 import type { Stage } from '@/theme/skins';
 

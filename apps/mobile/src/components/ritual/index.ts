@@ -1,4 +1,3 @@
 export { default as NotYet } from './NotYet';
-export { default as Ritual } from './Ritual';
 export { default as SkinTile } from './SkinTile';
 export { default as StageButton } from './StageButton';

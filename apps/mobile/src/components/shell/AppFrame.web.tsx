@@ -1,8 +1,11 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { fetchParts } from '@/components/motion/fetchParts.web';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
+
+const FETCH_AFTER_MS = 800;
 
 /** In a wide window, the app sits in a column as wide as a phone. */
 export default function AppFrame({ children }: PropsWithChildren): ReactNode {
@@ -14,6 +17,12 @@ export default function AppFrame({ children }: PropsWithChildren): ReactNode {
     document.documentElement.style.colorScheme = scheme;
     document.title = t('common.appName');
   }, [t, language, scheme]);
+
+  // Ahead of need, so that a letter opens at once, and also if the connection has gone by then.
+  useEffect(() => {
+    const timer = setTimeout(() => void fetchParts().catch(() => undefined), FETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View className="flex-1 items-center bg-backdrop">

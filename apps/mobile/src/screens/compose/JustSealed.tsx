@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { SealingScene } from '@/components/envelope';
 import { SerifText } from '@/components/letter';
+import { SealingScene } from '@/components/motion';
 import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useSkin } from '@/hooks/useSkin';
