@@ -6,7 +6,9 @@ const MOST_STOPS = 80;
 
 /** Fails where the focus has fallen back to the page, or rests on a screen that is hidden. */
 async function expectFocusHeld(page, after) {
-  const held = () => document.activeElement !== document.body && document.activeElement.checkVisibility();
+  const held = () =>
+    document.activeElement !== document.body &&
+    document.activeElement.checkVisibility({ visibilityProperty: true });
   await expect.poll(() => page.evaluate(held), { message: `Focus after ${after}`, timeout: 5000 }).toBe(true);
 }
 

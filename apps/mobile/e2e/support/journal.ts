@@ -86,6 +86,8 @@ export const test = base.extend({
   journal: async ({ page, baseURL }, provide) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
+    // A crash that the app's error boundary catches shows only here.
+    page.on('console', (message) => /^\w*Error: /.test(message.text()) && faults.push(message.text()));
     await page.route(
       (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
       (route) => {

@@ -6,7 +6,7 @@ export type Scheme = keyof typeof tokens;
 export type Palette = typeof tokens.light;
 export type ColorName = keyof Palette;
 
-export const PALETTES: Record<Scheme, Palette> = tokens;
+const PALETTES: Record<Scheme, Palette> = tokens;
 
 export function useScheme(): Scheme {
   return useUniwind().theme === 'dark' ? 'dark' : 'light';

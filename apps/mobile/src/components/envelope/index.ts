@@ -1,4 +1,4 @@
-export { envelopeIn, through, type Box, type Marks } from './choreography';
+export { envelopeIn, through, type Box } from './choreography';
 export { default as Envelope } from './Envelope';
 export { scatter } from './shapes';
 export { usePaintIds } from './usePaintIds';

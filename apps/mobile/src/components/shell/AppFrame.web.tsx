@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 

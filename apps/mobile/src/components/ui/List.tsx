@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import WhileShown from './WhileShown';
-
 interface ListProps<Item> extends FlashListProps<Item> {
   /** Room under the last row, such as for a floating button. */
   clearance?: number;
@@ -18,16 +16,14 @@ function Gap(): ReactNode {
 export default function List<Item>({ clearance = 24, ...props }: ListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <WhileShown>
-      <FlashList
-        ItemSeparatorComponent={Gap}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // Left on, a row or banner added at the top would push the list down and out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: clearance + bottom }}
-        {...props}
-      />
-    </WhileShown>
+    <FlashList
+      ItemSeparatorComponent={Gap}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Left on, a row or banner added at the top would push the list down and out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingTop: 8, paddingBottom: clearance + bottom }}
+      {...props}
+    />
   );
 }

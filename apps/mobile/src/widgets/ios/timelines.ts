@@ -9,7 +9,7 @@ import { faceOf } from '../faces';
 type Timelines = Record<WidgetName, WidgetTimelineEntry<Face>[]>;
 
 /** Sees a 90-day cycle through without the app. WidgetKit draws every entry ahead, in little memory. */
-export const TIMELINE_DAYS = 98;
+const TIMELINE_DAYS = 98;
 const DAYS_PER_BREATH = 7;
 
 /** An entry for each local midnight, today's included, then a neutral one that stays until the app runs. */
