@@ -1,6 +1,6 @@
 import { canAddCycle, byAttention, type Decision } from '@journal/core';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AddCycleButton } from '@/components/cycle';
@@ -30,6 +30,9 @@ export default function DecisionRoute(): ReactNode {
   // Held, so that the page stays whole while it slides away after the delete.
   const [deleting, setDeleting] = useState<Decision | null>(null);
   const decision = useDecision(id) ?? deleting;
+  // "Seal a letter?" puts this page under Compose, which should be drawn first.
+  const drawn = useDeferredValue(true, useIsFocused());
+  if (!drawn) return null;
   if (!decision) return <RefusedScreen title={t('decision.detail.title')} refusal={{ code: 'not-found' }} />;
 
   const full = !canAddCycle(decision, limits);

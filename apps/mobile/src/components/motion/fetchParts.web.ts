@@ -1,22 +1,23 @@
-import { use } from 'react';
+import { useEffect, useState } from 'react';
 
 export type Parts = typeof import('./parts');
 
-let fetching: Promise<Parts> | undefined;
 let fetched: Parts | undefined;
 
-export function fetchParts(): Promise<Parts> {
-  fetching ??= import('./parts').then(
-    (parts) => (fetched = parts),
-    (error: unknown) => {
-      fetching = undefined;
-      throw error;
-    },
-  );
-  return fetching;
+export async function fetchParts(): Promise<Parts> {
+  return (fetched ??= await import('./parts'));
 }
 
-/** Unlike `lazy`, it does not suspend once the script has arrived. */
-export function useParts(): Parts {
-  return fetched ?? use(fetchParts());
+/** Undefined until the script has arrived. Not `lazy`, because React holds a suspended screen back 300 ms. */
+export function useParts(): Parts | undefined {
+  const [state, setState] = useState<{ parts?: Parts; error?: unknown }>({ parts: fetched });
+  useEffect(() => {
+    if (state.parts) return;
+    fetchParts().then(
+      (parts) => setState({ parts }),
+      (error: unknown) => setState({ error }),
+    );
+  }, [state.parts]);
+  if (state.error) throw state.error;
+  return state.parts;
 }

@@ -1,19 +1,12 @@
-import { Suspense, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { useParts, type Parts } from './fetchParts.web';
 
 /** In a browser these come in a script of their own, which `AppFrame` fetches just after the start. */
 function onArrival<Name extends keyof Parts>(name: Name): Parts[Name] {
-  function Arrived(props: object): ReactNode {
-    const Part = useParts()[name] as ComponentType<object>;
-    return <Part {...props} />;
-  }
   return function Arriving(props: object): ReactNode {
-    return (
-      <Suspense>
-        <Arrived {...props} />
-      </Suspense>
-    );
+    const Part = useParts()?.[name] as ComponentType<object> | undefined;
+    return Part && <Part {...props} />;
   };
 }
 

@@ -7,7 +7,7 @@ import { fetchParts } from '@/components/motion/fetchParts.web';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
 
-const FETCH_AFTER_MS = 800;
+const FETCH_AFTER_MS = 500;
 
 /** In a wide window, the app sits in a column as wide as a phone. */
 export default function AppFrame({ children }: PropsWithChildren): ReactNode {
