@@ -10,7 +10,7 @@ export default {
   logDetail: '它的复盘日会出现在这里',
   marks: {
     waiting: '{{count}} 项待复盘',
-    sealed: '{{count}} 封封存的信',
+    sealed: '{{count}} 封待开启的信',
     reviewed: '{{count}} 项已复盘',
   },
   key: {

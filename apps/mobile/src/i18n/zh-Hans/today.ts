@@ -30,7 +30,7 @@ export default {
     caughtUp: '都复盘完了',
     caughtUpDetail: '每个决定都已回头看过。',
   },
-  row: { letterHere: '你的信到了', continue: '继续复盘', important: '重要', sealed: '有一封封存的信' },
+  row: { letterHere: '你的信到了', continue: '继续复盘', important: '重要', sealed: '有一封待开启的信' },
   all: {
     title: '全部决定',
     search: '搜索',

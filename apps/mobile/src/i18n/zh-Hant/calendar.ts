@@ -10,7 +10,7 @@ export default {
   logDetail: '它的回顧日會出現在這裡',
   marks: {
     waiting: '{{count}} 項待回顧',
-    sealed: '{{count}} 封封存的信',
+    sealed: '{{count}} 封待開啟的信',
     reviewed: '{{count}} 項已回顧',
   },
   key: {

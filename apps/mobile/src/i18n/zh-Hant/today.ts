@@ -30,7 +30,7 @@ export default {
     caughtUp: '都回顧完了',
     caughtUpDetail: '每個決定都已回頭看過。',
   },
-  row: { letterHere: '你的信到了', continue: '繼續回顧', important: '重要', sealed: '有一封封存的信' },
+  row: { letterHere: '你的信到了', continue: '繼續回顧', important: '重要', sealed: '有一封待開啟的信' },
   all: {
     title: '所有決定',
     search: '搜尋',
