@@ -26,7 +26,14 @@ function linkedModules(platform) {
   return JSON.parse(execFileSync(process.execPath, command, { cwd: APP, encoding: 'utf8' })).modules;
 }
 
+/** Every source file in a platform's release bundles. A bundle without its source map throws. */
+const bundledSources = (platform) =>
+  find(`dist/_expo/static/js/${platform}/*.js`)
+    .flatMap((path) => JSON.parse(read(`${path}.map`)).sections)
+    .flatMap(({ map }) => map.sources);
+
 module.exports = {
+  bundledSources,
   ANDROID_MAIN,
   APP,
   IOS_APP,

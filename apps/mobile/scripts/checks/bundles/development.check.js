@@ -1,18 +1,16 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
-const { find, read } = require('../project');
+const { bundledSources, find, read } = require('../project');
 
 // The sample journal can move the date, so none of it may reach a release.
 
 const [, SAMPLE_PREFIX] = /SAMPLE_PREFIX = '(.+)'/.exec(read('src/dev/sampleDisk.ts'));
 
-const sourcesIn = ({ sections }) => sections.flatMap(({ map }) => map.sources);
-
 for (const platform of ['ios', 'android', 'web']) {
   test(`the ${platform} release holds no development code`, () => {
     const bundles = find(`dist/_expo/static/js/${platform}/*.js`);
-    const sources = bundles.flatMap((path) => sourcesIn(JSON.parse(read(`${path}.map`))));
+    const sources = bundledSources(platform);
 
     assert.ok(
       sources.some((path) => path.endsWith('apps/mobile/src/lib/services.ts')),
