@@ -1,5 +1,5 @@
 import type { Moment } from './days';
-import type { PlanLimits } from './limits';
+import type { PlanLimits } from './billing/limits';
 
 export interface Clock {
   now(): Moment;

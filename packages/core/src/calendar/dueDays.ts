@@ -1,6 +1,6 @@
-import { byUrgency, cycleEntries } from '../cycles';
+import { byUrgency, cycleEntries } from '../journal/cycles';
 import type { Day } from '../days';
-import type { CycleEntry, Decision } from '../records';
+import type { CycleEntry, Decision } from '../journal/records';
 import { firstDayOf, monthOf, type Month } from './months';
 
 /** The cycles that fall due on one day, counted. */

@@ -1,5 +1,5 @@
 import { addMonths, firstDayOf, monthOf } from '../calendar/months';
-import type { ReviewedEntry } from '../mirror';
+import type { ReviewedEntry } from '../views/mirror';
 import { RATING_STEPS } from './breakdown';
 import { figuresOf, type Average } from './figures';
 import { quarterOf, type Period } from './periods';

@@ -1,5 +1,5 @@
-import type { ReviewedEntry } from '../mirror';
-import type { Decision } from '../records';
+import type { ReviewedEntry } from '../views/mirror';
+import type { Decision } from '../journal/records';
 
 export const HIGH_CONFIDENCE = 4;
 export const HIGH_REGRET = 4;

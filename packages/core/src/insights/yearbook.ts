@@ -1,9 +1,9 @@
-import { compareText } from '../cycles';
+import { compareText } from '../journal/cycles';
 import { daysBetween, type Day } from '../days';
-import type { OpenedEntry } from '../letterBox';
-import type { Decision, OpenedLetter } from '../records';
-import { excerpt } from '../shareCard';
-import { isBlank } from '../text';
+import type { OpenedEntry } from '../views/letterBox';
+import type { Decision, OpenedLetter } from '../journal/records';
+import { excerpt } from '../views/shareCard';
+import { isBlank } from '../text/text';
 import { isWithin, yearOf, type Period } from './periods';
 
 export const MOST_QUOTES = 3;

@@ -1,12 +1,12 @@
-import { withCycle } from '../cycles';
+import { withCycle } from '../journal/cycles';
 import { addDays, type Day } from '../days';
-import { BLANK_DECISION, createDecision } from '../decisions';
-import { BLANK_LETTER, openLetter, sealLetter } from '../letters';
-import { PLANS, type Plan } from '../limits';
+import { BLANK_DECISION, createDecision } from '../journal/decisions';
+import { BLANK_LETTER, openLetter, sealLetter } from '../journal/letters';
+import { PLANS, type Plan } from '../billing/limits';
 import type { IdSource, RuleContext } from '../ports';
-import type { DecisionFields, LetterContent, ReviewFields, StoredDecision } from '../records';
+import type { DecisionFields, LetterContent, ReviewFields, StoredDecision } from '../journal/records';
 import type { Result } from '../result';
-import { BLANK_REVIEW, recordReview } from '../reviews';
+import { BLANK_REVIEW, recordReview } from '../journal/reviews';
 import { countingIds } from './manualClock';
 
 const sharedIds = countingIds('built');

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '../days';
-import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS } from '../library';
-import type { StoredDecision } from '../records';
+import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS } from '../library/library';
+import type { StoredDecision } from '../journal/records';
 import { buildDecision } from './builders';
 
 const ENGLISH =

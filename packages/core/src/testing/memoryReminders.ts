@@ -1,5 +1,5 @@
 import type { Clock } from '../ports';
-import type { WallTime } from '../quietHours';
+import type { WallTime } from '../reminders/quietHours';
 import {
   reminderId,
   type ReminderKind,
@@ -7,7 +7,7 @@ import {
   type Reminders,
   type ReminderWords,
   type Scheduled,
-} from '../reminderPort';
+} from '../reminders/reminderPort';
 
 interface HeldReminder extends ReminderWords {
   cycleId: string | null;

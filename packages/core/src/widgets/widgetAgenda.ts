@@ -1,4 +1,4 @@
-import type { AgendaItem } from '../agenda';
+import type { AgendaItem } from '../reminders/agenda';
 import { addDays, type Day } from '../days';
 import type { Language } from '../settings';
 

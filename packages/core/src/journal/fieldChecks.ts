@@ -1,7 +1,7 @@
-import { LIMITS } from './limits';
+import { LIMITS } from '../billing/limits';
 import type { Rating } from './records';
-import type { Refusal } from './result';
-import { fitsIn } from './text';
+import type { Refusal } from '../result';
+import { fitsIn } from '../text/text';
 
 export function checkLength(
   field: string,

@@ -1,6 +1,6 @@
-import { compareText, statusOf } from './cycles';
-import type { Day } from './days';
-import type { Cycle, CycleEntry, Decision } from './records';
+import { compareText, statusOf } from '../journal/cycles';
+import type { Day } from '../days';
+import type { Cycle, CycleEntry, Decision } from '../journal/records';
 
 export const STATUS_FILTERS = ['all', 'due', 'scheduled', 'reviewed'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];

@@ -1,10 +1,10 @@
 import { addCycle, expectationOf, isEditedSince } from './cycles';
 import { checkLength, checkRating } from './fieldChecks';
-import { LIMITS, type PlanLimits } from './limits';
-import type { RuleContext } from './ports';
+import { LIMITS, type PlanLimits } from '../billing/limits';
+import type { RuleContext } from '../ports';
 import { nextRevision, type DecisionFields, type StoredDecision } from './records';
-import { accept, refuse, type Refusal, type Result } from './result';
-import { isBlank } from './text';
+import { accept, refuse, type Refusal, type Result } from '../result';
+import { isBlank } from '../text/text';
 
 export const BLANK_DECISION: DecisionFields = {
   title: '',

@@ -1,8 +1,8 @@
 import { BLANK_PRESET, type BUILT_IN_TAGS, type TemplatePreset } from './library';
-import type { PlanLimits } from './limits';
-import type { DecisionFields } from './records';
-import { accept, refuse, type Result } from './result';
-import { isBlank } from './text';
+import type { PlanLimits } from '../billing/limits';
+import type { DecisionFields } from '../journal/records';
+import { accept, refuse, type Result } from '../result';
+import { isBlank } from '../text/text';
 
 /** Each built-in template with the tag that it sets. Its words are in the catalogues. */
 export const BUILT_IN_TEMPLATES = {

@@ -1,5 +1,5 @@
-import { BLANK_DECISION, checkFields, tidyFields } from './decisions';
-import { checkLength } from './fieldChecks';
+import { BLANK_DECISION, checkFields, tidyFields } from '../journal/decisions';
+import { checkLength } from '../journal/fieldChecks';
 import {
   BLANK_PRESET,
   LABEL_SHELVES,
@@ -9,11 +9,11 @@ import {
   type LibraryItem,
   type TemplatePreset,
 } from './library';
-import { LIMITS } from './limits';
-import type { RuleContext } from './ports';
-import { nextRevision } from './records';
-import { accept, refuse, type Refusal, type RefusalCode, type Result } from './result';
-import { isBlank } from './text';
+import { LIMITS } from '../billing/limits';
+import type { RuleContext } from '../ports';
+import { nextRevision } from '../journal/records';
+import { accept, refuse, type Refusal, type RefusalCode, type Result } from '../result';
+import { isBlank } from '../text/text';
 
 export type LibraryRefusalCode =
   RefusalCode | 'name-required' | 'name-taken' | 'item-deleted' | 'library-full';

@@ -1,6 +1,6 @@
-import { addDays, type Day } from './days';
-import { LIMITS, type PlanLimits } from './limits';
-import type { RuleContext } from './ports';
+import { addDays, type Day } from '../days';
+import { LIMITS, type PlanLimits } from '../billing/limits';
+import type { RuleContext } from '../ports';
 import {
   nextRevision,
   type Cycle,
@@ -11,7 +11,7 @@ import {
   type StoredCycle,
   type StoredDecision,
 } from './records';
-import { accept, refuse, type Refusal, type Result } from './result';
+import { accept, refuse, type Refusal, type Result } from '../result';
 
 export type CycleStatus = 'scheduled' | 'due' | 'overdue' | 'reviewed';
 

@@ -1,5 +1,5 @@
-import { addDays, type Day, type TimeOfDay } from './days';
-import type { Settings } from './settings';
+import { addDays, type Day, type TimeOfDay } from '../days';
+import type { Settings } from '../settings';
 
 type QuietHours = Pick<Settings, 'quietStart' | 'quietEnd'>;
 

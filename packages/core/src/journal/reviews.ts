@@ -1,10 +1,10 @@
-import type { Day } from './days';
+import type { Day } from '../days';
 import { checkLength, checkRating } from './fieldChecks';
 import { hasSealedLetter } from './letters';
-import type { RuleContext } from './ports';
+import type { RuleContext } from '../ports';
 import { nextRevision, type Cycle, type ReviewFields, type StoredCycle } from './records';
-import { accept, refuse, type Refusal, type Result } from './result';
-import { isBlank } from './text';
+import { accept, refuse, type Refusal, type Result } from '../result';
+import { isBlank } from '../text/text';
 
 export const BLANK_REVIEW: ReviewFields = {
   actualOutcome: '',

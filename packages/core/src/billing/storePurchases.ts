@@ -1,5 +1,5 @@
 import { NO_ENTITLEMENT, PURCHASE_KINDS, type Entitlement, type Period, type PurchaseKind } from './billing';
-import type { Instant } from './days';
+import type { Instant } from '../days';
 
 /** The same in App Store Connect and in the Play Console. */
 export const PRODUCT_IDS: Record<PurchaseKind, string> = {

@@ -1,4 +1,4 @@
-import type { Instant } from './days';
+import type { Instant } from '../days';
 
 export const PURCHASE_KINDS = ['lifetime', 'subscription'] as const;
 export type PurchaseKind = (typeof PURCHASE_KINDS)[number];

@@ -1,6 +1,6 @@
-import { byUrgency, compareText } from './cycles';
-import type { CycleEntry, Decision, OpenedLetter, Review } from './records';
-import { isBlank } from './text';
+import { byUrgency, compareText } from '../journal/cycles';
+import type { CycleEntry, Decision, OpenedLetter, Review } from '../journal/records';
+import { isBlank } from '../text/text';
 
 export interface OpenedEntry extends CycleEntry {
   letter: OpenedLetter;

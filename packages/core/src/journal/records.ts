@@ -1,4 +1,4 @@
-import type { Day, Instant } from './days';
+import type { Day, Instant } from '../days';
 
 /** 1 to 5, or 0 to 5 for regret. `null` is unrated and stays out of every figure. */
 export type Rating = number | null;

@@ -1,5 +1,5 @@
-import { compareText } from './cycles';
-import type { Cycle, CycleEntry, Decision, Rating, Review, Soundness } from './records';
+import { compareText } from '../journal/cycles';
+import type { Cycle, CycleEntry, Decision, Rating, Review, Soundness } from '../journal/records';
 
 export interface ReviewedEntry extends CycleEntry {
   review: Review;

@@ -1,5 +1,5 @@
 import { cycleEntries } from './cycles';
-import type { ReviewedEntry } from './mirror';
+import type { ReviewedEntry } from '../views/mirror';
 import type { CycleEntry, Decision } from './records';
 
 interface BatchOutcome {

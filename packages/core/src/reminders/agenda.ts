@@ -1,5 +1,5 @@
-import type { Day } from './days';
-import type { Decision, Importance } from './records';
+import type { Day } from '../days';
+import type { Decision, Importance } from '../journal/records';
 
 /** An unreviewed cycle as the world outside the app may know it: dates and states, and no words. */
 export interface AgendaItem {

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS } from '../billing/limits';
 
 /** How many levels a voice note stores, whatever its length. */
 export const STORED_LEVELS = 96;

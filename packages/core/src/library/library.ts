@@ -1,4 +1,4 @@
-import type { DecisionFields, Revision } from './records';
+import type { DecisionFields, Revision } from '../journal/records';
 
 export const BUILT_IN_TAGS = [
   'career',

@@ -1,10 +1,10 @@
 import type { AgendaItem } from './agenda';
-import { compareText } from './cycles';
-import { addDays, type Day, type Moment, type TimeOfDay } from './days';
-import type { PlanLimits } from './limits';
+import { compareText } from '../journal/cycles';
+import { addDays, type Day, type Moment, type TimeOfDay } from '../days';
+import type { PlanLimits } from '../billing/limits';
 import { MORNING, outsideQuietHours, type WallTime } from './quietHours';
 import { reminderId, type ReminderKind } from './reminderPort';
-import type { Settings } from './settings';
+import type { Settings } from '../settings';
 
 export interface PlannedReminder {
   id: string;

@@ -1,5 +1,5 @@
 import { cycleEntries } from './cycles';
-import { addDays, type Day } from './days';
+import { addDays, type Day } from '../days';
 import type { Cycle, Decision } from './records';
 
 /** A typed length as a number, and NaN for anything but a whole one. Takes `1,000` and full-width digits. */

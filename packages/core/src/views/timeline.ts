@@ -1,6 +1,6 @@
-import { compareText } from './cycles';
-import { daysBetween, type Day } from './days';
-import type { Cycle, CycleEntry } from './records';
+import { compareText } from '../journal/cycles';
+import { daysBetween, type Day } from '../days';
+import type { Cycle, CycleEntry } from '../journal/records';
 
 export interface TimelineStop {
   kind: 'decided' | 'began' | 'sealed' | 'due' | 'opened' | 'reviewed' | 'today';

@@ -1,4 +1,4 @@
-import type { Decision } from './records';
+import type { Decision } from '../journal/records';
 
 // A save replaces its decision's object, so an entry can never go stale.
 const searchTexts = new WeakMap<Decision, string>();

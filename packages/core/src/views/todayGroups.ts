@@ -1,6 +1,6 @@
-import { byUrgency } from './cycles';
-import { addDays, type Day } from './days';
-import type { CycleEntry, Decision } from './records';
+import { byUrgency } from '../journal/cycles';
+import { addDays, type Day } from '../days';
+import type { CycleEntry, Decision } from '../journal/records';
 
 export const UPCOMING_DAYS = 30;
 

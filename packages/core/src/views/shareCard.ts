@@ -1,8 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { Day } from './days';
-import type { CycleEntry, Letter, Photo } from './records';
-import { isBlank } from './text';
+import type { Day } from '../days';
+import type { CycleEntry, Letter, Photo } from '../journal/records';
+import { isBlank } from '../text/text';
 
 /** Room for the body in Latin letters, some sixteen lines. A phone draws a much taller picture blank. */
 export const CARD_TEXT_ROOM = 600;

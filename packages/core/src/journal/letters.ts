@@ -1,10 +1,10 @@
 import { statusOf } from './cycles';
-import type { Day } from './days';
-import { LIMITS, type PlanLimits } from './limits';
-import type { RuleContext } from './ports';
+import type { Day } from '../days';
+import { LIMITS, type PlanLimits } from '../billing/limits';
+import type { RuleContext } from '../ports';
 import type { Cycle, Decision, LetterContent, MediaFile, StoredCycle, StoredDecision } from './records';
-import { accept, refuse, type Refusal, type Result } from './result';
-import { fitsIn, isBlank } from './text';
+import { accept, refuse, type Refusal, type Result } from '../result';
+import { fitsIn, isBlank } from '../text/text';
 
 export const BLANK_LETTER: LetterContent = { text: '', photos: [], voice: null };
 
