@@ -17,7 +17,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { moveFocusTo } from '@/lib/assistive';
+import { moveFocusTo } from '@/lib/device/assistive';
 import JournalNotices from '@/screens/JournalNotices';
 import { goBack } from '@/screens/navigation';
 import { useJournalStore } from '@/stores/journalStore';

@@ -14,7 +14,7 @@ import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useOffers } from '@/hooks/useOffers';
 import { useWords } from '@/i18n/useWords';
-import { BILLING_LINKS, openLink } from '@/lib/billingLinks';
+import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
 import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
 import { goBack } from '@/screens/navigation';
 import { useEntitlementStore } from '@/stores/entitlementStore';

@@ -9,7 +9,7 @@ import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { moveFocusTo } from '@/lib/assistive';
+import { moveFocusTo } from '@/lib/device/assistive';
 import CycleRow from '@/screens/CycleRow';
 import JournalNotices from '@/screens/JournalNotices';
 import TabScreen from '@/screens/TabScreen';

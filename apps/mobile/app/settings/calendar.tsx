@@ -7,7 +7,7 @@ import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
 import { homeWidgets } from '@/lib/services';
-import { openSystemSettings } from '@/lib/systemSettings';
+import { openSystemSettings } from '@/lib/device/systemSettings';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
 import { setCalendarSync, useCalendarSyncStore } from '@/stores/calendarSyncStore';

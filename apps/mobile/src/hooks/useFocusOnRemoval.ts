@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
-import { moveFocusTo } from '@/lib/assistive';
+import { moveFocusTo } from '@/lib/device/assistive';
 
 /** A control that goes away takes the focus with it. Whatever has this ref is given it when `count` falls. */
 export function useFocusOnRemoval(count: number): RefObject<HostInstance | null> {

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
 import { useWords } from '@/i18n/useWords';
-import { watchComposition } from '@/lib/composition';
+import { watchComposition } from '@/lib/device/composition';
 
 interface LimitedText {
   ref: RefObject<HostInstance | null>;

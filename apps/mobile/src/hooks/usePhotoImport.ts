@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useWords } from '@/i18n/useWords';
-import { discardPhoto } from '@/lib/photoCache';
-import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos';
+import { discardPhoto } from '@/lib/photos/photoCache';
+import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos';
 import { getDraft } from '@/stores/draftStore';
 import { addDraftPhoto } from '@/stores/letterDraftActions';
 import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/photoPickActions';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { playFile } from '@/lib/speaker';
+import { playFile } from '@/lib/audio/speaker';
 
 export interface VoicePlayback {
   playing: boolean;

@@ -4,15 +4,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
-import { createBilling } from './billing';
-import { systemClock } from './clock';
-import { cloud as platformCloud } from './cloud';
-import { deviceSecrets as systemSecrets } from './deviceSecrets';
-import { homeWidgets as platformWidgets } from './homeWidgets';
-import type { JournalServices } from './journalServices';
-import { privateFiles } from './privateFiles';
-import { createReminders } from './reminders';
-import { systemCalendar as platformCalendar } from './systemCalendar';
+import { createBilling } from './billing/billing';
+import { systemClock } from './device/clock';
+import { cloud as platformCloud } from './cloud/cloud';
+import { deviceSecrets as systemSecrets } from './security/deviceSecrets';
+import { homeWidgets as platformWidgets } from './homeWidgets/homeWidgets';
+import type { JournalServices } from './device/journalServices';
+import { privateFiles } from './files/privateFiles';
+import { createReminders } from './reminders/reminders';
+import { systemCalendar as platformCalendar } from './calendar/systemCalendar';
 
 // Every device service that a store uses is wired here. Tests and benchmarks replace this one module.
 
@@ -43,10 +43,10 @@ export const {
     require('@/dev/sampleServices').realOrSample(real)
   : real;
 
-export { appPresence } from './appPresence';
-export { authenticator } from './authenticator';
-export { network } from './network';
-export { sweepSharedFiles } from './shareFile';
+export { appPresence } from './device/appPresence';
+export { authenticator } from './security/authenticator';
+export { network } from './device/network';
+export { sweepSharedFiles } from './sharing/shareFile';
 export const newId: IdSource = randomUUID;
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;
 /** A timer and not a frame, because frames stop when the app leaves the screen. */

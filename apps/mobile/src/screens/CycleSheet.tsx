@@ -16,7 +16,7 @@ import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import { refreshClock } from '@/stores/clockStore';
 
 import { leadsToPaywall } from './navigation';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
-import { openSystemSettings, pausesUnusedApps } from '@/lib/systemSettings';
+import { openSystemSettings, pausesUnusedApps } from '@/lib/device/systemSettings';
 import { markNoticeSeen } from '@/stores/settingsStore';
 
 const LONG_CYCLE_DAYS = 90;

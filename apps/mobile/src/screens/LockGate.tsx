@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { LockCover, LockScreen } from '@/components/lock';
-import { allowCapture, blockCapture } from '@/lib/screenCapture';
+import { allowCapture, blockCapture } from '@/lib/security/screenCapture';
 import { enterWithoutPasscode, isCovered, relock, unlockJournal, useLockStore } from '@/stores/lockStore';
 
 const CAPTURE_HOLDER = 'app-lock';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { openSystemSettings } from '@/lib/systemSettings';
+import { openSystemSettings } from '@/lib/device/systemSettings';
 import { askForReminders, useReminderStore } from '@/stores/reminderStore';
 
 /** Says why a review day might not be announced. Draws nothing when all is well. */

@@ -11,7 +11,7 @@ import { useReviewDraft } from '@/hooks/useReviewDraft';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import { useDraftStore } from '@/stores/draftStore';
 import { saveReview } from '@/stores/reviewActions';
 import { useScheme } from '@/theme';

@@ -5,8 +5,8 @@ import { SheetPage } from '@/components/share';
 import { Button, ErrorText } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import { capturePicture } from '@/lib/capturePicture';
-import { shareFile } from '@/lib/shareFile';
+import { capturePicture } from '@/lib/sharing/capturePicture';
+import { shareFile } from '@/lib/sharing/shareFile';
 
 const CARD_STYLE = { width: '100%', maxWidth: 340, boxShadow: '0 6px 24px rgba(15, 23, 42, 0.18)' } as const;
 

@@ -2,8 +2,8 @@ import { locksOnReturn, refuse, type Moment, type RefusalCode, type Result } fro
 import { create } from 'zustand';
 
 import { t } from '@/i18n';
-import type { OwnerCheck } from '@/lib/authenticatorPort';
-import type { Presence } from '@/lib/ports';
+import type { OwnerCheck } from '@/lib/security/authenticatorPort';
+import type { Presence } from '@/lib/device/ports';
 import { appPresence, authenticator, clock } from '@/lib/services';
 
 import { currentLimits } from './entitlementStore';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-import { connectToICloud } from '@/lib/cloudApple';
-import { askForDriveAccess, connectToDrive } from '@/lib/cloudDrive';
+import { connectToICloud } from '@/lib/cloud/cloudApple';
+import { askForDriveAccess, connectToDrive } from '@/lib/cloud/cloudDrive';
 
 import { fetchDrive, phone, resetNatives } from '../support/cloudNatives';
 

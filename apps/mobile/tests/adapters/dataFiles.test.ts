@@ -2,18 +2,18 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 
-import { copyPrivately } from '@/lib/clipboard';
-import { offerPdf } from '@/lib/offerPdf';
-import { withPickedFile } from '@/lib/pickFile';
-import { shareFile } from '@/lib/shareFile';
-import { streamedFile } from '@/lib/streamedFile';
+import { copyPrivately } from '@/lib/sharing/clipboard';
+import { offerPdf } from '@/lib/sharing/offerPdf';
+import { withPickedFile } from '@/lib/files/pickFile';
+import { shareFile } from '@/lib/sharing/shareFile';
+import { streamedFile } from '@/lib/files/streamedFile';
 
 const mockFiles = new Map();
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('@/lib/shareFile', () => ({ shareFile: jest.fn() }));
+jest.mock('@/lib/sharing/shareFile', () => ({ shareFile: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: class {

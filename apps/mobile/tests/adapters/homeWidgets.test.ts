@@ -3,7 +3,7 @@ import { buildWidgetAgenda } from '@journal/core/widgets';
 import { encode, slotKey } from '@journal/storage';
 import { AppRegistry, Platform } from 'react-native';
 
-import { homeWidgets } from '@/lib/homeWidgets';
+import { homeWidgets } from '@/lib/homeWidgets/homeWidgets';
 import { SKINS } from '@/theme/skins';
 import tokens from '@/theme/tokens.json';
 import { WIDGET_NAMES } from '@/widgets/face';

@@ -1,6 +1,6 @@
 import { MemoryDisk } from '@journal/storage/testing';
 
-import { privateFiles } from '@/lib/privateFiles';
+import { privateFiles } from '@/lib/files/privateFiles';
 
 import { File, Paths, storage } from '../support/fakeFileSystem';
 

@@ -1,7 +1,7 @@
 import { buildDecision } from '@journal/core/testing';
 import { Platform } from 'react-native';
 
-import { createReminders } from '@/lib/reminders';
+import { createReminders } from '@/lib/reminders/reminders';
 
 import { launch, settle } from '../support/app';
 import { appPresence, clock, reminders as wired } from '../support/fakeServices';

@@ -1,8 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import { capturePicture } from '@/lib/capturePicture';
-import { shareFile, sweepSharedFiles } from '@/lib/shareFile';
+import { capturePicture } from '@/lib/sharing/capturePicture';
+import { shareFile, sweepSharedFiles } from '@/lib/sharing/shareFile';
 
 const mockFiles = new Map();
 

@@ -2,7 +2,7 @@ import { calendarChanges, epochMsAt, momentIn } from '@journal/core';
 import { Platform } from 'react-native';
 
 import { applyLanguage } from '@/i18n';
-import { systemCalendar } from '@/lib/systemCalendar';
+import { systemCalendar } from '@/lib/calendar/systemCalendar';
 
 const FOUR_YEARS_MS = 4 * 365 * 86_400_000;
 const system = { calendars: [], zone: 'UTC', lastId: 0 };

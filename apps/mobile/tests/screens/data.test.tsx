@@ -1,14 +1,14 @@
 import { buildDecision } from '@journal/core/testing';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
-import { offerPdf } from '@/lib/offerPdf';
-import { withPickedFile } from '@/lib/pickFile';
+import { offerPdf } from '@/lib/sharing/offerPdf';
+import { withPickedFile } from '@/lib/files/pickFile';
 import DataSections from '@/screens/data/DataSections';
 
 import { decisions, launch } from '../support/app';
 
-jest.mock('@/lib/pickFile', () => ({ withPickedFile: jest.fn() }));
-jest.mock('@/lib/offerPdf', () => ({ offerPdf: jest.fn(async () => undefined) }));
+jest.mock('@/lib/files/pickFile', () => ({ withPickedFile: jest.fn() }));
+jest.mock('@/lib/sharing/offerPdf', () => ({ offerPdf: jest.fn(async () => undefined) }));
 
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));

@@ -1,13 +1,13 @@
 import { buildDecision } from '@journal/core/testing';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { capturePicture } from '@/lib/capturePicture';
-import { shareFile } from '@/lib/shareFile';
+import { capturePicture } from '@/lib/sharing/capturePicture';
+import { shareFile } from '@/lib/sharing/shareFile';
 
 import { openApp } from '../support/openApp';
 
-jest.mock('@/lib/capturePicture', () => ({ capturePicture: jest.fn() }));
-jest.mock('@/lib/shareFile', () => ({ shareFile: jest.fn(), sweepSharedFiles() {} }));
+jest.mock('@/lib/sharing/capturePicture', () => ({ capturePicture: jest.fn() }));
+jest.mock('@/lib/sharing/shareFile', () => ({ shareFile: jest.fn(), sweepSharedFiles() {} }));
 
 test('a missing photo is left off, and a failed picture can be tried again', async () => {
   const photos = [{ file: 'gone.jpg', bytes: 9, width: 4, height: 3 }];

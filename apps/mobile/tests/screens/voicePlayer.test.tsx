@@ -10,7 +10,7 @@ import { touch } from '../support/finger';
 
 let mockFocused = true;
 jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
-jest.mock('@/lib/appPresence', () => require('../support/fakeServices'));
+jest.mock('@/lib/device/appPresence', () => require('../support/fakeServices'));
 
 const player = ({ covered = false, file = 'note.m4a' } = {}) => (
   <CoveredContext value={covered}>

@@ -1,7 +1,7 @@
 import { PRODUCT_IDS } from '@journal/core';
 import { openSlot, TEST_PURCHASE_SLOT } from '@journal/storage';
 
-import { createPlatformBilling } from '@/lib/platformBilling';
+import { createPlatformBilling } from '@/lib/billing/platformBilling';
 
 const listeners = new Set();
 let seededSale;

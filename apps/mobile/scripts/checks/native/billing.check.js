@@ -3,7 +3,7 @@ const { test } = require('node:test');
 
 const { find, linkedModules, read } = require('../project');
 
-const [, MODULE_NAME] = /requireNativeModule<\w+>\('(\w+)'\)/.exec(read('src/lib/billing.ts'));
+const [, MODULE_NAME] = /requireNativeModule<\w+>\('(\w+)'\)/.exec(read('src/lib/billing/billing.ts'));
 
 for (const [platform, extension] of Object.entries({ apple: 'swift', android: 'kt' })) {
   test(`autolinking finds the billing module for ${platform}, under the name that the app asks for`, () => {

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { weekStart } from '@/lib/weekStart';
+import { weekStart } from '@/lib/device/weekStart';
 
 import DayMark from './DayMark';
 import { MonthGrid } from './firstUse';

@@ -5,7 +5,7 @@ import { ActivityIndicator, View, type HostInstance } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { PhotoProgress } from '@/hooks/usePhotoImport';
 import { useWords } from '@/i18n/useWords';
-import { moveFocusTo } from '@/lib/assistive';
+import { moveFocusTo } from '@/lib/device/assistive';
 import type { Paper } from '@/theme/skins';
 
 import PhotoThumbnail from './PhotoThumbnail';

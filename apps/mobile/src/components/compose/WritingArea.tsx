@@ -7,7 +7,7 @@ import { caretColors, Icon, Text, Touchable } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
 import { useLimitedText } from '@/hooks/useLimitedText';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
+import { announce } from '@/lib/device/assistive';
 import { cn } from '@/theme';
 import type { Paper } from '@/theme/skins';
 

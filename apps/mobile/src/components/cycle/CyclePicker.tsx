@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ErrorText, TextField } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 
 import LengthTile, { type LengthPreview } from './LengthTile';
 

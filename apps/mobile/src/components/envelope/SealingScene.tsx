@@ -12,7 +12,7 @@ import {
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useWords } from '@/i18n/useWords';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import type { Skin } from '@/theme/skins';
 
 import { envelopeIn, through, type Marks } from './choreography';

@@ -6,8 +6,8 @@ import { ExpectedWords } from '@/components/mirror';
 import { RatingDots } from '@/components/rating';
 import { RatingScale, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { announce, moveFocusTo } from '@/lib/assistive';
-import { haptic } from '@/lib/haptics';
+import { announce, moveFocusTo } from '@/lib/device/assistive';
+import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';
 
 import FaceDownCard from './FaceDownCard';

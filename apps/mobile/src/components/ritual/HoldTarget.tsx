@@ -12,7 +12,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useWords } from '@/i18n/useWords';
-import { haptic, type Touch } from '@/lib/haptics';
+import { haptic, type Touch } from '@/lib/device/haptics';
 
 interface HoldTargetProps {
   width: number;

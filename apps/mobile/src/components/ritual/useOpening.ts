@@ -4,8 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
-import { haptic } from '@/lib/haptics';
+import { announce } from '@/lib/device/assistive';
+import { haptic } from '@/lib/device/haptics';
 
 interface Opening {
   hold: SharedValue<number>;

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Appear, Icon, Text, type IconName } from '@/components/ui';
-import { announce } from '@/lib/assistive';
+import { announce } from '@/lib/device/assistive';
 import type { Toast } from '@/stores/toastStore';
 import { cn, TONES, type Tone } from '@/theme';
 

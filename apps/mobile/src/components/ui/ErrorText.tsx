@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { announce } from '@/lib/assistive';
+import { announce } from '@/lib/device/assistive';
 
 import Icon from './Icon';
 import Text from './Text';

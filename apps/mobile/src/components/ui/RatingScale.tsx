@@ -2,7 +2,7 @@ import type { Rating } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import { cn } from '@/theme';
 
 import ChoiceTile from './ChoiceTile';

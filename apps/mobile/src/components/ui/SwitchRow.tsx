@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import { cn } from '@/theme';
 
 import MenuRow, { type MenuRowProps } from './MenuRow';

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { use, useCallback, useRef, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
-import { moveFocusTo } from '@/lib/assistive';
+import { moveFocusTo } from '@/lib/device/assistive';
 
 import { CoveredContext } from './CoveredContext';
 

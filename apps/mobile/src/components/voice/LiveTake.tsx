@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
-import { haptic } from '@/lib/haptics';
-import type { TakeProgress } from '@/lib/voiceTake';
+import { announce } from '@/lib/device/assistive';
+import { haptic } from '@/lib/device/haptics';
+import type { TakeProgress } from '@/lib/audio/voiceTake';
 import type { Paper } from '@/theme/skins';
 
 import Waveform from './Waveform';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { VoiceRecording } from '@/hooks/useVoiceRecording';
 import { useWords } from '@/i18n/useWords';
-import { haptic } from '@/lib/haptics';
+import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';
 
 import DragArea from './DragArea';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { useVoiceRecording } from '@/hooks/useVoiceRecording';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
-import { haptic } from '@/lib/haptics';
-import type { NoTake, VoiceTake } from '@/lib/voiceTake';
+import { announce } from '@/lib/device/assistive';
+import { haptic } from '@/lib/device/haptics';
+import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';
 import type { Paper } from '@/theme/skins';
 
 import LiveTake from './LiveTake';

@@ -6,7 +6,7 @@ import { useLetterDraft } from '@/hooks/useLetterDraft';
 import type { PhotoImport } from '@/hooks/usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
+import { announce } from '@/lib/device/assistive';
 import { moveDraftPhoto, removeDraftPhoto } from '@/stores/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 

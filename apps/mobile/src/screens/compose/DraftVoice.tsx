@@ -8,7 +8,7 @@ import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLetterDraft } from '@/hooks/useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { discardRecording } from '@/lib/recorderDevice';
+import { discardRecording } from '@/lib/audio/recorderDevice';
 import { removeDraftVoice, setDraftVoice } from '@/stores/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 

@@ -5,8 +5,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { ErrorText, MenuGroup, MenuRow } from '@/components/ui';
 import { fileFaultWords } from '@/i18n/importWords';
 import { useWords } from '@/i18n/useWords';
-import { withPickedFile } from '@/lib/pickFile';
-import { shareFile } from '@/lib/shareFile';
+import { withPickedFile } from '@/lib/files/pickFile';
+import { shareFile } from '@/lib/sharing/shareFile';
 import { sampleImportFile } from '@/stores/exportActions';
 import { usePalette } from '@/theme';
 

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { announce } from '@/lib/assistive';
+import { announce } from '@/lib/device/assistive';
 import { previewImport, runImport, type ImportReport } from '@/stores/importActions';
 
 import { useRefusalHandler } from '../useRefusalHandler';

@@ -6,8 +6,8 @@ import { IconButton, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
-import { capturePicture } from '@/lib/capturePicture';
-import { shareFile } from '@/lib/shareFile';
+import { capturePicture } from '@/lib/sharing/capturePicture';
+import { shareFile } from '@/lib/sharing/shareFile';
 import type { LongImage } from '@/stores/exportActions';
 
 const PAGE_STYLE = { width: '100%', maxWidth: 340, alignSelf: 'center' } as const;

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import { copyPrivately } from '@/lib/clipboard';
-import { offerPdf } from '@/lib/offerPdf';
-import { shareFile } from '@/lib/shareFile';
-import { streamedFile } from '@/lib/streamedFile';
+import { copyPrivately } from '@/lib/sharing/clipboard';
+import { offerPdf } from '@/lib/sharing/offerPdf';
+import { shareFile } from '@/lib/sharing/shareFile';
+import { streamedFile } from '@/lib/files/streamedFile';
 import {
   exportCsv,
   exportIcs,

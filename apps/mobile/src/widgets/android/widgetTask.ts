@@ -4,8 +4,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
-import { systemClock } from '@/lib/clock';
-import { privateFiles } from '@/lib/privateFiles';
+import { systemClock } from '@/lib/device/clock';
+import { privateFiles } from '@/lib/files/privateFiles';
 
 import type { WidgetName } from '../face';
 import { neutralFace } from '../faces';

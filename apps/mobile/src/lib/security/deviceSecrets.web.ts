@@ -1,4 +1,4 @@
-import type { DeviceSecrets } from './ports';
+import type { DeviceSecrets } from '../device/ports';
 
 // A browser has no keychain, and no backup that could carry these elsewhere.
 export const deviceSecrets: DeviceSecrets = {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { DeviceSecrets } from './ports';
+import type { DeviceSecrets } from '../device/ports';
 
 export const deviceSecrets: DeviceSecrets = {
   get: (name) => SecureStore.getItemAsync(name),
