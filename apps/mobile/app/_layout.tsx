@@ -16,7 +16,7 @@ import LockGate from '@/screens/LockGate';
 import LockOfferSheet from '@/screens/LockOfferSheet';
 import { useReminderTap } from '@/screens/useReminderTap';
 import { startApp, stopApp, useAppStore } from '@/stores/appStore';
-import { isCovered, useLockStore } from '@/stores/lockStore';
+import { isCovered, useLockStore } from '@/stores/lock/lockStore';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 import { usePalette, useScheme } from '@/theme';
 

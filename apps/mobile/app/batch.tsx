@@ -7,7 +7,7 @@ import { useWords } from '@/i18n/useWords';
 import { goBack } from '@/screens/navigation';
 import ReviewBatchStep from '@/screens/ReviewBatchStep';
 import ReviewBatchSummary from '@/screens/ReviewBatchSummary';
-import { useJournalStore } from '@/stores/journalStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function BatchRoute(): ReactNode {
   const { t } = useWords();

@@ -20,7 +20,7 @@ import { useWords } from '@/i18n/useWords';
 import { moveFocusTo } from '@/lib/device/assistive';
 import JournalNotices from '@/screens/JournalNotices';
 import { goBack } from '@/screens/navigation';
-import { useJournalStore } from '@/stores/journalStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function AllDecisionsRoute(): ReactNode {
   const { t } = useWords();

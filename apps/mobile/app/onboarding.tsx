@@ -9,7 +9,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
 import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { askForReminders } from '@/stores/reminderStore';
+import { askForReminders } from '@/stores/surfaces/reminderStore';
 import { updateSettings } from '@/stores/settingsStore';
 
 export default function OnboardingRoute(): ReactNode {

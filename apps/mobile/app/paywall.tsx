@@ -17,8 +17,8 @@ import { useWords } from '@/i18n/useWords';
 import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
 import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
 import { goBack } from '@/screens/navigation';
-import { useEntitlementStore } from '@/stores/entitlementStore';
-import { buyPro, restorePurchases, sellsForTest } from '@/stores/purchaseActions';
+import { useEntitlementStore } from '@/stores/billing/entitlementStore';
+import { buyPro, restorePurchases, sellsForTest } from '@/stores/billing/purchaseActions';
 import { showToast } from '@/stores/toastStore';
 
 /** Choices that need more of the window than this would cover the page, so they scroll with it. */

@@ -20,8 +20,8 @@ import CycleRow from '@/screens/CycleRow';
 import JournalNotices from '@/screens/JournalNotices';
 import ReminderNotices from '@/screens/ReminderNotices';
 import TabScreen from '@/screens/TabScreen';
-import { useJournalStore } from '@/stores/journalStore';
-import { useReminderStore } from '@/stores/reminderStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
 const SECTIONS = ['ready', 'overdue', 'upcoming'] as const;
 

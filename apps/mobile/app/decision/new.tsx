@@ -14,10 +14,10 @@ import { useWords } from '@/i18n/useWords';
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/CycleSheet';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { blankDecisionDraft, saveNewDecision } from '@/stores/decisionActions';
-import { getDraft } from '@/stores/draftStore';
-import { applyTemplate } from '@/stores/libraryActions';
-import { askForReminders, useReminderStore } from '@/stores/reminderStore';
+import { blankDecisionDraft, saveNewDecision } from '@/stores/journal/decisionActions';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { applyTemplate } from '@/stores/library/libraryActions';
+import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 export default function NewDecisionRoute(): ReactNode {
   const { t } = useWords();

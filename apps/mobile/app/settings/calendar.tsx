@@ -10,7 +10,7 @@ import { homeWidgets } from '@/lib/services';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { setCalendarSync, useCalendarSyncStore } from '@/stores/calendarSyncStore';
+import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
 
 export default function CalendarSettingsRoute(): ReactNode {
   const { t } = useWords();

@@ -11,9 +11,9 @@ import { useWords } from '@/i18n/useWords';
 import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { useEntitlementStore } from '@/stores/entitlementStore';
-import { useJournalStore } from '@/stores/journalStore';
-import { restorePurchases } from '@/stores/purchaseActions';
+import { useEntitlementStore } from '@/stores/billing/entitlementStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { restorePurchases } from '@/stores/billing/purchaseActions';
 import { updateSettings } from '@/stores/settingsStore';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles

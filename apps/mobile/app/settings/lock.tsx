@@ -6,7 +6,7 @@ import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { switchLock, useLockStore } from '@/stores/lockStore';
+import { switchLock, useLockStore } from '@/stores/lock/lockStore';
 import { showToast } from '@/stores/toastStore';
 
 export default function LockSettingsRoute(): ReactNode {

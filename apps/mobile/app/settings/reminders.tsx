@@ -10,7 +10,7 @@ import { useWords } from '@/i18n/useWords';
 import { goBack } from '@/screens/navigation';
 import ReminderNotices from '@/screens/ReminderNotices';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { sendTestReminder, useReminderStore } from '@/stores/reminderStore';
+import { sendTestReminder, useReminderStore } from '@/stores/surfaces/reminderStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 

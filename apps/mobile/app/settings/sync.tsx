@@ -10,7 +10,7 @@ import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
 import { goBack } from '@/screens/navigation';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
 import { useSyncStatus } from '@/screens/useSyncStatus';
-import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/syncStore';
+import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
 export default function SyncSettingsRoute(): ReactNode {
   const { t, day } = useWords();

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import { useRefusalHandler } from '@/screens/useRefusalHandler';
 import { attemptWrite } from '@/stores/attempt';
-import { useJournalStore } from '@/stores/journalStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
 
 import { enterSample, leaveSample, moveDate } from './sampleActions';
 import { inSample } from './sampleServices';

@@ -3,8 +3,8 @@ import { openSlot, RecordStore, SETTINGS_SLOT, type Disk } from '@journal/storag
 
 import { disk } from '@/lib/services';
 import { refreshClock } from '@/stores/clockStore';
-import { journalIdle } from '@/stores/journalStore';
-import { ruleContext } from '@/stores/ruleContext';
+import { journalIdle } from '@/stores/journal/journalStore';
+import { ruleContext } from '@/stores/journal/ruleContext';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { surfacesIdle } from '@/stores/surfaces/followJournal';
 

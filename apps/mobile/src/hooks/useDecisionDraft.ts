@@ -1,7 +1,7 @@
 import { tidyFields, type EditDraft, type NewDecisionDraft } from '@journal/core';
 import { useRef, useState } from 'react';
 
-import { dropDraft, saveDraft, useDraftStore } from '@/stores/draftStore';
+import { dropDraft, saveDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 interface DecisionDraft<Held> {
   draft: Held;

@@ -1,7 +1,7 @@
 import type { CycleEntry, Decision } from '@journal/core';
 import { useShallow } from 'zustand/react/shallow';
 
-import { cycleById, decisionById, useJournalStore } from '@/stores/journalStore';
+import { cycleById, decisionById, useJournalStore } from '@/stores/journal/journalStore';
 
 export function useDecisions(): readonly Decision[] {
   return useJournalStore((state) => state.decisions);

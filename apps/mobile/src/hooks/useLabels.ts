@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { builtInLabels } from '@/i18n/builtIns';
 import { useWords } from '@/i18n/useWords';
-import { useLibraryStore } from '@/stores/libraryStore';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 
 /** The built-in labels in today's language, then the user's own. */
 export function useLabels(kind: LabelKind): Label[] {

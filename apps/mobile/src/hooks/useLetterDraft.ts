@@ -1,6 +1,6 @@
 import { BLANK_LETTER, type LetterContent } from '@journal/core';
 
-import { selectDraft, useDraftStore } from '@/stores/draftStore';
+import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 /** One part at a time, so that typing redraws only the text. */
 export function useLetterDraft<Part extends keyof LetterContent>(

@@ -2,7 +2,7 @@ import type { Offer } from '@journal/core';
 import { useEffect, useState } from 'react';
 
 import { network } from '@/lib/services';
-import { fetchOffers } from '@/stores/purchaseActions';
+import { fetchOffers } from '@/stores/billing/purchaseActions';
 
 type Offers = Offer[] | 'loading' | 'unreachable' | 'no-store';
 

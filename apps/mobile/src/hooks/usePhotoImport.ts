@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useWords } from '@/i18n/useWords';
 import { discardPhoto } from '@/lib/photos/photoCache';
 import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos';
-import { getDraft } from '@/stores/draftStore';
-import { addDraftPhoto } from '@/stores/letterDraftActions';
-import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/photoPickActions';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
+import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/drafts/photoPickActions';
 
 import { useBusy } from './useBusy';
 import { useLimits } from './usePlan';

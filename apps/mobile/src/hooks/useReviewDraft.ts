@@ -9,7 +9,7 @@ import {
 } from '@journal/core';
 import { useRef, useState } from 'react';
 
-import { getDraft, saveDraft } from '@/stores/draftStore';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 
 interface ReviewDraftHandle {
   draft: ReviewDraft;

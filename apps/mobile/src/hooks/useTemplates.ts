@@ -2,8 +2,8 @@ import type { Template } from '@journal/core';
 import { useMemo } from 'react';
 
 import { useWords } from '@/i18n/useWords';
-import { listTemplates } from '@/stores/libraryActions';
-import { useLibraryStore } from '@/stores/libraryStore';
+import { listTemplates } from '@/stores/library/libraryActions';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 
 export function useTemplates(): Template[] {
   const { t } = useWords();

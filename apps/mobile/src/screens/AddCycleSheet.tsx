@@ -2,7 +2,7 @@ import type { Decision } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { useWords } from '@/i18n/useWords';
-import { addDecisionCycle } from '@/stores/decisionActions';
+import { addDecisionCycle } from '@/stores/journal/decisionActions';
 
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from './CycleSheet';
 

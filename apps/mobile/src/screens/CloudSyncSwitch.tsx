@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { setCloudSync } from '@/stores/syncStore';
+import { setCloudSync } from '@/stores/sync/syncStore';
 
 import { useRefusalHandler } from './useRefusalHandler';
 import { useSyncStatus } from './useSyncStatus';

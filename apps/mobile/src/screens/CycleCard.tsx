@@ -19,8 +19,8 @@ import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { changeCycleLength } from '@/stores/decisionActions';
-import { selectDraft, useDraftStore } from '@/stores/draftStore';
+import { changeCycleLength } from '@/stores/journal/decisionActions';
+import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 import CycleSheet from './CycleSheet';
 import { hrefOfCycle } from './navigation';

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { Banner, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import { deleteDecision } from '@/stores/decisionActions';
-import { getDraft } from '@/stores/draftStore';
+import { deleteDecision } from '@/stores/journal/decisionActions';
+import { getDraft } from '@/stores/drafts/draftStore';
 import { showToast } from '@/stores/toastStore';
 
 const LOSSES = [

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { startApp } from '@/stores/appStore';
-import { dismissRestoredNotice, useJournalStore } from '@/stores/journalStore';
+import { dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
 
 /** What went wrong while loading, and what was mended. Draws nothing when all is well. */
 export default function JournalNotices(): ReactNode {

@@ -8,7 +8,7 @@ import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { deleteLabel, newItemId, saveLabel } from '@/stores/libraryActions';
+import { deleteLabel, newItemId, saveLabel } from '@/stores/library/libraryActions';
 
 import { goBack } from './navigation';
 import { useLibraryChange } from './useLibraryChange';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { closeLockOffer, useLockStore } from '@/stores/lockStore';
+import { closeLockOffer, useLockStore } from '@/stores/lock/lockStore';
 
 /** Tells the owner of a restored journal that its lock stayed on the old phone. */
 export default function LockOfferSheet(): ReactNode {

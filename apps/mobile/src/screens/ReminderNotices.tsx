@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { openSystemSettings } from '@/lib/device/systemSettings';
-import { askForReminders, useReminderStore } from '@/stores/reminderStore';
+import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 /** Says why a review day might not be announced. Draws nothing when all is well. */
 export default function ReminderNotices(): ReactNode {

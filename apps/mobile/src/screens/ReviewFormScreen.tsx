@@ -12,8 +12,8 @@ import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import { haptic } from '@/lib/device/haptics';
-import { useDraftStore } from '@/stores/draftStore';
-import { saveReview } from '@/stores/reviewActions';
+import { useDraftStore } from '@/stores/drafts/draftStore';
+import { saveReview } from '@/stores/journal/reviewActions';
 import { useScheme } from '@/theme';
 
 import { useReviewLetter } from './useReviewLetter';

@@ -5,8 +5,8 @@ import { Sheet, Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { waitingDraft } from '@/hooks/useReviewDraft';
 import { useWords } from '@/i18n/useWords';
-import { dropDraft } from '@/stores/draftStore';
-import { lastReviewedCycleId } from '@/stores/reviewActions';
+import { dropDraft } from '@/stores/drafts/draftStore';
+import { lastReviewedCycleId } from '@/stores/journal/reviewActions';
 
 import { goBack } from './navigation';
 import ReviewFormScreen from './ReviewFormScreen';

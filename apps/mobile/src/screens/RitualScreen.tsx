@@ -9,7 +9,7 @@ import { useCycle } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { unsealLetter } from '@/stores/letterActions';
+import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
 import RefusedScreen from './RefusedScreen';

@@ -1,5 +1,5 @@
 import { t } from '@/i18n';
-import type { PurchaseEnd } from '@/stores/purchaseActions';
+import type { PurchaseEnd } from '@/stores/billing/purchaseActions';
 import { showToast, type Toast } from '@/stores/toastStore';
 
 const TOAST_KINDS: Record<PurchaseEnd, Toast['kind']> = {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import type { LibraryChange } from '@/stores/libraryActions';
+import type { LibraryChange } from '@/stores/library/libraryActions';
 
 import { useRefusalHandler } from './useRefusalHandler';
 

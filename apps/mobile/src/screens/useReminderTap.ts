@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { refreshClock, useClockStore } from '@/stores/clockStore';
-import { cycleById } from '@/stores/journalStore';
-import { clearReminderTap, useReminderStore } from '@/stores/reminderStore';
+import { cycleById } from '@/stores/journal/journalStore';
+import { clearReminderTap, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 import { hrefOfCycle } from './navigation';
 

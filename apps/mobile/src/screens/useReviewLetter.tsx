@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { selectDraft, useDraftStore } from '@/stores/draftStore';
+import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 import ReviewLetter from './ReviewLetter';
 

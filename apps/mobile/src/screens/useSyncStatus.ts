@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
 import { cloud } from '@/lib/services';
-import { selectSyncStatus, useSyncStore, type SyncStatus } from '@/stores/syncStore';
+import { selectSyncStatus, useSyncStore, type SyncStatus } from '@/stores/sync/syncStore';
 
 interface SyncWords {
   status: SyncStatus | 'off' | 'absent';

@@ -4,19 +4,19 @@ import { appPresence, sweepSharedFiles } from '@/lib/services';
 
 import { refreshClock, watchClock } from './clockStore';
 import { loadDevice } from './deviceStore';
-import { loadDrafts } from './draftStore';
-import { loadEntitlement } from './entitlementStore';
-import { auditJournal, loadJournal } from './journalStore';
-import { loadLibrary } from './libraryStore';
-import { loadLock, watchLock } from './lockStore';
-import { watchBilling } from './purchaseActions';
-import { watchReminderTaps } from './reminderStore';
+import { loadDrafts } from './drafts/draftStore';
+import { loadEntitlement } from './billing/entitlementStore';
+import { auditJournal, loadJournal } from './journal/journalStore';
+import { loadLibrary } from './library/libraryStore';
+import { loadLock, watchLock } from './lock/lockStore';
+import { watchBilling } from './billing/purchaseActions';
+import { watchReminderTaps } from './surfaces/reminderStore';
 import { loadSettings, refreshLanguage } from './settingsStore';
 import { calendarSurface } from './surfaces/calendarSurface';
 import { followJournal, refreshSurfaces } from './surfaces/followJournal';
 import { reminderSurface } from './surfaces/reminderSurface';
 import { widgetSurface } from './surfaces/widgetSurface';
-import { watchSync } from './syncStore';
+import { watchSync } from './sync/syncStore';
 
 interface AppState {
   /** `failed` is storage that did not answer. Nothing is written, or shown as empty, until it does. */

@@ -6,7 +6,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { getDraft } from '@/stores/draftStore';
+import { getDraft } from '@/stores/drafts/draftStore';
 
 import { seedSlot } from '../support/app';
 import { disk } from '../support/fakeServices';

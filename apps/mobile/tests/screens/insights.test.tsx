@@ -3,7 +3,7 @@ import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 
-import { useEntitlementStore } from '@/stores/entitlementStore';
+import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 
 import { openApp } from '../support/openApp';
 

@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Keyboard, Platform } from 'react-native';
 
-import { useLockStore } from '@/stores/lockStore';
+import { useLockStore } from '@/stores/lock/lockStore';
 import { showToast } from '@/stores/toastStore';
 
 import { quit, seedSlot, settle } from '../support/app';

@@ -1,7 +1,7 @@
 import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library';
 
 import { useSkin } from '@/hooks/useSkin';
-import { buyPro, checkEntitlement } from '@/stores/purchaseActions';
+import { buyPro, checkEntitlement } from '@/stores/billing/purchaseActions';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { CLASSIC_SKIN, SKINS } from '@/theme/skins';
 

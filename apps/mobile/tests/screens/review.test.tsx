@@ -2,8 +2,8 @@ import { BLANK_LETTER, BLANK_REVIEW } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { getDraft, saveDraft } from '@/stores/draftStore';
-import { saveReview } from '@/stores/reviewActions';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { saveReview } from '@/stores/journal/reviewActions';
 
 import { decisions } from '../support/app';
 import { disk } from '../support/fakeServices';

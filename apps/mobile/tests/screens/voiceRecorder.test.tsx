@@ -2,7 +2,7 @@ import { buildDecision } from '@journal/core/testing';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { getDraft } from '@/stores/draftStore';
+import { getDraft } from '@/stores/drafts/draftStore';
 
 import { audio, resetAudio } from '../support/fakeAudio';
 import { appPresence, disk } from '../support/fakeServices';

@@ -1,8 +1,8 @@
 import { NO_ENTITLEMENT } from '@journal/core';
 
 import { useAppStore } from '@/stores/appStore';
-import { useEntitlementStore } from '@/stores/entitlementStore';
-import { buyPro, fetchOffers, restorePurchases } from '@/stores/purchaseActions';
+import { useEntitlementStore } from '@/stores/billing/entitlementStore';
+import { buyPro, fetchOffers, restorePurchases } from '@/stores/billing/purchaseActions';
 
 import { launch, quit, restart } from '../support/app';
 import { fakeStore, purchaseOf } from '../support/fakeBilling';

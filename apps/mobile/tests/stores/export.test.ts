@@ -4,8 +4,8 @@ import { readImport } from '@journal/formats/import';
 import { recordKey } from '@journal/storage';
 
 import { t } from '@/i18n';
-import { deleteDecision, saveDecisionEdit } from '@/stores/decisionActions';
-import { useEntitlementStore } from '@/stores/entitlementStore';
+import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import {
   exportCsv,
   exportIcs,
@@ -14,7 +14,7 @@ import {
   exportPdf,
   exportZip,
   markdownToCopy,
-} from '@/stores/exportActions';
+} from '@/stores/data/exportActions';
 
 import { decisions, launch, logDecision, seed } from '../support/app';
 import { clock, disk } from '../support/fakeServices';

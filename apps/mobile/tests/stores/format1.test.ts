@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { unwrap } from '@journal/core/testing';
 import * as storage from '@journal/storage';
 
-import { getDraft } from '@/stores/draftStore';
-import { auditJournal, decisionById, useJournalStore } from '@/stores/journalStore';
-import { unsealLetter } from '@/stores/letterActions';
-import { useLibraryStore } from '@/stores/libraryStore';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { auditJournal, decisionById, useJournalStore } from '@/stores/journal/journalStore';
+import { unsealLetter } from '@/stores/journal/letterActions';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { decisions, launch } from '../support/app';

@@ -2,8 +2,8 @@ import { PLANS } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 import { readImport } from '@journal/formats/import';
 
-import { sampleImportFile } from '@/stores/exportActions';
-import { previewImport, runImport } from '@/stores/importActions';
+import { sampleImportFile } from '@/stores/data/exportActions';
+import { previewImport, runImport } from '@/stores/data/importActions';
 import { followJournal } from '@/stores/surfaces/followJournal';
 
 import { decisions, launch, logDecision, restart, settle } from '../support/app';

@@ -2,9 +2,9 @@ import { fieldsOf, mediaOf } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 import { missingMedia, recordKey } from '@journal/storage';
 
-import { getDraft, saveDraft, useDraftStore } from '@/stores/draftStore';
-import { useJournalStore } from '@/stores/journalStore';
-import { sealDraft, unsealLetter } from '@/stores/letterActions';
+import { getDraft, saveDraft, useDraftStore } from '@/stores/drafts/draftStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import {
   addDraftPhoto,
   moveDraftPhoto,
@@ -12,7 +12,7 @@ import {
   removeDraftVoice,
   setDraftVoice,
   writeLetterText,
-} from '@/stores/letterDraftActions';
+} from '@/stores/drafts/letterDraftActions';
 
 import { decisions, launch, quit, restart, settle } from '../support/app';
 import { clock, disk, resetPhone } from '../support/fakeServices';

@@ -11,8 +11,8 @@ import {
   saveLabel,
   saveTemplate,
   templateById,
-} from '@/stores/libraryActions';
-import { useLibraryStore } from '@/stores/libraryStore';
+} from '@/stores/library/libraryActions';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { updateSettings } from '@/stores/settingsStore';
 
 import { decisions, launch, logDecision, restart } from '../support/app';

@@ -2,7 +2,7 @@ import { NO_ENTITLEMENT } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 
 import { startApp } from '@/stores/appStore';
-import { adoptEntitlement } from '@/stores/entitlementStore';
+import { adoptEntitlement } from '@/stores/billing/entitlementStore';
 import {
   closeLockOffer,
   enterWithoutPasscode,
@@ -10,7 +10,7 @@ import {
   switchLock,
   unlockJournal,
   useLockStore,
-} from '@/stores/lockStore';
+} from '@/stores/lock/lockStore';
 
 import { launch, logDecision, quit, restart, seedSlot } from '../support/app';
 import { appPresence, authenticator, clock, deviceSecrets, disk } from '../support/fakeServices';

@@ -13,13 +13,13 @@ import {
 import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
 import { TestDevice } from '@journal/sync/testing';
 
-import { saveDecisionEdit } from '@/stores/decisionActions';
-import { getDraft, saveDraft } from '@/stores/draftStore';
-import { cycleById } from '@/stores/journalStore';
-import { sealDraft, unsealLetter } from '@/stores/letterActions';
-import { writeLetterText } from '@/stores/letterDraftActions';
-import { lastReviewedCycleId, saveReview } from '@/stores/reviewActions';
-import { syncNow } from '@/stores/syncStore';
+import { saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { cycleById } from '@/stores/journal/journalStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { lastReviewedCycleId, saveReview } from '@/stores/journal/reviewActions';
+import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, restart } from '../support/app';
 import { clock, cloudOf } from '../support/fakeServices';

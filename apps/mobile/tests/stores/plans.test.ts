@@ -1,12 +1,12 @@
 import { BLANK_DECISION, BLANK_PRESET, fieldsOf } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 
-import { addDecisionCycle, saveDecisionEdit, saveNewDecision } from '@/stores/decisionActions';
-import { getDraft } from '@/stores/draftStore';
-import { sealDraft, unsealLetter } from '@/stores/letterActions';
-import { addDraftPhoto, setDraftVoice, writeLetterText } from '@/stores/letterDraftActions';
-import { applyTemplate, deleteTemplate, saveLabel, saveTemplate } from '@/stores/libraryActions';
-import { buyPro, checkEntitlement } from '@/stores/purchaseActions';
+import { addDecisionCycle, saveDecisionEdit, saveNewDecision } from '@/stores/journal/decisionActions';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
+import { addDraftPhoto, setDraftVoice, writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { applyTemplate, deleteTemplate, saveLabel, saveTemplate } from '@/stores/library/libraryActions';
+import { buyPro, checkEntitlement } from '@/stores/billing/purchaseActions';
 
 import { decisions, launch, logDecision, settle } from '../support/app';
 import { fakeStore } from '../support/fakeBilling';

@@ -1,10 +1,10 @@
 import { addDays, BLANK_REVIEW } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 
-import { deleteDecision } from '@/stores/decisionActions';
-import { unsealLetter } from '@/stores/letterActions';
-import { askForReminders, useReminderStore } from '@/stores/reminderStore';
-import { saveReview } from '@/stores/reviewActions';
+import { deleteDecision } from '@/stores/journal/decisionActions';
+import { unsealLetter } from '@/stores/journal/letterActions';
+import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
+import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings } from '@/stores/settingsStore';
 
 import { launch, logDecision, restart, settle } from '../support/app';

@@ -4,7 +4,7 @@ import { RecordStore } from '@journal/storage';
 
 import { enterSample, leaveSample, moveDate } from '@/dev/sampleActions';
 import { realOrSample } from '@/dev/sampleServices';
-import { useJournalStore } from '@/stores/journalStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
 
 import { decisions, launch, restart } from '../support/app';
 import * as phone from '../support/fakeServices';

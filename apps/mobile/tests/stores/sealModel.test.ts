@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { useDraftStore } from '@/stores/draftStore';
-import { useJournalStore } from '@/stores/journalStore';
-import { unsealLetter } from '@/stores/letterActions';
+import { useDraftStore } from '@/stores/drafts/draftStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { unsealLetter } from '@/stores/journal/letterActions';
 
 import { decisions, launch, quit, restart } from '../support/app';
 import { clock, resetPhone } from '../support/fakeServices';

@@ -3,10 +3,10 @@ import { buildDecision } from '@journal/core/testing';
 import { recordKey } from '@journal/storage';
 
 import { startApp, useAppStore } from '@/stores/appStore';
-import { deleteDecision, saveNewDecision } from '@/stores/decisionActions';
+import { deleteDecision, saveNewDecision } from '@/stores/journal/decisionActions';
 import { useDeviceStore } from '@/stores/deviceStore';
-import { getDraft, saveDraft } from '@/stores/draftStore';
-import { useJournalStore } from '@/stores/journalStore';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { decisions, launch, logDecision, quit, restart, seed, settle } from '../support/app';

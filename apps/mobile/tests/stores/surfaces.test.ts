@@ -3,11 +3,11 @@ import { buildDecision } from '@journal/core/testing';
 import { glanceOn } from '@journal/core/widgets';
 import { recordKey, slotKey } from '@journal/storage';
 
-import { setCalendarSync, useCalendarSyncStore } from '@/stores/calendarSyncStore';
-import { changeCycleLength, deleteDecision, saveDecisionEdit } from '@/stores/decisionActions';
-import { adoptEntitlement } from '@/stores/entitlementStore';
-import { unsealLetter } from '@/stores/letterActions';
-import { saveReview } from '@/stores/reviewActions';
+import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
+import { changeCycleLength, deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { adoptEntitlement } from '@/stores/billing/entitlementStore';
+import { unsealLetter } from '@/stores/journal/letterActions';
+import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { useToastStore } from '@/stores/toastStore';
 import { WIDGET_NAMES } from '@/widgets/face';

@@ -4,15 +4,15 @@ import { recordKey } from '@journal/storage';
 import { CloudError } from '@journal/sync';
 import { partOf, TestDevice } from '@journal/sync/testing';
 
-import { deleteDecision, saveDecisionEdit } from '@/stores/decisionActions';
-import { useDraftStore } from '@/stores/draftStore';
-import { useJournalStore } from '@/stores/journalStore';
-import { sealDraft, unsealLetter } from '@/stores/letterActions';
-import { writeLetterText } from '@/stores/letterDraftActions';
-import { useLibraryStore } from '@/stores/libraryStore';
-import { useReminderStore } from '@/stores/reminderStore';
-import { saveReview } from '@/stores/reviewActions';
-import { adoptCloudAccount, selectSyncStatus, setCloudSync, syncNow, useSyncStore } from '@/stores/syncStore';
+import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { useDraftStore } from '@/stores/drafts/draftStore';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { useLibraryStore } from '@/stores/library/libraryStore';
+import { useReminderStore } from '@/stores/surfaces/reminderStore';
+import { saveReview } from '@/stores/journal/reviewActions';
+import { adoptCloudAccount, selectSyncStatus, setCloudSync, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
 import { decisions, launch, logDecision, quit, restart, settle } from '../support/app';
 import { appPresence, clock, cloudOf, deviceSecrets, disk, network, sky } from '../support/fakeServices';

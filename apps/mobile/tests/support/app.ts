@@ -3,8 +3,8 @@ import { unwrap } from '@journal/core/testing';
 import { encode, slotKey } from '@journal/storage';
 
 import { startApp, stopApp } from '@/stores/appStore';
-import { saveNewDecision } from '@/stores/decisionActions';
-import { journalIdle, useJournalStore } from '@/stores/journalStore';
+import { saveNewDecision } from '@/stores/journal/decisionActions';
+import { journalIdle, useJournalStore } from '@/stores/journal/journalStore';
 import { surfacesIdle } from '@/stores/surfaces/followJournal';
 
 import { disk, newId } from './fakeServices';

@@ -6,10 +6,10 @@ import {
   deleteDecision,
   saveDecisionEdit,
   saveNewDecision,
-} from '@/stores/decisionActions';
-import { getDraft, saveDraft } from '@/stores/draftStore';
-import { sealDraft, unsealLetter } from '@/stores/letterActions';
-import { saveReview } from '@/stores/reviewActions';
+} from '@/stores/journal/decisionActions';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
+import { saveReview } from '@/stores/journal/reviewActions';
 
 import { restart, settle } from './app';
 import { clock, disk, newId } from './fakeServices';

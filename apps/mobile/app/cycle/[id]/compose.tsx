@@ -8,7 +8,7 @@ import { useWords } from '@/i18n/useWords';
 import Composer from '@/screens/compose/Composer';
 import JustSealed from '@/screens/compose/JustSealed';
 import RefusedScreen from '@/screens/RefusedScreen';
-import { sealDraft } from '@/stores/letterActions';
+import { sealDraft } from '@/stores/journal/letterActions';
 
 /** While `storing`, the cycle already has its letter, which must not be taken for a refusal. */
 type Stage = 'writing' | 'storing' | 'sealed';

@@ -22,8 +22,8 @@ import { useWords } from '@/i18n/useWords';
 import CycleSheet from '@/screens/CycleSheet';
 import { goBack } from '@/screens/navigation';
 import RefusedScreen from '@/screens/RefusedScreen';
-import { changeCycleLength, saveDecisionEdit } from '@/stores/decisionActions';
-import { getDraft } from '@/stores/draftStore';
+import { changeCycleLength, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { getDraft } from '@/stores/drafts/draftStore';
 
 function EditScreen({ decision }: { decision: Decision }): ReactNode {
   const words = useWords();

@@ -9,7 +9,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useWords } from '@/i18n/useWords';
 import { goBack } from '@/screens/navigation';
 import { useLibraryChange } from '@/screens/useLibraryChange';
-import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/libraryActions';
+import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/library/libraryActions';
 import { showToast } from '@/stores/toastStore';
 
 /** Edits one of the user's own. A built-in id starts a copy, and any other id a blank template. */

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, ErrorText, IconDisc, Text } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { moveFocusTo } from '@/lib/device/assistive';
-import type { LockProblem } from '@/stores/lockStore';
+import type { LockProblem } from '@/stores/lock/lockStore';
 
 import { useHeldInput } from './useHeldInput';
 

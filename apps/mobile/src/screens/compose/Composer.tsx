@@ -18,7 +18,7 @@ import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { getDraft, useDraftStore } from '@/stores/draftStore';
+import { getDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 
 import { goBack } from '../navigation';

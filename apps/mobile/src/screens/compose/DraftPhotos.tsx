@@ -7,7 +7,7 @@ import type { PhotoImport } from '@/hooks/usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';
-import { moveDraftPhoto, removeDraftPhoto } from '@/stores/letterDraftActions';
+import { moveDraftPhoto, removeDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 
 interface DraftPhotosProps extends CycleEntry {

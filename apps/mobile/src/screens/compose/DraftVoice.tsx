@@ -9,7 +9,7 @@ import { useLetterDraft } from '@/hooks/useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { discardRecording } from '@/lib/audio/recorderDevice';
-import { removeDraftVoice, setDraftVoice } from '@/stores/letterDraftActions';
+import { removeDraftVoice, setDraftVoice } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 
 interface DraftVoiceProps extends CycleEntry {

@@ -5,8 +5,8 @@ import { ProgressBar } from '@/components/data';
 import { Banner, MenuGroup, MenuRow, type IconName } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { omissionsOf } from '@/stores/exportSource';
-import { useJournalStore } from '@/stores/journalStore';
+import { omissionsOf } from '@/stores/data/exportSource';
+import { useJournalStore } from '@/stores/journal/journalStore';
 
 import LongImageSheet from './LongImageSheet';
 import PdfPartsSheet from './PdfPartsSheet';

@@ -7,7 +7,7 @@ import { fileFaultWords } from '@/i18n/importWords';
 import { useWords } from '@/i18n/useWords';
 import { withPickedFile } from '@/lib/files/pickFile';
 import { shareFile } from '@/lib/sharing/shareFile';
-import { sampleImportFile } from '@/stores/exportActions';
+import { sampleImportFile } from '@/stores/data/exportActions';
 import { usePalette } from '@/theme';
 
 import ImportSheet from './ImportSheet';

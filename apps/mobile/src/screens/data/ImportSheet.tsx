@@ -7,7 +7,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';
-import { previewImport, runImport, type ImportReport } from '@/stores/importActions';
+import { previewImport, runImport, type ImportReport } from '@/stores/data/importActions';
 
 import { useRefusalHandler } from '../useRefusalHandler';
 

@@ -8,7 +8,7 @@ import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 import { capturePicture } from '@/lib/sharing/capturePicture';
 import { shareFile } from '@/lib/sharing/shareFile';
-import type { LongImage } from '@/stores/exportActions';
+import type { LongImage } from '@/stores/data/exportActions';
 
 const PAGE_STYLE = { width: '100%', maxWidth: 340, alignSelf: 'center' } as const;
 

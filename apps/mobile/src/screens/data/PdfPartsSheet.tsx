@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
-import type { PdfPart } from '@/stores/exportActions';
+import type { PdfPart } from '@/stores/data/exportActions';
 
 import { offerPart } from './useExports';
 

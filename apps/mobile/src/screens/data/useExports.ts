@@ -17,8 +17,8 @@ import {
   type LongImage,
   type PdfPart,
   type ZipFile,
-} from '@/stores/exportActions';
-import type { ExportResult } from '@/stores/exportSource';
+} from '@/stores/data/exportActions';
+import type { ExportResult } from '@/stores/data/exportSource';
 import { showToast } from '@/stores/toastStore';
 
 import { useRefusalHandler } from '../useRefusalHandler';

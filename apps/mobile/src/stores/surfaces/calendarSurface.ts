@@ -4,7 +4,7 @@ import { CALENDAR_SLOT, openSlot, type CalendarLink } from '@journal/storage';
 import { t } from '@/i18n';
 import { disk, systemCalendar } from '@/lib/services';
 
-import { useCalendarSyncStore, type CalendarProblem } from '../calendarSyncStore';
+import { useCalendarSyncStore, type CalendarProblem } from './calendarSyncStore';
 import { useDeviceStore } from '../deviceStore';
 import { updateSettings } from '../settingsStore';
 import { showToast } from '../toastStore';

@@ -4,9 +4,9 @@ import { createQueue } from '@journal/storage';
 import { afterPaint, clock } from '@/lib/services';
 
 import { useClockStore } from '../clockStore';
-import { currentLimits, useEntitlementStore } from '../entitlementStore';
-import { useJournalStore } from '../journalStore';
-import { useReminderStore } from '../reminderStore';
+import { currentLimits, useEntitlementStore } from '../billing/entitlementStore';
+import { useJournalStore } from '../journal/journalStore';
+import { useReminderStore } from './reminderStore';
 import { useSettingsStore } from '../settingsStore';
 import type { Outlook, Surface } from './surface';
 

@@ -3,7 +3,7 @@ import { planReminders, type PlannedReminder, type ReminderWords } from '@journa
 import { t } from '@/i18n';
 import { reminders } from '@/lib/services';
 
-import { useReminderStore } from '../reminderStore';
+import { useReminderStore } from './reminderStore';
 import type { Outlook } from './surface';
 
 /** What the system was last told in full, so that a save which changes no reminder costs no calls. */

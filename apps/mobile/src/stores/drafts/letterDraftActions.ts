@@ -14,9 +14,9 @@ import { createQueue, storeMedia } from '@journal/storage';
 
 import { disk, newId } from '@/lib/services';
 
-import { attempt } from './attempt';
+import { attempt } from '../attempt';
 import { getDraft, looseMedia, saveDraft, sweepLooseMedia } from './draftStore';
-import { cycleById } from './journalStore';
+import { cycleById } from '../journal/journalStore';
 
 type LetterMedia = Pick<LetterContent, 'photos' | 'voice'>;
 /** A picker's or recorder's file, before it is stored. */

@@ -2,7 +2,7 @@ import { openSlot, PHOTO_PICK_SLOT } from '@journal/storage';
 
 import { disk } from '@/lib/services';
 
-import { attemptWrite } from './attempt';
+import { attemptWrite } from '../attempt';
 
 const slot = openSlot(disk, PHOTO_PICK_SLOT);
 

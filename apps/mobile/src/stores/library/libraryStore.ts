@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { disk } from '@/lib/services';
 
-import { attempt } from './attempt';
+import { attempt } from '../attempt';
 
 interface LibraryState {
   library: Library;

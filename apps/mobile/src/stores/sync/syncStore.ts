@@ -2,8 +2,8 @@ import type { Result } from '@journal/core';
 
 import { cloud } from '@/lib/services';
 
-import { attemptWrite } from './attempt';
-import { updateSettings, useSettingsStore } from './settingsStore';
+import { attemptWrite } from '../attempt';
+import { updateSettings, useSettingsStore } from '../settingsStore';
 import type { SyncSession } from './syncSession';
 import { useSyncStore } from './syncState';
 

@@ -3,9 +3,9 @@ import { LOCK_WAS_ON_SLOT, openSlot } from '@journal/storage';
 
 import { deviceSecrets, disk } from '@/lib/services';
 
-import { attemptWrite } from './attempt';
-import { useJournalStore } from './journalStore';
-import { useSettingsStore } from './settingsStore';
+import { attemptWrite } from '../attempt';
+import { useJournalStore } from '../journal/journalStore';
+import { useSettingsStore } from '../settingsStore';
 
 // Not tied to the device id: that is made anew when the keychain fails to answer, which must not lift the lock.
 const SECRET_NAME = 'app-lock';

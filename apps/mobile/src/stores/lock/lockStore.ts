@@ -6,7 +6,7 @@ import type { OwnerCheck } from '@/lib/security/authenticatorPort';
 import type { Presence } from '@/lib/device/ports';
 import { appPresence, authenticator, clock } from '@/lib/services';
 
-import { currentLimits } from './entitlementStore';
+import { currentLimits } from '../billing/entitlementStore';
 import { readLockSetting, writeLockSetting } from './lockSetting';
 
 export type LockProblem = 'failed' | 'no-passcode';

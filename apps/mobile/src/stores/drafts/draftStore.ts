@@ -16,8 +16,8 @@ import { create } from 'zustand';
 
 import { disk, newId } from '@/lib/services';
 
-import { attemptWrite } from './attempt';
-import { decisionById, transact, useJournalStore } from './journalStore';
+import { attemptWrite } from '../attempt';
+import { decisionById, transact, useJournalStore } from '../journal/journalStore';
 
 export type DraftOf<Kind extends DraftKind> = Extract<Draft, { kind: Kind }>;
 

@@ -16,9 +16,9 @@ import { t } from '@/i18n';
 import { exportWords } from '@/i18n/exportWords';
 import { clock, disk } from '@/lib/services';
 
-import { currentLimits } from './entitlementStore';
-import { useJournalStore } from './journalStore';
-import { useLibraryStore } from './libraryStore';
+import { currentLimits } from '../billing/entitlementStore';
+import { useJournalStore } from '../journal/journalStore';
+import { useLibraryStore } from '../library/libraryStore';
 
 const DECISIONS_AT_A_TIME = 100;
 

@@ -32,7 +32,7 @@ import {
   type ExportSource,
   type OnProgress,
 } from './exportSource';
-import { useJournalStore } from './journalStore';
+import { useJournalStore } from '../journal/journalStore';
 
 /** Android passes the clipboard through a buffer of 1 MB, two bytes to a character. */
 const MOST_COPIED_CHARACTERS = 400_000;

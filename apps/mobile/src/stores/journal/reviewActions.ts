@@ -1,7 +1,7 @@
 import { hasAnswers, refuse, type Decision, type Result, type ReviewFields } from '@journal/core';
 import { reviewFrom } from '@journal/sync/meanwhile';
 
-import { dropDraft, getDraft } from './draftStore';
+import { dropDraft, getDraft } from '../drafts/draftStore';
 import { changeDecision, cycleById } from './journalStore';
 
 let lastReviewedId = '';

@@ -21,9 +21,9 @@ import type { TFunction } from 'i18next';
 import { t } from '@/i18n';
 import { builtInLabels, builtInTemplates } from '@/i18n/builtIns';
 
-import { currentLimits } from './entitlementStore';
+import { currentLimits } from '../billing/entitlementStore';
 import { changeLibrary, useLibraryStore } from './libraryStore';
-import { ruleContext } from './ruleContext';
+import { ruleContext } from '../journal/ruleContext';
 
 export type LibraryChange = Promise<Result<Library, LibraryRefusalCode>>;
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { systemCalendar } from '@/lib/services';
 
-import { updateSettings } from './settingsStore';
+import { updateSettings } from '../settingsStore';
 
 /** `not-removed` is a switch that is off while our events are still in the calendar. */
 export type CalendarProblem = 'refused' | 'revoked' | 'failed' | 'not-removed';

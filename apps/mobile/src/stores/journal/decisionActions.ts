@@ -20,10 +20,10 @@ import { editFrom } from '@journal/sync/meanwhile';
 
 import { newId } from '@/lib/services';
 
-import { dropDraft, dropObsoleteDrafts, getDraft } from './draftStore';
-import { currentLimits } from './entitlementStore';
+import { dropDraft, dropObsoleteDrafts, getDraft } from '../drafts/draftStore';
+import { currentLimits } from '../billing/entitlementStore';
 import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
-import { templateById } from './libraryActions';
+import { templateById } from '../library/libraryActions';
 import { ruleContext } from './ruleContext';
 
 export function blankDecisionDraft(cycleDays: string): NewDecisionDraft {

@@ -18,9 +18,9 @@ import {
 } from '@journal/formats/import';
 import { breathe, chunksOf, type Transaction } from '@journal/storage';
 
-import { remember, transact, useJournalStore } from './journalStore';
-import { ruleContext } from './ruleContext';
-import { holdingSurfaces } from './surfaces/followJournal';
+import { remember, transact, useJournalStore } from '../journal/journalStore';
+import { ruleContext } from '../journal/ruleContext';
+import { holdingSurfaces } from '../surfaces/followJournal';
 
 const BATCH_SIZE = 200;
 

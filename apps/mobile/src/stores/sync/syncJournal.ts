@@ -3,11 +3,11 @@ import type { LocalJournal } from '@journal/sync';
 
 import { disk } from '@/lib/services';
 
-import { useDeviceStore } from './deviceStore';
-import { dropObsoleteDrafts } from './draftStore';
-import { decisionById, remember, transact, useJournalStore } from './journalStore';
-import { changeLibrary, useLibraryStore } from './libraryStore';
-import { holdingSurfaces } from './surfaces/followJournal';
+import { useDeviceStore } from '../deviceStore';
+import { dropObsoleteDrafts } from '../drafts/draftStore';
+import { decisionById, remember, transact, useJournalStore } from '../journal/journalStore';
+import { changeLibrary, useLibraryStore } from '../library/libraryStore';
+import { holdingSurfaces } from '../surfaces/followJournal';
 
 let remembering = false;
 let mergedLibrary: Library | null = null;

@@ -17,7 +17,7 @@ import { create } from 'zustand';
 
 import { disk } from '@/lib/services';
 
-import { attempt } from './attempt';
+import { attempt } from '../attempt';
 import { JournalIndex } from './journalIndex';
 import { ruleContext } from './ruleContext';
 
