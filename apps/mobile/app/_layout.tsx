@@ -12,9 +12,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { AppFrame, ToastBar, Trouble } from '@/components/shell';
-import LockGate from '@/screens/LockGate';
-import LockOfferSheet from '@/screens/LockOfferSheet';
-import { useReminderTap } from '@/screens/useReminderTap';
+import LockGate from '@/screens/lock/LockGate';
+import LockOfferSheet from '@/screens/lock/LockOfferSheet';
+import { useReminderTap } from '@/screens/reminders/useReminderTap';
 import { startApp, stopApp, useAppStore } from '@/stores/appStore';
 import { isCovered, useLockStore } from '@/stores/lock/lockStore';
 import { dismissToast, useToastStore } from '@/stores/toastStore';

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { EmptyState, Screen } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
-import ReviewBatchStep from '@/screens/ReviewBatchStep';
-import ReviewBatchSummary from '@/screens/ReviewBatchSummary';
+import { goBack } from '@/screens/shell/navigation';
+import ReviewBatchStep from '@/screens/review/ReviewBatchStep';
+import ReviewBatchSummary from '@/screens/review/ReviewBatchSummary';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function BatchRoute(): ReactNode {

@@ -18,8 +18,8 @@ import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import { moveFocusTo } from '@/lib/device/assistive';
-import JournalNotices from '@/screens/JournalNotices';
-import { goBack } from '@/screens/navigation';
+import JournalNotices from '@/screens/shell/JournalNotices';
+import { goBack } from '@/screens/shell/navigation';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function AllDecisionsRoute(): ReactNode {

@@ -7,8 +7,8 @@ import { LanguageSwitch, Welcome } from '@/components/onboarding';
 import { Button, MenuGroup, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
-import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { askForReminders } from '@/stores/surfaces/reminderStore';
 import { updateSettings } from '@/stores/settingsStore';
 

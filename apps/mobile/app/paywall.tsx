@@ -12,11 +12,11 @@ import {
 } from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useOffers } from '@/hooks/useOffers';
+import { useOffers } from '@/screens/paywall/useOffers';
 import { useWords } from '@/i18n/useWords';
 import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
-import { announcePurchaseEnd } from '@/screens/announcePurchaseEnd';
-import { goBack } from '@/screens/navigation';
+import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
+import { goBack } from '@/screens/shell/navigation';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import { buyPro, restorePurchases, sellsForTest } from '@/stores/billing/purchaseActions';
 import { showToast } from '@/stores/toastStore';

@@ -8,7 +8,7 @@ import { StageButton } from '@/components/ritual';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 import { SKINS } from '@/theme/skins';
 

@@ -10,9 +10,9 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import { moveFocusTo } from '@/lib/device/assistive';
-import CycleRow from '@/screens/CycleRow';
-import JournalNotices from '@/screens/JournalNotices';
-import TabScreen from '@/screens/TabScreen';
+import CycleRow from '@/screens/cycle/CycleRow';
+import JournalNotices from '@/screens/shell/JournalNotices';
+import TabScreen from '@/screens/shell/TabScreen';
 
 export default function CalendarRoute(): ReactNode {
   const { t, day } = useWords();

@@ -16,10 +16,10 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import CycleRow from '@/screens/CycleRow';
-import JournalNotices from '@/screens/JournalNotices';
-import ReminderNotices from '@/screens/ReminderNotices';
-import TabScreen from '@/screens/TabScreen';
+import CycleRow from '@/screens/cycle/CycleRow';
+import JournalNotices from '@/screens/shell/JournalNotices';
+import ReminderNotices from '@/screens/reminders/ReminderNotices';
+import TabScreen from '@/screens/shell/TabScreen';
 import { useJournalStore } from '@/stores/journal/journalStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
 

@@ -7,13 +7,13 @@ import { BiasCard, RateRow, StatTiles } from '@/components/insights';
 import { Button, Card, MenuGroup, Row, Section, Text } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewed } from '@/hooks/useReviewed';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import ProLinks from '@/screens/insights/ProLinks';
 import RegretRow from '@/screens/insights/RegretRow';
-import JournalNotices from '@/screens/JournalNotices';
-import TabScreen from '@/screens/TabScreen';
+import JournalNotices from '@/screens/shell/JournalNotices';
+import TabScreen from '@/screens/shell/TabScreen';
 
 const REGRETS_SHOWN = 3;
 

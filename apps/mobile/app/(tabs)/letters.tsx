@@ -6,10 +6,10 @@ import { ScrollView, View } from 'react-native';
 import { EmptyState, PillGroup, type IconName } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useWords } from '@/i18n/useWords';
-import JournalNotices from '@/screens/JournalNotices';
+import JournalNotices from '@/screens/shell/JournalNotices';
 import OpenedShelf from '@/screens/letterBox/OpenedShelf';
 import SealedShelf from '@/screens/letterBox/SealedShelf';
-import TabScreen from '@/screens/TabScreen';
+import TabScreen from '@/screens/shell/TabScreen';
 
 type Shelf = keyof LetterBox;
 

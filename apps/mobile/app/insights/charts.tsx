@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { OutcomeChart, PairChart } from '@/components/insights';
 import { Screen } from '@/components/ui';
-import { useReviewed } from '@/hooks/useReviewed';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { useWords } from '@/i18n/useWords';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 export default function ChartsRoute(): ReactNode {
   const { t } = useWords();

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { GroupRow } from '@/components/insights';
 import { List, MenuGroup, PillGroup, Screen, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewed } from '@/hooks/useReviewed';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { useWords } from '@/i18n/useWords';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 const GROUPINGS = ['confidence', 'tags', 'emotions'] as const;
 

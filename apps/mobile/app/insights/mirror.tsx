@@ -9,7 +9,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 
 const VIEWS = ['pairs', 'tallies'] as const;

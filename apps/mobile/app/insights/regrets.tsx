@@ -2,10 +2,10 @@ import { regretList } from '@journal/core/insights';
 import { useMemo, type ReactNode } from 'react';
 
 import { List, Screen, Text } from '@/components/ui';
-import { useReviewed } from '@/hooks/useReviewed';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { useWords } from '@/i18n/useWords';
 import RegretRow from '@/screens/insights/RegretRow';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 export default function RegretsRoute(): ReactNode {
   const { t } = useWords();

@@ -4,11 +4,11 @@ import { useMemo, type ReactNode } from 'react';
 
 import { periodName } from '@/components/insights';
 import { MenuGroup, MenuRow, Screen, Text } from '@/components/ui';
-import { useReviewed } from '@/hooks/useReviewed';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { useWords } from '@/i18n/useWords';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 export default function ReportsRoute(): ReactNode {
   const words = useWords();

@@ -8,8 +8,8 @@ import { useSettings } from '@/hooks/useSettings';
 import { useWords } from '@/i18n/useWords';
 import { homeWidgets } from '@/lib/services';
 import { openSystemSettings } from '@/lib/device/systemSettings';
-import { goBack } from '@/screens/navigation';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { goBack } from '@/screens/shell/navigation';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
 
 export default function CalendarSettingsRoute(): ReactNode {

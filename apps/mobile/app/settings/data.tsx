@@ -2,7 +2,7 @@ import { lazy, Suspense, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 // One piece, loaded on first use. Code shared by two such pieces would join a browser's start bundle.
 const DataSections = lazy(() => import('@/screens/data/DataSections'));

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import { Banner, MenuGroup, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { goBack } from '@/screens/shell/navigation';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { switchLock, useLockStore } from '@/stores/lock/lockStore';
 import { showToast } from '@/stores/toastStore';
 

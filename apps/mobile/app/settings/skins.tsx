@@ -7,8 +7,8 @@ import { Screen, Text } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { goBack } from '@/screens/shell/navigation';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { updateSettings } from '@/stores/settingsStore';
 import { SKINS } from '@/theme/skins';
 

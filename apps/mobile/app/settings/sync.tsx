@@ -6,10 +6,10 @@ import { Banner, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
 import { clock } from '@/lib/services';
-import CloudSyncSwitch from '@/screens/CloudSyncSwitch';
-import { goBack } from '@/screens/navigation';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
-import { useSyncStatus } from '@/screens/useSyncStatus';
+import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
+import { goBack } from '@/screens/shell/navigation';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
+import { useSyncStatus } from '@/screens/sync/useSyncStatus';
 import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
 export default function SyncSettingsRoute(): ReactNode {

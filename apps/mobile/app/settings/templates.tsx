@@ -7,8 +7,8 @@ import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { goBack } from '@/screens/shell/navigation';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 
 export default function TemplateSettingsRoute(): ReactNode {
   const { t } = useWords();

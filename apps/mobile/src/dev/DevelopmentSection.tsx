@@ -5,7 +5,7 @@ import { MenuGroup, MenuRow } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { attemptWrite } from '@/stores/attempt';
 import { useJournalStore } from '@/stores/journal/journalStore';
 

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 import Composer from '@/screens/compose/Composer';
 import JustSealed from '@/screens/compose/JustSealed';
-import RefusedScreen from '@/screens/RefusedScreen';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { sealDraft } from '@/stores/journal/letterActions';
 
 /** While `storing`, the cycle already has its letter, which must not be taken for a refusal. */

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import RefusedScreen from '@/screens/RefusedScreen';
-import ReviewScreen from '@/screens/ReviewScreen';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
+import ReviewScreen from '@/screens/review/ReviewScreen';
 
 export default function ReviewRoute(): ReactNode {
   const { t } = useWords();

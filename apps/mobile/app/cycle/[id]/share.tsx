@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
 import { useWords } from '@/i18n/useWords';
-import RefusedScreen from '@/screens/RefusedScreen';
-import ShareCardScreen from '@/screens/ShareCardScreen';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
+import ShareCardScreen from '@/screens/share/ShareCardScreen';
 
 export default function ShareRoute(): ReactNode {
   const { t } = useWords();

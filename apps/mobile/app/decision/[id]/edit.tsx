@@ -14,14 +14,14 @@ import { Keyboard, View } from 'react-native';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { Button, ErrorText, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useDecisionDraft } from '@/hooks/useDecisionDraft';
+import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
-import CycleSheet from '@/screens/CycleSheet';
-import { goBack } from '@/screens/navigation';
-import RefusedScreen from '@/screens/RefusedScreen';
+import CycleSheet from '@/screens/cycle/CycleSheet';
+import { goBack } from '@/screens/shell/navigation';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { changeCycleLength, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { getDraft } from '@/stores/drafts/draftStore';
 

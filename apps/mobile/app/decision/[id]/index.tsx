@@ -10,13 +10,13 @@ import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
-import AddCycleSheet from '@/screens/AddCycleSheet';
-import CycleCard from '@/screens/CycleCard';
-import DeleteDecisionSheet from '@/screens/DeleteDecisionSheet';
-import HibernationNotice from '@/screens/HibernationNotice';
-import { goBack } from '@/screens/navigation';
-import RefusedScreen from '@/screens/RefusedScreen';
-import { useRefusalHandler } from '@/screens/useRefusalHandler';
+import AddCycleSheet from '@/screens/cycle/AddCycleSheet';
+import CycleCard from '@/screens/cycle/CycleCard';
+import DeleteDecisionSheet from '@/screens/decision/DeleteDecisionSheet';
+import HibernationNotice from '@/screens/reminders/HibernationNotice';
+import { goBack } from '@/screens/shell/navigation';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
+import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 
 export default function DecisionRoute(): ReactNode {
   const { t } = useWords();

@@ -7,8 +7,8 @@ import { TemplateForm } from '@/components/templates';
 import { Button, ErrorText, IconButton, Screen } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useWords } from '@/i18n/useWords';
-import { goBack } from '@/screens/navigation';
-import { useLibraryChange } from '@/screens/useLibraryChange';
+import { goBack } from '@/screens/shell/navigation';
+import { useLibraryChange } from '@/screens/library/useLibraryChange';
 import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/library/libraryActions';
 import { showToast } from '@/stores/toastStore';
 

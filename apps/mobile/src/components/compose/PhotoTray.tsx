@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { ActivityIndicator, View, type HostInstance } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import type { PhotoProgress } from '@/hooks/usePhotoImport';
+import type { PhotoProgress } from '@/screens/compose/usePhotoImport';
 import { useWords } from '@/i18n/useWords';
 import { moveFocusTo } from '@/lib/device/assistive';
 import type { Paper } from '@/theme/skins';

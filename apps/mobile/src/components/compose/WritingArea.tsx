@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 import { LETTER_TYPE } from '@/components/letter';
 import { caretColors, Icon, Text, Touchable } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
-import { useLimitedText } from '@/hooks/useLimitedText';
+import { useLimitedText } from './useLimitedText';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';
 import { cn } from '@/theme';

@@ -2,7 +2,7 @@ import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CoveredContext, Text, useArrivalFocus } from '@/components/ui';
-import { useAppActive } from '@/hooks/useAppActive';
+import { useAppActive } from './useAppActive';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useWords } from '@/i18n/useWords';
 import type { Stage } from '@/theme/skins';

@@ -2,7 +2,7 @@ import { minutesAndSeconds, resampleLevels, type VoiceNote } from '@journal/core
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import type { VoicePlayback } from '@/hooks/useVoicePlayback';
+import type { VoicePlayback } from './useVoicePlayback';
 import { useWords } from '@/i18n/useWords';
 import type { Paper } from '@/theme/skins';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { useVoicePlayback } from '@/hooks/useVoicePlayback';
+import { useVoicePlayback } from './useVoicePlayback';
 import { useWords } from '@/i18n/useWords';
 import type { Paper } from '@/theme/skins';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { useVoiceRecording } from '@/hooks/useVoiceRecording';
+import { useVoiceRecording } from './useVoiceRecording';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';

@@ -13,7 +13,7 @@ import { SealSheet } from '@/components/compose';
 import { Dateline, LetterPaper, PaperSheet } from '@/components/letter';
 import { Button, ErrorText, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { usePhotoImport } from '@/hooks/usePhotoImport';
+import { usePhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
@@ -21,7 +21,7 @@ import { useWords } from '@/i18n/useWords';
 import { getDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../navigation';
+import { goBack } from '../shell/navigation';
 import DraftPhotos from './DraftPhotos';
 import DraftText from './DraftText';
 import DraftVoice from './DraftVoice';

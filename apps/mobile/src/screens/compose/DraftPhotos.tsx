@@ -2,8 +2,8 @@ import type { CycleEntry, Result } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { PhotoSheet, PhotoTray } from '@/components/compose';
-import { useLetterDraft } from '@/hooks/useLetterDraft';
-import type { PhotoImport } from '@/hooks/usePhotoImport';
+import { useLetterDraft } from './useLetterDraft';
+import type { PhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';

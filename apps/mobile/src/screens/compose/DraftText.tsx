@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { WritingArea } from '@/components/compose';
-import { useLetterDraft } from '@/hooks/useLetterDraft';
+import { useLetterDraft } from './useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { writeLetterText } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';

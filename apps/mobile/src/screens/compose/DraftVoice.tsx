@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconButton, Sheet, Text } from '@/components/ui';
 import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
-import { useLetterDraft } from '@/hooks/useLetterDraft';
+import { useLetterDraft } from './useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { discardRecording } from '@/lib/audio/recorderDevice';

@@ -14,7 +14,7 @@ import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
 import { cn, usePalette } from '@/theme';
 
-import CloudSyncSwitch from '../CloudSyncSwitch';
+import CloudSyncSwitch from '../sync/CloudSyncSwitch';
 
 const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
 

@@ -9,7 +9,7 @@ import { useWords } from '@/i18n/useWords';
 import { announce } from '@/lib/device/assistive';
 import { previewImport, runImport, type ImportReport } from '@/stores/data/importActions';
 
-import { useRefusalHandler } from '../useRefusalHandler';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 interface ImportSheetProps {
   reading: Reading;

@@ -21,7 +21,7 @@ import {
 import type { ExportResult } from '@/stores/data/exportSource';
 import { showToast } from '@/stores/toastStore';
 
-import { useRefusalHandler } from '../useRefusalHandler';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export type ExportKind = 'markdown' | 'copy' | 'ics' | 'csv' | 'pdf' | 'image' | 'zip';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { EmptyState, Screen, type IconName } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 
-import { goBack } from '../navigation';
+import { goBack } from '../shell/navigation';
 
 interface EmptyPageProps {
   title: string;

@@ -5,7 +5,7 @@ import { EmptyState, Screen } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 
-import { goBack } from '../navigation';
+import { goBack } from '../shell/navigation';
 
 /** Guards a page itself and not only the way to it, so a link and a lapse meet the same answer. */
 export default function ProOnly({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -8,8 +8,8 @@ import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../navigation';
-import SharePictureScreen from '../SharePictureScreen';
+import { goBack } from '../shell/navigation';
+import SharePictureScreen from '../share/SharePictureScreen';
 import QuotePicker from './QuotePicker';
 
 export default function ReportShareScreen({ report }: { report: PeriodReport }): ReactNode {

@@ -11,7 +11,7 @@ import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../navigation';
+import { goBack } from '../shell/navigation';
 import EmptyPage from './EmptyPage';
 
 export default function YearbookScreen(): ReactNode {

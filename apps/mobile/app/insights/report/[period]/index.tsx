@@ -7,7 +7,7 @@ import { AverageRow, BiasCard, periodName, RateRow, StatTiles } from '@/componen
 import { Button, MenuGroup, Screen, Section } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import LinkedReport from '@/screens/insights/LinkedReport';
-import { goBack } from '@/screens/navigation';
+import { goBack } from '@/screens/shell/navigation';
 
 export default function ReportRoute(): ReactNode {
   const words = useWords();

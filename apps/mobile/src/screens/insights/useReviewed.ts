@@ -2,7 +2,7 @@ import type { ReviewedEntry } from '@journal/core';
 import { reviewedEntries } from '@journal/core/insights';
 import { useMemo } from 'react';
 
-import { useDecisions } from './useJournal';
+import { useDecisions } from '@/hooks/useJournal';
 
 export function useReviewed(): ReviewedEntry[] {
   const decisions = useDecisions();

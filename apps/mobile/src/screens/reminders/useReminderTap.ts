@@ -5,7 +5,7 @@ import { refreshClock, useClockStore } from '@/stores/clockStore';
 import { cycleById } from '@/stores/journal/journalStore';
 import { clearReminderTap, useReminderStore } from '@/stores/surfaces/reminderStore';
 
-import { hrefOfCycle } from './navigation';
+import { hrefOfCycle } from '../shell/navigation';
 
 /** Follows a tapped reminder once `allowed`: when the journal has loaded and is not locked. */
 export function useReminderTap(allowed: boolean): void {

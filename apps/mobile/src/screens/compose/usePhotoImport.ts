@@ -7,8 +7,8 @@ import { getDraft } from '@/stores/drafts/draftStore';
 import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/drafts/photoPickActions';
 
-import { useBusy } from './useBusy';
-import { useLimits } from './usePlan';
+import { useBusy } from '@/hooks/useBusy';
+import { useLimits } from '@/hooks/usePlan';
 
 export interface PhotoProgress {
   number: number;

@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/ui';
 import { useWords } from '@/i18n/useWords';
 import { setCloudSync } from '@/stores/sync/syncStore';
 
-import { useRefusalHandler } from './useRefusalHandler';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 import { useSyncStatus } from './useSyncStatus';
 
 /** A row for a `MenuGroup`: the switch, with the status line under it. */

@@ -9,7 +9,7 @@ import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useWords } from '@/i18n/useWords';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 
 interface ReviewBatchSummaryProps {
   queue: readonly string[];

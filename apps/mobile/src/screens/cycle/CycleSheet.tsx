@@ -19,8 +19,8 @@ import { useWords } from '@/i18n/useWords';
 import { haptic } from '@/lib/device/haptics';
 import { refreshClock } from '@/stores/clockStore';
 
-import { leadsToPaywall } from './navigation';
-import { useRefusalHandler } from './useRefusalHandler';
+import { leadsToPaywall } from '../shell/navigation';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export const DEFAULT_CYCLE_DAYS = '30';
 

@@ -10,9 +10,9 @@ import { useLimits } from '@/hooks/usePlan';
 import { useWords } from '@/i18n/useWords';
 import { deleteLabel, newItemId, saveLabel } from '@/stores/library/libraryActions';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 import { useLibraryChange } from './useLibraryChange';
-import { useRefusalHandler } from './useRefusalHandler';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): ReactNode {
   const { t } = useWords();

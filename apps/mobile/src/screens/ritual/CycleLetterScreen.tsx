@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 import RitualScreen from './RitualScreen';
 
 /** The letter of the cycle that the address names, and the way on from it. */

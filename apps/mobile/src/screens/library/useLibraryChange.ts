@@ -5,7 +5,7 @@ import { useBusy } from '@/hooks/useBusy';
 import { useWords } from '@/i18n/useWords';
 import type { LibraryChange } from '@/stores/library/libraryActions';
 
-import { useRefusalHandler } from './useRefusalHandler';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 interface Problem {
   field?: string;

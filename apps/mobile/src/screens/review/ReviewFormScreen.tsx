@@ -7,7 +7,7 @@ import { EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/
 import { Banner, Button, ErrorText, Screen, Text, TextField, type Action } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewDraft } from '@/hooks/useReviewDraft';
+import { useReviewDraft } from './useReviewDraft';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { CycleSummary } from '@/components/cycle';
 import { useToday } from '@/hooks/useToday';
 
-import { hrefOfCycle } from './navigation';
+import { hrefOfCycle } from '../shell/navigation';
 
 interface CycleRowProps {
   entry: CycleEntry;

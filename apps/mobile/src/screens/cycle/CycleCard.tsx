@@ -23,7 +23,7 @@ import { changeCycleLength } from '@/stores/journal/decisionActions';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 import CycleSheet from './CycleSheet';
-import { hrefOfCycle } from './navigation';
+import { hrefOfCycle } from '../shell/navigation';
 
 interface CycleCardProps {
   entry: CycleEntry;

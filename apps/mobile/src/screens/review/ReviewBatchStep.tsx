@@ -7,9 +7,9 @@ import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useWords } from '@/i18n/useWords';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 import ReviewFormScreen from './ReviewFormScreen';
-import RitualScreen from './RitualScreen';
+import RitualScreen from '../ritual/RitualScreen';
 
 interface ReviewBatchStepProps {
   cycleId: string;

@@ -12,7 +12,7 @@ import { useWords } from '@/i18n/useWords';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
-import RefusedScreen from './RefusedScreen';
+import RefusedScreen from '../shell/RefusedScreen';
 
 interface RitualScreenProps {
   cycleId: string;

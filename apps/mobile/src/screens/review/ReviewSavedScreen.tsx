@@ -13,8 +13,8 @@ import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 import { useScheme } from '@/theme';
 
-import AddCycleSheet from './AddCycleSheet';
-import { goBack } from './navigation';
+import AddCycleSheet from '../cycle/AddCycleSheet';
+import { goBack } from '../shell/navigation';
 import { useReviewLetter } from './useReviewLetter';
 
 interface ReviewSavedScreenProps {

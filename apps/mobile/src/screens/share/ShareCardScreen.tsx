@@ -6,7 +6,7 @@ import { MenuGroup, SwitchRow } from '@/components/ui';
 import { useSkin } from '@/hooks/useSkin';
 import { useWords } from '@/i18n/useWords';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 import SharePictureScreen from './SharePictureScreen';
 
 export default function ShareCardScreen({ entry }: { entry: CycleEntry }): ReactNode {

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
-import { waitingDraft } from '@/hooks/useReviewDraft';
+import { waitingDraft } from './useReviewDraft';
 import { useWords } from '@/i18n/useWords';
 import { dropDraft } from '@/stores/drafts/draftStore';
 import { lastReviewedCycleId } from '@/stores/journal/reviewActions';
 
-import { goBack } from './navigation';
+import { goBack } from '../shell/navigation';
 import ReviewFormScreen from './ReviewFormScreen';
 import ReviewSavedScreen from './ReviewSavedScreen';
 
