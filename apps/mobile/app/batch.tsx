@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import ReviewBatchStep from '@/screens/review/ReviewBatchStep';
 import ReviewBatchSummary from '@/screens/review/ReviewBatchSummary';

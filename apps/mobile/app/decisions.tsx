@@ -16,7 +16,7 @@ import { EmptyState, List, PillGroup, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import { goBack } from '@/screens/shell/navigation';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageSwitch, Welcome } from '@/components/onboarding';
 import { Button, MenuGroup, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { askForReminders } from '@/stores/surfaces/reminderStore';

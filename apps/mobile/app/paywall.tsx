@@ -13,7 +13,7 @@ import {
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useOffers } from '@/screens/paywall/useOffers';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
 import { goBack } from '@/screens/shell/navigation';

@@ -7,7 +7,7 @@ import { Ritual } from '@/components/motion';
 import { StageButton } from '@/components/ritual';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 import { SKINS } from '@/theme/skins';

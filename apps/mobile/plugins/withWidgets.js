@@ -7,7 +7,7 @@ const words = require('./widgetWords');
 
 const SQUARE = { family: 'systemSmall', cells: 2, minWidth: '110dp' };
 const WIDE = { family: 'systemMedium', cells: 4, minWidth: '250dp' };
-// As named in src/widgets/face.ts.
+// As named in src/widgets/widgetView.ts.
 const WIDGETS = Object.entries({ ReviewCountdown: SQUARE, NextReviewDay: SQUARE, ReviewWeek: WIDE });
 
 // Android's shortest period. It is what turns a widget's day over after midnight.

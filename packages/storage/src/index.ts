@@ -1,6 +1,6 @@
 export * from './calendarSlot';
-export * from './draftShelf';
-export * from './envelope';
+export * from './draftStorage';
+export * from './codec';
 export { recordKey, slotKey } from './keys';
 export type { LoadFault, LoadReport } from './loadRecords';
 export * from './lockSlot';

@@ -1,6 +1,6 @@
 import type { JournalRecord } from '@journal/core';
 
-import { decode, encode, type Decoded, type Versioned } from './envelope';
+import { decode, encode, type Decoded, type Versioned } from './codec';
 import { idOfRecordKey, isRecordKey, recordKey, SLOT_FOLDER } from './keys';
 import type { Disk } from './ports';
 import { chunksOf } from './queue';

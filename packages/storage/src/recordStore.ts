@@ -1,6 +1,6 @@
 import { isTombstone, type JournalRecord, type StoredDecision, type Tombstone } from '@journal/core';
 
-import { encode, encodeWithinLimit, type Versioned } from './envelope';
+import { encode, encodeWithinLimit, type Versioned } from './codec';
 import { recordKey } from './keys';
 import { CHUNK_SIZE, decodeRecord, loadRecords, type LoadReport } from './loadRecords';
 import type { Disk } from './ports';

@@ -9,7 +9,7 @@ import {
 } from '@journal/core';
 import * as v from 'valibot';
 
-import type { Guard } from './envelope';
+import type { Guard } from './codec';
 
 const text = v.string();
 const texts = v.array(text);

@@ -7,7 +7,7 @@ import {
   type Settings,
 } from '@journal/core';
 
-import { decode, encode, type Guard, type Versioned } from './envelope';
+import { decode, encode, type Guard, type Versioned } from './codec';
 import { SLOT_FOLDER, slotKey } from './keys';
 import type { Disk } from './ports';
 import { createQueue } from './queue';

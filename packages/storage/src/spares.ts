@@ -1,6 +1,6 @@
 import { isTombstone, type JournalRecord } from '@journal/core';
 
-import { decode, encode, type Decoded, type Versioned } from './envelope';
+import { decode, encode, type Decoded, type Versioned } from './codec';
 import type { PrivateFiles } from './ports';
 import { isJournalRecord } from './schemas';
 

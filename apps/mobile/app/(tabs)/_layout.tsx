@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar, type TabItem } from '@/components/shell';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 export default function TabsLayout(): ReactNode {

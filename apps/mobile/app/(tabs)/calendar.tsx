@@ -8,7 +8,7 @@ import { DayHeading, MonthCard } from '@/components/calendar';
 import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import CycleRow from '@/screens/cycle/CycleRow';
 import JournalNotices from '@/screens/shell/JournalNotices';

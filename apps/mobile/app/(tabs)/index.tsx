@@ -15,7 +15,7 @@ import { List, MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import CycleRow from '@/screens/cycle/CycleRow';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';

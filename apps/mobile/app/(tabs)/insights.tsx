@@ -9,7 +9,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useReviewed } from '@/screens/insights/useReviewed';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import ProLinks from '@/screens/insights/ProLinks';
 import RegretRow from '@/screens/insights/RegretRow';
 import JournalNotices from '@/screens/shell/JournalNotices';

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { EmptyState, PillGroup, type IconName } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import OpenedShelf from '@/screens/letterBox/OpenedShelf';
 import SealedShelf from '@/screens/letterBox/SealedShelf';

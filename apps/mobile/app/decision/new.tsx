@@ -10,7 +10,7 @@ import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/cycle/CycleSheet';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';

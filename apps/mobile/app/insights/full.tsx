@@ -6,7 +6,7 @@ import { GroupRow } from '@/components/insights';
 import { List, MenuGroup, PillGroup, Screen, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
 import { goBack } from '@/screens/shell/navigation';

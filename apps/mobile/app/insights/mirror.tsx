@@ -8,7 +8,7 @@ import { EmptyState, List, PillGroup, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 

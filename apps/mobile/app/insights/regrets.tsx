@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { List, Screen, Text } from '@/components/ui';
 import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import RegretRow from '@/screens/insights/RegretRow';
 import { goBack } from '@/screens/shell/navigation';
 

@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { periodName } from '@/components/insights';
 import { MenuGroup, MenuRow, Screen, Text } from '@/components/ui';
 import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
 import { goBack } from '@/screens/shell/navigation';

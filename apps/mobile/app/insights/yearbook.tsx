@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import ProOnly from '@/screens/insights/ProOnly';
 import YearbookScreen from '@/screens/insights/YearbookScreen';
 

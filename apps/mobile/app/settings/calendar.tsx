@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { Banner, MenuGroup, MenuRow, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { homeWidgets } from '@/lib/services';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { goBack } from '@/screens/shell/navigation';

@@ -7,7 +7,7 @@ import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';

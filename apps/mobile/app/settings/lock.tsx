@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Banner, MenuGroup, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { switchLock, useLockStore } from '@/stores/lock/lockStore';

@@ -6,7 +6,7 @@ import { Banner, MenuGroup, MenuRow, Screen, Sheet, SwitchRow } from '@/componen
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';

@@ -6,7 +6,7 @@ import { SkinTile } from '@/components/ritual';
 import { Screen, Text } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { updateSettings } from '@/stores/settingsStore';

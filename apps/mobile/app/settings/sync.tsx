@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { Banner, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { clock } from '@/lib/services';
 import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { goBack } from '@/screens/shell/navigation';

@@ -6,7 +6,7 @@ import { templateLook } from '@/components/templates';
 import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 

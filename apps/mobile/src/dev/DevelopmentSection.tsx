@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MenuGroup, MenuRow } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { attemptWrite } from '@/stores/attempt';
 import { useJournalStore } from '@/stores/journal/journalStore';

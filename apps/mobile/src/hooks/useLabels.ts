@@ -2,7 +2,7 @@ import { LABEL_SHELVES, livingItems, type Label, type LabelKind } from '@journal
 import { useMemo } from 'react';
 
 import { builtInLabels } from '@/i18n/builtIns';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 
 /** The built-in labels in today's language, then the user's own. */

@@ -1,7 +1,7 @@
 import { scriptOf } from '@journal/core';
 import { useEffect, useState } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { loadedLetterFont, loadLetterFont } from '@/lib/device/letterFonts';
 
 /** The serif for this text's script. Until it has loaded, the words keep the font that they had. */

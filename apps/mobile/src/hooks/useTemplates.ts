@@ -1,7 +1,7 @@
 import type { Template } from '@journal/core';
 import { useMemo } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { listTemplates } from '@/stores/library/libraryActions';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 

@@ -6,7 +6,7 @@ import { AppRegistry, Platform } from 'react-native';
 import { homeWidgets } from '@/lib/homeWidgets/homeWidgets';
 import { SKINS } from '@/theme/skins';
 import tokens from '@/theme/tokens.json';
-import { WIDGET_NAMES } from '@/widgets/face';
+import { WIDGET_NAMES } from '@/widgets/widgetView';
 
 import { DRAWABLE_VIEWS, loadWidgetRuntime } from '../support/widgetRuntime';
 

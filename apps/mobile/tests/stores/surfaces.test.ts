@@ -10,8 +10,8 @@ import { unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { useToastStore } from '@/stores/toastStore';
-import { WIDGET_NAMES } from '@/widgets/face';
-import { faceOf, hintFace } from '@/widgets/faces';
+import { WIDGET_NAMES } from '@/widgets/widgetView';
+import { faceOf, hintFace } from '@/widgets/widgetViews';
 
 import { launch, logDecision, quit, restart, settle } from '../support/app';
 import {

@@ -1,2 +1,2 @@
-export * from './glance';
+export * from './widgetDay';
 export * from './widgetAgenda';

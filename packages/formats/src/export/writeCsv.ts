@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { FORMULA, joinOptions } from '../csvCells';
 import type { ExportWords } from './blocks';
-import type { ImportRow } from '../import/reading';
+import type { ImportRow } from '../import/parsedImport';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BOM = '\ufeff';

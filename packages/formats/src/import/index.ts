@@ -1,3 +1,3 @@
-export * from './admission';
-export * from './reading';
+export * from './importFilter';
+export * from './parsedImport';
 export * from './readImport';

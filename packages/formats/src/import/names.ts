@@ -1,4 +1,4 @@
-import type { ImportField } from './reading';
+import type { ImportField } from './parsedImport';
 
 /** What a Markdown heading can stand for. An `aside` belongs to a decision, but has no field of its own. */
 export type SectionKind =

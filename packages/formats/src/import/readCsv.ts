@@ -3,7 +3,7 @@ import { accept, LIMITS } from '@journal/core';
 import { splitOptions, unescapeFormula } from '../csvCells';
 import { eachRow, isFilled, type CsvRow } from './csvRows';
 import { columnOf } from './names';
-import { refuseFile, type FileResult, type RawRow, type Reading } from './reading';
+import { refuseFile, type FileResult, type RawRow, type Reading } from './parsedImport';
 
 // Tab comes first: in a file of one column, commas and semicolons are then part of the title.
 const SEPARATORS = ['\t', ',', ';'];

@@ -10,7 +10,7 @@ import {
 
 import { readCycleDays } from './cycleDays';
 import { findHeader, readCsv } from './readCsv';
-import { refuseFile, type FileResult, type ImportRow, type RawRow, type Reading, type Skip } from './reading';
+import { refuseFile, type FileResult, type ImportRow, type RawRow, type Reading, type Skip } from './parsedImport';
 import { readMarkdown } from './readMarkdown';
 
 /** Room in a record for its ids, dates and cycle. */

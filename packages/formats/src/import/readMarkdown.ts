@@ -1,7 +1,7 @@
 import { accept, isBlank, LIMITS } from '@journal/core';
 
 import { outlineOf, type Section } from './outline';
-import { refuseFile, type FileResult, type RawRow, type Reading, type Skip } from './reading';
+import { refuseFile, type FileResult, type RawRow, type Reading, type Skip } from './parsedImport';
 import { listOf, proseOf } from './sectionText';
 
 const NAMES_A_COLLECTION = /decisions|journal|\blog\b|\bnotes\b|[决決][定策]|日[志誌记記]/i;

@@ -1,6 +1,6 @@
 import type { JournalRecord } from '@journal/core';
 
-import { encode } from '../envelope';
+import { encode } from '../codec';
 import { recordKey } from '../keys';
 import type { Disk, KeyValueStore, PrivateFiles } from '../ports';
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import Composer from '@/screens/compose/Composer';
 import JustSealed from '@/screens/compose/JustSealed';
 import RefusedScreen from '@/screens/shell/RefusedScreen';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 import ReviewScreen from '@/screens/review/ReviewScreen';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 import ShareCardScreen from '@/screens/share/ShareCardScreen';
 

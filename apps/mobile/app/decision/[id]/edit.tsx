@@ -18,7 +18,7 @@ import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';

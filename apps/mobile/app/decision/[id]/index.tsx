@@ -9,7 +9,7 @@ import { Button, Card, IconButton, Screen, Section, Text } from '@/components/ui
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import AddCycleSheet from '@/screens/cycle/AddCycleSheet';
 import CycleCard from '@/screens/cycle/CycleCard';
 import DeleteDecisionSheet from '@/screens/decision/DeleteDecisionSheet';

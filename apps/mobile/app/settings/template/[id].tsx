@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/library';
 import { TemplateForm } from '@/components/templates';
 import { Button, ErrorText, IconButton, Screen } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useLibraryChange } from '@/screens/library/useLibraryChange';
 import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/library/libraryActions';

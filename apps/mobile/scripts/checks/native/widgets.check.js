@@ -14,7 +14,7 @@ const {
 } = require('../project');
 
 const TARGET = 'ios/ExpoWidgetsTarget';
-const NAMES = /WIDGET_NAMES = \[(.+?)\]/s.exec(read('src/widgets/face.ts'))[1].match(/\w+/g);
+const NAMES = /WIDGET_NAMES = \[(.+?)\]/s.exec(read('src/widgets/widgetView.ts'))[1].match(/\w+/g);
 
 test('the iOS extension holds every widget that the app feeds, and the live activity', () => {
   const bundle = read(`${TARGET}/index.swift`);
@@ -57,7 +57,7 @@ test("Android's picker names every widget in each language of the app", () => {
 });
 
 test("a widget's links use the app's own scheme", () => {
-  const schemes = [...read('src/widgets/faces.ts').matchAll(/'(\w+):\/\//g)].map((match) => match[1]);
+  const schemes = [...read('src/widgets/widgetViews.ts').matchAll(/'(\w+):\/\//g)].map((match) => match[1]);
   assert.deepEqual([...new Set(schemes)], [scheme]);
 });
 

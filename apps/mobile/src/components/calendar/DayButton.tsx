@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import DayMark from './DayMark';

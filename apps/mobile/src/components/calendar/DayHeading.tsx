@@ -4,7 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { marksInWords } from './marksInWords';
 

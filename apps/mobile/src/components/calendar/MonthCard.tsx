@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { weekStart } from '@/lib/device/weekStart';
 
 import DayMark from './DayMark';

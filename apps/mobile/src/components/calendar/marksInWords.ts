@@ -1,6 +1,6 @@
 import type { DayMarks } from '@journal/core/calendar';
 
-import type { Words } from '@/i18n/useWords';
+import type { Words } from '@/i18n/useI18n';
 
 /** Such as "2 reviews due", "1 sealed letter" and "1 reviewed". */
 export function marksInWords(marks: DayMarks | undefined, { t }: Words): string[] {

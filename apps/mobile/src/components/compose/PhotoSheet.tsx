@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/letter';
 import { Button, EmptyState, Sheet } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface PhotoSheetProps {
   decisionId: string;

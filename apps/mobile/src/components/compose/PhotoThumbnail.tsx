@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/letter';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface PhotoThumbnailProps {

@@ -4,7 +4,7 @@ import { ActivityIndicator, View, type HostInstance } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import type { PhotoProgress } from '@/screens/compose/usePhotoImport';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import type { Paper } from '@/theme/skins';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 interface SealSheetProps {

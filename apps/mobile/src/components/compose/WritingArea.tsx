@@ -6,7 +6,7 @@ import { LETTER_TYPE } from '@/components/letter';
 import { caretColors, Icon, Text, Touchable } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
 import { useLimitedText } from './useLimitedText';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { cn } from '@/theme';
 import type { Paper } from '@/theme/skins';

@@ -2,7 +2,7 @@ import { hasChinese, limitEdit, looksLikeSpelling } from '@journal/core';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { watchComposition } from '@/lib/device/composition';
 
 interface LimitedText {

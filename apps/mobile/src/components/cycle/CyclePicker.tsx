@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorText, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 
 import LengthTile, { type LengthPreview } from './LengthTile';

@@ -2,7 +2,7 @@ import { statusOf, type CycleEntry, type CycleStatus, type Day } from '@journal/
 import type { ReactNode } from 'react';
 
 import { Row, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { briefDay, STATUS_TONES, waitInWords } from './cycleWords';
 

@@ -1,6 +1,6 @@
 import { daysBetween, type Cycle, type CycleStatus, type Day } from '@journal/core';
 
-import type { Words } from '@/i18n/useWords';
+import type { Words } from '@/i18n/useI18n';
 import type { Tone } from '@/theme';
 
 export const STATUS_TONES: Record<CycleStatus, Tone> = {

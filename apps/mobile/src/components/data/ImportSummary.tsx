@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Banner, Text } from '@/components/ui';
 import { skipWords } from '@/i18n/importWords';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import RowList from './RowList';
 

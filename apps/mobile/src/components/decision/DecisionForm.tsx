@@ -12,7 +12,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { MenuGroup, RatingScale, Section, SwitchRow, Text, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import LabelPicker from './LabelPicker';
 import OptionRows from './OptionRows';

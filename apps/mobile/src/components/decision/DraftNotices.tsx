@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Banner, Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface DraftNoticesProps {
   restored: boolean;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { Badge, Icon, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import Passage from './Passage';
 

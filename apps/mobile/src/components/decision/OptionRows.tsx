@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 
 import { Button, IconButton, Text, TextField } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 type Options = Pick<DecisionFields, 'options' | 'chosenOption'>;
 

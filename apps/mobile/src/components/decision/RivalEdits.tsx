@@ -2,7 +2,7 @@ import type { Label, RivalEdit } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Card, Section, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import DecisionBadges from './DecisionBadges';
 import DecisionHeading from './DecisionHeading';

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Icon, IconButton, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface SearchBoxProps {
   query: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 

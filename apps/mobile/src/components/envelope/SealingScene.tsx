@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import type { Skin } from '@/theme/skins';
 

@@ -1,7 +1,7 @@
 import { meanOf, type Average } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
 import { meanText } from './figureWords';

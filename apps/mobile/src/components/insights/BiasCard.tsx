@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconDisc, MenuGroup, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import FigureRow from './FigureRow';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn, TONES, usePalette, type Tone } from '@/theme';
 
 export interface Working {

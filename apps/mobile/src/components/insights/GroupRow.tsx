@@ -1,7 +1,7 @@
 import { meanOf, type Figures } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import FigureRow, { type Working } from './FigureRow';
 import { countsText, meanText, percentText } from './figureWords';

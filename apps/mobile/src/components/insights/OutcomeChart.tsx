@@ -2,7 +2,7 @@ import { meanOf, periodId, type QuarterOutcome } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import ChartCard from './ChartCard';
 import ChartLabel from './ChartLabel';

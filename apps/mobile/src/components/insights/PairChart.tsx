@@ -2,7 +2,7 @@ import { RATING_STEPS, type RatingPair } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import ChartCard from './ChartCard';

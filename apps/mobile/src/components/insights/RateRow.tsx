@@ -1,7 +1,7 @@
 import { percentOf, type Rate } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
 import { countsText, percentText } from './figureWords';

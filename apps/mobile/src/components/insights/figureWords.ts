@@ -1,6 +1,6 @@
 import { meanOf, percentOf, type Average, type Period, type Rate } from '@journal/core/insights';
 
-import type { Words } from '@/i18n/useWords';
+import type { Words } from '@/i18n/useI18n';
 
 /** Stands for a figure with nothing under it. */
 export const DASH = '–';

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Zoomable } from '@/components/motion';
 import { CoveredContext, IconButton, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import StoredPhoto from './StoredPhoto';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SerifText } from '@/components/letter';
 import { Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface LetterExcerptProps {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, MenuGroup } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 export default function BuiltInLabels({ labels }: { labels: Label[] }): ReactNode {
   const { t } = useWords();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Sheet, Text, type ButtonProps } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface ConfirmSheetProps {
   title: string;

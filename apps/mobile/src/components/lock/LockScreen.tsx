@@ -3,7 +3,7 @@ import { ScrollView, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ErrorText, IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import type { LockProblem } from '@/stores/lock/lockStore';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface ExpectedWordsProps {

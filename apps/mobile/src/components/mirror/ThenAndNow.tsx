@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 import type { Paper } from '@/theme/skins';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { LANGUAGE_NAMES } from '@/components/settings';
 import { Pill } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface LanguageSwitchProps {
   onChoose: (language: Language) => void;

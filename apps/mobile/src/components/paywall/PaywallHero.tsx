@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 const REASONS: Refusal[] = [{ code: 'needs-pro' }, { code: 'decision-cap', limit: PLANS.basic.decisions }];
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 const COMPARED = [

@@ -2,7 +2,7 @@ import { LIMITS, PLANS, type ProFeature } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { MenuGroup, MenuRow, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Tone } from '@/theme';
 
 const LOOKS: Record<ProFeature, { icon: IconName; tone: Tone }> = {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 const LINKS = ['manage', 'terms', 'privacy'] as const;
 

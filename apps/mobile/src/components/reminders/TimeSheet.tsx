@@ -2,7 +2,7 @@ import type { TimeOfDay } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import NumberGrid from './NumberGrid';
 

@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 
 import { countsText, meanText, percentText, periodName } from '@/components/insights';
 import { CardFrame, CardPassage, CardText } from '@/components/share';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface ReportCardProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { SerifText } from '@/components/letter';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LetterExcerpt } from '@/components/letterBox';
 import { Card, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface YearbookPageProps {

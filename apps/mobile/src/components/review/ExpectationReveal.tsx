@@ -5,7 +5,7 @@ import { View, type HostInstance } from 'react-native';
 import { ExpectedWords } from '@/components/mirror';
 import { RatingDots } from '@/components/rating';
 import { RatingScale, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce, moveFocusTo } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { CoveredContext, Text, useArrivalFocus } from '@/components/ui';
 import { useAppActive } from './useAppActive';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Stage } from '@/theme/skins';
 
 import { PAGE } from './pageLayout';

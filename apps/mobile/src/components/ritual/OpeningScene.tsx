@@ -7,7 +7,7 @@ import { envelopeIn, through, type Box } from '@/components/envelope';
 import BreakingEnvelope from '@/components/envelope/BreakingEnvelope';
 import Layer from '@/components/envelope/Layer';
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { through } from '@/components/envelope';
 import Layer from '@/components/envelope/Layer';
 import { Appear } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 import LetterPage from './LetterPage';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Badge, Button, Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cn, useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 

@@ -3,7 +3,7 @@ import { Easing, useSharedValue, withDelay, withTiming, type SharedValue } from 
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 

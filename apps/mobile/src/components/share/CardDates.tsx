@@ -2,7 +2,7 @@ import type { ShareCard } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import CardText from './CardText';

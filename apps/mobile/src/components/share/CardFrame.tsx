@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import CardText from './CardText';

@@ -4,7 +4,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fetchParts } from '@/components/motion/fetchParts.web';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 const FETCH_AFTER_MS = 500;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface TroubleProps {
   kind: 'loadFailed' | 'crashed';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import LabelPicker from '@/components/decision/LabelPicker';
 import { MenuGroup, SwitchRow, Text, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface TemplateFormProps {
   template: TemplateInput;

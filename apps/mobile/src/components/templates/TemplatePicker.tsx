@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ChoiceTile, Icon, IconDisc, MenuGroup, MenuRow, Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { templateLook } from './templateLook';
 

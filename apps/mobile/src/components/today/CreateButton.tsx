@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 
 /** The room that a list leaves under its last row for this button. */

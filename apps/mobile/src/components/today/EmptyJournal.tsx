@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Button, IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 import Halo from './Halo';

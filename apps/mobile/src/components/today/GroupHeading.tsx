@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Button, Section, Text, type Action } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 const GROUP_TONES = { ready: 'accent', overdue: 'notice', upcoming: 'info' } as const;
 

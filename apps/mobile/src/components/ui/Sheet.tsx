@@ -3,7 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import Appear from './Appear';
 import BesideKeyboard from './BesideKeyboard';

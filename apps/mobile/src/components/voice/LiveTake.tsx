@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 import type { TakeProgress } from '@/lib/audio/voiceTake';

@@ -5,7 +5,7 @@ import { Animated, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import type { VoiceRecording } from './useVoiceRecording';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';
 

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import type { VoicePlayback } from './useVoicePlayback';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import DragArea from './DragArea';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { useVoicePlayback } from './useVoicePlayback';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import Scrubber from './Scrubber';

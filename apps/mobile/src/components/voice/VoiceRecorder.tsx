@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
 import { useVoiceRecording } from './useVoiceRecording';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';

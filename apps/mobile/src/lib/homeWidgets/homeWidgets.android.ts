@@ -1,7 +1,7 @@
 import { requestWidgetUpdate } from 'react-native-android-widget';
 
 import { drawWidget } from '@/widgets/android/drawWidget';
-import { WIDGET_NAMES } from '@/widgets/face';
+import { WIDGET_NAMES } from '@/widgets/widgetView';
 
 import type { HomeWidgets } from './homeWidgetsPort';
 

@@ -1,7 +1,7 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 
-import { WIDGET_NAMES } from '@/widgets/face';
-import { hintFace, neutralFace } from '@/widgets/faces';
+import { WIDGET_NAMES } from '@/widgets/widgetView';
+import { hintFace, neutralFace } from '@/widgets/widgetViews';
 import { figureLayout } from '@/widgets/ios/figureLayout';
 import { hintLayout } from '@/widgets/ios/hintLayout';
 import { buildTimelines } from '@/widgets/ios/timelines';

@@ -17,7 +17,7 @@ import { usePhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { getDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 

@@ -5,7 +5,7 @@ import { PhotoSheet, PhotoTray } from '@/components/compose';
 import { useLetterDraft } from './useLetterDraft';
 import type { PhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { moveDraftPhoto, removeDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';

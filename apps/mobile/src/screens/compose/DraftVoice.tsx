@@ -7,7 +7,7 @@ import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLetterDraft } from './useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { discardRecording } from '@/lib/audio/recorderDevice';
 import { removeDraftVoice, setDraftVoice } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';

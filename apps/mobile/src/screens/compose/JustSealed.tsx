@@ -9,7 +9,7 @@ import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/component
 import { useSettings } from '@/hooks/useSettings';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
 import { cn, usePalette } from '@/theme';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { discardPhoto } from '@/lib/photos/photoCache';
 import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos';
 import { getDraft } from '@/stores/drafts/draftStore';

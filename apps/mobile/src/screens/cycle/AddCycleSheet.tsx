@@ -1,7 +1,7 @@
 import type { Decision } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { addDecisionCycle } from '@/stores/journal/decisionActions';
 
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from './CycleSheet';

@@ -18,7 +18,7 @@ import { Badge, Button, Card, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { changeCycleLength } from '@/stores/journal/decisionActions';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 

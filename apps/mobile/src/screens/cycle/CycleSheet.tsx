@@ -15,7 +15,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import { refreshClock } from '@/stores/clockStore';
 

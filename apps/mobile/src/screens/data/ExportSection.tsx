@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/data';
 import { Banner, MenuGroup, MenuRow, type IconName } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { omissionsOf } from '@/stores/data/exportSource';
 import { useJournalStore } from '@/stores/journal/journalStore';
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { ErrorText, MenuGroup, MenuRow } from '@/components/ui';
 import { fileFaultWords } from '@/i18n/importWords';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { withPickedFile } from '@/lib/files/pickFile';
 import { shareFile } from '@/lib/sharing/shareFile';
 import { sampleImportFile } from '@/stores/data/exportActions';

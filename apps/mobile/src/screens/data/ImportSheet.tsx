@@ -5,7 +5,7 @@ import { ImportSummary, ProgressBar } from '@/components/data';
 import { Sheet } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { previewImport, runImport, type ImportReport } from '@/stores/data/importActions';
 

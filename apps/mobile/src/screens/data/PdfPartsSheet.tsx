@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { PdfPart } from '@/stores/data/exportActions';
 
 import { offerPart } from './useExports';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { copyPrivately } from '@/lib/sharing/clipboard';
 import { offerPdf } from '@/lib/sharing/offerPdf';
 import { shareFile } from '@/lib/sharing/shareFile';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { deleteDecision } from '@/stores/journal/decisionActions';
 import { getDraft } from '@/stores/drafts/draftStore';
 import { showToast } from '@/stores/toastStore';

@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import EmptyPage from './EmptyPage';
 import ProOnly from './ProOnly';

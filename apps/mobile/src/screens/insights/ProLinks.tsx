@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MenuGroup, MenuRow, Section } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 const PAGES = [
   { id: 'full', icon: 'layers-outline', tone: 'info' },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 

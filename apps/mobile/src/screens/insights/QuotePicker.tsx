@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { QuoteChoice } from '@/components/reports';
 import { Button, List, Screen } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 interface QuotePickerProps {
   letters: OpenedEntry[];

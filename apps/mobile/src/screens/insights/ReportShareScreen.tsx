@@ -5,7 +5,7 @@ import { ReportCard } from '@/components/reports';
 import { MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 import { goBack } from '../shell/navigation';

@@ -8,7 +8,7 @@ import { List, PillGroup, Screen } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 import { goBack } from '../shell/navigation';

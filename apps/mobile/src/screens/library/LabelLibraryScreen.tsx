@@ -7,7 +7,7 @@ import { MenuGroup, MenuRow, Screen, Sheet, TextField } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { deleteLabel, newItemId, saveLabel } from '@/stores/library/libraryActions';
 
 import { goBack } from '../shell/navigation';

@@ -2,7 +2,7 @@ import type { LibraryRefusalCode, Refusal } from '@journal/core';
 import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import type { LibraryChange } from '@/stores/library/libraryActions';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';

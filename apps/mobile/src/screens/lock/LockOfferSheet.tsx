@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { closeLockOffer, useLockStore } from '@/stores/lock/lockStore';
 
 /** Tells the owner of a restored journal that its lock stayed on the old phone. */

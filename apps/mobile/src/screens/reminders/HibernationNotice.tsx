@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { openSystemSettings, pausesUnusedApps } from '@/lib/device/systemSettings';
 import { markNoticeSeen } from '@/stores/settingsStore';
 

@@ -5,7 +5,7 @@ import { BatchProgress, RitualSkip } from '@/components/batch';
 import { EmptyState, Screen } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 import ReviewFormScreen from './ReviewFormScreen';

@@ -7,7 +7,7 @@ import { LessonCard } from '@/components/batch';
 import { SavedMark } from '@/components/review';
 import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 

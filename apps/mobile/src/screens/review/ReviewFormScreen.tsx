@@ -10,7 +10,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useReviewDraft } from './useReviewDraft';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import { useDraftStore } from '@/stores/drafts/draftStore';
 import { saveReview } from '@/stores/journal/reviewActions';

@@ -6,7 +6,7 @@ import { LetterCard } from '@/components/review';
 import { Sheet, Text } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 interface ReadableLetters {

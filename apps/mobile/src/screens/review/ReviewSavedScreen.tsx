@@ -10,7 +10,7 @@ import { Appear, Button, MenuGroup, MenuRow, Screen, Text } from '@/components/u
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 import AddCycleSheet from '../cycle/AddCycleSheet';

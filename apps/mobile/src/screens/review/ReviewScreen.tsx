@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Sheet, Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { waitingDraft } from './useReviewDraft';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { dropDraft } from '@/stores/drafts/draftStore';
 import { lastReviewedCycleId } from '@/stores/journal/reviewActions';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 import ReviewLetter from './ReviewLetter';

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 

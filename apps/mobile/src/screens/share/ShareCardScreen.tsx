@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { CycleCard } from '@/components/share';
 import { MenuGroup, SwitchRow } from '@/components/ui';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 import SharePictureScreen from './SharePictureScreen';

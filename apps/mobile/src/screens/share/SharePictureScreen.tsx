@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 import { SheetPage } from '@/components/share';
 import { Button, ErrorText } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { capturePicture } from '@/lib/sharing/capturePicture';
 import { shareFile } from '@/lib/sharing/shareFile';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { startApp } from '@/stores/appStore';
 import { dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
 

@@ -2,7 +2,7 @@ import type { Refusal } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 import { goBack } from './navigation';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton, Screen, type ScreenProps } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 
 /** A tab's page: a bold title with the Settings gear at its right. */
 export default function TabScreen(props: Omit<ScreenProps, 'onBack' | 'trailing'>): ReactNode {

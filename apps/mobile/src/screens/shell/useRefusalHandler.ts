@@ -1,7 +1,7 @@
 import type { Refusal, Result } from '@journal/core';
 import { router } from 'expo-router';
 
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { showToast } from '@/stores/toastStore';
 
 import { leadsToPaywall } from './navigation';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { setCloudSync } from '@/stores/sync/syncStore';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';

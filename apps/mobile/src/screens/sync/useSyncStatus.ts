@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { cloud } from '@/lib/services';
 import { selectSyncStatus, useSyncStore, type SyncStatus } from '@/stores/sync/syncStore';
 

@@ -3,10 +3,10 @@ import { glanceOn, type WidgetPlan } from '@journal/core/widgets';
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widget';
 
-import type { Face, FaceColors, WidgetName } from '../face';
-import { faceOf } from '../faces';
-import FigureFace from './FigureFace';
-import WeekFace from './WeekFace';
+import type { Face, FaceColors, WidgetName } from '../widgetView';
+import { faceOf } from '../widgetViews';
+import FigureFace from './FigureWidget';
+import WeekFace from './WeekWidget';
 
 // The library calls these components itself, so they can have no hooks or fragments and never return null.
 function card(face: Face, colors: FaceColors): ReactElement {

@@ -1,4 +1,4 @@
-import type { Hex } from '../face';
+import type { Hex } from '../widgetView';
 
 export function envelopeSvg(paper: Hex, fold: Hex, wax: Hex | null): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 48 34">

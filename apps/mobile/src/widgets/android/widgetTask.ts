@@ -7,8 +7,8 @@ import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 import { systemClock } from '@/lib/device/clock';
 import { privateFiles } from '@/lib/files/privateFiles';
 
-import type { WidgetName } from '../face';
-import { neutralFace } from '../faces';
+import type { WidgetName } from '../widgetView';
+import { neutralFace } from '../widgetViews';
 import { drawFace, drawWidget } from './drawWidget';
 
 /** Runs with no app around it when a widget is added, resized or due an update. It never loads the journal. */

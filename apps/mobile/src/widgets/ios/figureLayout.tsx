@@ -1,7 +1,7 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Face } from '../face';
+import type { Face } from '../widgetView';
 
 // Globals of the widget's process. Importing them would load the library into the app for nothing.
 declare const { Circle, HStack, Image, Spacer, Text, VStack, ZStack }: typeof import('@expo/ui/swift-ui');

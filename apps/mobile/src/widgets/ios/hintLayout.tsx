@@ -1,7 +1,7 @@
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Face, FaceColors } from '../face';
+import type { Face, FaceColors } from '../widgetView';
 
 // Globals of the widget's process. Importing them would load the library into the app for nothing.
 declare const { HStack, Image, Spacer, Text, VStack }: typeof import('@expo/ui/swift-ui');

@@ -3,8 +3,8 @@ import { glanceOn, type WidgetPlan } from '@journal/core/widgets';
 import { breathe } from '@journal/storage';
 import type { WidgetTimelineEntry } from 'expo-widgets';
 
-import { WIDGET_NAMES, type Face, type WidgetName } from '../face';
-import { faceOf } from '../faces';
+import { WIDGET_NAMES, type Face, type WidgetName } from '../widgetView';
+import { faceOf } from '../widgetViews';
 
 type Timelines = Record<WidgetName, WidgetTimelineEntry<Face>[]>;
 

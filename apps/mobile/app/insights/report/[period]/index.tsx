@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AverageRow, BiasCard, periodName, RateRow, StatTiles } from '@/components/insights';
 import { Button, MenuGroup, Screen, Section } from '@/components/ui';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import LinkedReport from '@/screens/insights/LinkedReport';
 import { goBack } from '@/screens/shell/navigation';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextWidget } from 'react-native-android-widget';
 
-import type { Hex } from '../face';
+import type { Hex } from '../widgetView';
 
 interface FaceLineProps {
   text: string;

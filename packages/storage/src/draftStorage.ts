@@ -1,6 +1,6 @@
 import type { Draft } from '@journal/core';
 
-import { decode, encodeWithinLimit } from './envelope';
+import { decode, encodeWithinLimit } from './codec';
 import { draftKey, isDraftKey } from './keys';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';

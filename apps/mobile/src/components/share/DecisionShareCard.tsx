@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
-import { useWords } from '@/i18n/useWords';
+import { useWords } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 

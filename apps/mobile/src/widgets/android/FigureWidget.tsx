@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
-import type { Face, FaceColors } from '../face';
+import type { Face, FaceColors } from '../widgetView';
 import { envelopeSvg } from './envelopeSvg';
-import FaceLine from './FaceLine';
+import FaceLine from './WidgetLine';
 
 /** The countdown and the next review day. */
 export default function FigureFace({ face, colors }: { face: Face; colors: FaceColors }): ReactNode {

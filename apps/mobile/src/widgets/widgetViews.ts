@@ -4,8 +4,8 @@ import { countdownOf, type Glance, type WidgetPlan } from '@journal/core/widgets
 import { i18n } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 
-import type { Face, WidgetName } from './face';
-import { faceColors } from './faceColors';
+import type { Face, WidgetName } from './widgetView';
+import { faceColors } from './widgetColors';
 
 // Words come from the plan's language, because Android draws widgets without starting the app.
 

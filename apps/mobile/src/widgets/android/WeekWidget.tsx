@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
-import type { Face, FaceColors } from '../face';
+import type { Face, FaceColors } from '../widgetView';
 import { envelopeSvg } from './envelopeSvg';
-import FaceLine from './FaceLine';
+import FaceLine from './WidgetLine';
 
 const DISC = { width: 30, height: 30, borderRadius: 15, marginVertical: 4 };
 

@@ -1,6 +1,6 @@
 import { checkCycleLength, checkDecisionCap, type Decision, type PlanLimits } from '@journal/core';
 
-import type { ImportedText, ImportRow, Reading, Skip } from './reading';
+import type { ImportedText, ImportRow, Reading, Skip } from './parsedImport';
 
 function keyOf({ title, context, options, rationale, expectedOutcome }: ImportedText, days: number): string {
   return [days, title, context, rationale, expectedOutcome, ...options].join('\0').replace(/\r\n?/g, '\n');

@@ -2,7 +2,7 @@ import type { Scheme } from '@/theme/palette';
 import { CLASSIC_SKIN, SKINS } from '@/theme/skins';
 import tokens from '@/theme/tokens.json';
 
-import type { FaceColors } from './face';
+import type { FaceColors } from './widgetView';
 
 /** The app's own colours, or for a ritual layout those of the stage on which the skin's envelope opens. */
 export function faceColors(ritualSkin: string | null, scheme: Scheme): FaceColors {
