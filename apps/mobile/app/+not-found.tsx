@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 export default function NotFoundRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState

@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
-import { goBack } from '@/screens/shell/navigation';
+import { useI18n } from '@/i18n/useI18n';
 import ReviewBatchStep from '@/screens/review/ReviewBatchStep';
 import ReviewBatchSummary from '@/screens/review/ReviewBatchSummary';
+import { goBack } from '@/screens/shell/navigation';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function BatchRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const today = useToday();
   // Fixed at the start, so that neither a save nor midnight changes "2 of 5".
   const [queue] = useState(() =>

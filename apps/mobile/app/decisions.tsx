@@ -16,14 +16,14 @@ import { EmptyState, List, PillGroup, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import { goBack } from '@/screens/shell/navigation';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
 export default function AllDecisionsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const today = useToday();
   const decisions = useDecisions();
   const incomplete = useJournalStore((state) => state.faults.length > 0);

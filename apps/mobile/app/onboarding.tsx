@@ -6,14 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageSwitch, Welcome } from '@/components/onboarding';
 import { Button, MenuGroup, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useI18n';
-import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
+import { useI18n } from '@/i18n/useI18n';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
-import { askForReminders } from '@/stores/surfaces/reminderStore';
+import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { updateSettings } from '@/stores/settingsStore';
+import { askForReminders } from '@/stores/surfaces/reminderStore';
 
 export default function OnboardingRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { watch } = useRefusalHandler();
   const insets = useSafeAreaInsets();
   const { onboarded } = useSettings();

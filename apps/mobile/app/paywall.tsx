@@ -12,10 +12,10 @@ import {
 } from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useOffers } from '@/screens/paywall/useOffers';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
+import { useOffers } from '@/screens/paywall/useOffers';
 import { goBack } from '@/screens/shell/navigation';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import { buyPro, restorePurchases, sellsForTest } from '@/stores/billing/purchaseActions';
@@ -25,7 +25,7 @@ import { showToast } from '@/stores/toastStore';
 const FOOTER_SHARE = 0.4;
 
 export default function PaywallRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const { pro, source } = useEntitlementStore((state) => state.entitlement);

@@ -7,14 +7,14 @@ import { Ritual } from '@/components/motion';
 import { StageButton } from '@/components/ritual';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 import { SKINS } from '@/theme/skins';
 
 /** The ritual in any skin, with a letter from the app. Nothing is stored. */
 export default function PracticeRoute(): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const today = useToday();
   const scheme = useScheme();
   const asked = useLocalSearchParams<{ skin?: string }>().skin;

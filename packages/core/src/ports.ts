@@ -1,5 +1,5 @@
-import type { Moment } from './days';
 import type { PlanLimits } from './billing/limits';
+import type { Moment } from './days';
 
 export interface Clock {
   now(): Moment;

@@ -3,7 +3,7 @@ import {
   batchOutcome,
   BLANK_REVIEW,
   firstReviewDraft,
-  hasAnswers,
+  sameAnswers,
   mirrorPairs,
   nextInBatch,
   readJudgement,
@@ -85,8 +85,8 @@ describe('a review draft', () => {
 
   test('left behind by its own save is no correction', () => {
     const saved = { ...BLANK_REVIEW, actualOutcome: 'Fine' };
-    expect(hasAnswers(saved, { ...blank.fields, actualOutcome: 'Fine\n' })).toBe(true);
-    expect(hasAnswers(saved, { ...blank.fields, actualOutcome: 'Fine', regret: 0 })).toBe(false);
+    expect(sameAnswers(saved, { ...blank.fields, actualOutcome: 'Fine\n' })).toBe(true);
+    expect(sameAnswers(saved, { ...blank.fields, actualOutcome: 'Fine', regret: 0 })).toBe(false);
   });
 });
 

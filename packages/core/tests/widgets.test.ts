@@ -4,7 +4,7 @@ import { addDays, calendarChanges, reviewDaysOf } from '../src';
 import {
   buildWidgetAgenda,
   countdownOf,
-  glanceOn,
+  widgetDayOn,
   keepingEarlier,
   MOST_WIDGET_TALLIES,
 } from '../src/widgets';
@@ -12,7 +12,7 @@ import {
 const TODAY = '2027-01-06';
 const due = (ahead, letter = 'none') => ({ dueDate: addDays(TODAY, ahead), letter });
 const agendaOf = (...items) => buildWidgetAgenda(items, TODAY);
-const countdownOn = (day, ...items) => countdownOf(glanceOn(agendaOf(...items), day));
+const countdownOn = (day, ...items) => countdownOf(widgetDayOn(agendaOf(...items), day));
 
 describe('the countdown', () => {
   it('counts the days to the next review, and says whether a letter waits there', () => {
@@ -33,12 +33,12 @@ describe('the countdown', () => {
   });
 });
 
-describe('a glance', () => {
+describe('a widget day', () => {
   it('covers today and six more days, and finds the next review day past overdue ones', () => {
-    const glance = glanceOn(agendaOf(due(-3), due(2), due(2, 'sealed'), due(6), due(7)), TODAY);
-    expect(glance.week.map(({ reviews }) => reviews)).toEqual([0, 0, 2, 0, 0, 0, 1]);
-    expect(glance.reviewsThisWeek).toBe(3);
-    expect(glance.next).toEqual({ day: '2027-01-08', reviews: 2, letters: 1, daysLeft: 2 });
+    const widgetDay = widgetDayOn(agendaOf(due(-3), due(2), due(2, 'sealed'), due(6), due(7)), TODAY);
+    expect(widgetDay.week.map(({ reviews }) => reviews)).toEqual([0, 0, 2, 0, 0, 0, 1]);
+    expect(widgetDay.reviewsThisWeek).toBe(3);
+    expect(widgetDay.next).toEqual({ day: '2027-01-08', reviews: 2, letters: 1, daysLeft: 2 });
   });
 
   it('agrees with the whole agenda on any later day, and after a flight west', () => {
@@ -47,11 +47,11 @@ describe('a glance', () => {
       fc.property(fc.array(item), fc.integer({ min: -2, max: 130 }), (pairs, ahead) => {
         const items = pairs.sort((a, b) => a[0] - b[0]).map((pair) => due(...pair));
         const day = addDays(TODAY, ahead);
-        const glance = glanceOn(agendaOf(...items), day);
+        const widgetDay = widgetDayOn(agendaOf(...items), day);
         const dueByThen = items.filter(({ dueDate }) => dueDate <= day);
-        expect(glance.reviewsDue).toBe(dueByThen.length);
-        expect(glance.lettersReady).toBe(dueByThen.filter(({ letter }) => letter === 'sealed').length);
-        expect(glance.next?.day).toBe(items.find(({ dueDate }) => dueDate >= day)?.dueDate);
+        expect(widgetDay.reviewsDue).toBe(dueByThen.length);
+        expect(widgetDay.lettersReady).toBe(dueByThen.filter(({ letter }) => letter === 'sealed').length);
+        expect(widgetDay.next?.day).toBe(items.find(({ dueDate }) => dueDate >= day)?.dueDate);
       }),
     );
   });
@@ -59,9 +59,9 @@ describe('a glance', () => {
   it('stays small for a large journal, and says nothing about the days left out', () => {
     const agenda = agendaOf(...Array.from({ length: 4000 }, (_, index) => due(index - 2000)));
     expect(agenda.tallies).toHaveLength(MOST_WIDGET_TALLIES);
-    expect(glanceOn(agenda, TODAY).reviewsDue).toBe(2001);
-    expect(glanceOn(agenda, addDays(agenda.cutAt, -7)).reviewsThisWeek).toBe(7);
-    expect(glanceOn(agenda, addDays(agenda.cutAt, -6))).toBeNull();
+    expect(widgetDayOn(agenda, TODAY).reviewsDue).toBe(2001);
+    expect(widgetDayOn(agenda, addDays(agenda.cutAt, -7)).reviewsThisWeek).toBe(7);
+    expect(widgetDayOn(agenda, addDays(agenda.cutAt, -6))).toBeNull();
   });
 
   it('keeps what a partly loaded journal lacks, without counting anything twice', () => {

@@ -6,7 +6,7 @@ import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import { isDraft } from './schemas';
 
-interface DraftShelf {
+interface DraftStorage {
   /** Skips a draft that cannot be read, and leaves its bytes. */
   load(): Promise<Draft[]>;
   /** What a restart would find. Rejects for a draft that cannot be read. */
@@ -15,7 +15,7 @@ interface DraftShelf {
   put(name: string, draft: Draft | null): Promise<void>;
 }
 
-export function openDraftShelf(keyValue: KeyValueStore): DraftShelf {
+export function openDraftStorage(keyValue: KeyValueStore): DraftStorage {
   const enqueue = createQueue();
   const waiting = new Map<string, { draft: Draft | null; written: Promise<void> }>();
 

@@ -12,13 +12,13 @@ export interface LooseFile {
 }
 
 /** `unsure` keeps the file, and asks again at the next sweep. */
-export type Verdict = 'used' | 'unused' | 'unsure';
+export type MediaUsage = 'used' | 'unused' | 'unsure';
 
 /** Only a file that was noted here can be swept away, so one that has settled in a letter is out of reach. */
 interface LooseMedia {
   /** Call it before the file is stored or dropped. On a full disk the note lasts while the app runs. */
   note(files: LooseFile[]): Promise<void>;
-  sweep(judge: (file: LooseFile) => Promise<Verdict>): Promise<void>;
+  sweep(mediaUsage: (file: LooseFile) => Promise<MediaUsage>): Promise<void>;
 }
 
 const LOOSE_MEDIA_SLOT: SlotSpec<LooseFile[]> = {
@@ -44,7 +44,7 @@ export function openLooseMedia(disk: Disk): LooseMedia {
     }
   }
 
-  async function settle(loose: LooseFile, verdict: Verdict): Promise<boolean> {
+  async function settle(loose: LooseFile, verdict: MediaUsage): Promise<boolean> {
     if (verdict !== 'unused') return verdict === 'used';
     // A kill while it was being stored leaves it under a longer name.
     for (const name of await disk.files.names(loose.decisionId))
@@ -52,11 +52,11 @@ export function openLooseMedia(disk: Disk): LooseMedia {
     return true;
   }
 
-  async function sweep(judge: (file: LooseFile) => Promise<Verdict>): Promise<void> {
+  async function sweep(mediaUsage: (file: LooseFile) => Promise<MediaUsage>): Promise<void> {
     await note([]);
     const settled = new Set<string>();
     for (const loose of [...(await slot.read()), ...unwritten])
-      if (await settle(loose, await judge(loose))) settled.add(loose.file);
+      if (await settle(loose, await mediaUsage(loose))) settled.add(loose.file);
     if (settled.size === 0) return;
     unwritten = unwritten.filter(({ file }) => !settled.has(file));
     await slot.update((held) => held.filter(({ file }) => !settled.has(file)));

@@ -17,6 +17,6 @@ export function chunksOf<T>(items: readonly T[], size: number): T[][] {
 }
 
 /** Lets taps and drawing in between two pieces of a long job. */
-export function breathe(): Promise<void> {
+export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

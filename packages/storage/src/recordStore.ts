@@ -4,7 +4,7 @@ import { encode, encodeWithinLimit, type Versioned } from './codec';
 import { recordKey } from './keys';
 import { CHUNK_SIZE, decodeRecord, loadRecords, type LoadReport } from './loadRecords';
 import type { Disk } from './ports';
-import { breathe, chunksOf, createQueue } from './queue';
+import { yieldToUi, chunksOf, createQueue } from './queue';
 import {
   isSpareName,
   laterSpare,
@@ -80,7 +80,7 @@ export class RecordStore {
         // A folder that cannot be mended now is tried again at the next start.
         await this.transact(() => this.enqueueUpkeep(() => this.mend(id))).catch(() => undefined);
       }
-      await breathe();
+      await yieldToUi();
     }
   }
 
@@ -149,7 +149,7 @@ export class RecordStore {
     for (const entry of entries) this.spareNames.set(entry.value.id, spareName(entry));
     void this.enqueueUpkeep(async () => {
       for (const entry of entries) await renewSpare(this.disk.files, entry).catch(() => undefined);
-      if (entries.length > 1) await breathe();
+      if (entries.length > 1) await yieldToUi();
     });
   }
 

@@ -1,4 +1,4 @@
-import { breathe } from '@journal/storage';
+import { yieldToUi } from '@journal/storage';
 
 const SLICE_MS = 12;
 
@@ -7,7 +7,7 @@ export function createPacer(): () => Promise<void> {
   let since = performance.now();
   return async () => {
     if (performance.now() - since < SLICE_MS) return;
-    await breathe();
+    await yieldToUi();
     since = performance.now();
   };
 }

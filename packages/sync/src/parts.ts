@@ -5,7 +5,7 @@ import { isAcceptableRecord, LIBRARY_PART, partOf } from './cloudFormat';
 import { mergeLibraries } from './merge/library';
 import { mergeRecords } from './merge/records';
 import type { LocalJournal } from './ports';
-import { deletedStamp, stampOf, summarize, summarizeLibrary } from './summaries';
+import { tombstoneDigest, recordDigest, summarize, summarizeLibrary } from './summaries';
 
 /** The share of the journal that travels in one file. */
 export interface Part<Content extends object = object> {
@@ -31,7 +31,7 @@ async function absorbRecords(
     try {
       const held = await transaction.read(record.id);
       const merged = held ? mergeRecords(held, record) : record;
-      if (held && stampOf(held) === stampOf(merged)) {
+      if (held && recordDigest(held) === recordDigest(merged)) {
         // One that failed to load is left out of this device's file, which must then not replace the cloud's.
         complete &&= local.holds(record.id);
         continue;
@@ -42,7 +42,7 @@ async function absorbRecords(
       complete = false;
     }
   }
-  if (written.length > 0) local.remember(written);
+  if (written.length > 0) local.applyToStore(written);
   if (!complete) throw new Error('A record could not be stored');
 }
 
@@ -53,7 +53,7 @@ function recordsPart(local: LocalJournal, name: string, stamps: Map<string, stri
     accepts: (value): value is JournalRecord[] =>
       Array.isArray(value) && value.every((item) => isAcceptableRecord(item) && partOf(item.id) === name),
     absorb(records) {
-      const news = records.filter((record) => stamps.get(record.id) !== stampOf(record));
+      const news = records.filter((record) => stamps.get(record.id) !== recordDigest(record));
       for (const { id } of news) ids.add(id);
       return local.transact((transaction) => absorbRecords(local, transaction, news));
     },
@@ -63,7 +63,7 @@ function recordsPart(local: LocalJournal, name: string, stamps: Map<string, stri
         Promise.all([...ids].map((id) => (local.holds(id) ? transaction.read(id) : Promise.resolve(null)))),
       );
       const content = stored.flatMap((record) => record ?? []);
-      return { summary: summarize(content.map(stampOf)), content };
+      return { summary: summarize(content.map(recordDigest)), content };
     },
   };
 }
@@ -97,9 +97,9 @@ export async function surveyParts(
     stamps.set(name, (stamps.get(name) ?? new Map<string, string>()).set(id, stamp));
   }
 
-  for (const id of deletedIds) note(id, deletedStamp(id));
+  for (const id of deletedIds) note(id, tombstoneDigest(id));
   for (const chunk of chunksOf(decisions, SURVEY_CHUNK_SIZE)) {
-    for (const decision of chunk) note(decision.id, stampOf(decision));
+    for (const decision of chunk) note(decision.id, recordDigest(decision));
     await pace();
   }
   // The library goes first, so that a decision seldom arrives before its tags.

@@ -45,7 +45,7 @@ export interface LocalJournal {
   holds(id: string): boolean;
   transact<T>(task: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** Called inside the transaction that wrote them. */
-  remember(written: JournalRecord[]): void;
+  applyToStore(written: JournalRecord[]): void;
   changeLibrary(change: (library: Library) => Library): Promise<void>;
   /** Wraps a run of writes that waits for no network. */
   inBulk(task: () => Promise<void>): Promise<void>;

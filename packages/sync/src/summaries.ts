@@ -4,11 +4,11 @@ import { digest } from './digest';
 
 const stamps = new WeakMap<Decision, string>();
 
-export const deletedStamp = (id: string): string => `deleted ${id}`;
+export const tombstoneDigest = (id: string): string => `deleted ${id}`;
 
 /** Changes whenever the record does, and is the same with or without what its sealed letters hold. */
-export function stampOf(record: Decision | JournalRecord): string {
-  if ('deletedAt' in record) return deletedStamp(record.id);
+export function recordDigest(record: Decision | JournalRecord): string {
+  if ('deletedAt' in record) return tombstoneDigest(record.id);
   const known = stamps.get(record);
   if (known) return known;
   const edits = [record, ...record.rivalEdits].map(({ revision, updatedAt }) => [revision, updatedAt]);

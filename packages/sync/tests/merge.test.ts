@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 
 import { mergeLibraries } from '../src/merge/library';
 import { mergeRecords as merge } from '../src/merge/records';
-import { stampOf } from '../src/summaries';
+import { recordDigest } from '../src/summaries';
 import { act, ACTIONS, on } from './support/actions';
 
 const DUE = '2027-02-05';
@@ -67,7 +67,7 @@ describe('any three copies of a decision', () => {
       expect(isJournalRecord(merged)).toBe(true);
       if (isTombstone(merged)) return;
       expect(new Set(merged.cycles.map(({ id }) => id)).size).toBe(merged.cycles.length);
-      expect(stampOf(conceal(merged))).toBe(stampOf(merged));
+      expect(recordDigest(conceal(merged))).toBe(recordDigest(merged));
     }));
 });
 

@@ -3,11 +3,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar, type TabItem } from '@/components/shell';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 export default function TabsLayout(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const onboarded = useSettingsStore((state) => state.settings.onboarded);
   if (!onboarded) return <Redirect href="/onboarding" />;
 

@@ -8,14 +8,14 @@ import { DayHeading, MonthCard } from '@/components/calendar';
 import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import CycleRow from '@/screens/cycle/CycleRow';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
 
 export default function CalendarRoute(): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const decisions = useDecisions();
   const today = useToday();
   // Until a day is picked, the selection follows today over midnight.

@@ -15,10 +15,10 @@ import { List, MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import CycleRow from '@/screens/cycle/CycleRow';
-import JournalNotices from '@/screens/shell/JournalNotices';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';
+import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
 import { useJournalStore } from '@/stores/journal/journalStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
@@ -38,7 +38,7 @@ const handleCreate = (): void => router.push('/decision/new');
 const handleShowAll = (): void => router.push('/decisions');
 
 export default function TodayRoute(): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const today = useToday();
   const skin = useSkin();

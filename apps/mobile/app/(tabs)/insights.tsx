@@ -7,18 +7,18 @@ import { BiasCard, RateRow, StatTiles } from '@/components/insights';
 import { Button, Card, MenuGroup, Row, Section, Text } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewed } from '@/screens/insights/useReviewed';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import ProLinks from '@/screens/insights/ProLinks';
 import RegretRow from '@/screens/insights/RegretRow';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
 
 const REGRETS_SHOWN = 3;
 
 export default function InsightsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const reviewed = useReviewed();
   const today = useToday();

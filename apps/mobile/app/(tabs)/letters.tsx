@@ -5,10 +5,10 @@ import { ScrollView, View } from 'react-native';
 
 import { EmptyState, PillGroup, type IconName } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
-import { useWords } from '@/i18n/useI18n';
-import JournalNotices from '@/screens/shell/JournalNotices';
+import { useI18n } from '@/i18n/useI18n';
 import OpenedShelf from '@/screens/letterBox/OpenedShelf';
 import SealedShelf from '@/screens/letterBox/SealedShelf';
+import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
 
 type Shelf = keyof LetterBox;
@@ -21,7 +21,7 @@ const ICONS: Record<Shelf, IconName> = {
 };
 
 export default function LettersRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const box = useMemo(() => letterBoxOf(decisions), [decisions]);
   const [chosen, setChosen] = useState<Shelf>('sealed');

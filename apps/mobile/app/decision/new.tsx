@@ -6,21 +6,21 @@ import { Keyboard } from 'react-native';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { TemplatePicker } from '@/components/templates';
 import { Button, Screen } from '@/components/ui';
-import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/cycle/CycleSheet';
+import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
-import { blankDecisionDraft, saveNewDecision } from '@/stores/journal/decisionActions';
 import { getDraft } from '@/stores/drafts/draftStore';
+import { blankDecisionDraft, saveNewDecision } from '@/stores/journal/decisionActions';
 import { applyTemplate } from '@/stores/library/libraryActions';
 import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 export default function NewDecisionRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
   const templates = useTemplates();

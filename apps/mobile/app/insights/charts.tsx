@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { OutcomeChart, PairChart } from '@/components/insights';
 import { Screen } from '@/components/ui';
-import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 export default function ChartsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const reviewed = useReviewed();
   const quarters = useMemo(() => outcomesOverTime(reviewed), [reviewed]);
   const pairs = useMemo(() => ratingPairs(reviewed), [reviewed]);

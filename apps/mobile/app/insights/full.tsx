@@ -5,16 +5,16 @@ import { View } from 'react-native';
 import { GroupRow } from '@/components/insights';
 import { List, MenuGroup, PillGroup, Screen, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 const GROUPINGS = ['confidence', 'tags', 'emotions'] as const;
 
 export default function FullReportRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const reviewed = useReviewed();
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('confidence');
   const labels = useLabels(grouping === 'tags' ? 'tag' : 'emotion');

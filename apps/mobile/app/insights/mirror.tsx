@@ -8,7 +8,7 @@ import { EmptyState, List, PillGroup, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 
@@ -20,7 +20,7 @@ function openReview(cycleId: string): void {
 }
 
 export default function MirrorRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const paper = useSkin().paper[useScheme()];
   const emotions = useLabels('emotion');

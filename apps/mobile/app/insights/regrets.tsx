@@ -2,13 +2,13 @@ import { regretList } from '@journal/core/insights';
 import { useMemo, type ReactNode } from 'react';
 
 import { List, Screen, Text } from '@/components/ui';
-import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import RegretRow from '@/screens/insights/RegretRow';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 export default function RegretsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const reviewed = useReviewed();
   const regrets = useMemo(() => regretList(reviewed), [reviewed]);
 

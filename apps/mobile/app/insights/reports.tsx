@@ -4,14 +4,14 @@ import { useMemo, type ReactNode } from 'react';
 
 import { periodName } from '@/components/insights';
 import { MenuGroup, MenuRow, Screen, Text } from '@/components/ui';
-import { useReviewed } from '@/screens/insights/useReviewed';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
+import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 export default function ReportsRoute(): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const reviewed = useReviewed();
   const years = useMemo(() => reportYears(reviewed), [reviewed]);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import ProOnly from '@/screens/insights/ProOnly';
 import YearbookScreen from '@/screens/insights/YearbookScreen';
 
 export default function YearbookRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <ProOnly title={t('insights.pages.yearbook.title')}>
       <YearbookScreen />

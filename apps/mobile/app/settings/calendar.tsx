@@ -5,15 +5,15 @@ import { Platform } from 'react-native';
 import { Banner, MenuGroup, MenuRow, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useI18n';
-import { homeWidgets } from '@/lib/services';
+import { useI18n } from '@/i18n/useI18n';
 import { openSystemSettings } from '@/lib/device/systemSettings';
+import { homeWidgets } from '@/lib/services';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
 
 export default function CalendarSettingsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report, watch } = useRefusalHandler();
   const { calendarSync } = useSettings();
   const pro = useLimits().ritualWidgets;

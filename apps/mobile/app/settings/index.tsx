@@ -7,13 +7,13 @@ import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
-import { useJournalStore } from '@/stores/journal/journalStore';
 import { restorePurchases } from '@/stores/billing/purchaseActions';
+import { useJournalStore } from '@/stores/journal/journalStore';
 import { updateSettings } from '@/stores/settingsStore';
 
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
@@ -32,7 +32,7 @@ const PAGES = {
 } as const;
 
 export default function SettingsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { watch } = useRefusalHandler();
   const settings = useSettings();
   const limits = useLimits();

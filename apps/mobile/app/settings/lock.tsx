@@ -3,14 +3,14 @@ import { Platform } from 'react-native';
 
 import { Banner, MenuGroup, Screen, SwitchRow } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { switchLock, useLockStore } from '@/stores/lock/lockStore';
 import { showToast } from '@/stores/toastStore';
 
 export default function LockSettingsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report } = useRefusalHandler();
   const pro = useLimits().appLock;
   const available = useLockStore((state) => state.available);

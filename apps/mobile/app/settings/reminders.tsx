@@ -6,18 +6,18 @@ import { Banner, MenuGroup, MenuRow, Screen, Sheet, SwitchRow } from '@/componen
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
-import { goBack } from '@/screens/shell/navigation';
+import { useI18n } from '@/i18n/useI18n';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';
+import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
-import { sendTestReminder, useReminderStore } from '@/stores/surfaces/reminderStore';
 import { updateSettings } from '@/stores/settingsStore';
+import { sendTestReminder, useReminderStore } from '@/stores/surfaces/reminderStore';
 import { showToast } from '@/stores/toastStore';
 
 const PRE_DUE_CHOICES = Array.from({ length: MOST_PRE_DUE_DAYS + 1 }, (_, days) => days);
 
 export default function ReminderSettingsRoute(): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { report, watch } = useRefusalHandler();
   const settings = useSettings();
   const today = useToday();

@@ -6,14 +6,14 @@ import { SkinTile } from '@/components/ritual';
 import { Screen, Text } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { updateSettings } from '@/stores/settingsStore';
 import { SKINS } from '@/theme/skins';
 
 export default function SkinSettingsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report, watch } = useRefusalHandler();
   const chosen = useSkin();
   const pro = useLimits().skins;

@@ -4,16 +4,16 @@ import { Platform } from 'react-native';
 
 import { Banner, Button, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { clock } from '@/lib/services';
-import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
+import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { useSyncStatus } from '@/screens/sync/useSyncStatus';
 import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
 export default function SyncSettingsRoute(): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { watch } = useRefusalHandler();
   const { status, on } = useSyncStatus();
   const { running, syncedAt, backlog } = useSyncStore();

@@ -6,12 +6,12 @@ import { templateLook } from '@/components/templates';
 import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 
 export default function TemplateSettingsRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report } = useRefusalHandler();
   const templates = useTemplates();
   const locked = !useLimits().templates;

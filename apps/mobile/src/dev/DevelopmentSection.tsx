@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { MenuGroup, MenuRow } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { attemptWrite } from '@/stores/attempt';
 import { useJournalStore } from '@/stores/journal/journalStore';
@@ -14,7 +14,7 @@ import { inSample } from './sampleServices';
 import { SECTION_WORDS } from './sectionWords';
 
 export default function DevelopmentSection(): ReactNode {
-  const { language, day } = useWords();
+  const { language, day } = useI18n();
   const { report } = useRefusalHandler();
   const today = useToday();
   const decisions = useJournalStore((state) => state.decisions);

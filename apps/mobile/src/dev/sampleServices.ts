@@ -1,8 +1,8 @@
 import { reminderId, type Reminders } from '@journal/core';
 
+import { createTestBilling } from '@/lib/billing/testBilling';
 import { absentCloud } from '@/lib/cloud/cloudAbsent';
 import type { JournalServices } from '@/lib/device/journalServices';
-import { createTestBilling } from '@/lib/billing/testBilling';
 
 import { sampleDiskIn } from './sampleDisk';
 import { readDaysAhead, writeDaysAhead } from './sampleState';

@@ -2,12 +2,12 @@ import { LABEL_SHELVES, livingItems, type Label, type LabelKind } from '@journal
 import { useMemo } from 'react';
 
 import { builtInLabels } from '@/i18n/builtIns';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 
 /** The built-in labels in today's language, then the user's own. */
 export function useLabels(kind: LabelKind): Label[] {
-  const { t } = useWords();
+  const { t } = useI18n();
   const own = useLibraryStore(({ library }) => library[LABEL_SHELVES[kind]]);
   return useMemo(
     () => [

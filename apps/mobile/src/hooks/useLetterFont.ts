@@ -1,12 +1,12 @@
 import { scriptOf } from '@journal/core';
 import { useEffect, useState } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { loadedLetterFont, loadLetterFont } from '@/lib/device/letterFonts';
 
 /** The serif for this text's script. Until it has loaded, the words keep the font that they had. */
 export function useLetterFont(text: string): string | undefined {
-  const script = scriptOf(text, useWords().language);
+  const script = scriptOf(text, useI18n().language);
   const [family, setFamily] = useState(() => loadedLetterFont(script));
 
   useEffect(() => {

@@ -26,7 +26,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside React. Components use `useWords`, which follows a change of language. */
+/** For code outside React. Components use `useI18n`, which follows a change of language. */
 export const t: TFunction = i18n.t;
 
 export function applyLanguage(language: Language): void {

@@ -13,7 +13,7 @@ export interface Words {
   refusal(refusal: Refusal): string;
 }
 
-export function useWords(): Words {
+export function useI18n(): Words {
   const { t } = useTranslation(undefined, { i18n });
   const language = i18n.language as Language;
   return useMemo(

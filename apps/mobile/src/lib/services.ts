@@ -5,14 +5,14 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { createBilling } from './billing/billing';
-import { systemClock } from './device/clock';
+import { systemCalendar as platformCalendar } from './calendar/systemCalendar';
 import { cloud as platformCloud } from './cloud/cloud';
-import { deviceSecrets as systemSecrets } from './security/deviceSecrets';
-import { homeWidgets as platformWidgets } from './homeWidgets/homeWidgets';
+import { systemClock } from './device/clock';
 import type { JournalServices } from './device/journalServices';
 import { privateFiles } from './files/privateFiles';
+import { homeWidgets as platformWidgets } from './homeWidgets/homeWidgets';
 import { createReminders } from './reminders/reminders';
-import { systemCalendar as platformCalendar } from './calendar/systemCalendar';
+import { deviceSecrets as systemSecrets } from './security/deviceSecrets';
 
 // Every device service that a store uses is wired here. Tests and benchmarks replace this one module.
 

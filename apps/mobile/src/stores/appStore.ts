@@ -2,18 +2,18 @@ import { create } from 'zustand';
 
 import { appPresence, sweepSharedFiles } from '@/lib/services';
 
+import { loadEntitlement } from './billing/entitlementStore';
+import { watchBilling } from './billing/purchaseActions';
 import { refreshClock, watchClock } from './clockStore';
 import { loadDevice } from './deviceStore';
 import { loadDrafts } from './drafts/draftStore';
-import { loadEntitlement } from './billing/entitlementStore';
 import { auditJournal, loadJournal } from './journal/journalStore';
 import { loadLibrary } from './library/libraryStore';
 import { loadLock, watchLock } from './lock/lockStore';
-import { watchBilling } from './billing/purchaseActions';
-import { watchReminderTaps } from './surfaces/reminderStore';
 import { loadSettings, refreshLanguage } from './settingsStore';
 import { calendarSurface } from './surfaces/calendarSurface';
 import { followJournal, refreshSurfaces } from './surfaces/followJournal';
+import { watchReminderTaps } from './surfaces/reminderStore';
 import { reminderSurface } from './surfaces/reminderSurface';
 import { widgetSurface } from './surfaces/widgetSurface';
 import { watchSync } from './sync/syncStore';

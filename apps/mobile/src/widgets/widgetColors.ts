@@ -2,13 +2,21 @@ import type { Scheme } from '@/theme/palette';
 import { CLASSIC_SKIN, SKINS } from '@/theme/skins';
 import tokens from '@/theme/tokens.json';
 
-import type { FaceColors } from './widgetView';
+import type { WidgetColors } from './widgetView';
 
 /** The app's own colours, or for a ritual layout those of the stage on which the skin's envelope opens. */
-export function faceColors(ritualSkin: string | null, scheme: Scheme): FaceColors {
+export function widgetColors(ritualSkin: string | null, scheme: Scheme): WidgetColors {
   if (ritualSkin === null) {
     const { card, ink, muted, action, accent, 'on-action': onMark } = tokens[scheme];
-    return { ground: card, ink, faded: muted, mark: action, onMark, paper: card, wax: accent } as FaceColors;
+    return {
+      ground: card,
+      ink,
+      faded: muted,
+      mark: action,
+      onMark,
+      paper: card,
+      wax: accent,
+    } as WidgetColors;
   }
   const { stage, envelope, seal } = SKINS.find(({ id }) => id === ritualSkin) ?? CLASSIC_SKIN;
   const { ground, ink, faded } = stage[scheme];
@@ -20,5 +28,5 @@ export function faceColors(ritualSkin: string | null, scheme: Scheme): FaceColor
     onMark: ground,
     paper: envelope.paper,
     wax: seal.wax,
-  } as FaceColors;
+  } as WidgetColors;
 }

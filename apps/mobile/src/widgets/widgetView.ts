@@ -4,7 +4,7 @@ export type WidgetName = (typeof WIDGET_NAMES)[number];
 
 export type Hex = `#${string}`;
 
-export interface FaceColors {
+export interface WidgetColors {
   ground: Hex;
   ink: Hex;
   faded: Hex;
@@ -16,7 +16,7 @@ export interface FaceColors {
   wax: Hex;
 }
 
-export interface FaceDay {
+export interface WeekCell {
   weekday: string;
   date: string;
   due: boolean;
@@ -24,18 +24,18 @@ export interface FaceDay {
 }
 
 /** One widget on one day, in words and colours. iOS stores it as a property list, which cannot hold a null. */
-export interface Face {
+export interface WidgetView {
   heading: string;
   /** The large line. Empty where there is only a caption. */
   figure: string;
   caption: string;
   /** Only in the 7-day overview. */
-  days: FaceDay[];
+  days: WeekCell[];
   /** Whether what it shows involves a sealed letter. */
   letter: boolean;
   ritual: boolean;
   spoken: string;
   url: string;
-  light: FaceColors;
-  dark: FaceColors;
+  light: WidgetColors;
+  dark: WidgetColors;
 }

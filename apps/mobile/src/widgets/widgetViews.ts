@@ -1,21 +1,21 @@
 import type { Language } from '@journal/core';
-import { countdownOf, type Glance, type WidgetPlan } from '@journal/core/widgets';
+import { countdownOf, type WidgetDay, type WidgetPlan } from '@journal/core/widgets';
 
 import { i18n } from '@/i18n';
 import { formatDay } from '@/i18n/dates';
 
-import type { Face, WidgetName } from './widgetView';
-import { faceColors } from './widgetColors';
+import { widgetColors } from './widgetColors';
+import type { WidgetView, WidgetName } from './widgetView';
 
 // Words come from the plan's language, because Android draws widgets without starting the app.
 
 type Look = Pick<WidgetPlan, 'language' | 'ritualSkin'>;
-type Wording = Pick<Face, 'heading' | 'caption'> & Partial<Face>;
+type Wording = Pick<WidgetView, 'heading' | 'caption'> & Partial<WidgetView>;
 
 const TODAY_URL = 'decisionjournal:///';
 const CALENDAR_URL = 'decisionjournal:///calendar';
 
-function dressed(wording: Wording, { ritualSkin }: Look): Face {
+function dressed(wording: Wording, { ritualSkin }: Look): WidgetView {
   return {
     figure: '',
     days: [],
@@ -23,15 +23,15 @@ function dressed(wording: Wording, { ritualSkin }: Look): Face {
     spoken: [wording.heading, wording.figure, wording.caption].filter(Boolean).join(', '),
     url: TODAY_URL,
     ritual: ritualSkin !== null,
-    light: faceColors(ritualSkin, 'light'),
-    dark: faceColors(ritualSkin, 'dark'),
+    light: widgetColors(ritualSkin, 'light'),
+    dark: widgetColors(ritualSkin, 'dark'),
     ...wording,
   };
 }
 
-function countdown(glance: Glance, language: Language): Wording {
+function countdown(widgetDay: WidgetDay, language: Language): Wording {
   const t = i18n.getFixedT(language);
-  const shown = countdownOf(glance);
+  const shown = countdownOf(widgetDay);
   if (shown.kind === 'nothing') return { heading: t('common.appName'), caption: t('widgets.nothing') };
   const { kind, count } = shown;
   return {
@@ -42,7 +42,7 @@ function countdown(glance: Glance, language: Language): Wording {
   };
 }
 
-function nextReviewDay({ next, reviewsDue }: Glance, language: Language): Wording {
+function nextReviewDay({ next, reviewsDue }: WidgetDay, language: Language): Wording {
   const t = i18n.getFixedT(language);
   const heading = t('widgets.nextDay');
   if (!next) {
@@ -58,7 +58,7 @@ function nextReviewDay({ next, reviewsDue }: Glance, language: Language): Wordin
   };
 }
 
-function reviewWeek({ week, reviewsThisWeek }: Glance, language: Language): Wording {
+function reviewWeek({ week, reviewsThisWeek }: WidgetDay, language: Language): Wording {
   const t = i18n.getFixedT(language);
   const heading = t('widgets.week');
   const caption = reviewsThisWeek > 0 ? t('widgets.reviews', { count: reviewsThisWeek }) : t('widgets.quiet');
@@ -80,16 +80,16 @@ function reviewWeek({ week, reviewsThisWeek }: Glance, language: Language): Word
 const WORDINGS = { ReviewCountdown: countdown, NextReviewDay: nextReviewDay, ReviewWeek: reviewWeek };
 
 /** Says nothing that time could make untrue. */
-export function neutralFace(look: Look): Face {
+export function neutralView(look: Look): WidgetView {
   const t = i18n.getFixedT(look.language);
   return dressed({ heading: t('common.appName'), caption: t('widgets.stale') }, look);
 }
 
-export function faceOf(name: WidgetName, glance: Glance | null, look: Look): Face {
-  return glance ? dressed(WORDINGS[name](glance, look.language), look) : neutralFace(look);
+export function viewOf(name: WidgetName, widgetDay: WidgetDay | null, look: Look): WidgetView {
+  return widgetDay ? dressed(WORDINGS[name](widgetDay, look.language), look) : neutralView(look);
 }
 
-export function hintFace(count: number, look: Look): Face {
+export function hintView(count: number, look: Look): WidgetView {
   const t = i18n.getFixedT(look.language);
   const heading = t('today.hero.letters', { count });
   const caption = t('today.sections.ready');

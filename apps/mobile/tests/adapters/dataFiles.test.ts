@@ -2,11 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { printToFileAsync } from 'expo-print';
 
+import { withPickedFile } from '@/lib/files/pickFile';
+import { streamedFile } from '@/lib/files/streamedFile';
 import { copyPrivately } from '@/lib/sharing/clipboard';
 import { offerPdf } from '@/lib/sharing/offerPdf';
-import { withPickedFile } from '@/lib/files/pickFile';
 import { shareFile } from '@/lib/sharing/shareFile';
-import { streamedFile } from '@/lib/files/streamedFile';
 
 const mockFiles = new Map();
 

@@ -1,6 +1,6 @@
 import { BLANK_LETTER } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
-import { openDraftShelf } from '@journal/storage';
+import { openDraftStorage } from '@journal/storage';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
@@ -88,7 +88,7 @@ describe('text', () => {
   test('a draft written under Pro is kept whole on Basic, and must be shortened to seal', async () => {
     const content = { ...BLANK_LETTER, text: 'a'.repeat(300) };
     const stored = { kind: 'letter', decisionId: decision.id, cycleId, letterId: 'letter', content };
-    await openDraftShelf(disk.keyValue).put(`letter:${cycleId}`, stored);
+    await openDraftStorage(disk.keyValue).put(`letter:${cycleId}`, stored);
     await openCompose();
     await fireEvent.changeText(box(), `${content.text}b`);
     await press('Seal');

@@ -1,8 +1,8 @@
 import { buildDecision } from '@journal/core/testing';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
-import { offerPdf } from '@/lib/sharing/offerPdf';
 import { withPickedFile } from '@/lib/files/pickFile';
+import { offerPdf } from '@/lib/sharing/offerPdf';
 import DataSections from '@/screens/data/DataSections';
 
 import { decisions, launch } from '../support/app';

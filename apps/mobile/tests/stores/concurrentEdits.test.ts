@@ -13,11 +13,11 @@ import {
 import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
 import { TestDevice } from '@journal/sync/testing';
 
-import { saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { cycleById } from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
-import { writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { lastReviewedCycleId, saveReview } from '@/stores/journal/reviewActions';
 import { syncNow } from '@/stores/sync/syncStore';
 

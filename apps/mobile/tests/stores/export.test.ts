@@ -4,7 +4,6 @@ import { readImport } from '@journal/formats/import';
 import { recordKey } from '@journal/storage';
 
 import { t } from '@/i18n';
-import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import {
   exportCsv,
@@ -15,6 +14,7 @@ import {
   exportZip,
   markdownToCopy,
 } from '@/stores/data/exportActions';
+import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 
 import { decisions, launch, logDecision, seed } from '../support/app';
 import { clock, disk } from '../support/fakeServices';

@@ -3,8 +3,6 @@ import { buildDecision, unwrap } from '@journal/core/testing';
 import { missingMedia, recordKey } from '@journal/storage';
 
 import { getDraft, saveDraft, useDraftStore } from '@/stores/drafts/draftStore';
-import { useJournalStore } from '@/stores/journal/journalStore';
-import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import {
   addDraftPhoto,
   moveDraftPhoto,
@@ -13,6 +11,8 @@ import {
   setDraftVoice,
   writeLetterText,
 } from '@/stores/drafts/letterDraftActions';
+import { useJournalStore } from '@/stores/journal/journalStore';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 
 import { decisions, launch, quit, restart, settle } from '../support/app';
 import { clock, disk, resetPhone } from '../support/fakeServices';

@@ -1,12 +1,12 @@
 import { BLANK_DECISION, BLANK_PRESET, fieldsOf } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 
-import { addDecisionCycle, saveDecisionEdit, saveNewDecision } from '@/stores/journal/decisionActions';
-import { getDraft } from '@/stores/drafts/draftStore';
-import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
-import { addDraftPhoto, setDraftVoice, writeLetterText } from '@/stores/drafts/letterDraftActions';
-import { applyTemplate, deleteTemplate, saveLabel, saveTemplate } from '@/stores/library/libraryActions';
 import { buyPro, checkEntitlement } from '@/stores/billing/purchaseActions';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { addDraftPhoto, setDraftVoice, writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { addDecisionCycle, saveDecisionEdit, saveNewDecision } from '@/stores/journal/decisionActions';
+import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
+import { applyTemplate, deleteTemplate, saveLabel, saveTemplate } from '@/stores/library/libraryActions';
 
 import { decisions, launch, logDecision, settle } from '../support/app';
 import { fakeStore } from '../support/fakeBilling';

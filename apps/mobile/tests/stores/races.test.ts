@@ -4,10 +4,10 @@ import { recordKey } from '@journal/storage';
 import { TestDevice } from '@journal/sync/testing';
 import * as fc from 'fast-check';
 
+import { addDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { addDecisionCycle, deleteDecision } from '@/stores/journal/decisionActions';
 import { auditJournal } from '@/stores/journal/journalStore';
 import { sealDraft } from '@/stores/journal/letterActions';
-import { addDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, quit, restart, settle } from '../support/app';

@@ -3,9 +3,9 @@ import { buildDecision } from '@journal/core/testing';
 
 import { deleteDecision } from '@/stores/journal/decisionActions';
 import { unsealLetter } from '@/stores/journal/letterActions';
-import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings } from '@/stores/settingsStore';
+import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 import { launch, logDecision, restart, settle } from '../support/app';
 import { appPresence, clock, reminders } from '../support/fakeServices';

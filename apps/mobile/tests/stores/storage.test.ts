@@ -3,9 +3,9 @@ import { buildDecision } from '@journal/core/testing';
 import { recordKey } from '@journal/storage';
 
 import { startApp, useAppStore } from '@/stores/appStore';
-import { deleteDecision, saveNewDecision } from '@/stores/journal/decisionActions';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { deleteDecision, saveNewDecision } from '@/stores/journal/decisionActions';
 import { useJournalStore } from '@/stores/journal/journalStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 

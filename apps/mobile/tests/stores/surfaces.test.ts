@@ -1,17 +1,17 @@
 import { BLANK_REVIEW, LANGUAGES, NO_ENTITLEMENT } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
-import { glanceOn } from '@journal/core/widgets';
+import { widgetDayOn } from '@journal/core/widgets';
 import { recordKey, slotKey } from '@journal/storage';
 
-import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
-import { changeCycleLength, deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { adoptEntitlement } from '@/stores/billing/entitlementStore';
+import { changeCycleLength, deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
+import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
 import { useToastStore } from '@/stores/toastStore';
 import { WIDGET_NAMES } from '@/widgets/widgetView';
-import { faceOf, hintFace } from '@/widgets/widgetViews';
+import { viewOf, hintView } from '@/widgets/widgetViews';
 
 import { launch, logDecision, quit, restart, settle } from '../support/app';
 import {
@@ -195,10 +195,10 @@ describe('every surface', () => {
 
     const plan = homeScreen.plans.at(-1);
     const told = {
-      widgets: WIDGET_NAMES.map((name) => faceOf(name, glanceOn(plan.agenda, '2027-01-06'), plan)),
+      widgets: WIDGET_NAMES.map((name) => viewOf(name, widgetDayOn(plan.agenda, '2027-01-06'), plan)),
       plans: homeScreen.plans,
       stored: disk.values.get(slotKey('widgets')),
-      liveActivity: homeScreen.hints.map((hint) => [hint, hintFace(hint.count, hint.plan)]),
+      liveActivity: homeScreen.hints.map((hint) => [hint, hintView(hint.count, hint.plan)]),
       notifications: [...reminders.pending.values()],
       events: phoneCalendar.events,
     };

@@ -4,15 +4,21 @@ import { recordKey } from '@journal/storage';
 import { CloudError } from '@journal/sync';
 import { partOf, TestDevice } from '@journal/sync/testing';
 
-import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { useDraftStore } from '@/stores/drafts/draftStore';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { useJournalStore } from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
-import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { saveReview } from '@/stores/journal/reviewActions';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
-import { saveReview } from '@/stores/journal/reviewActions';
-import { adoptCloudAccount, selectSyncStatus, setCloudSync, syncNow, useSyncStore } from '@/stores/sync/syncStore';
+import {
+  adoptCloudAccount,
+  selectSyncStatus,
+  setCloudSync,
+  syncNow,
+  useSyncStore,
+} from '@/stores/sync/syncStore';
 
 import { decisions, launch, logDecision, quit, restart, settle } from '../support/app';
 import { appPresence, clock, cloudOf, deviceSecrets, disk, network, sky } from '../support/fakeServices';

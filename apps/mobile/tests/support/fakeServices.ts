@@ -23,7 +23,7 @@ export const disk = new MemoryDisk();
 export const newId = countingIds();
 export const reminders = new MemoryReminders(clock);
 export const billing = createFakeBilling(disk, clock);
-export { breathe as afterPaint } from '@journal/storage';
+export { yieldToUi as afterPaint } from '@journal/storage';
 export const sweepSharedFiles = async () => undefined;
 export const system = { languageTag: 'en-US' };
 export const systemLanguageTag = () => system.languageTag;

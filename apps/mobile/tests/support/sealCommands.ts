@@ -1,13 +1,13 @@
 import { addDays, BLANK_DECISION, BLANK_LETTER, BLANK_REVIEW } from '@journal/core';
 import * as fc from 'fast-check';
 
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 import {
   changeCycleLength,
   deleteDecision,
   saveDecisionEdit,
   saveNewDecision,
 } from '@/stores/journal/decisionActions';
-import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
 

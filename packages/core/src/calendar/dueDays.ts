@@ -1,7 +1,7 @@
-import { byUrgency, cycleEntries } from '../journal/cycles';
 import type { Day } from '../days';
-import type { CycleEntry, Decision } from '../journal/records';
 import { firstDayOf, monthOf, type Month } from './months';
+import { byUrgency, cycleEntries } from '../journal/cycles';
+import type { CycleEntry, Decision } from '../journal/records';
 
 /** The cycles that fall due on one day, counted. */
 export interface DayMarks {

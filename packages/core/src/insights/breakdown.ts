@@ -1,6 +1,6 @@
+import { figuresOf, type Figures } from './figures';
 import type { Label } from '../library/library';
 import type { ReviewedEntry } from '../views/mirror';
-import { figuresOf, type Figures } from './figures';
 
 export const RATING_STEPS: readonly number[] = [1, 2, 3, 4, 5];
 

@@ -1,9 +1,9 @@
-import { addMonths, firstDayOf, monthOf } from '../calendar/months';
-import type { ReviewedEntry } from '../views/mirror';
 import { RATING_STEPS } from './breakdown';
 import { figuresOf, type Average } from './figures';
 import { quarterOf, type Period } from './periods';
 import { reviewedIn } from './reports';
+import { addMonths, firstDayOf, monthOf } from '../calendar/months';
+import type { ReviewedEntry } from '../views/mirror';
 
 const CHARTED_QUARTERS = 6;
 

@@ -1,5 +1,5 @@
-import type { ReviewedEntry } from '../views/mirror';
 import type { Decision } from '../journal/records';
+import type { ReviewedEntry } from '../views/mirror';
 
 export const HIGH_CONFIDENCE = 4;
 export const HIGH_REGRET = 4;

@@ -1,9 +1,9 @@
-import { compareText, statusOf } from '../journal/cycles';
 import type { Day } from '../days';
+import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, type Rate } from './figures';
+import { compareText, statusOf } from '../journal/cycles';
+import type { Decision } from '../journal/records';
 import type { Label } from '../library/library';
 import type { ReviewedEntry } from '../views/mirror';
-import type { Decision } from '../journal/records';
-import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, type Rate } from './figures';
 
 export const REVIEWS_FOR_PATTERNS = 3;
 

@@ -1,11 +1,11 @@
-import { monthOf, firstDayOf, type Month } from '../calendar/months';
-import { cycleEntries } from '../journal/cycles';
-import type { Label } from '../library/library';
-import type { ReviewedEntry } from '../views/mirror';
-import type { Decision } from '../journal/records';
 import { countOnTime, figuresOf, reviewedEntries, type Average, type Rate } from './figures';
 import { biasSnapshotOf, type BiasSnapshot } from './overview';
 import { isWithin, quarterOf, QUARTERS, type Period } from './periods';
+import { monthOf, firstDayOf, type Month } from '../calendar/months';
+import { cycleEntries } from '../journal/cycles';
+import type { Decision } from '../journal/records';
+import type { Label } from '../library/library';
+import type { ReviewedEntry } from '../views/mirror';
 
 interface PeriodCount {
   period: Period;

@@ -1,10 +1,10 @@
-import { compareText } from '../journal/cycles';
 import { daysBetween, type Day } from '../days';
-import type { OpenedEntry } from '../views/letterBox';
-import type { Decision, OpenedLetter } from '../journal/records';
-import { excerpt } from '../views/shareCard';
-import { isBlank } from '../text/text';
 import { isWithin, yearOf, type Period } from './periods';
+import { compareText } from '../journal/cycles';
+import type { Decision, OpenedLetter } from '../journal/records';
+import { isBlank } from '../text/text';
+import type { OpenedEntry } from '../views/letterBox';
+import { excerpt } from '../views/shareCard';
 
 export const MOST_QUOTES = 3;
 /** In Latin letters. */

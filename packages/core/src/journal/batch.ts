@@ -1,6 +1,6 @@
 import { cycleEntries } from './cycles';
-import type { ReviewedEntry } from '../views/mirror';
 import type { CycleEntry, Decision } from './records';
+import type { ReviewedEntry } from '../views/mirror';
 
 interface BatchOutcome {
   /** In the order of the queue. */

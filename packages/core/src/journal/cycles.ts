@@ -1,5 +1,5 @@
-import { addDays, type Day } from '../days';
 import { LIMITS, type PlanLimits } from '../billing/limits';
+import { addDays, type Day } from '../days';
 import type { RuleContext } from '../ports';
 import {
   nextRevision,

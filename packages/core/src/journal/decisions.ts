@@ -53,7 +53,7 @@ export function tidyFields(fields: DecisionFields): DecisionFields {
 }
 
 /** Whether saving `typed` would leave `held` as it is. */
-export function hasFields(held: DecisionFields, typed: DecisionFields): boolean {
+export function sameFields(held: DecisionFields, typed: DecisionFields): boolean {
   return JSON.stringify(tidyFields(typed)) === JSON.stringify(fieldsOf(held));
 }
 
@@ -119,7 +119,7 @@ export function editDecision(
   const fields = tidyFields(edited);
   const refusal = checkFields(fields);
   if (refusal) return refuse(refusal);
-  if (hasFields(decision, edited)) return accept(decision);
+  if (sameFields(decision, edited)) return accept(decision);
 
   // A slip can be mended on the first day. After that, or once sealed, the expectation is history.
   const cycles = decision.cycles.map((cycle) =>

@@ -1,5 +1,5 @@
-import { LIMITS } from '../billing/limits';
 import type { Rating } from './records';
+import { LIMITS } from '../billing/limits';
 import type { Refusal } from '../result';
 import { fitsIn } from '../text/text';
 

@@ -1,6 +1,6 @@
 import { statusOf } from './cycles';
-import type { Day } from '../days';
 import { LIMITS, type PlanLimits } from '../billing/limits';
+import type { Day } from '../days';
 import type { RuleContext } from '../ports';
 import type { Cycle, Decision, LetterContent, MediaFile, StoredCycle, StoredDecision } from './records';
 import { accept, refuse, type Refusal, type Result } from '../result';

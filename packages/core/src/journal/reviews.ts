@@ -27,7 +27,7 @@ function tidyAnswers(answers: ReviewFields): ReviewFields {
 }
 
 /** Whether saving `typed` would leave `held` as it is. */
-export function hasAnswers(held: ReviewFields, typed: ReviewFields): boolean {
+export function sameAnswers(held: ReviewFields, typed: ReviewFields): boolean {
   return JSON.stringify(tidyAnswers(typed)) === JSON.stringify(reviewFieldsOf(held));
 }
 
@@ -57,7 +57,7 @@ export function recordReview(
   const fields = tidyAnswers(answers);
   const refusal = checkCanReview(cycle, context.now.day) ?? checkReviewFields(fields);
   if (refusal) return refuse(refusal);
-  if (cycle.review && hasAnswers(cycle.review, fields)) return accept(cycle);
+  if (cycle.review && sameAnswers(cycle.review, fields)) return accept(cycle);
 
   const first = cycle.review ?? {
     id: context.newId(),

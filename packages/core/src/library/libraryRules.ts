@@ -1,5 +1,3 @@
-import { BLANK_DECISION, checkFields, tidyFields } from '../journal/decisions';
-import { checkLength } from '../journal/fieldChecks';
 import {
   BLANK_PRESET,
   LABEL_SHELVES,
@@ -10,8 +8,10 @@ import {
   type TemplatePreset,
 } from './library';
 import { LIMITS } from '../billing/limits';
-import type { RuleContext } from '../ports';
+import { BLANK_DECISION, checkFields, tidyFields } from '../journal/decisions';
+import { checkLength } from '../journal/fieldChecks';
 import { nextRevision } from '../journal/records';
+import type { RuleContext } from '../ports';
 import { accept, refuse, type Refusal, type RefusalCode, type Result } from '../result';
 import { isBlank } from '../text/text';
 

@@ -1,6 +1,6 @@
 import type { AgendaItem } from './agenda';
-import { addDays, type Day } from '../days';
 import { LIMITS } from '../billing/limits';
+import { addDays, type Day } from '../days';
 
 /** One of our own all-day events in the system's calendar. */
 export interface ReviewDayEvent {

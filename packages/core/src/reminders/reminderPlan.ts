@@ -1,9 +1,9 @@
 import type { AgendaItem } from './agenda';
-import { compareText } from '../journal/cycles';
-import { addDays, type Day, type Moment, type TimeOfDay } from '../days';
-import type { PlanLimits } from '../billing/limits';
 import { MORNING, outsideQuietHours, type WallTime } from './quietHours';
 import { reminderId, type ReminderKind } from './reminderPort';
+import type { PlanLimits } from '../billing/limits';
+import { addDays, type Day, type Moment, type TimeOfDay } from '../days';
+import { compareText } from '../journal/cycles';
 import type { Settings } from '../settings';
 
 export interface PlannedReminder {

@@ -1,12 +1,12 @@
-import { withCycle } from '../journal/cycles';
+import { PLANS, type Plan } from '../billing/limits';
 import { addDays, type Day } from '../days';
+import { withCycle } from '../journal/cycles';
 import { BLANK_DECISION, createDecision } from '../journal/decisions';
 import { BLANK_LETTER, openLetter, sealLetter } from '../journal/letters';
-import { PLANS, type Plan } from '../billing/limits';
-import type { IdSource, RuleContext } from '../ports';
 import type { DecisionFields, LetterContent, ReviewFields, StoredDecision } from '../journal/records';
-import type { Result } from '../result';
 import { BLANK_REVIEW, recordReview } from '../journal/reviews';
+import type { IdSource, RuleContext } from '../ports';
+import type { Result } from '../result';
 import { countingIds } from './manualClock';
 
 const sharedIds = countingIds('built');

@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../days';
-import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS } from '../library/library';
-import type { StoredDecision } from '../journal/records';
 import { buildDecision } from './builders';
+import type { StoredDecision } from '../journal/records';
+import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS } from '../library/library';
 
 const ENGLISH =
   'move city offer house savings partner team launch risk family career rent market product quit study wait buy sell trust slower honest winter garden'.split(

@@ -1,5 +1,5 @@
-import { compareText, statusOf } from '../journal/cycles';
 import type { Day } from '../days';
+import { compareText, statusOf } from '../journal/cycles';
 import type { Cycle, CycleEntry, Decision } from '../journal/records';
 
 export const STATUS_FILTERS = ['all', 'due', 'scheduled', 'reviewed'] as const;

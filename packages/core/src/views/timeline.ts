@@ -1,5 +1,5 @@
-import { compareText } from '../journal/cycles';
 import { daysBetween, type Day } from '../days';
+import { compareText } from '../journal/cycles';
 import type { Cycle, CycleEntry } from '../journal/records';
 
 export interface TimelineStop {

@@ -1,5 +1,5 @@
-import { byUrgency } from '../journal/cycles';
 import { addDays, type Day } from '../days';
+import { byUrgency } from '../journal/cycles';
 import type { CycleEntry, Decision } from '../journal/records';
 
 export const UPCOMING_DAYS = 30;

@@ -1,5 +1,5 @@
-import type { AgendaItem } from '../reminders/agenda';
 import { addDays, type Day } from '../days';
+import type { AgendaItem } from '../reminders/agenda';
 import type { Language } from '../settings';
 
 export interface DayTally {

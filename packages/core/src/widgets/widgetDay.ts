@@ -2,7 +2,7 @@ import { addDays, daysBetween, type Day } from '../days';
 import type { DayTally, WidgetAgenda } from './widgetAgenda';
 
 /** What the widgets know on one day. */
-export interface Glance {
+export interface WidgetDay {
   /** Sealed letters whose day has come, overdue ones included. */
   lettersReady: number;
   /** Reviews due today or before. */
@@ -25,7 +25,7 @@ export function lettersReadyOn({ tallies }: WidgetAgenda, today: Day): number {
 }
 
 /** Null where the week reaches days that the agenda had no room for. */
-export function glanceOn(agenda: WidgetAgenda, today: Day): Glance | null {
+export function widgetDayOn(agenda: WidgetAgenda, today: Day): WidgetDay | null {
   const { tallies, cutAt } = agenda;
   const days = Array.from({ length: WEEK_DAYS }, (_, ahead) => addDays(today, ahead));
   if (cutAt !== null && days.some((day) => day >= cutAt)) return null;
@@ -43,7 +43,7 @@ export function glanceOn(agenda: WidgetAgenda, today: Day): Glance | null {
 }
 
 /** Letters that are ready come first, then reviews that are due, then the days left. */
-export function countdownOf({ lettersReady, reviewsDue, next }: Glance): Countdown {
+export function countdownOf({ lettersReady, reviewsDue, next }: WidgetDay): Countdown {
   if (lettersReady > 0) return { kind: 'letters-ready', count: lettersReady };
   if (reviewsDue > 0) return { kind: 'reviews-due', count: reviewsDue };
   if (!next) return { kind: 'nothing' };

@@ -1,15 +1,15 @@
 import { checkCycleLength, checkDecisionCap, type Decision, type PlanLimits } from '@journal/core';
 
-import type { ImportedText, ImportRow, Reading, Skip } from './parsedImport';
+import type { ImportedText, ImportRow, ParsedImport, Skip } from './parsedImport';
 
 function keyOf({ title, context, options, rationale, expectedOutcome }: ImportedText, days: number): string {
   return [days, title, context, rationale, expectedOutcome, ...options].join('\0').replace(/\r\n?/g, '\n');
 }
 
-export type Sorted = Pick<Reading, 'rows' | 'skipped'>;
+export type Sorted = Pick<ParsedImport, 'rows' | 'skipped'>;
 
 /** Decides which rows may join a journal. It counts what it has let in as held from then on. */
-export class Admission {
+export class ImportFilter {
   private readonly keys = new Set<string>();
   private count: number;
 
@@ -43,7 +43,11 @@ export function inFileOrder(...lists: Skip[][]): Skip[] {
 }
 
 /** What importing would do to this journal. */
-export function planImport(reading: Reading, held: readonly Decision[], limits: PlanLimits): Reading {
-  const { rows, skipped } = new Admission(held).sort(reading.rows, limits);
-  return { ...reading, rows, skipped: inFileOrder(reading.skipped, skipped) };
+export function planImport(
+  parsed: ParsedImport,
+  held: readonly Decision[],
+  limits: PlanLimits,
+): ParsedImport {
+  const { rows, skipped } = new ImportFilter(held).sort(parsed.rows, limits);
+  return { ...parsed, rows, skipped: inFileOrder(parsed.skipped, skipped) };
 }

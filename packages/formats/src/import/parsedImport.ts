@@ -28,7 +28,7 @@ export interface Skip extends Refusal<RefusalCode | LeftOutCode | RowFaultCode>,
   value?: string;
 }
 
-export interface Reading<Row = ImportRow> {
+export interface ParsedImport<Row = ImportRow> {
   format: 'csv' | 'markdown';
   rows: Row[];
   skipped: Skip[];

@@ -3,7 +3,7 @@ import { accept, LIMITS } from '@journal/core';
 import { splitOptions, unescapeFormula } from '../csvCells';
 import { eachRow, isFilled, type CsvRow } from './csvRows';
 import { columnOf } from './names';
-import { refuseFile, type FileResult, type RawRow, type Reading } from './parsedImport';
+import { refuseFile, type FileResult, type RawRow, type ParsedImport } from './parsedImport';
 
 // Tab comes first: in a file of one column, commas and semicolons are then part of the title.
 const SEPARATORS = ['\t', ',', ';'];
@@ -44,7 +44,7 @@ export function findHeader(text: string): Header | undefined {
   return best;
 }
 
-export function readCsv(text: string): FileResult<Reading<RawRow>> {
+export function readCsv(text: string): FileResult<ParsedImport<RawRow>> {
   const header = findHeader(text);
   if (!header) return refuseFile({ code: 'no-title-column' });
   const columns = header.names.map(columnOf);
@@ -52,7 +52,7 @@ export function readCsv(text: string): FileResult<Reading<RawRow>> {
   if (repeated) return refuseFile({ code: 'repeated-column', field: repeated });
 
   const unused = new Set(header.names.filter((name, index) => name && !columns[index]));
-  const reading: Reading<RawRow> = { format: 'csv', rows: [], skipped: [], unusedColumns: [] };
+  const parsed: ParsedImport<RawRow> = { format: 'csv', rows: [], skipped: [], unusedColumns: [] };
   const places = new Map(columns.map((column, index) => [column, index]));
   const tooMany = refuseFile({ code: 'too-many-rows', limit: LIMITS.importRows });
   let fault: FileResult<never> | undefined;
@@ -71,16 +71,16 @@ export function readCsv(text: string): FileResult<Reading<RawRow>> {
     const cell = (column: (typeof columns)[number]): string => textOf(cells[places.get(column) ?? -1]);
     const title = cell('title');
     if (read.fault) {
-      reading.skipped.push({ row, title, code: 'record-too-large' });
+      parsed.skipped.push({ row, title, code: 'record-too-large' });
     } else if (cells.some((each, index) => index >= columns.length && isFilled(each))) {
-      reading.skipped.push({ row, title, code: 'extra-cells' });
+      parsed.skipped.push({ row, title, code: 'extra-cells' });
     } else if (Number(cell('cycleNumber')) > 1) {
-      reading.skipped.push({ row, title, code: 'later-cycle' });
+      parsed.skipped.push({ row, title, code: 'later-cycle' });
     } else {
       cells.forEach(
         (each, index) => header.names[index] === '' && isFilled(each) && unused.add(`#${index + 1}`),
       );
-      reading.rows.push({
+      parsed.rows.push({
         row,
         title,
         context: cell('context'),
@@ -90,8 +90,8 @@ export function readCsv(text: string): FileResult<Reading<RawRow>> {
         cycleDays: cell('cycleDays'),
       });
     }
-    if (reading.rows.length + reading.skipped.length > LIMITS.importRows) fault = tooMany;
+    if (parsed.rows.length + parsed.skipped.length > LIMITS.importRows) fault = tooMany;
     return !fault;
   });
-  return fault ?? accept({ ...reading, unusedColumns: [...unused] });
+  return fault ?? accept({ ...parsed, unusedColumns: [...unused] });
 }

@@ -9,8 +9,15 @@ import {
 } from '@journal/core';
 
 import { readCycleDays } from './cycleDays';
+import {
+  refuseFile,
+  type FileResult,
+  type ImportRow,
+  type RawRow,
+  type ParsedImport,
+  type Skip,
+} from './parsedImport';
 import { findHeader, readCsv } from './readCsv';
-import { refuseFile, type FileResult, type ImportRow, type RawRow, type Reading, type Skip } from './parsedImport';
 import { readMarkdown } from './readMarkdown';
 
 /** Room in a record for its ids, dates and cycle. */
@@ -74,7 +81,7 @@ function isCsv(name: string, text: string): boolean {
 }
 
 /** Everything in a file that is a sound decision, whatever the plan and whatever the journal holds. */
-export async function readImport(file: ImportFile): Promise<FileResult<Reading>> {
+export async function readImport(file: ImportFile): Promise<FileResult<ParsedImport>> {
   if (file.size > LIMITS.importBytes)
     return refuseFile({ code: 'too-large', limit: LIMITS.importBytes / 1e6 });
   const decoded = decode(await file.bytes());

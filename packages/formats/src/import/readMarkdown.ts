@@ -1,15 +1,15 @@
 import { accept, isBlank, LIMITS } from '@journal/core';
 
 import { outlineOf, type Section } from './outline';
-import { refuseFile, type FileResult, type RawRow, type Reading, type Skip } from './parsedImport';
+import { refuseFile, type FileResult, type RawRow, type ParsedImport, type Skip } from './parsedImport';
 import { listOf, proseOf } from './sectionText';
 
 const NAMES_A_COLLECTION = /decisions|journal|\blog\b|\bnotes\b|[决決][定策]|日[志誌记記]/i;
 
 /** A decision may itself be called "Context", which shows in its having fields of its own. */
 function isField(section: Section): boolean {
-  const hasFields = section.children.some(({ kind }) => kind && kind !== 'aside');
-  return section.kind !== undefined && section.kind !== 'export' && !hasFields;
+  const sameFields = section.children.some(({ kind }) => kind && kind !== 'aside');
+  return section.kind !== undefined && section.kind !== 'export' && !sameFields;
 }
 
 function holdsFields(section: Section): boolean {
@@ -67,7 +67,7 @@ function fill(row: RawRow, section: Section, skipped: Skip[], inherited?: Sectio
   for (const child of children) fill(row, child, skipped, kind);
 }
 
-export function readMarkdown(text: string): FileResult<Reading<RawRow>> {
+export function readMarkdown(text: string): FileResult<ParsedImport<RawRow>> {
   const outline = outlineOf(text);
   const tooMany = refuseFile({ code: 'too-many-rows', limit: LIMITS.importRows });
   if (!outline) return tooMany;

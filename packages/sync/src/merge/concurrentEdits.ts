@@ -2,8 +2,8 @@ import {
   accept,
   editCount,
   editDecision,
-  hasAnswers,
-  hasFields,
+  sameAnswers,
+  sameFields,
   recordReview,
   refuse,
   withCycle,
@@ -32,8 +32,8 @@ export function editFrom(
   fields: DecisionFields,
   context: RuleContext,
 ): Result<StoredDecision> {
-  if (hasFields(decision, basis.fields)) return editDecision(decision, fields, context);
-  if (hasFields(basis.fields, fields)) return accept(decision);
+  if (sameFields(decision, basis.fields)) return editDecision(decision, fields, context);
+  if (sameFields(basis.fields, fields)) return accept(decision);
   const edited = editDecision(decision, fields, context);
   if (!edited.ok || edited.value === decision) return edited;
   const lead = Math.max(editCount(decision.revision) - editCount(basis.revision), 0) + 1;
@@ -62,7 +62,7 @@ export function reviewFrom(
   }
 
   const nothingNew = [basis, ...family.map(({ review }) => review)].some(
-    (review) => review && hasAnswers(review, fields),
+    (review) => review && sameAnswers(review, fields),
   );
   if (nothingNew) return accept(decision);
   const own = recordReview({ ...cycle, review: basis }, fields, { ...context, deviceId: context.newId() });

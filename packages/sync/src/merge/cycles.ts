@@ -1,7 +1,7 @@
 import { compareText, type Review, type StoredCycle, type StoredLetter } from '@journal/core';
 
 import { digest } from '../digest';
-import { byPrecedence, groupBy, survivors } from './versions';
+import { byPrecedence, groupBy, concurrentVersions } from './versions';
 
 // A cycle and its twins are taken apart into letters, reviews and terms, and put together again. The result
 // depends only on those parts, never on which device held what, so the order of merges cannot matter.
@@ -16,7 +16,7 @@ type Lettered = StoredCycle & { letter: StoredLetter };
 type Reviewed = StoredCycle & { review: Review };
 
 /** A cycle that has no id yet. `key` names the letter or review that it is there for. */
-interface Strand extends Pick<StoredCycle, 'letter' | 'review'> {
+interface CycleBranch extends Pick<StoredCycle, 'letter' | 'review'> {
   key: string;
   terms: Terms;
 }
@@ -36,42 +36,44 @@ function byOpening({ letter: a }: Lettered, { letter: b }: Lettered): number {
   return compareText(a.state, b.state);
 }
 
-function reviewStrands(family: StoredCycle[]): Map<string, Strand> {
+function reviewBranches(family: StoredCycle[]): Map<string, CycleBranch> {
   const reviewed = family.filter((cycle): cycle is Reviewed => cycle.review !== null);
-  const strands = new Map<string, Strand>();
+  const branches = new Map<string, CycleBranch>();
   for (const [key, copies] of groupBy(reviewed, ({ review }) => reviewKey(review))) {
-    survivors(copies.map(({ review }) => review))
+    concurrentVersions(copies.map(({ review }) => review))
       // Unlike precedence, this order rarely turns over when one of them is corrected again.
       .sort((a, b) => compareText(Object.keys(a.revision).join(), Object.keys(b.revision).join()))
       .forEach((review, place) => {
         const placed = place === 0 ? key : `${key} ${place}`;
-        strands.set(placed, { key: placed, terms: termsOf(copies[0]), letter: null, review });
+        branches.set(placed, { key: placed, terms: termsOf(copies[0]), letter: null, review });
       });
   }
-  return strands;
+  return branches;
 }
 
 /** A letter keeps the terms that it was sealed with, and the first review that was written after reading it. */
-function strandsOf(family: StoredCycle[]): Strand[] {
-  const reviews = reviewStrands(family);
+function branchesOf(family: StoredCycle[]): CycleBranch[] {
+  const reviews = reviewBranches(family);
   const lettered = family.filter((cycle): cycle is Lettered => cycle.letter !== null);
-  const letters = [...groupBy(lettered, ({ letter }) => letterKey(letter))].map(([key, copies]): Strand => {
-    const [first] = copies.sort(byOpening);
-    const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
-    const review = reviews.get(answer)?.review ?? null;
-    reviews.delete(answer);
-    return { key, terms: termsOf(first), letter: first.letter, review };
-  });
+  const letters = [...groupBy(lettered, ({ letter }) => letterKey(letter))].map(
+    ([key, copies]): CycleBranch => {
+      const [first] = copies.sort(byOpening);
+      const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
+      const review = reviews.get(answer)?.review ?? null;
+      reviews.delete(answer);
+      return { key, terms: termsOf(first), letter: first.letter, review };
+    },
+  );
   return [...letters, ...reviews.values()];
 }
 
 function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]]): StoredCycle[] {
-  const strands = strandsOf(family);
+  const branches = branchesOf(family);
   const latest = family.map(termsOf).reduce((a, b) => (byPrecedence(a, b) <= 0 ? a : b));
-  if (!strands.some(({ terms }) => byPrecedence(terms, latest) === 0)) {
-    strands.push({ key: '', terms: latest, letter: null, review: null });
+  if (!branches.some(({ terms }) => byPrecedence(terms, latest) === 0)) {
+    branches.push({ key: '', terms: latest, letter: null, review: null });
   }
-  return strands
+  return branches
     .sort((a, b) => byPrecedence(a.terms, b.terms) || compareText(a.key, b.key))
     .map(({ key, terms, letter, review }, place) => ({
       id: place === 0 ? id : id + TWIN_MARK + digest(key),

@@ -7,7 +7,7 @@ import {
 } from '@journal/core';
 
 import { mergeCycles } from './cycles';
-import { survivors } from './versions';
+import { concurrentVersions } from './versions';
 
 /** The time comes first, so that between two histories of one length the later edit wins. */
 function editsOf(decision: StoredDecision): RivalEdit[] {
@@ -17,7 +17,10 @@ function editsOf(decision: StoredDecision): RivalEdit[] {
 }
 
 export function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDecision {
-  const [winner, ...rivalEdits] = survivors([...editsOf(a), ...editsOf(b)]) as [RivalEdit, ...RivalEdit[]];
+  const [winner, ...rivalEdits] = concurrentVersions([...editsOf(a), ...editsOf(b)]) as [
+    RivalEdit,
+    ...RivalEdit[],
+  ];
   const { id, createdAt, createdOn } = a.createdAt + a.createdOn <= b.createdAt + b.createdOn ? a : b;
   return {
     id,

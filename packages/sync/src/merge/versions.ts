@@ -17,7 +17,7 @@ export function byPrecedence(a: Version, b: Version): number {
 }
 
 /** The versions that no other was edited from, each once, the winner first. */
-export function survivors<V extends Version>(versions: readonly V[]): V[] {
+export function concurrentVersions<V extends Version>(versions: readonly V[]): V[] {
   const distinct = [...new Map(versions.map((version) => [JSON.stringify(version), version])).values()];
   return distinct
     .filter((version) => !distinct.some((other) => isAncestor(version.revision, other.revision)))

@@ -33,7 +33,7 @@ export class TestDevice implements LocalJournal {
     this.records.clear();
     this.shown.clear();
     this.store = new RecordStore(this.disk);
-    await this.store.load((record) => this.remember([record]));
+    await this.store.load((record) => this.applyToStore([record]));
     this.library = await this.slot.read();
     this.sync = createEngine(this);
     return this;
@@ -50,7 +50,7 @@ export class TestDevice implements LocalJournal {
   save(record: JournalRecord): Promise<void> {
     return this.transact(async (transaction) => {
       await (isTombstone(record) ? transaction.erase(record) : transaction.write(record));
-      this.remember([record]);
+      this.applyToStore([record]);
     });
   }
 
@@ -67,7 +67,7 @@ export class TestDevice implements LocalJournal {
     return this.store.transact(task);
   }
 
-  remember(written: JournalRecord[]): void {
+  applyToStore(written: JournalRecord[]): void {
     for (const record of written) {
       this.records.set(record.id, record);
       if (isTombstone(record)) this.shown.delete(record.id);

@@ -128,7 +128,7 @@ export class History {
 
       if (action === 'seal') await device.files.writeText(id, photo.file, word);
       await transaction.write(result.value);
-      device.remember([result.value]);
+      device.applyToStore([result.value]);
       const { dueDate, expectation } = cycle;
       if (action === 'seal') this.letters.set(word, { id, photo, terms: { dueDate, expectation } });
       if (action === 'open') this.opened.add(cycle.letter.content.text);

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import Composer from '@/screens/compose/Composer';
 import JustSealed from '@/screens/compose/JustSealed';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
@@ -15,7 +15,7 @@ type Stage = 'writing' | 'storing' | 'sealed';
 
 export default function ComposeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { t } = useWords();
+  const { t } = useI18n();
   const entry = useCycle(id);
   const today = useToday();
   const [stage, setStage] = useState<Stage>('writing');

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
-import RefusedScreen from '@/screens/shell/RefusedScreen';
+import { useI18n } from '@/i18n/useI18n';
 import ReviewScreen from '@/screens/review/ReviewScreen';
+import RefusedScreen from '@/screens/shell/RefusedScreen';
 
 export default function ReviewRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { id, to } = useLocalSearchParams<{ id: string; to?: string }>();
   const entry = useCycle(id);
   const today = useToday();

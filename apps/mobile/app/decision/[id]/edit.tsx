@@ -14,19 +14,19 @@ import { Keyboard, View } from 'react-native';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { Button, ErrorText, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
+import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
-import { changeCycleLength, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { getDraft } from '@/stores/drafts/draftStore';
+import { changeCycleLength, saveDecisionEdit } from '@/stores/journal/decisionActions';
 
 function EditScreen({ decision }: { decision: Decision }): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const { id } = decision;
   const tags = useLabels('tag');
@@ -121,7 +121,7 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
 }
 
 export default function EditDecisionRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
   const decision = useDecision(id);
   if (!decision)

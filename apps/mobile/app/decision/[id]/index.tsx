@@ -9,7 +9,7 @@ import { Button, Card, IconButton, Screen, Section, Text } from '@/components/ui
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import AddCycleSheet from '@/screens/cycle/AddCycleSheet';
 import CycleCard from '@/screens/cycle/CycleCard';
 import DeleteDecisionSheet from '@/screens/decision/DeleteDecisionSheet';
@@ -19,7 +19,7 @@ import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 
 export default function DecisionRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report } = useRefusalHandler();
   const { id } = useLocalSearchParams<{ id: string }>();
   const tags = useLabels('tag');

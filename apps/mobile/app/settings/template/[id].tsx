@@ -6,15 +6,15 @@ import { ConfirmSheet } from '@/components/library';
 import { TemplateForm } from '@/components/templates';
 import { Button, ErrorText, IconButton, Screen } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
-import { useWords } from '@/i18n/useI18n';
-import { goBack } from '@/screens/shell/navigation';
+import { useI18n } from '@/i18n/useI18n';
 import { useLibraryChange } from '@/screens/library/useLibraryChange';
+import { goBack } from '@/screens/shell/navigation';
 import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/library/libraryActions';
 import { showToast } from '@/stores/toastStore';
 
 /** Edits one of the user's own. A built-in id starts a copy, and any other id a blank template. */
 export default function TemplateEditorRoute(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { id } = useLocalSearchParams<{ id: string }>();
   const tags = useLabels('tag');
   const { busy, problem, clearProblem, change } = useLibraryChange();

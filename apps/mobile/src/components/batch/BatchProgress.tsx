@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface BatchProgressProps {
   position: number;
@@ -9,7 +9,7 @@ interface BatchProgressProps {
 }
 
 export default function BatchProgress({ position, total }: BatchProgressProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View
       accessible

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface LessonCardProps {
   entry: ReviewedEntry;
@@ -12,7 +12,7 @@ interface LessonCardProps {
 
 /** A review of the batch, with its lesson where one was written. */
 export default function LessonCard({ entry: { decision, review }, onPress }: LessonCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <Touchable onPress={onPress} className="gap-3 rounded-card border border-line bg-card p-4">
       <View className="flex-row items-center gap-2">

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import DayMark from './DayMark';
@@ -19,7 +19,7 @@ interface DayButtonProps {
 }
 
 function DayButton({ day, marks, selected, isToday, onSelect }: DayButtonProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const name = [
     words.day(day, 'weekday'),
     isToday && words.t('common.tabs.today'),

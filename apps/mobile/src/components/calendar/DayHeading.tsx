@@ -4,7 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { marksInWords } from './marksInWords';
 
@@ -17,7 +17,7 @@ interface DayHeadingProps {
 }
 
 export default function DayHeading({ day, marks, ref, onToday }: DayHeadingProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   return (
     <View>
       <View className="min-h-11 flex-row flex-wrap items-center justify-between">

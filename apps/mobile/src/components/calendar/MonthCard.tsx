@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconButton, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { weekStart } from '@/lib/device/weekStart';
 
 import DayMark from './DayMark';
@@ -22,7 +22,7 @@ interface MonthCardProps extends GridState {
 
 /** The month of the selected day. */
 export default function MonthCard({ onTurn, ...grid }: MonthCardProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const [firstWeekday] = useState(weekStart);
   const month = monthOf(grid.selected);

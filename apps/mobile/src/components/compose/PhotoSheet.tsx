@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/letter';
 import { Button, EmptyState, Sheet } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface PhotoSheetProps {
   decisionId: string;
@@ -24,7 +24,7 @@ export default function PhotoSheet({
   onMove,
   onClose,
 }: PhotoSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const number = photos.findIndex((photo) => photo.file === file) + 1;
   const missing = <EmptyState icon="image-outline" message={t('letterBox.paper.photoMissing')} />;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { StoredPhoto } from '@/components/letter';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface PhotoThumbnailProps {
@@ -25,7 +25,7 @@ export default function PhotoThumbnail({
   onPress,
   onRemove,
 }: PhotoThumbnailProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const missing = (
     <View className="flex-1 items-center justify-center" style={{ backgroundColor: paper.sheet }}>
       <Text variant="caption" className="text-center" style={{ color: paper.faded }}>

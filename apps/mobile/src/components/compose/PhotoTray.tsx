@@ -3,9 +3,9 @@ import { useRef, type ReactNode } from 'react';
 import { ActivityIndicator, View, type HostInstance } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import type { PhotoProgress } from '@/screens/compose/usePhotoImport';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
+import type { PhotoProgress } from '@/screens/compose/usePhotoImport';
 import type { Paper } from '@/theme/skins';
 
 import PhotoThumbnail from './PhotoThumbnail';
@@ -31,7 +31,7 @@ export default function PhotoTray({
   onOpen,
   onRemove,
 }: PhotoTrayProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const addButton = useRef<HostInstance>(null);
   const room =
     photos.length > 0

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 interface SealSheetProps {
@@ -26,7 +26,7 @@ export default function SealSheet({
   onSeal,
   onClose,
 }: SealSheetProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const handleClose = (): void => {
     if (!busy) onClose();
   };

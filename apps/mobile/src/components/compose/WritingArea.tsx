@@ -5,11 +5,12 @@ import { TextInput, View } from 'react-native';
 import { LETTER_TYPE } from '@/components/letter';
 import { caretColors, Icon, Text, Touchable } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
-import { useLimitedText } from './useLimitedText';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { cn } from '@/theme';
 import type { Paper } from '@/theme/skins';
+
+import { useLimitedText } from './useLimitedText';
 
 const PROMPTS = ['greeting', 'wrong', 'afraid', 'givingUp', 'today', 'kind'] as const;
 
@@ -22,7 +23,7 @@ interface WritingAreaProps {
 
 /** A prompt is only ever the blank page's placeholder, so it uses no characters. */
 export default function WritingArea({ text, limit, paper, onChange }: WritingAreaProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { ref, ...input } = useLimitedText(text, limit, onChange);
   const [turn, setTurn] = useState(0);
   const promptAt = (index: number): string =>

@@ -2,7 +2,7 @@ import { hasChinese, limitEdit, looksLikeSpelling } from '@journal/core';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { watchComposition } from '@/lib/device/composition';
 
 interface LimitedText {
@@ -17,7 +17,7 @@ interface LimitedText {
  * showing what an input method is composing, because rewriting that would break it off.
  */
 export function useLimitedText(text: string, limit: number, onChange: (text: string) => void): LimitedText {
-  const { language } = useWords();
+  const { language } = useI18n();
   const ref = useRef<HostInstance>(null);
   const composing = useRef(false);
   const [unsettled, setUnsettled] = useState<string | null>(null);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Button } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface AddCycleButtonProps {
   /** Marks it as something that Basic does not have. */
@@ -11,7 +11,7 @@ interface AddCycleButtonProps {
 }
 
 export default function AddCycleButton({ pro, onPress }: AddCycleButtonProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View className="flex-row items-center rounded-card border border-dashed border-line-strong">
       <Button

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorText, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 
 import LengthTile, { type LengthPreview } from './LengthTile';
@@ -29,7 +29,7 @@ export default function CyclePicker({
   onChange,
   onNeedsPro,
 }: CyclePickerProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   // Kept apart from the number, or typing 300 would jump to the 30-day tile on the way.
   const [choseCustom, setChoseCustom] = useState(false);

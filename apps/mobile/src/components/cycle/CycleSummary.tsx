@@ -2,7 +2,7 @@ import { statusOf, type CycleEntry, type CycleStatus, type Day } from '@journal/
 import type { ReactNode } from 'react';
 
 import { Row, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { briefDay, STATUS_TONES, waitInWords } from './cycleWords';
 
@@ -21,7 +21,7 @@ interface CycleSummaryProps {
 }
 
 export default function CycleSummary({ entry, today, onPress }: CycleSummaryProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const { decision, cycle } = entry;
   const status = statusOf(cycle, today);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, ChoiceTile, Icon, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 export interface LengthPreview extends CyclePreview {
@@ -33,7 +33,7 @@ export default function LengthTile({
   compact = false,
   ...control
 }: LengthTileProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
 
   function describe({ dueDate, passed, otherReviews, reminder }: LengthPreview): string {
     if (passed) return t('decision.picker.passed');

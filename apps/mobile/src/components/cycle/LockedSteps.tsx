@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface LockedStepsProps {
   cycle: Cycle;
@@ -19,7 +19,7 @@ export default function LockedSteps({
   onOpenLetter,
   onStartReview,
 }: LockedStepsProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const letterLocked = checkCanOpen(cycle, today) !== null;
   const refusal = checkCanReview(cycle, today);
   const hint = refusal ? words.refusal(refusal) : undefined;

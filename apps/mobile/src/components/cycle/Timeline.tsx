@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, TONES, type Tone } from '@/theme';
 
 import { waitInWords } from './cycleWords';
@@ -24,7 +24,7 @@ interface TimelineProps {
 }
 
 export default function Timeline({ entry, today }: TimelineProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const stops = timelineOf(entry, today);
 
   function whenOf({ kind, day }: TimelineStop): string {

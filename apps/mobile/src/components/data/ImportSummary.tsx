@@ -1,27 +1,27 @@
 import { firstCharacters, type Refusal } from '@journal/core';
-import type { Reading, Skip } from '@journal/formats/import';
+import type { ParsedImport, Skip } from '@journal/formats/import';
 import type { ReactNode } from 'react';
 
 import { Banner, Text } from '@/components/ui';
 import { skipWords } from '@/i18n/importWords';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import RowList from './RowList';
 
 const LONGEST_COLUMN_LIST = 1000;
 
 interface ImportSummaryProps {
-  reading: Reading;
+  parsed: ParsedImport;
   /** False in the preview. */
   done: boolean;
   onSeePro(reason: Refusal): void;
 }
 
-export default function ImportSummary({ reading, done, onSeePro }: ImportSummaryProps): ReactNode {
-  const { t } = useWords();
-  const { format, rows, unusedColumns } = reading;
-  const capped = reading.skipped.filter(({ code }) => code === 'decision-cap');
-  const skipped = reading.skipped.filter(({ code }) => code !== 'decision-cap');
+export default function ImportSummary({ parsed, done, onSeePro }: ImportSummaryProps): ReactNode {
+  const { t } = useI18n();
+  const { format, rows, unusedColumns } = parsed;
+  const capped = parsed.skipped.filter(({ code }) => code === 'decision-cap');
+  const skipped = parsed.skipped.filter(({ code }) => code !== 'decision-cap');
   const place = (row: number): string => t(`data.import.${format}`, { row });
   const heading = t(done ? 'data.import.created' : 'data.import.willCreate', { count: rows.length });
   const names = firstCharacters(unusedColumns.join(t('formats.comma')), LONGEST_COLUMN_LIST);

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, MenuGroup, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
@@ -20,7 +20,7 @@ export default function RowList<Row extends { title?: string }>({
   rows,
   describe,
 }: RowListProps<Row>): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [shown, setShown] = useState(FIRST_ROWS);
   if (rows.length === 0) return null;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface DecisionBadgesProps {
   fields: DecisionFields;
@@ -11,7 +11,7 @@ interface DecisionBadgesProps {
 }
 
 export default function DecisionBadges({ fields, tags }: DecisionBadgesProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const own = tags.filter(({ id }) => fields.tagIds.includes(id));
   const important = fields.importance === 'high';
   if (!important && own.length === 0) return null;

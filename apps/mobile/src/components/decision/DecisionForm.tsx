@@ -12,7 +12,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { MenuGroup, RatingScale, Section, SwitchRow, Text, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import LabelPicker from './LabelPicker';
 import OptionRows from './OptionRows';
@@ -45,7 +45,7 @@ export default function DecisionForm({
   onChange,
   ref,
 }: DecisionFormProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const inputs = useRef<Record<string, HostInstance | null>>({});
   const [tried, setTried] = useState(false);

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Banner, Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface DraftNoticesProps {
   restored: boolean;
@@ -10,7 +10,7 @@ interface DraftNoticesProps {
 }
 
 export default function DraftNotices({ restored, unsaved, onDiscard }: DraftNoticesProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [asking, setAsking] = useState(false);
 
   function handleDiscard(): void {

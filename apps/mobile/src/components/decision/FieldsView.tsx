@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { Badge, Icon, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import Passage from './Passage';
 
@@ -23,7 +23,7 @@ export function hasDetails(fields: DecisionFields): boolean {
 
 /** What was written under the title, for the inside of a card. */
 export default function FieldsView({ fields, emotions }: FieldsViewProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const felt = emotions.filter(({ id }) => fields.emotionIds.includes(id));
 
   return (

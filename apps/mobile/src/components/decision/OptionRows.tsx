@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 
 import { Button, IconButton, Text, TextField } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 type Options = Pick<DecisionFields, 'options' | 'chosenOption'>;
 
@@ -20,7 +20,7 @@ export default function OptionRows({
   faultyRef,
   onChange,
 }: OptionRowsProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const [addedRow, setAddedRow] = useState<number>();
   const rows = options.length > 0 ? options : [''];

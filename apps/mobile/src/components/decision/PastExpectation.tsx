@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { Badge, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface PastExpectationProps {
   expectation: Expectation;
@@ -12,7 +12,7 @@ interface PastExpectationProps {
 
 /** The copy that a cycle keeps, for when the decision no longer says the same. */
 export default function PastExpectation({ expectation }: PastExpectationProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View className="gap-2 border-t border-line pt-4">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

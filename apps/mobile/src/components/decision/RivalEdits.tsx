@@ -2,7 +2,7 @@ import type { Label, RivalEdit } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Card, Section, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import DecisionBadges from './DecisionBadges';
 import DecisionHeading from './DecisionHeading';
@@ -15,7 +15,7 @@ interface RivalEditsProps {
 }
 
 export default function RivalEdits({ edits, tags, emotions }: RivalEditsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   if (edits.length === 0) return null;
   return (
     <Section title={t('decision.detail.rivalTitle')}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 
 import Passage from './Passage';
@@ -14,7 +14,7 @@ interface SavedReviewProps {
 }
 
 export default function SavedReview({ review, emotions }: SavedReviewProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { muted } = usePalette();
   return (
     <View className="gap-4 border-t border-line pt-4">

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Icon, IconButton, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface SearchBoxProps {
   query: string;
@@ -13,7 +13,7 @@ interface SearchBoxProps {
 }
 
 export default function SearchBox({ query, onChange, onFocus, onClear, ref }: SearchBoxProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View className="justify-center">
       <TextField

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -24,7 +24,7 @@ const LIFT = '0 2px 10px rgba(24, 12, 2, 0.3)';
 
 /** A sheet folded in three, as a letter is. */
 export default function FoldedSheet({ papers, marks, progress, written }: FoldedSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const scheme = useScheme();
   const { x, y, width, height } = marks.sheet;
   const third = height / 3;

@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import type { Skin } from '@/theme/skins';
 
@@ -55,7 +55,7 @@ function marksIn({ width, height }: LayoutRectangle): Marks {
 
 /** The sheet folds, the envelope rises from beneath the parent, and the wax is pressed. Then it is still. */
 export default function SealingScene({ skin, dueDate, onDone }: SealingSceneProps): ReactNode {
-  const { day } = useWords();
+  const { day } = useI18n();
   const reduced = useReducedMotion();
   const [still] = useState(reduced);
   const [room, setRoom] = useState<LayoutRectangle>();

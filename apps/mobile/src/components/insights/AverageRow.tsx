@@ -1,7 +1,7 @@
 import { meanOf, type Average } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
 import { meanText } from './figureWords';
@@ -12,7 +12,7 @@ interface AverageRowProps {
 }
 
 export default function AverageRow({ kind, average }: AverageRowProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <FigureRow
       label={t(`insights.figures.${kind}.name`)}

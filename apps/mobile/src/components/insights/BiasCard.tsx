@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, IconDisc, MenuGroup, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import FigureRow from './FigureRow';
@@ -16,7 +16,7 @@ interface BiasCardProps {
 }
 
 export default function BiasCard({ bias, reviews }: BiasCardProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
 
   if (!bias) {

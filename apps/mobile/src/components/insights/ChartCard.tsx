@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface ChartCardProps {
   title: string;
@@ -13,7 +13,7 @@ interface ChartCardProps {
 }
 
 export default function ChartCard({ title, caption, lines, children }: ChartCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [asText, setAsText] = useState(false);
   const action = t(asText ? 'insights.charts.asChart' : 'insights.charts.asText');
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, TONES, usePalette, type Tone } from '@/theme';
 
 export interface Working {
@@ -32,7 +32,7 @@ export default function FigureRow({
   tone = 'action',
   working,
 }: FigureRowProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const palette = usePalette();
   const large = useLargeText();
   const [open, setOpen] = useState(false);

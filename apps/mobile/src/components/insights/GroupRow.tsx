@@ -1,14 +1,14 @@
 import { meanOf, type Figures } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import FigureRow, { type Working } from './FigureRow';
 import { countsText, meanText, percentText } from './figureWords';
 
 /** A group's average satisfaction. A tap shows all its figures, each with its counts and formula. */
 export default function GroupRow({ label, figures }: { label: string; figures: Figures }): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const line = (kind: Exclude<keyof Figures, 'reviews'>, value: string, counts: string): Working => ({
     result: t('insights.result', { name: t(`insights.figures.${kind}.name`), value, counts }),

@@ -2,7 +2,7 @@ import { meanOf, periodId, type QuarterOutcome } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import ChartCard from './ChartCard';
 import ChartLabel from './ChartLabel';
@@ -12,7 +12,7 @@ const POINT_HEIGHT = 24;
 const PLOT_HEIGHT = POINT_HEIGHT * 5 + 22;
 
 export default function OutcomeChart({ quarters }: { quarters: QuarterOutcome[] }): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const lines = quarters
     .filter(({ satisfaction }) => satisfaction.count > 0)

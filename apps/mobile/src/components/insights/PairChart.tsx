@@ -2,7 +2,7 @@ import { RATING_STEPS, type RatingPair } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import ChartCard from './ChartCard';
@@ -15,7 +15,7 @@ const TOP_DOWN = [...RATING_STEPS].reverse();
 
 /** Confidence across and satisfaction up, with a disc wherever reviews fall. */
 export default function PairChart({ pairs }: { pairs: RatingPair[] }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const most = Math.max(2, ...pairs.map(({ count }) => count));
 
   function disc(confidence: number, satisfaction: number): ReactNode {

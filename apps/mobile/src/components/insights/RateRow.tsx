@@ -1,7 +1,7 @@
 import { percentOf, type Rate } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
 import { countsText, percentText } from './figureWords';
@@ -14,7 +14,7 @@ const RATE_TONES = {
 } as const;
 
 export default function RateRow({ kind, rate }: { kind: keyof typeof RATE_TONES; rate: Rate }): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   return (
     <FigureRow
       label={words.t(`insights.figures.${kind}.name`)}

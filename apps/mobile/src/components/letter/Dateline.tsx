@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import SerifText from './SerifText';
@@ -17,7 +17,7 @@ interface DatelineProps {
 
 /** The day of writing, beside a postmark. */
 export default function Dateline({ day, paper }: DatelineProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   return (
     <View className="flex-row items-center justify-between gap-3">
       <SerifText color={paper.faded} className="shrink text-[0.9375rem] tracking-wide">

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { VoicePlayer } from '@/components/voice';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import Dateline from './Dateline';
@@ -28,7 +28,7 @@ export default function LetterPaper({
   sealedOn,
   dueDate,
 }: LetterPaperProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const [enlarged, setEnlarged] = useState<number | null>(null);
   const { text, photos, voice } = content;
 

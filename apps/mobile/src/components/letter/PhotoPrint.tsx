@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import StoredPhoto from './StoredPhoto';
@@ -31,7 +31,7 @@ export default function PhotoPrint({
   paper,
   onPress,
 }: PhotoPrintProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const aspectRatio = Math.min(Math.max(photo.width / photo.height, SHAPES.tallest), SHAPES.widest);
 
   const missing = (

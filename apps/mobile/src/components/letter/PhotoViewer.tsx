@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Zoomable } from '@/components/motion';
 import { CoveredContext, IconButton, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import StoredPhoto from './StoredPhoto';
 
@@ -26,7 +26,7 @@ export default function PhotoViewer({
   onShow,
   onClose,
 }: PhotoViewerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const covered = useContext(CoveredContext);
   const focused = useIsFocused();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { SerifText } from '@/components/letter';
 import { Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface LetterExcerptProps {
@@ -15,7 +15,7 @@ interface LetterExcerptProps {
 
 /** The first lines of an opened letter on a slip of its paper, and what came with them. */
 export default function LetterExcerpt({ letter, paper, onPress }: LetterExcerptProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { text, photos, voice } = letter.content;
   const enclosed = [
     photos.length > 0 && t('letterBox.photos', { count: photos.length }),

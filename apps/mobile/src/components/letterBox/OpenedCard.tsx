@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Button, Card, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -23,7 +23,7 @@ export default function OpenedCard({
   onRead,
   onReplay,
 }: OpenedCardProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const paper = skin.paper[useScheme()];
   const named = (action: string): { label: string; 'aria-label': string } => ({
     label: action,

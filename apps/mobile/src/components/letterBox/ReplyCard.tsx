@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import LetterExcerpt from './LetterExcerpt';
@@ -22,7 +22,7 @@ export default function ReplyCard({
   onRead,
   onOpenDecision,
 }: ReplyCardProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   return (
     <Card>
       <Touchable onPress={onOpenDecision} className="-my-2 min-h-11 flex-row items-center gap-2">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -19,7 +19,7 @@ interface SealedTileProps {
 
 /** An envelope and its day. It is given nothing else, so it can show nothing else. */
 export default function SealedTile({ skin, dueDate, today, onPress }: SealedTileProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const [width, setWidth] = useState(USUAL_WIDTH);
   const ready = dueDate <= today;
   const status = ready ? t('letterBox.ready') : t('common.daysLeft', { count: daysBetween(today, dueDate) });

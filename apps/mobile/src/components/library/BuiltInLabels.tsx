@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, MenuGroup } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 export default function BuiltInLabels({ labels }: { labels: Label[] }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   return (
     <MenuGroup title={t('library.builtIn')} footnote={t('library.builtInNote')}>

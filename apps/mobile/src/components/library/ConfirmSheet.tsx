@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Sheet, Text, type ButtonProps } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface ConfirmSheetProps {
   title: string;
@@ -13,7 +13,7 @@ interface ConfirmSheetProps {
 
 /** Asks before something is lost. It is open for as long as it is drawn. */
 export default function ConfirmSheet({ message, confirm, ...sheet }: ConfirmSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   return (
     <Sheet

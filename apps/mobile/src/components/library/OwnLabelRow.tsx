@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface OwnLabelRowProps {
   name: string;
@@ -11,7 +11,7 @@ interface OwnLabelRowProps {
 }
 
 export default function OwnLabelRow({ name, onRename, onDelete }: OwnLabelRowProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   return (
     <View className="min-h-14 flex-row items-center py-1 pl-4 pr-1">

@@ -3,7 +3,7 @@ import { ScrollView, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ErrorText, IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
 import type { LockProblem } from '@/stores/lock/lockStore';
 
@@ -17,7 +17,7 @@ interface LockScreenProps {
 }
 
 export default function LockScreen({ problem, onUnlock, onEnter }: LockScreenProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const heading = useRef<HostInstance>(null);
   const state = problem === 'no-passcode' ? 'noPasscode' : 'locked';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface ExpectedWordsProps {
@@ -22,7 +22,7 @@ export default function ExpectedWords({
   large = false,
   lines,
 }: ExpectedWordsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const blank = isBlank(outcome);
   const words = blank ? t('review.expected.none') : outcome;
   const fontFamily = useLetterFont(words);

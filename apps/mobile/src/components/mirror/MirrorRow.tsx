@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 import type { Paper } from '@/theme/skins';
 
@@ -18,7 +18,7 @@ interface MirrorRowProps {
 
 /** One reviewed cycle. The first of a decision carries its title, and the rest follow under it. */
 export default function MirrorRow({ pair, paper, emotions, onOpen }: MirrorRowProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { decision, cycle, review, position, total } = pair;
   const count = daysBetween(cycle.startDate, review.reviewedOn);
   const after = t('mirror.after', { days: t('common.days', { count }) });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface ReadingsProps extends Pick<ReviewedEntry, 'cycle' | 'review'> {
   emotion?: string;
@@ -11,7 +11,7 @@ interface ReadingsProps extends Pick<ReviewedEntry, 'cycle' | 'review'> {
 
 /** What the optional answers say, in words that describe and never advise. */
 export default function Readings({ cycle, review, emotion }: ReadingsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const remembered = review.rememberedConfidence;
   const memory = readMemory(cycle, remembered);
   const lines: [IconName, string][] = [];

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import TallyCard from './TallyCard';
 import TallyCell from './TallyCell';
@@ -15,7 +15,7 @@ interface TalliesProps {
 
 /** All reviews at a glance: soundness against result, and remembered against recorded confidence. */
 export default function Tallies({ tally }: TalliesProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   return (
     <View className="gap-3">

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface TallyCardProps {
   title: string;
@@ -12,7 +12,7 @@ interface TallyCardProps {
 }
 
 export default function TallyCard({ title, count, children }: TallyCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   if (count === 0) return null;
 
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 import type { Paper } from '@/theme/skins';
 
@@ -26,7 +26,7 @@ const COLUMN_CHARACTERS = 240;
 
 /** The expectation on paper, beside the outcome in the app's own type. */
 export default function ThenAndNow({ entry, paper, emotions, brief = false }: ThenAndNowProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const palette = usePalette();
   const { decision, cycle, review } = entry;
   const { outcome, confidence } = cycle.expectation;

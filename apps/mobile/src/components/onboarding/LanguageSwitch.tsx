@@ -4,14 +4,14 @@ import { View } from 'react-native';
 
 import { LANGUAGE_NAMES } from '@/components/settings';
 import { Pill } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface LanguageSwitchProps {
   onChoose: (language: Language) => void;
 }
 
 export default function LanguageSwitch({ onChoose }: LanguageSwitchProps): ReactNode {
-  const { t, language } = useWords();
+  const { t, language } = useI18n();
 
   return (
     <View

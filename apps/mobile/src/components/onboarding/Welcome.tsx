@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import LetterFan from './LetterFan';
 
@@ -13,7 +13,7 @@ const STEPS = [
 ] as const;
 
 export default function Welcome(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { width, height } = useWindowDimensions();
 
   return (

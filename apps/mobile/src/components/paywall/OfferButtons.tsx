@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface OfferButtonsProps {
   offers: Offer[];
@@ -13,7 +13,7 @@ interface OfferButtonsProps {
 }
 
 export default function OfferButtons({ offers, buying, onBuy }: OfferButtonsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   function priceLine({ kind, price, period }: Offer): string {
     const once = kind === 'lifetime' && t('paywall.once');

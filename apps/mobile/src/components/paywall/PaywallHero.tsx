@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 const REASONS: Refusal[] = [{ code: 'needs-pro' }, { code: 'decision-cap', limit: PLANS.basic.decisions }];
 
@@ -14,7 +14,7 @@ interface PaywallHeroProps {
 }
 
 export default function PaywallHero({ pro, reason }: PaywallHeroProps): ReactNode {
-  const { t, refusal } = useWords();
+  const { t, refusal } = useI18n();
   const cause = REASONS.find(({ code }) => code === reason);
   const invitation = cause ? refusal(cause) : t('paywall.invitation');
 

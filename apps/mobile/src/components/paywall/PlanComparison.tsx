@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 const COMPARED = [
@@ -23,7 +23,7 @@ const COLUMNS = {
 };
 
 export default function PlanComparison(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const columns = COLUMNS[useLargeText() ? 'large' : 'regular'];
   const amount = (limit: number): string =>
     Number.isFinite(limit) ? limit.toLocaleString('en') : t('paywall.unlimited');

@@ -2,7 +2,7 @@ import { LIMITS, PLANS, type ProFeature } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { MenuGroup, MenuRow, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Tone } from '@/theme';
 
 const LOOKS: Record<ProFeature, { icon: IconName; tone: Tone }> = {
@@ -17,7 +17,7 @@ const LOOKS: Record<ProFeature, { icon: IconName; tone: Tone }> = {
 };
 
 export default function ProFeatureList(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const cycles = {
     longestPreset: Math.max(...PLANS.pro.cyclePresets),
     longest: LIMITS.cycleDays.toLocaleString('en'),

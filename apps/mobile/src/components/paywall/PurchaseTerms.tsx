@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 const LINKS = ['manage', 'terms', 'privacy'] as const;
 
@@ -14,7 +14,7 @@ interface PurchaseTermsProps {
 }
 
 export default function PurchaseTerms({ source, links, onOpen }: PurchaseTermsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
 
   return (
     <View className="gap-2 px-1">

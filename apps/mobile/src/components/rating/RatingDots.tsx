@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, usePalette } from '@/theme';
 
 interface RatingDotsProps {
@@ -23,7 +23,7 @@ export default function RatingDots({
   labelColor,
   inline = false,
 }: RatingDotsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const palette = usePalette();
   if (value === null) return null;
   const ink = color ?? palette.action;

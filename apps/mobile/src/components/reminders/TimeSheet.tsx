@@ -2,7 +2,7 @@ import type { TimeOfDay } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import NumberGrid from './NumberGrid';
 
@@ -19,7 +19,7 @@ interface TimeSheetProps {
 }
 
 export default function TimeSheet({ title, time, onSave, onClose }: TimeSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [hour, setHour] = useState(Number(time.slice(0, 2)));
   const [minute, setMinute] = useState(Number(time.slice(3)));
   const chosen = `${twoDigits(hour)}:${twoDigits(minute)}`;

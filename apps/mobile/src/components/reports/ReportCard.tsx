@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 
 import { countsText, meanText, percentText, periodName } from '@/components/insights';
 import { CardFrame, CardPassage, CardText } from '@/components/share';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface ReportCardProps {
@@ -15,7 +15,7 @@ interface ReportCardProps {
 }
 
 export default function ReportCard({ ref, report, quotes, paper }: ReportCardProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t, day } = words;
   const { period, onTime, satisfaction } = report;
   const { from, to } = spanOf(period);

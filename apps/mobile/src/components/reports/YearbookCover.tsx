@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { SerifText } from '@/components/letter';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -14,7 +14,7 @@ interface YearbookCoverProps {
 }
 
 export default function YearbookCover({ year, letters, skin }: YearbookCoverProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const paper = skin.paper[useScheme()];
   return (
     <View

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LetterExcerpt } from '@/components/letterBox';
 import { Card, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface YearbookPageProps {
@@ -16,7 +16,7 @@ interface YearbookPageProps {
 
 /** One opening: when it was, what the letter said and what came of the decision. */
 export default function YearbookPage({ entry, paper, onRead }: YearbookPageProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { decision, cycle, letter } = entry;
   return (
     <Card>

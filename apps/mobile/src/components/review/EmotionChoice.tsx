@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PillGroup, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface EmotionChoiceProps {
   emotions: readonly Label[];
@@ -12,7 +12,7 @@ interface EmotionChoiceProps {
 }
 
 export default function EmotionChoice({ emotions, value, onChange }: EmotionChoiceProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View className="gap-1">
       <Text variant="label">{t('review.emotion')}</Text>

@@ -5,7 +5,7 @@ import { View, type HostInstance } from 'react-native';
 import { ExpectedWords } from '@/components/mirror';
 import { RatingDots } from '@/components/rating';
 import { RatingScale, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announce, moveFocusTo } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';
@@ -31,7 +31,7 @@ export default function ExpectationReveal({
   onRemember,
   onReveal,
 }: ExpectationRevealProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { outcome, confidence } = entry.cycle.expectation;
   const [beganFaceDown] = useState(!revealed);
   // The card takes over the room of the question, so that the scale below does not jump under a finger.

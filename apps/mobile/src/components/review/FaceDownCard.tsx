@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 interface FaceDownCardProps {
@@ -11,7 +11,7 @@ interface FaceDownCardProps {
 }
 
 export default function FaceDownCard({ paper, onPress }: FaceDownCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <Touchable
       onPress={onPress}

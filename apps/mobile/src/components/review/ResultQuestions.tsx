@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceTile, RatingScale, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface ResultQuestionsProps {
   fields: ReviewFields;
@@ -12,7 +12,7 @@ interface ResultQuestionsProps {
 
 /** The one-tap questions. Each starts unanswered, and a second tap takes the answer back. */
 export default function ResultQuestions({ fields, onAnswer }: ResultQuestionsProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <>
       <RatingScale

@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic, type Touch } from '@/lib/device/haptics';
 
 interface HoldTargetProps {
@@ -50,7 +50,7 @@ export default function HoldTarget({
   onOpen,
   onLetGo,
 }: HoldTargetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const pressing = useSharedValue(false);
 
   const gesture = useLongPressGesture({

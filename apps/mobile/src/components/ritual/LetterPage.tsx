@@ -2,12 +2,12 @@ import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CoveredContext, Text, useArrivalFocus } from '@/components/ui';
-import { useAppActive } from './useAppActive';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Stage } from '@/theme/skins';
 
 import { PAGE } from './pageLayout';
+import { useAppActive } from './useAppActive';
 
 interface LetterPageProps extends PropsWithChildren {
   stage: Stage;
@@ -16,7 +16,7 @@ interface LetterPageProps extends PropsWithChildren {
 
 /** Scrolls the letter, and keeps it from screenshots and from the app switcher. */
 export default function LetterPage({ stage, footer, children }: LetterPageProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const active = useAppActive();
   const locked = use(CoveredContext);
   const heading = useArrivalFocus();

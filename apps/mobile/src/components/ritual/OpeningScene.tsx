@@ -7,7 +7,7 @@ import { envelopeIn, through, type Box } from '@/components/envelope';
 import BreakingEnvelope from '@/components/envelope/BreakingEnvelope';
 import Layer from '@/components/envelope/Layer';
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -39,7 +39,7 @@ export default function OpeningScene({
   unseal,
   onUnfolded,
 }: OpeningSceneProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const stage = skin.stage[useScheme()];
   const { hold, snap, progress, spent, problem, open } = useOpening(unseal, onUnfolded);
   const [letGo, setLetGo] = useState(false);

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { through } from '@/components/envelope';
 import Layer from '@/components/envelope/Layer';
 import { Appear } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 import LetterPage from './LetterPage';
@@ -35,7 +35,7 @@ export default function Ritual({
   onClose,
   ...scene
 }: RitualProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const stage = scene.skin.stage[useScheme()];
   const [phase, setPhase] = useState<'envelope' | 'inking' | 'letter'>(startsOpen ? 'letter' : 'envelope');
   const ink = useSharedValue(startsOpen ? 1 : 0);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 import type { Stage } from '@/theme/skins';
 
@@ -21,7 +21,7 @@ interface RitualStageProps extends PropsWithChildren {
 
 /** The whole screen in a skin's colours, with the system's bars to match. */
 export default function RitualStage({ stage, onClose, accessory, children }: RitualStageProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const { page } = usePalette();

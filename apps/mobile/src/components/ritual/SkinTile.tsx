@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Badge, Button, Icon, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -18,7 +18,7 @@ interface SkinTileProps {
 }
 
 export default function SkinTile({ skin, selected, locked, onSelect, onTry }: SkinTileProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const stage = skin.stage[useScheme()];
   const name = t(`ritual.skins.${skin.id}.name`);
 

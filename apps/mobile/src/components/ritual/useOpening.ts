@@ -3,7 +3,7 @@ import { Easing, useSharedValue, withDelay, withTiming, type SharedValue } from 
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
 
@@ -23,7 +23,7 @@ const OPENING_MS = 3000;
 
 /** Asks `unseal` first, and breaks the seal only if that gives no problem. */
 export function useOpening(unseal: () => Promise<string | null>, onUnfolded: () => void): Opening {
-  const { t } = useWords();
+  const { t } = useI18n();
   const reduced = useReducedMotion();
   const hold = useSharedValue(0);
   const snap = useSharedValue(0);

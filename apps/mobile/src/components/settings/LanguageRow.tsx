@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ChoiceTile, Icon, MenuRow, Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { LANGUAGE_NAMES } from './languageNames';
 
@@ -17,7 +17,7 @@ interface LanguageRowProps {
 }
 
 export default function LanguageRow({ choice, onChoose }: LanguageRowProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [open, setOpen] = useState(false);
   const label = t('settings.language');
   const nameOf = (id: Choice): string =>

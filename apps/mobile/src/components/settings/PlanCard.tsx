@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconDisc, Text, Touchable } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface PlanCardProps {
   source: Entitlement['source'];
@@ -13,7 +13,7 @@ interface PlanCardProps {
 }
 
 export default function PlanCard({ source, limits, decisionCount, onPress }: PlanCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const basic = source === 'none';
   const title = t(basic ? 'settings.plan.get' : 'paywall.held');
   const status = t(`settings.plan.${source}`, { used: decisionCount, limit: limits.decisions });

@@ -2,13 +2,13 @@ import type { ShareCard } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import CardText from './CardText';
 
 export default function CardDates({ card, paper }: { card: ShareCard; paper: Paper }): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   return (
     <View
       className="flex-row"

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import CardText from './CardText';
@@ -15,7 +15,7 @@ interface CardFrameProps {
 
 /** Every picture that leaves the app: opaque paper with square corners, a printed border and the app's name. */
 export default function CardFrame({ ref, paper, children }: CardFrameProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View ref={ref as never} collapsable={false} style={{ padding: 10, backgroundColor: paper.sheet }}>
       <View

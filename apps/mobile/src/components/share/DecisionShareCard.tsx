@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
@@ -18,7 +18,7 @@ const SHORT_TITLE = 40;
 /** Four photos make a square; others fill rows of up to three. */
 const columnsFor = (photos: number): number => (photos === 4 ? 2 : Math.min(photos, 3));
 
-interface CycleCardProps {
+interface DecisionShareCardProps {
   ref: Ref<HostInstance>;
   decisionId: string;
   card: ShareCard;
@@ -26,14 +26,14 @@ interface CycleCardProps {
   onPhotoSettled(file: string): void;
 }
 
-export default function CycleCard({
+export default function DecisionShareCard({
   ref,
   decisionId,
   card,
   skin,
   onPhotoSettled,
-}: CycleCardProps): ReactNode {
-  const { t } = useWords();
+}: DecisionShareCardProps): ReactNode {
+  const { t } = useI18n();
   const paper = skin.paper[useScheme()];
   const { occasion, passages, photos } = card;
 

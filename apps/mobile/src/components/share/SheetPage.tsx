@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface SheetPageProps {
   title: string;
@@ -14,7 +14,7 @@ interface SheetPageProps {
 
 /** A route that looks like a sheet. A native one would draw above the app lock. */
 export default function SheetPage({ title, onClose, footer, children }: SheetPageProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-backdrop" style={{ paddingTop: insets.top + 12 }}>

@@ -2,5 +2,5 @@ export { default as CardFrame } from './CardFrame';
 export { default as CardPhoto } from './CardPhoto';
 export { default as CardPassage } from './CardPassage';
 export { default as CardText } from './CardText';
-export { default as CycleCard } from './DecisionShareCard';
+export { default as DecisionShareCard } from './DecisionShareCard';
 export { default as SheetPage } from './SheetPage';

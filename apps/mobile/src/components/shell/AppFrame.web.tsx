@@ -4,14 +4,14 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { fetchParts } from '@/components/motion/fetchParts.web';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 const FETCH_AFTER_MS = 500;
 
 /** In a wide window, the app sits in a column as wide as a phone. */
 export default function AppFrame({ children }: PropsWithChildren): ReactNode {
-  const { t, language } = useWords();
+  const { t, language } = useI18n();
   const scheme = useScheme();
 
   useEffect(() => {

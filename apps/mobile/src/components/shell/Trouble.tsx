@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface TroubleProps {
   kind: 'loadFailed' | 'crashed';
@@ -10,7 +10,7 @@ interface TroubleProps {
 }
 
 export default function Trouble({ kind, onRetry }: TroubleProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <ScrollView className="bg-page" contentContainerClassName="grow justify-center py-12">
       <EmptyState

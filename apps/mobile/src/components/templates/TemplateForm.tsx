@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import LabelPicker from '@/components/decision/LabelPicker';
 import { MenuGroup, SwitchRow, Text, TextField } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface TemplateFormProps {
   template: TemplateInput;
@@ -14,7 +14,7 @@ interface TemplateFormProps {
 }
 
 export default function TemplateForm({ template, tags, problem, onChange }: TemplateFormProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const preset = template.presetFields;
   const errorAt = (field: string): string | null => (problem?.field === field ? problem.message : null);
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ChoiceTile, Icon, IconDisc, MenuGroup, MenuRow, Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { templateLook } from './templateLook';
 
@@ -22,7 +22,7 @@ export default function TemplatePicker({
   onChoose,
   onNeedsPro,
 }: TemplatePickerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [open, setOpen] = useState(false);
   const label = t('templates.picker.label');
   const chosen = templates.find(({ id }) => id === chosenId);

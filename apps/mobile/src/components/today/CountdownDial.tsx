@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 
 const SIZE = 168;
@@ -17,7 +17,7 @@ interface CountdownDialProps {
 }
 
 export default function CountdownDial({ daysLeft, waited }: CountdownDialProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const palette = usePalette();
   const hand = Math.floor(waited * TICKS);
 

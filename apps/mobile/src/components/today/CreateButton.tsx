@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 
 /** The room that a list leaves under its last row for this button. */
@@ -12,7 +12,7 @@ interface CreateButtonProps {
 }
 
 export default function CreateButton({ onPress }: CreateButtonProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { action } = usePalette();
   return (
     <IconButton

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Button, IconDisc, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 import Halo from './Halo';
@@ -22,7 +22,7 @@ interface EmptyJournalProps {
 }
 
 export default function EmptyJournal({ skin, onCreate, onPractice }: EmptyJournalProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const picture = (
     <Halo tone="action">
       <View className="-rotate-3">

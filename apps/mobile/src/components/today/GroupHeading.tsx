@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Button, Section, Text, type Action } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 const GROUP_TONES = { ready: 'accent', overdue: 'notice', upcoming: 'info' } as const;
 
@@ -15,7 +15,7 @@ interface GroupHeadingProps {
 }
 
 export default function GroupHeading({ name, count, link }: GroupHeadingProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <View className="gap-2 pt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Breathing, Button } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 import CountdownDial from './CountdownDial';
@@ -22,7 +22,7 @@ interface TodayHeroProps {
 
 /** What is due, else the next countdown. It names no title: the rows below do. */
 export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }: TodayHeroProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { due, upcoming, later } = groups;
   const letters = due.filter(({ cycle }) => hasSealedLetter(cycle));
   const firstLetter = letters[0]?.cycle.letter;

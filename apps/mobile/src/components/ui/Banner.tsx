@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, TONES, type Tone } from '@/theme';
 
 import type { Action } from './Button';
@@ -25,7 +25,7 @@ export default function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { tint, text, color } = TONES[tone];
 
   return (

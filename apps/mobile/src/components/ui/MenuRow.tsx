@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn, type Tone } from '@/theme';
 
 import Badge from './Badge';
@@ -37,7 +37,7 @@ export default function MenuRow({
   onPress,
   ...control
 }: MenuRowProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="hint" />;
   const content = (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import IconButton from './IconButton';
@@ -30,7 +30,7 @@ export default function ScreenHeader({
   keepsFocus = false,
   trailing,
 }: ScreenHeaderProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const heading = useArrivalFocus(!keepsFocus);
 
   return (

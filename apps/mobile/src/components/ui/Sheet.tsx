@@ -3,7 +3,7 @@ import { useContext, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import Appear from './Appear';
 import BesideKeyboard from './BesideKeyboard';
@@ -34,7 +34,7 @@ export default function Sheet({
   error,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const covered = useContext(CoveredContext);
   const focused = useIsFocused();

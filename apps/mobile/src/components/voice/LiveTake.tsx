@@ -3,10 +3,10 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
+import type { TakeProgress } from '@/lib/audio/voiceTake';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
-import type { TakeProgress } from '@/lib/audio/voiceTake';
 import type { Paper } from '@/theme/skins';
 
 import Waveform from './Waveform';
@@ -20,7 +20,7 @@ interface LiveTakeProps {
 
 /** The voice as it comes in from the right, over a timer that counts down once the limit is near. */
 export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTakeProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { seconds, levels } = progress;
   const left = closingSeconds(seconds, limitSeconds);
   const closing = left !== null;

@@ -4,13 +4,13 @@ import { Animated, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import type { VoiceRecording } from './useVoiceRecording';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import type { Paper } from '@/theme/skins';
 
 import DragArea from './DragArea';
 import LockTarget from './LockTarget';
+import type { VoiceRecording } from './useVoiceRecording';
 
 const SIZE = 48;
 const LOCK_DISTANCE = 64;
@@ -24,7 +24,7 @@ interface RecordButtonProps {
 
 /** Hold it, slide it up to lock or left to cancel. A keyboard or screen reader starts and stops with a press. */
 export default function RecordButton({ paper, recording }: RecordButtonProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const reduced = useReducedMotion();
   const [offset] = useState(() => new Animated.ValueXY());
   const sliding = useRef(false);

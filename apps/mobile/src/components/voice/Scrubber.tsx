@@ -2,11 +2,11 @@ import { minutesAndSeconds, resampleLevels, type VoiceNote } from '@journal/core
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import type { VoicePlayback } from './useVoicePlayback';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import DragArea from './DragArea';
+import type { VoicePlayback } from './useVoicePlayback';
 import Waveform from './Waveform';
 
 const LONGEST_STEP_SECONDS = 5;
@@ -27,7 +27,7 @@ interface ScrubberProps {
 
 /** The waveform as a slider, for a finger, the arrow keys and a screen reader's swipes. */
 export default function Scrubber({ note, paper, playback }: ScrubberProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [width, setWidth] = useState(1);
   const drag = useRef({ startX: 0, seconds: 0, resumes: false });
   const { position } = playback;

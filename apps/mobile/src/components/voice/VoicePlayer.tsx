@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useMediaUri } from '@/hooks/useMediaUri';
-import { useVoicePlayback } from './useVoicePlayback';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import Scrubber from './Scrubber';
 import { useStopWhenAway } from './useStopWhenAway';
+import { useVoicePlayback } from './useVoicePlayback';
 import VoiceStrip from './VoiceStrip';
 
 interface VoicePlayerProps {
@@ -19,7 +19,7 @@ interface VoicePlayerProps {
 }
 
 function NotePlayer({ decisionId, note, paper }: VoicePlayerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const uri = useMediaUri(decisionId, note.file);
   const playback = useVoicePlayback(uri, note.seconds);
   const { playing, position } = playback;

@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { useVoiceRecording } from './useVoiceRecording';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
+import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';
 import { announce } from '@/lib/device/assistive';
 import { haptic } from '@/lib/device/haptics';
-import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';
 import type { Paper } from '@/theme/skins';
 
 import LiveTake from './LiveTake';
 import RecordButton from './RecordButton';
 import { useStopWhenAway } from './useStopWhenAway';
+import { useVoiceRecording } from './useVoiceRecording';
 import VoiceStrip from './VoiceStrip';
 
 interface VoiceRecorderProps {
@@ -34,7 +34,7 @@ export default function VoiceRecorder({
   onProblem,
   onRecordingChange,
 }: VoiceRecorderProps): ReactNode {
-  const { t, refusal } = useWords();
+  const { t, refusal } = useI18n();
   const recording = useVoiceRecording({ limitSeconds, onOutcome, onRecordingChange });
   const { phase, progress } = recording;
   const locked = phase === 'locked';

@@ -1,6 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { beginTake, type NoTake, type TakeInHand, type TakeProgress, type VoiceTake } from '@/lib/audio/voiceTake';
+import {
+  beginTake,
+  type NoTake,
+  type TakeInHand,
+  type TakeProgress,
+  type VoiceTake,
+} from '@/lib/audio/voiceTake';
 
 export type RecordingPhase = 'idle' | 'held' | 'locked' | 'saving';
 

@@ -1,11 +1,11 @@
 import { createLiveActivity, createWidget } from 'expo-widgets';
 
-import { WIDGET_NAMES } from '@/widgets/widgetView';
-import { hintFace, neutralFace } from '@/widgets/widgetViews';
 import { figureLayout } from '@/widgets/ios/figureLayout';
 import { hintLayout } from '@/widgets/ios/hintLayout';
 import { buildTimelines } from '@/widgets/ios/timelines';
 import { weekLayout } from '@/widgets/ios/weekLayout';
+import { WIDGET_NAMES } from '@/widgets/widgetView';
+import { hintView, neutralView } from '@/widgets/widgetViews';
 
 import type { HomeWidgets } from './homeWidgetsPort';
 
@@ -16,7 +16,7 @@ export const homeWidgets: HomeWidgets = {
     const timelines = await buildTimelines(plan, now);
     for (const name of WIDGET_NAMES) {
       const layout = name === 'ReviewWeek' ? weekLayout : figureLayout;
-      createWidget(name, layout, neutralFace(plan)).updateTimeline(timelines[name]);
+      createWidget(name, layout, neutralView(plan)).updateTimeline(timelines[name]);
     }
   },
 
@@ -27,8 +27,8 @@ export const homeWidgets: HomeWidgets = {
       for (const activity of running) await activity.end('immediate');
       return;
     }
-    const face = hintFace(count, plan);
-    if (running.length === 0) activities.start(face, face.url);
-    for (const activity of running) await activity.update(face);
+    const view = hintView(count, plan);
+    if (running.length === 0) activities.start(view, view.url);
+    for (const activity of running) await activity.update(view);
   },
 };

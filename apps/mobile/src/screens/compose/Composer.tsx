@@ -13,25 +13,25 @@ import { SealSheet } from '@/components/compose';
 import { Dateline, LetterPaper, PaperSheet } from '@/components/letter';
 import { Button, ErrorText, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { usePhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { getDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../shell/navigation';
 import DraftPhotos from './DraftPhotos';
 import DraftText from './DraftText';
 import DraftVoice from './DraftVoice';
+import { usePhotoImport } from './usePhotoImport';
+import { goBack } from '../shell/navigation';
 
 interface ComposerProps extends CycleEntry {
   onSeal: () => Promise<Result<unknown>>;
 }
 
 export default function Composer({ decision, cycle, onSeal }: ComposerProps): ReactNode {
-  const { t, day, refusal } = useWords();
+  const { t, day, refusal } = useI18n();
   const today = useToday();
   const limits = useLimits();
   const skin = useSkin();

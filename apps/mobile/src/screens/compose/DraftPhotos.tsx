@@ -2,13 +2,14 @@ import type { CycleEntry, Result } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { PhotoSheet, PhotoTray } from '@/components/compose';
-import { useLetterDraft } from './useLetterDraft';
-import type { PhotoImport } from './usePhotoImport';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { moveDraftPhoto, removeDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
+
+import { useLetterDraft } from './useLetterDraft';
+import type { PhotoImport } from './usePhotoImport';
 
 interface DraftPhotosProps extends CycleEntry {
   paper: Paper;
@@ -23,7 +24,7 @@ export default function DraftPhotos({
   importing,
   onOutcome,
 }: DraftPhotosProps): ReactNode {
-  const { t, refusal } = useWords();
+  const { t, refusal } = useI18n();
   const { letterPhotos } = useLimits();
   const photos = useLetterDraft(cycle.id, 'photos');
   const [openFile, setOpenFile] = useState<string | null>(null);

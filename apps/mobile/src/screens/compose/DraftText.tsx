@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { WritingArea } from '@/components/compose';
-import { useLetterDraft } from './useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
 import { writeLetterText } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
+
+import { useLetterDraft } from './useLetterDraft';
 
 interface DraftTextProps {
   cycleId: string;

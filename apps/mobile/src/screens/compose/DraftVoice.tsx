@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { IconButton, Sheet, Text } from '@/components/ui';
 import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
-import { useLetterDraft } from './useLetterDraft';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { discardRecording } from '@/lib/audio/recorderDevice';
 import { removeDraftVoice, setDraftVoice } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
+
+import { useLetterDraft } from './useLetterDraft';
 
 interface DraftVoiceProps extends CycleEntry {
   paper: Paper;
@@ -27,7 +28,7 @@ export default function DraftVoice({
   onProblem,
   onRecordingChange,
 }: DraftVoiceProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { voiceSeconds } = useLimits();
   const note = useLetterDraft(cycle.id, 'voice');
   const [removing, setRemoving] = useState(false);

@@ -9,7 +9,7 @@ import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/component
 import { useSettings } from '@/hooks/useSettings';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
 import { cn, usePalette } from '@/theme';
@@ -20,7 +20,7 @@ const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS
 
 /** The paper folds and the wax is pressed. Then come its day and, the first time, where the letter is kept. */
 export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const skin = useSkin();
   const today = useToday();
   const { ink } = usePalette();

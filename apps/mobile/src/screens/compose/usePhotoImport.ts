@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useBusy } from '@/hooks/useBusy';
+import { useLimits } from '@/hooks/usePlan';
+import { useI18n } from '@/i18n/useI18n';
 import { discardPhoto } from '@/lib/photos/photoCache';
 import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos';
 import { getDraft } from '@/stores/drafts/draftStore';
 import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/drafts/photoPickActions';
 
-import { useBusy } from '@/hooks/useBusy';
-import { useLimits } from '@/hooks/usePlan';
 
 export interface PhotoProgress {
   number: number;
@@ -23,7 +23,7 @@ export interface PhotoImport {
 
 /** Takes photos from the picker into a letter's draft, one at a time. `onProblem` gets null to clear. */
 export function usePhotoImport(cycleId: string, onProblem: (message: string | null) => void): PhotoImport {
-  const { t, refusal } = useWords();
+  const { t, refusal } = useI18n();
   const { letterPhotos } = useLimits();
   const [progress, setProgress] = useState<PhotoProgress | null>(null);
   const [, run] = useBusy();

@@ -1,7 +1,7 @@
 import type { Decision } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { addDecisionCycle } from '@/stores/journal/decisionActions';
 
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from './CycleSheet';
@@ -20,7 +20,7 @@ export default function AddCycleSheet({
   onClose,
   onAdded,
 }: AddCycleSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [days, setDays] = useState(DEFAULT_CYCLE_DAYS);
   if (!visible) return null;
 

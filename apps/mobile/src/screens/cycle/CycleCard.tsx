@@ -18,9 +18,9 @@ import { Badge, Button, Card, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
-import { changeCycleLength } from '@/stores/journal/decisionActions';
+import { useI18n } from '@/i18n/useI18n';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
+import { changeCycleLength } from '@/stores/journal/decisionActions';
 
 import CycleSheet from './CycleSheet';
 import { hrefOfCycle } from '../shell/navigation';
@@ -32,7 +32,7 @@ interface CycleCardProps {
 }
 
 export default function CycleCard({ entry, leads }: CycleCardProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { decision, cycle } = entry;
   const today = useToday();
   const skin = useSkin();

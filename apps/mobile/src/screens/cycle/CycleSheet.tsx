@@ -15,7 +15,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import { refreshClock } from '@/stores/clockStore';
 
@@ -48,7 +48,7 @@ export default function CycleSheet<Saved>({
   onSavedForLetter,
   onClose,
 }: CycleSheetProps<Saved>): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const { report } = useRefusalHandler();
   const decisions = useDecisions();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/data';
 import { Banner, MenuGroup, MenuRow, type IconName } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { omissionsOf } from '@/stores/data/exportSource';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
@@ -13,7 +13,7 @@ import PdfPartsSheet from './PdfPartsSheet';
 import { useExports, type ExportKind } from './useExports';
 
 export default function ExportSection(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { richExports } = useLimits();
   const { running, start, series, closeSeries } = useExports();
   const { decisions, faults } = useJournalStore();

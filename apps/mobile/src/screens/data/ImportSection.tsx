@@ -1,10 +1,10 @@
-import { readImport, type Reading } from '@journal/formats/import';
+import { readImport, type ParsedImport } from '@journal/formats/import';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { ErrorText, MenuGroup, MenuRow } from '@/components/ui';
 import { fileFaultWords } from '@/i18n/importWords';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { withPickedFile } from '@/lib/files/pickFile';
 import { shareFile } from '@/lib/sharing/shareFile';
 import { sampleImportFile } from '@/stores/data/exportActions';
@@ -13,9 +13,9 @@ import { usePalette } from '@/theme';
 import ImportSheet from './ImportSheet';
 
 export default function ImportSection(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const palette = usePalette();
-  const [reading, setReading] = useState<Reading | null>(null);
+  const [parsed, setParsed] = useState<ParsedImport | null>(null);
   const [error, setError] = useState<string | null>(null);
   const [busy, setBusy] = useState(false);
 
@@ -27,7 +27,7 @@ export default function ImportSection(): ReactNode {
         setBusy(true);
         return readImport(file);
       });
-      if (read?.ok) setReading(read.value);
+      if (read?.ok) setParsed(read.value);
       else if (read) setError(fileFaultWords(read.refusal));
     } catch {
       setError(t('data.import.unreadable'));
@@ -53,7 +53,7 @@ export default function ImportSection(): ReactNode {
         />
         <MenuRow icon="document-outline" label={t('data.import.sample')} onPress={offerSample} />
       </MenuGroup>
-      {reading && <ImportSheet reading={reading} onClose={() => setReading(null)} />}
+      {parsed && <ImportSheet parsed={parsed} onClose={() => setParsed(null)} />}
     </View>
   );
 }

@@ -1,24 +1,24 @@
-import type { Reading } from '@journal/formats/import';
+import type { ParsedImport } from '@journal/formats/import';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { ImportSummary, ProgressBar } from '@/components/data';
 import { Sheet } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { previewImport, runImport, type ImportReport } from '@/stores/data/importActions';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 interface ImportSheetProps {
-  reading: Reading;
+  parsed: ParsedImport;
   onClose(): void;
 }
 
 /** The preview, then the progress, then what happened. Closing it during the import stops the import. */
-export default function ImportSheet({ reading, onClose }: ImportSheetProps): ReactNode {
-  const { t } = useWords();
+export default function ImportSheet({ parsed, onClose }: ImportSheetProps): ReactNode {
+  const { t } = useI18n();
   const { report: offerPro } = useRefusalHandler();
   const limits = useLimits();
   const [report, setReport] = useState<ImportReport | null>(null);
@@ -27,14 +27,14 @@ export default function ImportSheet({ reading, onClose }: ImportSheetProps): Rea
   const stop = useRef<AbortController>(null);
   // After an import, rows can be left by a full disk, a stop, or a limit that buying Pro has lifted since.
   const { shown, rowsLeft } = useMemo(() => {
-    const preview = previewImport(reading, limits);
+    const preview = previewImport(parsed, limits);
     return { shown: report ?? preview, rowsLeft: preview.rows.length > 0 };
-  }, [reading, limits, report]);
+  }, [parsed, limits, report]);
 
   async function importRows(): Promise<void> {
     stop.current = new AbortController();
     setProgress(0);
-    const ended = await runImport(reading, { onProgress: setProgress, signal: stop.current.signal });
+    const ended = await runImport(parsed, { onProgress: setProgress, signal: stop.current.signal });
     setReport(ended);
     announce(t('data.import.created', { count: ended.rows.length }));
   }
@@ -54,7 +54,7 @@ export default function ImportSheet({ reading, onClose }: ImportSheetProps): Rea
       {busy ? (
         <ProgressBar label={t('data.import.working')} share={progress} />
       ) : (
-        <ImportSummary reading={shown} done={report !== null} onSeePro={offerPro} />
+        <ImportSummary parsed={shown} done={report !== null} onSeePro={offerPro} />
       )}
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { ImagePage } from '@/components/data';
 import { IconButton, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { capturePicture } from '@/lib/sharing/capturePicture';
 import { shareFile } from '@/lib/sharing/shareFile';
 import type { LongImage } from '@/stores/data/exportActions';
@@ -22,7 +22,7 @@ export default function LongImageSheet({
   image: { pages, fileName },
   onClose,
 }: LongImageSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const skin = useSkin();
   const picture = useRef<HostInstance>(null);
   const offered = useRef(false);

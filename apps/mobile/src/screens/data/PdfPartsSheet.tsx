@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { PdfPart } from '@/stores/data/exportActions';
 
 import { offerPart } from './useExports';
@@ -13,7 +13,7 @@ interface PdfPartsSheetProps {
 }
 
 export default function PdfPartsSheet({ parts, onClose }: PdfPartsSheetProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [last, setLast] = useState<{ part: PdfPart; failed: boolean } | null>(null);
   const [busy, run] = useBusy();
 

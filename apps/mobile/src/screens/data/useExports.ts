@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
+import { streamedFile } from '@/lib/files/streamedFile';
 import { copyPrivately } from '@/lib/sharing/clipboard';
 import { offerPdf } from '@/lib/sharing/offerPdf';
 import { shareFile } from '@/lib/sharing/shareFile';
-import { streamedFile } from '@/lib/files/streamedFile';
 import {
   exportCsv,
   exportIcs,
@@ -43,7 +43,7 @@ async function offerZip({ name, fill }: ZipFile): Promise<void> {
 }
 
 export function useExports(): Exports {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report } = useRefusalHandler();
   const [running, setRunning] = useState<Exports['running']>(null);
   const [series, setSeries] = useState<Exports['series']>(null);

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner, Sheet, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
-import { deleteDecision } from '@/stores/journal/decisionActions';
+import { useI18n } from '@/i18n/useI18n';
 import { getDraft } from '@/stores/drafts/draftStore';
+import { deleteDecision } from '@/stores/journal/decisionActions';
 import { showToast } from '@/stores/toastStore';
 
 const LOSSES = [
@@ -42,7 +42,7 @@ export default function DeleteDecisionSheet({
   onDeleted,
   onClose,
 }: DeleteDecisionSheetProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const [busy, run] = useBusy();
   const [refusal, setRefusal] = useState<Refusal | null>(null);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen, type IconName } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 
@@ -15,7 +15,7 @@ interface EmptyPageProps {
 
 /** A page of Insights before the journal has anything for it. */
 export default function EmptyPage({ title, ...state }: EmptyPageProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   return (
     <Screen title={title} onBack={() => goBack('/insights')}>
       <EmptyState {...state} action={{ label: t('common.toToday'), onPress: () => router.dismissTo('/') }} />

@@ -4,14 +4,14 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import EmptyPage from './EmptyPage';
 import ProOnly from './ProOnly';
 
 /** The report of the period that the address names, for those who may see it. */
 export default function LinkedReport({ render }: { render: (report: PeriodReport) => ReactNode }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { period: id } = useLocalSearchParams<{ period: string }>();
   const decisions = useDecisions();
   const emotions = useLabels('emotion');

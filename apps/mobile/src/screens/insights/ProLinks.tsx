@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MenuGroup, MenuRow, Section } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 const PAGES = [
   { id: 'full', icon: 'layers-outline', tone: 'info' },
@@ -13,7 +13,7 @@ const PAGES = [
 ] as const;
 
 export default function ProLinks(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { fullReports } = useLimits();
   return (
     <Section title={t('insights.more')}>

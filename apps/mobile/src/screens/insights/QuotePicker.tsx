@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { QuoteChoice } from '@/components/reports';
 import { Button, List, Screen } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 interface QuotePickerProps {
   letters: OpenedEntry[];
@@ -16,7 +16,7 @@ interface QuotePickerProps {
 
 /** Takes the card's place while it is open, because a card cannot be captured while letters are guarded. */
 export default function QuotePicker({ letters, cycleIds, onChange, onDone }: QuotePickerProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   useCaptureBlock();
 
   return (

@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 export default function RegretRow({
   entry: { decision, cycle, review },
 }: {
   entry: ReviewedEntry;
 }): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   return (
     <Row
       icon="rainy-outline"

@@ -5,15 +5,15 @@ import { ReportCard } from '@/components/reports';
 import { MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../shell/navigation';
-import SharePictureScreen from '../share/SharePictureScreen';
 import QuotePicker from './QuotePicker';
+import SharePictureScreen from '../share/SharePictureScreen';
+import { goBack } from '../shell/navigation';
 
 export default function ReportShareScreen({ report }: { report: PeriodReport }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const paper = useSkin().paper[useScheme()];
   const letters = useMemo(() => quotableLetters(decisions, report.period), [decisions, report.period]);

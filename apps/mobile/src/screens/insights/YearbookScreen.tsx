@@ -8,14 +8,14 @@ import { List, PillGroup, Screen } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
-import { goBack } from '../shell/navigation';
 import EmptyPage from './EmptyPage';
+import { goBack } from '../shell/navigation';
 
 export default function YearbookScreen(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const skin = useSkin();
   const paper = skin.paper[useScheme()];

@@ -7,15 +7,15 @@ import { MenuGroup, MenuRow, Screen, Sheet, TextField } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { deleteLabel, newItemId, saveLabel } from '@/stores/library/libraryActions';
 
-import { goBack } from '../shell/navigation';
 import { useLibraryChange } from './useLibraryChange';
+import { goBack } from '../shell/navigation';
 import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { report } = useRefusalHandler();
   const { busy, problem, clearProblem, change } = useLibraryChange();
   const limits = useLimits();

@@ -2,7 +2,7 @@ import type { LibraryRefusalCode, Refusal } from '@journal/core';
 import { useState } from 'react';
 
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import type { LibraryChange } from '@/stores/library/libraryActions';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';
@@ -21,7 +21,7 @@ interface LibraryChanger {
 }
 
 export function useLibraryChange(): LibraryChanger {
-  const words = useWords();
+  const words = useI18n();
   const { report } = useRefusalHandler();
   const [busy, run] = useBusy();
   const [problem, setProblem] = useState<Problem | null>(null);

@@ -3,7 +3,13 @@ import { Platform } from 'react-native';
 
 import { LockCover, LockScreen } from '@/components/lock';
 import { allowCapture, blockCapture } from '@/lib/security/screenCapture';
-import { enterWithoutPasscode, isCovered, relock, unlockJournal, useLockStore } from '@/stores/lock/lockStore';
+import {
+  enterWithoutPasscode,
+  isCovered,
+  relock,
+  unlockJournal,
+  useLockStore,
+} from '@/stores/lock/lockStore';
 
 const CAPTURE_HOLDER = 'app-lock';
 

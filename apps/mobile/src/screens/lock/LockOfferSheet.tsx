@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { closeLockOffer, useLockStore } from '@/stores/lock/lockStore';
 
 /** Tells the owner of a restored journal that its lock stayed on the old phone. */
 export default function LockOfferSheet(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const offered = useLockStore((state) => state.offered);
   const handleClose = (): void => void closeLockOffer();
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { openSystemSettings, pausesUnusedApps } from '@/lib/device/systemSettings';
 import { markNoticeSeen } from '@/stores/settingsStore';
 
@@ -15,7 +15,7 @@ interface HibernationNoticeProps {
 
 /** Shown on Android beside a long cycle, until it has been dismissed or followed once. */
 export default function HibernationNotice({ decision }: HibernationNoticeProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const seen = useSettings().seenNotices.includes('hibernation');
   const hasLongCycle = decision.cycles.some((cycle) => !cycle.review && cycle.lengthDays >= LONG_CYCLE_DAYS);
   if (!pausesUnusedApps || seen || !hasLongCycle) return null;

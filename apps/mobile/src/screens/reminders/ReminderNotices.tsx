@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { openSystemSettings } from '@/lib/device/systemSettings';
 import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
 
 /** Says why a review day might not be announced. Draws nothing when all is well. */
 export default function ReminderNotices(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const permission = useReminderStore((state) => state.permission);
   const failed = useReminderStore((state) => state.failed);
 

@@ -5,11 +5,11 @@ import { BatchProgress, RitualSkip } from '@/components/batch';
 import { EmptyState, Screen } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
-import { goBack } from '../shell/navigation';
 import ReviewFormScreen from './ReviewFormScreen';
 import RitualScreen from '../ritual/RitualScreen';
+import { goBack } from '../shell/navigation';
 
 interface ReviewBatchStepProps {
   cycleId: string;
@@ -26,7 +26,7 @@ export default function ReviewBatchStep({
   total,
   onNext,
 }: ReviewBatchStepProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const entry = useCycle(cycleId);
   const today = useToday();
   const refusal = entry ? checkCanReview(entry.cycle, today) : { code: 'not-found' as const };

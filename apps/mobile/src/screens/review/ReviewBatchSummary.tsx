@@ -7,7 +7,7 @@ import { LessonCard } from '@/components/batch';
 import { SavedMark } from '@/components/review';
 import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
 
@@ -16,7 +16,7 @@ interface ReviewBatchSummaryProps {
 }
 
 export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const { reviewed, stillDue } = useMemo(() => batchOutcome(queue, decisions), [queue, decisions]);
   const headline = t('review.batch.summary', { reviewed: reviewed.length, due: stillDue });

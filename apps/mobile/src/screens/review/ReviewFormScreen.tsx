@@ -7,15 +7,15 @@ import { EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/
 import { Banner, Button, ErrorText, Screen, Text, TextField, type Action } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLabels } from '@/hooks/useLabels';
-import { useReviewDraft } from './useReviewDraft';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import { useDraftStore } from '@/stores/drafts/draftStore';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { useScheme } from '@/theme';
 
+import { useReviewDraft } from './useReviewDraft';
 import { useReviewLetter } from './useReviewLetter';
 
 interface ReviewFormScreenProps {
@@ -38,7 +38,7 @@ export default function ReviewFormScreen({
   onBack,
   onSaved,
 }: ReviewFormScreenProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const { decision, cycle } = entry;
   const paper = useSkin().paper[useScheme()];

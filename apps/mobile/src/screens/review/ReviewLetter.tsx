@@ -6,7 +6,7 @@ import { LetterCard } from '@/components/review';
 import { Sheet, Text } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
 interface ReadableLetters {
@@ -30,7 +30,7 @@ export default function ReviewLetter({
   onRead,
   onClose,
 }: ReviewLetterProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const skin = useSkin();
   const paper = skin.paper[useScheme()];
   // Held before the sheet shows: on Android a sheet copies the block from the screen only as it opens.

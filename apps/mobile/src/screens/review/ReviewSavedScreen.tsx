@@ -10,12 +10,12 @@ import { Appear, Button, MenuGroup, MenuRow, Screen, Text } from '@/components/u
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
+import { useReviewLetter } from './useReviewLetter';
 import AddCycleSheet from '../cycle/AddCycleSheet';
 import { goBack } from '../shell/navigation';
-import { useReviewLetter } from './useReviewLetter';
 
 interface ReviewSavedScreenProps {
   entry: ReviewedEntry;
@@ -28,7 +28,7 @@ export default function ReviewSavedScreen({
   justSaved,
   onCorrect,
 }: ReviewSavedScreenProps): ReactNode {
-  const { t, day } = useWords();
+  const { t, day } = useI18n();
   const { decision, cycle, review } = entry;
   const paper = useSkin().paper[useScheme()];
   const emotions = useLabels('emotion');

@@ -3,14 +3,14 @@ import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
-import { waitingDraft } from './useReviewDraft';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { dropDraft } from '@/stores/drafts/draftStore';
 import { lastReviewedCycleId } from '@/stores/journal/reviewActions';
 
-import { goBack } from '../shell/navigation';
 import ReviewFormScreen from './ReviewFormScreen';
 import ReviewSavedScreen from './ReviewSavedScreen';
+import { waitingDraft } from './useReviewDraft';
+import { goBack } from '../shell/navigation';
 
 type Stage = 'writing' | 'correcting' | 'justSaved' | 'reading';
 
@@ -27,7 +27,7 @@ function firstStage(cycle: Cycle, toCorrect: boolean): Stage {
 
 /** One cycle's review: the form, then Then and Now, and the form again to correct it. */
 export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [cycleId, setCycleId] = useState(opened.cycle.id);
   const entry = useCycle(cycleId) ?? opened;
   const { cycle } = entry;

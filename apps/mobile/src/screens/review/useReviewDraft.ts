@@ -1,7 +1,7 @@
 import {
   answerReview,
   firstReviewDraft,
-  hasAnswers,
+  sameAnswers,
   type Cycle,
   type CycleEntry,
   type ReviewDraft,
@@ -20,7 +20,7 @@ interface ReviewDraftHandle {
 /** None where the draft says what is saved already, as when its erasing was cut short. */
 export function waitingDraft({ id, review }: Cycle): ReviewDraft | undefined {
   const draft = getDraft('review', id);
-  return draft && review && hasAnswers(review, draft.fields) ? undefined : draft;
+  return draft && review && sameAnswers(review, draft.fields) ? undefined : draft;
 }
 
 /** Every change is stored at once. The form keeps its own copy, which outlasts the save that erases the draft. */

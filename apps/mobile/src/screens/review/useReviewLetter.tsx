@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 import ReviewLetter from './ReviewLetter';
@@ -17,7 +17,7 @@ interface WaysToLetter {
 
 /** Keeps a cycle's letter one tap away. Where there is none, there is nothing to draw. */
 export function useReviewLetter(entry: CycleEntry): WaysToLetter {
-  const { t } = useWords();
+  const { t } = useI18n();
   const [reading, setReading] = useState(false);
   const { id, letter } = entry.cycle;
   const drafted = useDraftStore((state) => selectDraft(state, 'letter', id)?.content);

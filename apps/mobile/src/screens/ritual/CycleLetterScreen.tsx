@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { goBack } from '../shell/navigation';
 import RitualScreen from './RitualScreen';
+import { goBack } from '../shell/navigation';
 
 /** The letter of the cycle that the address names, and the way on from it. */
 export default function CycleLetterScreen({ rereading = false }: { rereading?: boolean }): ReactNode {

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
@@ -32,7 +32,7 @@ export default function RitualScreen({
   accessory,
   rereading = false,
 }: RitualScreenProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t } = words;
   const entry = useCycle(cycleId);
   const today = useToday();

@@ -1,16 +1,16 @@
 import { NOTHING_PRIVATE, shareCardOf, type CycleEntry } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { CycleCard } from '@/components/share';
+import { DecisionShareCard } from '@/components/share';
 import { MenuGroup, SwitchRow } from '@/components/ui';
 import { useSkin } from '@/hooks/useSkin';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
-import { goBack } from '../shell/navigation';
 import SharePictureScreen from './SharePictureScreen';
+import { goBack } from '../shell/navigation';
 
 export default function ShareCardScreen({ entry }: { entry: CycleEntry }): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const skin = useSkin();
   const [choices, setChoices] = useState(NOTHING_PRIVATE);
   const [settledPhotos, setSettledPhotos] = useState<string[]>([]);
@@ -51,7 +51,7 @@ export default function ShareCardScreen({ entry }: { entry: CycleEntry }): React
         </MenuGroup>
       )}
       renderCard={(picture) => (
-        <CycleCard
+        <DecisionShareCard
           ref={picture}
           decisionId={entry.decision.id}
           card={card}

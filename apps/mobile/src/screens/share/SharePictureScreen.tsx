@@ -4,7 +4,7 @@ import { View, type HostInstance } from 'react-native';
 import { SheetPage } from '@/components/share';
 import { Button, ErrorText } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { capturePicture } from '@/lib/sharing/capturePicture';
 import { shareFile } from '@/lib/sharing/shareFile';
 
@@ -28,7 +28,7 @@ export default function SharePictureScreen({
   renderChoices,
   renderCard,
 }: SharePictureScreenProps): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const picture = useRef<HostInstance>(null);
   const [failed, setFailed] = useState(false);
   const [busy, run] = useBusy();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { startApp } from '@/stores/appStore';
 import { dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
 
 /** What went wrong while loading, and what was mended. Draws nothing when all is well. */
 export default function JournalNotices(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const faults = useJournalStore((state) => state.faults);
   const restored = useJournalStore((state) => state.restoredCount);
   const newer = faults.filter((fault) => fault.cause === 'newer').length;

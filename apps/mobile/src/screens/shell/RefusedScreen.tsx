@@ -2,7 +2,7 @@ import type { Refusal } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 import { goBack } from './navigation';
 
@@ -13,7 +13,7 @@ interface RefusedScreenProps {
 
 /** What a link shows where the rules do not let it through. */
 export default function RefusedScreen({ title, refusal }: RefusedScreenProps): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   return (
     <Screen title={title} onBack={goBack}>
       <EmptyState

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton, Screen, type ScreenProps } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 
 /** A tab's page: a bold title with the Settings gear at its right. */
 export default function TabScreen(props: Omit<ScreenProps, 'onBack' | 'trailing'>): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const gear = (
     <IconButton
       icon="settings-outline"

@@ -1,7 +1,7 @@
 import type { Refusal, Result } from '@journal/core';
 import { router } from 'expo-router';
 
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { showToast } from '@/stores/toastStore';
 
 import { leadsToPaywall } from './navigation';
@@ -14,7 +14,7 @@ interface RefusalHandler {
 }
 
 export function useRefusalHandler(): RefusalHandler {
-  const words = useWords();
+  const words = useI18n();
 
   function report(refusal: Refusal): void {
     if (leadsToPaywall(refusal)) router.push({ pathname: '/paywall', params: { reason: refusal.code } });

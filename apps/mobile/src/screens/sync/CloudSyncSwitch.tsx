@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { setCloudSync } from '@/stores/sync/syncStore';
 
-import { useRefusalHandler } from '../shell/useRefusalHandler';
 import { useSyncStatus } from './useSyncStatus';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 /** A row for a `MenuGroup`: the switch, with the status line under it. */
 export default function CloudSyncSwitch(): ReactNode {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { watch } = useRefusalHandler();
   const { status, on, line } = useSyncStatus();
   return (

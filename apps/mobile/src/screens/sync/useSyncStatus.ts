@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { useSettings } from '@/hooks/useSettings';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import { cloud } from '@/lib/services';
 import { selectSyncStatus, useSyncStore, type SyncStatus } from '@/stores/sync/syncStore';
 
@@ -12,7 +12,7 @@ interface SyncWords {
 }
 
 export function useSyncStatus(): SyncWords {
-  const { t } = useWords();
+  const { t } = useI18n();
   const { cloudSync } = useSettings();
   const status = useSyncStore(selectSyncStatus);
   if (!cloud.service) {

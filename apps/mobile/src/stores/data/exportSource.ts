@@ -9,7 +9,7 @@ import {
   type ExportWords,
   type PhotoBlock,
 } from '@journal/formats/export';
-import { breathe, chunksOf, missingMedia } from '@journal/storage';
+import { yieldToUi, chunksOf, missingMedia } from '@journal/storage';
 import type { TFunction } from 'i18next';
 
 import { t } from '@/i18n';
@@ -79,7 +79,7 @@ export async function inBatches<T>(
   for (const batch of batches) {
     converted.push(await convert(batch, converted.length === 0));
     onProgress?.(converted.length / batches.length);
-    await breathe();
+    await yieldToUi();
   }
   return converted;
 }

@@ -9,22 +9,22 @@ import {
   type StoredDecision,
 } from '@journal/core';
 import {
-  Admission,
+  ImportFilter,
   inFileOrder,
   planImport,
   type ImportRow,
-  type Reading,
+  type ParsedImport,
   type Skip,
 } from '@journal/formats/import';
-import { breathe, chunksOf, type Transaction } from '@journal/storage';
+import { yieldToUi, chunksOf, type Transaction } from '@journal/storage';
 
-import { remember, transact, useJournalStore } from '../journal/journalStore';
+import { applyToStore, transact, useJournalStore } from '../journal/journalStore';
 import { ruleContext } from '../journal/ruleContext';
-import { holdingSurfaces } from '../surfaces/followJournal';
+import { withSurfacesPaused } from '../surfaces/followJournal';
 
 const BATCH_SIZE = 200;
 
-export interface ImportReport extends Reading {
+export interface ImportReport extends ParsedImport {
   /** Why the import ended early. `rows` then holds only what was saved. */
   failure: Refusal | null;
 }
@@ -37,8 +37,8 @@ interface ImportWatcher {
 
 const held = (): readonly Decision[] => useJournalStore.getState().decisions;
 
-export function previewImport(reading: Reading, limits: PlanLimits): Reading {
-  return planImport(reading, held(), limits);
+export function previewImport(parsed: ParsedImport, limits: PlanLimits): ParsedImport {
+  return planImport(parsed, held(), limits);
 }
 
 /** A batch can fail half way. What did arrive must be known, or a second try would double it. */
@@ -49,19 +49,19 @@ async function arrivedOf(transaction: Transaction, batch: StoredDecision[]): Pro
 
 /** Takes the file's whole reading, not the preview: the plan and the journal may have changed since. */
 export function runImport(
-  reading: Reading,
+  parsed: ParsedImport,
   { onProgress, signal }: ImportWatcher = {},
 ): Promise<ImportReport> {
   const saved: ImportRow[] = [];
   const skipped: Skip[] = [];
   let known = held();
-  let admission = new Admission(known);
+  let filter = new ImportFilter(known);
 
   async function saveBatch(transaction: Transaction, batch: ImportRow[]): Promise<void> {
     // A save or a sync came between two batches.
-    if (held() !== known) admission = new Admission(held());
+    if (held() !== known) filter = new ImportFilter(held());
     const context = ruleContext();
-    const sorted = admission.sort(batch, context.limits);
+    const sorted = filter.sort(batch, context.limits);
     skipped.push(...sorted.skipped);
     const rowsById = new Map<string, ImportRow>();
     let written = sorted.rows.flatMap((row, index) => {
@@ -77,22 +77,22 @@ export function runImport(
       written = await arrivedOf(transaction, written.splice(0));
       throw error;
     } finally {
-      if (written.length > 0) remember(written);
+      if (written.length > 0) applyToStore(written);
       known = held();
       saved.push(...written.flatMap(({ id }) => rowsById.get(id) ?? []));
     }
   }
 
-  return holdingSurfaces(async () => {
-    const batches = chunksOf(reading.rows, BATCH_SIZE);
+  return withSurfacesPaused(async () => {
+    const batches = chunksOf(parsed.rows, BATCH_SIZE);
     let failure: Refusal | null = null;
     for (const [index, batch] of batches.entries()) {
       if (signal?.aborted || failure) break;
       const result = await transact((transaction) => saveBatch(transaction, batch).then(accept));
       if (!result.ok) failure = result.refusal;
       onProgress?.((index + 1) / batches.length);
-      await breathe();
+      await yieldToUi();
     }
-    return { ...reading, rows: saved, skipped: inFileOrder(reading.skipped, skipped), failure };
+    return { ...parsed, rows: saved, skipped: inFileOrder(parsed.skipped, skipped), failure };
   });
 }

@@ -11,7 +11,7 @@ import {
   type LetterContent,
   type Result,
 } from '@journal/core';
-import { openDraftShelf, openLooseMedia, type LooseFile, type Verdict } from '@journal/storage';
+import { openDraftStorage, openLooseMedia, type LooseFile, type MediaUsage } from '@journal/storage';
 import { create } from 'zustand';
 
 import { disk, newId } from '@/lib/services';
@@ -27,7 +27,7 @@ interface DraftState {
   unsaved: boolean;
 }
 
-const shelf = openDraftShelf(disk.keyValue);
+const shelf = openDraftStorage(disk.keyValue);
 const unsavedNames = new Set<string>();
 export const looseMedia = openLooseMedia(disk);
 
@@ -131,10 +131,10 @@ export async function dropObsoleteDrafts(): Promise<void> {
 }
 
 /** Asks what is stored, since memory does not know what a sealed letter holds. Nothing unread counts as empty. */
-async function judge({ decisionId, cycleId, file }: LooseFile): Promise<Verdict> {
+async function mediaUsage({ decisionId, cycleId, file }: LooseFile): Promise<MediaUsage> {
   const isIn = (content?: LetterContent): boolean =>
     content !== undefined && mediaOf(content).some((media) => media.file === file);
-  const verdict = await transact(async (transaction): Promise<Result<Verdict>> => {
+  const verdict = await transact(async (transaction): Promise<Result<MediaUsage>> => {
     const record = await transaction.read(decisionId);
     if (!record) return accept('unsure');
     if (isTombstone(record)) return accept('unused');
@@ -149,5 +149,5 @@ async function judge({ decisionId, cycleId, file }: LooseFile): Promise<Verdict>
 
 /** Removes the photos and takes that left a draft, or never reached it. A failure waits for the next sweep. */
 export async function sweepLooseMedia(): Promise<void> {
-  await attemptWrite(() => looseMedia.sweep(judge));
+  await attemptWrite(() => looseMedia.sweep(mediaUsage));
 }

@@ -16,15 +16,15 @@ import {
   type NewDecisionDraft,
   type Result,
 } from '@journal/core';
-import { editFrom } from '@journal/sync/meanwhile';
+import { editFrom } from '@journal/sync/concurrentEdits';
 
 import { newId } from '@/lib/services';
 
-import { dropDraft, dropObsoleteDrafts, getDraft } from '../drafts/draftStore';
-import { currentLimits } from '../billing/entitlementStore';
-import { changeCycle, changeDecision, remember, transact, useJournalStore } from './journalStore';
-import { templateById } from '../library/libraryActions';
+import { changeCycle, changeDecision, applyToStore, transact, useJournalStore } from './journalStore';
 import { ruleContext } from './ruleContext';
+import { currentLimits } from '../billing/entitlementStore';
+import { dropDraft, dropObsoleteDrafts, getDraft } from '../drafts/draftStore';
+import { templateById } from '../library/libraryActions';
 
 export function blankDecisionDraft(cycleDays: string): NewDecisionDraft {
   return { kind: 'new', decisionId: newId(), fields: BLANK_DECISION, cycleDays };
@@ -47,7 +47,7 @@ export async function saveNewDecision(typed: NewDecision): Promise<Result<Decisi
       : createDecision(input, useJournalStore.getState().decisions.length, ruleContext());
     if (!created.ok) return created;
     if (!existing) await transaction.write(created.value);
-    remember([created.value]);
+    applyToStore([created.value]);
     return accept(conceal(created.value));
   });
   if (saved.ok) await dropObsoleteDrafts();
@@ -81,7 +81,7 @@ export async function deleteDecision(id: string): Promise<Result<void>> {
     if (!record) return refuse({ code: 'not-found' });
     const tombstone = isTombstone(record) ? record : { id, deletedAt: ruleContext().now.instant };
     await transaction.erase(tombstone);
-    remember([tombstone]);
+    applyToStore([tombstone]);
     return accept(undefined);
   });
   if (deleted.ok) await dropObsoleteDrafts();

@@ -56,7 +56,7 @@ export async function loadJournal(): Promise<void> {
 }
 
 function noteReplaced(record: JournalRecord): void {
-  remember([record]);
+  applyToStore([record]);
   if (!isTombstone(record)) useJournalStore.setState((state) => ({ restoredCount: state.restoredCount + 1 }));
 }
 
@@ -73,7 +73,7 @@ export function journalIdle(): Promise<void> {
 }
 
 /** Brings memory in line with records that have been written. Call it inside their transaction. */
-export function remember(written: readonly JournalRecord[]): void {
+export function applyToStore(written: readonly JournalRecord[]): void {
   const state = useJournalStore.getState();
   const decisions = state.decisions.slice();
   for (const record of written) {
@@ -102,7 +102,7 @@ export function changeDecision(
     const after = rule(before, ruleContext());
     if (!after.ok) return after;
     if (after.value !== before) await transaction.write(after.value);
-    remember([after.value]);
+    applyToStore([after.value]);
     return accept(conceal(after.value));
   });
 }

@@ -4,8 +4,8 @@ import { missingMedia } from '@journal/storage';
 import { disk } from '@/lib/services';
 
 import { attemptWrite } from '../attempt';
-import { dropObsoleteDrafts, getDraft, sweepLooseMedia } from '../drafts/draftStore';
 import { changeCycle } from './journalStore';
+import { dropObsoleteDrafts, getDraft, sweepLooseMedia } from '../drafts/draftStore';
 import { inLetterOrder } from '../drafts/letterDraftActions';
 
 /** The draft's media already lies in the decision's folder, so the one write of the record is the seal. */

@@ -1,8 +1,8 @@
-import { hasAnswers, refuse, type Decision, type Result, type ReviewFields } from '@journal/core';
-import { reviewFrom } from '@journal/sync/meanwhile';
+import { sameAnswers, refuse, type Decision, type Result, type ReviewFields } from '@journal/core';
+import { reviewFrom } from '@journal/sync/concurrentEdits';
 
-import { dropDraft, getDraft } from '../drafts/draftStore';
 import { changeDecision, cycleById } from './journalStore';
+import { dropDraft, getDraft } from '../drafts/draftStore';
 
 let lastReviewedId = '';
 
@@ -20,7 +20,7 @@ export async function saveReview(cycleId: string, fields: ReviewFields): Promise
     reviewFrom({ cycleId, basis, fields }, decision, context),
   );
   if (!saved.ok) return saved;
-  const holders = saved.value.cycles.filter(({ review }) => review && hasAnswers(review, fields));
+  const holders = saved.value.cycles.filter(({ review }) => review && sameAnswers(review, fields));
   lastReviewedId = (holders.find(({ id }) => id === cycleId) ?? holders[0])?.id ?? cycleId;
   await dropDraft('review', cycleId);
   return saved;

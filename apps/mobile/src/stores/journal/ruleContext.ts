@@ -2,8 +2,8 @@ import type { RuleContext } from '@journal/core';
 
 import { clock, newId } from '@/lib/services';
 
-import { useDeviceStore } from '../deviceStore';
 import { currentLimits } from '../billing/entitlementStore';
+import { useDeviceStore } from '../deviceStore';
 
 /** Reads the clock itself, so that a rule never acts on a day that a screen still shows. */
 export function ruleContext(): RuleContext {

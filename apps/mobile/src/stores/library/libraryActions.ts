@@ -21,8 +21,8 @@ import type { TFunction } from 'i18next';
 import { t } from '@/i18n';
 import { builtInLabels, builtInTemplates } from '@/i18n/builtIns';
 
-import { currentLimits } from '../billing/entitlementStore';
 import { changeLibrary, useLibraryStore } from './libraryStore';
+import { currentLimits } from '../billing/entitlementStore';
 import { ruleContext } from '../journal/ruleContext';
 
 export type LibraryChange = Promise<Result<Library, LibraryRefusalCode>>;

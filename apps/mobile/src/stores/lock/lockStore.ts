@@ -2,12 +2,12 @@ import { locksOnReturn, refuse, type Moment, type RefusalCode, type Result } fro
 import { create } from 'zustand';
 
 import { t } from '@/i18n';
-import type { OwnerCheck } from '@/lib/security/authenticatorPort';
 import type { Presence } from '@/lib/device/ports';
+import type { OwnerCheck } from '@/lib/security/authenticatorPort';
 import { appPresence, authenticator, clock } from '@/lib/services';
 
-import { currentLimits } from '../billing/entitlementStore';
 import { readLockSetting, writeLockSetting } from './lockSetting';
+import { currentLimits } from '../billing/entitlementStore';
 
 export type LockProblem = 'failed' | 'no-passcode';
 

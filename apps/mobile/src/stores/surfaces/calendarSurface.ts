@@ -8,7 +8,7 @@ import { useCalendarSyncStore, type CalendarProblem } from './calendarSyncStore'
 import { useDeviceStore } from '../deviceStore';
 import { updateSettings } from '../settingsStore';
 import { showToast } from '../toastStore';
-import type { Outlook } from './surface';
+import type { SurfaceInput } from './surface';
 
 const slot = openSlot(disk, CALENDAR_SLOT);
 
@@ -18,7 +18,7 @@ async function readLink(): Promise<CalendarLink> {
   return link.deviceId === deviceId ? link : { ...CALENDAR_SLOT.initial, deviceId };
 }
 
-async function follow(days: Day[], { complete, now }: Outlook): Promise<CalendarProblem | null> {
+async function follow(days: Day[], { complete, now }: SurfaceInput): Promise<CalendarProblem | null> {
   const link = await readLink();
   if (!(await systemCalendar.hasAccess())) {
     await slot.update(() => ({ ...link, state: 'revoked' }));
@@ -41,7 +41,7 @@ async function follow(days: Day[], { complete, now }: Outlook): Promise<Calendar
   return null;
 }
 
-async function withdraw({ now }: Outlook): Promise<CalendarProblem | null> {
+async function withdraw({ now }: SurfaceInput): Promise<CalendarProblem | null> {
   const link = await readLink();
   if (link.state === 'none') return useCalendarSyncStore.getState().problem === 'refused' ? 'refused' : null;
   if (!(await systemCalendar.hasAccess())) return link.state === 'revoked' ? 'revoked' : 'not-removed';
@@ -50,15 +50,15 @@ async function withdraw({ now }: Outlook): Promise<CalendarProblem | null> {
   return null;
 }
 
-export async function calendarSurface(outlook: Outlook): Promise<void> {
+export async function calendarSurface(input: SurfaceInput): Promise<void> {
   if (!systemCalendar.available) return;
-  const { agenda, complete, fromScratch, language, now, settings } = outlook;
+  const { agenda, complete, fromScratch, language, now, settings } = input;
   const days = settings.calendarSync ? reviewDaysOf(agenda, now.day) : null;
   const signature = days ? [days, language, complete].join() : 'off';
   if (signature === useCalendarSyncStore.getState().matched && !fromScratch) return;
 
   try {
-    const problem = days ? await follow(days, outlook) : await withdraw(outlook);
+    const problem = days ? await follow(days, input) : await withdraw(input);
     useCalendarSyncStore.setState({ problem, matched: signature });
   } catch {
     useCalendarSyncStore.setState({ problem: days ? 'failed' : 'not-removed', matched: '' });

@@ -3,12 +3,12 @@ import { createQueue } from '@journal/storage';
 
 import { afterPaint, clock } from '@/lib/services';
 
-import { useClockStore } from '../clockStore';
 import { currentLimits, useEntitlementStore } from '../billing/entitlementStore';
-import { useJournalStore } from '../journal/journalStore';
+import { useClockStore } from '../clockStore';
 import { useReminderStore } from './reminderStore';
+import { useJournalStore } from '../journal/journalStore';
 import { useSettingsStore } from '../settingsStore';
-import type { Outlook, Surface } from './surface';
+import type { SurfaceInput, Surface } from './surface';
 
 const enqueue = createQueue();
 let surfaces: readonly Surface[] = [];
@@ -18,7 +18,7 @@ async function rebuild(): Promise<void> {
   // The screen answers the tap first.
   await afterPaint();
   const { decisions, faults } = useJournalStore.getState();
-  const outlook: Outlook = {
+  const input: SurfaceInput = {
     ...useSettingsStore.getState(),
     agenda: buildAgenda(decisions),
     complete: faults.length === 0,
@@ -28,7 +28,7 @@ async function rebuild(): Promise<void> {
   };
   waiting = null;
   // One that fails is put right by the next rebuild, and never fails a save or another surface.
-  await Promise.allSettled(surfaces.map((surface) => surface(outlook)));
+  await Promise.allSettled(surfaces.map((surface) => surface(input)));
 }
 
 /** Changes that arrive while a rebuild waits share it. */
@@ -38,7 +38,7 @@ export function refreshSurfaces(fromScratch = false): void {
 }
 
 /** For a long run of writes, such as an import: surfaces are rebuilt once, after it. */
-export function holdingSurfaces<T>(task: () => Promise<T>): Promise<T> {
+export function withSurfacesPaused<T>(task: () => Promise<T>): Promise<T> {
   return enqueue(task);
 }
 

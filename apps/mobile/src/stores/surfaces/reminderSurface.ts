@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { reminders } from '@/lib/services';
 
 import { useReminderStore } from './reminderStore';
-import type { Outlook } from './surface';
+import type { SurfaceInput } from './surface';
 
 /** What the system was last told in full, so that a save which changes no reminder costs no calls. */
 let toldSignature = '';
@@ -41,7 +41,7 @@ export async function reminderSurface({
   settings,
   limits,
   language,
-}: Outlook): Promise<void> {
+}: SurfaceInput): Promise<void> {
   const permission = await reminders.permission().catch(() => null);
   if (!permission) {
     toldSignature = '';

@@ -1,7 +1,7 @@
 import type { AgendaItem, Language, Moment, PlanLimits, Settings } from '@journal/core';
 
 /** All that the world outside the app may be built from. It holds none of the user's words. */
-export interface Outlook {
+export interface SurfaceInput {
   agenda: readonly AgendaItem[];
   /** False where some records could not be loaded. A surface then only adds, and removes nothing. */
   complete: boolean;
@@ -14,4 +14,4 @@ export interface Outlook {
 }
 
 /** Makes notifications, calendar events or widgets match the journal. */
-export type Surface = (outlook: Outlook) => Promise<void>;
+export type Surface = (input: SurfaceInput) => Promise<void>;

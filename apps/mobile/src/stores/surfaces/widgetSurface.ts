@@ -4,14 +4,14 @@ import { create } from 'zustand';
 
 import { disk, homeWidgets } from '@/lib/services';
 
-import type { Outlook } from './surface';
+import type { SurfaceInput } from './surface';
 
 const slot = openSlot(disk, WIDGET_SLOT);
 
 /** What the system was last given, so that a save which changes nothing shown costs no calls. */
 const told = create(() => ({ widgets: '', hint: '' }));
 
-async function showWidgets(current: WidgetPlan, { complete, now }: Outlook): Promise<void> {
+async function showWidgets(current: WidgetPlan, { complete, now }: SurfaceInput): Promise<void> {
   const earlier = complete ? null : await slot.read();
   const plan = earlier
     ? { ...current, agenda: keepingEarlier(current.agenda, earlier.agenda, now.day) }
@@ -29,7 +29,10 @@ async function showWidgets(current: WidgetPlan, { complete, now }: Outlook): Pro
   if (outcomes.every(({ status }) => status === 'fulfilled')) told.setState({ widgets: signature });
 }
 
-async function showHint(plan: WidgetPlan, { complete, fromScratch, limits, now }: Outlook): Promise<void> {
+async function showHint(
+  plan: WidgetPlan,
+  { complete, fromScratch, limits, now }: SurfaceInput,
+): Promise<void> {
   const count = limits.ritualWidgets ? lettersReadyOn(plan.agenda, now.day) : 0;
   if (count === 0 && limits.ritualWidgets && !complete) return;
   const signature = [count, plan.language, plan.ritualSkin].join();
@@ -41,13 +44,13 @@ async function showHint(plan: WidgetPlan, { complete, fromScratch, limits, now }
   told.setState({ hint: signature });
 }
 
-export async function widgetSurface(outlook: Outlook): Promise<void> {
+export async function widgetSurface(input: SurfaceInput): Promise<void> {
   if (!homeWidgets.available) return;
-  const { agenda, now, language, limits, settings } = outlook;
+  const { agenda, now, language, limits, settings } = input;
   const plan: WidgetPlan = {
     agenda: buildWidgetAgenda(agenda, now.day),
     language,
     ritualSkin: limits.ritualWidgets ? settings.skin : null,
   };
-  await Promise.allSettled([showHint(plan, outlook), showWidgets(plan, outlook)]);
+  await Promise.allSettled([showHint(plan, input), showWidgets(plan, input)]);
 }

@@ -5,9 +5,9 @@ import { disk } from '@/lib/services';
 
 import { useDeviceStore } from '../deviceStore';
 import { dropObsoleteDrafts } from '../drafts/draftStore';
-import { decisionById, remember, transact, useJournalStore } from '../journal/journalStore';
+import { decisionById, applyToStore, transact, useJournalStore } from '../journal/journalStore';
 import { changeLibrary, useLibraryStore } from '../library/libraryStore';
-import { holdingSurfaces } from '../surfaces/followJournal';
+import { withSurfacesPaused } from '../surfaces/followJournal';
 
 let remembering = false;
 let mergedLibrary: Library | null = null;
@@ -25,12 +25,12 @@ export function localJournal(): LocalJournal {
     view: () => ({ ...useJournalStore.getState(), ...useLibraryStore.getState() }),
     holds: (id) => decisionById(id) !== undefined || useJournalStore.getState().deletedIds.has(id),
     transact: async (task) => orThrow(await transact(async (transaction) => accept(await task(transaction)))),
-    inBulk: holdingSurfaces,
+    inBulk: withSurfacesPaused,
 
-    remember(written) {
+    applyToStore(written) {
       remembering = true;
       try {
-        remember(written);
+        applyToStore(written);
       } finally {
         remembering = false;
       }

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 
-import type { Face, FaceColors } from '../widgetView';
+import type { WidgetView, WidgetColors } from '../widgetView';
 import { envelopeSvg } from './envelopeSvg';
-import FaceLine from './WidgetLine';
+import WidgetLine from './WidgetLine';
 
 /** The countdown and the next review day. */
-export default function FigureFace({ face, colors }: { face: Face; colors: FaceColors }): ReactNode {
-  const { ritual, letter } = face;
+export default function FigureWidget({
+  view,
+  colors,
+}: {
+  view: WidgetView;
+  colors: WidgetColors;
+}): ReactNode {
+  const { ritual, letter } = view;
   return (
     <FlexWidget style={{ width: 'match_parent', alignItems: ritual ? 'center' : 'flex-start' }}>
       {ritual && (
@@ -22,9 +28,9 @@ export default function FigureFace({ face, colors }: { face: Face; colors: FaceC
           style={{ width: 20, height: 14, marginBottom: 6 }}
         />
       )}
-      <FaceLine text={face.heading} size={13} color={colors.faded} ritual={ritual} />
-      {face.figure !== '' && <FaceLine text={face.figure} size={26} color={colors.ink} ritual={ritual} />}
-      <FaceLine text={face.caption} size={14} color={colors.ink} ritual={ritual} lines={2} />
+      <WidgetLine text={view.heading} size={13} color={colors.faded} ritual={ritual} />
+      {view.figure !== '' && <WidgetLine text={view.figure} size={26} color={colors.ink} ritual={ritual} />}
+      <WidgetLine text={view.caption} size={14} color={colors.ink} ritual={ritual} lines={2} />
     </FlexWidget>
   );
 }

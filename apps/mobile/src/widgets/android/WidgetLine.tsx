@@ -3,7 +3,7 @@ import { TextWidget } from 'react-native-android-widget';
 
 import type { Hex } from '../widgetView';
 
-interface FaceLineProps {
+interface WidgetLineProps {
   text: string;
   size: number;
   color: Hex;
@@ -14,7 +14,7 @@ interface FaceLineProps {
 // A widget cannot grow or scroll, so only its small print follows the system's text size.
 const LARGEST_SCALED = 14;
 
-export default function FaceLine({ text, size, color, ritual, lines = 1 }: FaceLineProps): ReactNode {
+export default function WidgetLine({ text, size, color, ritual, lines = 1 }: WidgetLineProps): ReactNode {
   return (
     <TextWidget
       text={text}

@@ -1,21 +1,21 @@
 import type { Day } from '@journal/core';
-import { glanceOn, type WidgetPlan } from '@journal/core/widgets';
+import { widgetDayOn, type WidgetPlan } from '@journal/core/widgets';
 import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widget';
 
-import type { Face, FaceColors, WidgetName } from '../widgetView';
-import { faceOf } from '../widgetViews';
-import FigureFace from './FigureWidget';
-import WeekFace from './WeekWidget';
+import type { WidgetView, WidgetColors, WidgetName } from '../widgetView';
+import { viewOf } from '../widgetViews';
+import FigureWidget from './FigureWidget';
+import WeekWidget from './WeekWidget';
 
 // The library calls these components itself, so they can have no hooks or fragments and never return null.
-function card(face: Face, colors: FaceColors): ReactElement {
-  const Content = face.days.length > 0 ? WeekFace : FigureFace;
+function card(view: WidgetView, colors: WidgetColors): ReactElement {
+  const Content = view.days.length > 0 ? WeekWidget : FigureWidget;
   return (
     <FlexWidget
       clickAction="OPEN_URI"
-      clickActionData={{ uri: face.url }}
-      accessibilityLabel={face.spoken}
+      clickActionData={{ uri: view.url }}
+      accessibilityLabel={view.spoken}
       style={{
         width: 'match_parent',
         height: 'match_parent',
@@ -25,15 +25,15 @@ function card(face: Face, colors: FaceColors): ReactElement {
         backgroundColor: colors.ground,
       }}
     >
-      <Content face={face} colors={colors} />
+      <Content view={view} colors={colors} />
     </FlexWidget>
   );
 }
 
-export function drawFace(face: Face): WidgetRepresentation {
-  return { light: card(face, face.light), dark: card(face, face.dark) };
+export function drawView(view: WidgetView): WidgetRepresentation {
+  return { light: card(view, view.light), dark: card(view, view.dark) };
 }
 
 export function drawWidget(name: WidgetName, plan: WidgetPlan, today: Day): WidgetRepresentation {
-  return drawFace(faceOf(name, glanceOn(plan.agenda, today), plan));
+  return drawView(viewOf(name, widgetDayOn(plan.agenda, today), plan));
 }

@@ -8,8 +8,8 @@ import { systemClock } from '@/lib/device/clock';
 import { privateFiles } from '@/lib/files/privateFiles';
 
 import type { WidgetName } from '../widgetView';
-import { neutralFace } from '../widgetViews';
-import { drawFace, drawWidget } from './drawWidget';
+import { neutralView } from '../widgetViews';
+import { drawView, drawWidget } from './drawWidget';
 
 /** Runs with no app around it when a widget is added, resized or due an update. It never loads the journal. */
 export async function widgetTask({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Promise<void> {
@@ -18,6 +18,6 @@ export async function widgetTask({ widgetInfo, renderWidget }: WidgetTaskHandler
   renderWidget(
     plan
       ? drawWidget(widgetInfo.widgetName as WidgetName, plan, systemClock.now().day)
-      : drawFace(neutralFace({ language: languageOfTag(getLocales()[0].languageTag), ritualSkin: null })),
+      : drawView(neutralView({ language: languageOfTag(getLocales()[0].languageTag), ritualSkin: null })),
   );
 }

@@ -1,7 +1,7 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Face } from '../widgetView';
+import type { WidgetView } from '../widgetView';
 
 // Globals of the widget's process. Importing them would load the library into the app for nothing.
 declare const { Circle, HStack, Image, Spacer, Text, VStack, ZStack }: typeof import('@expo/ui/swift-ui');
@@ -25,22 +25,22 @@ declare const {
  * own process. It can use its arguments and the globals above, and nothing else:
  * no helper, no constant, and no syntax that Babel would give a helper, such as a spread.
  */
-export function figureLayout(face: Face, environment: WidgetEnvironment): ReactElement {
+export function figureLayout(view: WidgetView, environment: WidgetEnvironment): ReactElement {
   'widget';
-  const colors = environment.colorScheme === 'dark' ? face.dark : face.light;
-  const fill = frame({ maxWidth: 1000, maxHeight: 1000, alignment: face.ritual ? 'center' : 'leading' });
+  const colors = environment.colorScheme === 'dark' ? view.dark : view.light;
+  const fill = frame({ maxWidth: 1000, maxHeight: 1000, alignment: view.ritual ? 'center' : 'leading' });
   // iOS 16 has neither content margins nor container backgrounds.
   const ground = environment.widgetContentMargins
     ? [fill, containerBackground(colors.ground, 'widget')]
     : [padding({ all: 16 }), fill, background(colors.ground)];
-  const whole = ground.concat(accessibilityElement(), accessibilityLabel(face.spoken), widgetURL(face.url));
+  const whole = ground.concat(accessibilityElement(), accessibilityLabel(view.spoken), widgetURL(view.url));
 
   const line = (text: string, size: number, color: string, lines: number): ReactElement => (
     <Text
       modifiers={[
-        font({ size, weight: 'semibold', design: face.ritual ? 'serif' : 'default' }),
+        font({ size, weight: 'semibold', design: view.ritual ? 'serif' : 'default' }),
         foregroundStyle(color),
-        multilineTextAlignment(face.ritual ? 'center' : 'leading'),
+        multilineTextAlignment(view.ritual ? 'center' : 'leading'),
         lineLimit(lines),
         minimumScaleFactor(0.6),
       ]}
@@ -48,16 +48,16 @@ export function figureLayout(face: Face, environment: WidgetEnvironment): ReactE
       {text}
     </Text>
   );
-  const heading = line(face.heading, 13, colors.faded, 1);
-  const figure = face.figure !== '' && line(face.figure, face.ritual ? 30 : 44, colors.ink, 1);
-  const caption = line(face.caption, 14, colors.ink, 2);
+  const heading = line(view.heading, 13, colors.faded, 1);
+  const figure = view.figure !== '' && line(view.figure, view.ritual ? 30 : 44, colors.ink, 1);
+  const caption = line(view.caption, 14, colors.ink, 2);
 
-  if (face.ritual) {
+  if (view.ritual) {
     return (
       <VStack spacing={2} modifiers={whole}>
         <ZStack modifiers={[padding({ bottom: 4 })]}>
           <Image systemName="envelope.fill" size={40} color={colors.paper} />
-          {face.letter && (
+          {view.letter && (
             <Circle modifiers={[foregroundStyle(colors.wax), frame({ width: 14, height: 14 })]} />
           )}
         </ZStack>
@@ -71,9 +71,9 @@ export function figureLayout(face: Face, environment: WidgetEnvironment): ReactE
     <VStack alignment="leading" spacing={0} modifiers={whole}>
       <HStack spacing={6}>
         <Image
-          systemName={face.letter ? 'envelope.fill' : 'calendar'}
+          systemName={view.letter ? 'envelope.fill' : 'calendar'}
           size={14}
-          color={face.letter ? colors.wax : colors.mark}
+          color={view.letter ? colors.wax : colors.mark}
         />
         {heading}
       </HStack>

@@ -1,7 +1,7 @@
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Face, FaceColors } from '../widgetView';
+import type { WidgetView, WidgetColors } from '../widgetView';
 
 // Globals of the widget's process. Importing them would load the library into the app for nothing.
 declare const { HStack, Image, Spacer, Text, VStack }: typeof import('@expo/ui/swift-ui');
@@ -14,29 +14,29 @@ declare const {
 }: typeof import('@expo/ui/swift-ui/modifiers');
 
 /** The live activity. It must stand alone, for the reason given at `figureLayout`. */
-export function hintLayout(face: Face, environment: LiveActivityEnvironment): LiveActivityLayout {
+export function hintLayout(view: WidgetView, environment: LiveActivityEnvironment): LiveActivityLayout {
   'widget';
-  const banner = environment.colorScheme === 'dark' ? face.dark : face.light;
+  const banner = environment.colorScheme === 'dark' ? view.dark : view.light;
   // The Dynamic Island is always black.
-  const island = face.dark;
+  const island = view.dark;
 
-  const envelope = (colors: FaceColors, size: number): ReactElement => (
+  const envelope = (colors: WidgetColors, size: number): ReactElement => (
     <Image
       systemName="envelope.fill"
       size={size}
       color={colors.ink}
-      modifiers={[accessibilityLabel(face.caption)]}
+      modifiers={[accessibilityLabel(view.caption)]}
     />
   );
-  const row = (colors: FaceColors): ReactElement => (
+  const row = (colors: WidgetColors): ReactElement => (
     <HStack spacing={14} modifiers={[padding({ all: 16 })]}>
       {envelope(colors, 30)}
       <VStack alignment="leading" spacing={2}>
         <Text modifiers={[font({ textStyle: 'headline', design: 'serif' }), foregroundStyle(colors.ink)]}>
-          {face.heading}
+          {view.heading}
         </Text>
         <Text modifiers={[font({ textStyle: 'subheadline' }), foregroundStyle(colors.faded)]}>
-          {face.caption}
+          {view.caption}
         </Text>
       </VStack>
       <Spacer />
@@ -46,7 +46,7 @@ export function hintLayout(face: Face, environment: LiveActivityEnvironment): Li
   return {
     banner: <VStack modifiers={[activityBackgroundTint(banner.ground)]}>{row(banner)}</VStack>,
     compactLeading: envelope(island, 16),
-    compactTrailing: <Text modifiers={[foregroundStyle(island.ink)]}>{face.figure}</Text>,
+    compactTrailing: <Text modifiers={[foregroundStyle(island.ink)]}>{view.figure}</Text>,
     minimal: envelope(island, 14),
     expandedBottom: row(island),
   };

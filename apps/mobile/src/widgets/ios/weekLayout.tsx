@@ -1,7 +1,7 @@
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import type { Face } from '../widgetView';
+import type { WidgetView } from '../widgetView';
 
 // Globals of the widget's process. Importing them would load the library into the app for nothing.
 declare const { HStack, Image, Spacer, Text, VStack }: typeof import('@expo/ui/swift-ui');
@@ -21,9 +21,9 @@ declare const {
 }: typeof import('@expo/ui/swift-ui/modifiers');
 
 /** The 7-day overview. It must stand alone, for the reason given at `figureLayout`. */
-export function weekLayout(face: Face, environment: WidgetEnvironment): ReactElement {
+export function weekLayout(view: WidgetView, environment: WidgetEnvironment): ReactElement {
   'widget';
-  const colors = environment.colorScheme === 'dark' ? face.dark : face.light;
+  const colors = environment.colorScheme === 'dark' ? view.dark : view.light;
   const fill = frame({ maxWidth: 1000, maxHeight: 1000 });
   const ground = environment.widgetContentMargins
     ? [fill, containerBackground(colors.ground, 'widget')]
@@ -36,7 +36,7 @@ export function weekLayout(face: Face, environment: WidgetEnvironment): ReactEle
   const line = (text: string, size: number, color: string): ReactElement => (
     <Text
       modifiers={[
-        font({ size, weight: 'semibold', design: face.ritual ? 'serif' : 'default' }),
+        font({ size, weight: 'semibold', design: view.ritual ? 'serif' : 'default' }),
         foregroundStyle(color),
         lineLimit(1),
       ]}
@@ -48,15 +48,15 @@ export function weekLayout(face: Face, environment: WidgetEnvironment): ReactEle
   return (
     <VStack
       spacing={16}
-      modifiers={ground.concat(accessibilityElement(), accessibilityLabel(face.spoken), widgetURL(face.url))}
+      modifiers={ground.concat(accessibilityElement(), accessibilityLabel(view.spoken), widgetURL(view.url))}
     >
       <HStack>
-        {line(face.heading, 14, colors.faded)}
+        {line(view.heading, 14, colors.faded)}
         <Spacer />
-        {line(face.caption, 14, colors.ink)}
+        {line(view.caption, 14, colors.ink)}
       </HStack>
       <HStack spacing={0}>
-        {face.days.map((day) => (
+        {view.days.map((day) => (
           <VStack key={day.date} spacing={5} modifiers={[frame({ maxWidth: 1000 })]}>
             {line(day.weekday, 12, colors.faded)}
             <VStack
@@ -71,7 +71,7 @@ export function weekLayout(face: Face, environment: WidgetEnvironment): ReactEle
             <Image
               systemName="envelope.fill"
               size={12}
-              color={face.ritual ? colors.ink : colors.wax}
+              color={view.ritual ? colors.ink : colors.wax}
               modifiers={[opacity(day.letter ? 1 : 0)]}
             />
           </VStack>

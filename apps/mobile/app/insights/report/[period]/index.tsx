@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { AverageRow, BiasCard, periodName, RateRow, StatTiles } from '@/components/insights';
 import { Button, MenuGroup, Screen, Section } from '@/components/ui';
-import { useWords } from '@/i18n/useI18n';
+import { useI18n } from '@/i18n/useI18n';
 import LinkedReport from '@/screens/insights/LinkedReport';
 import { goBack } from '@/screens/shell/navigation';
 
 export default function ReportRoute(): ReactNode {
-  const words = useWords();
+  const words = useI18n();
   const { t, day } = words;
 
   function renderReport(report: PeriodReport): ReactNode {
