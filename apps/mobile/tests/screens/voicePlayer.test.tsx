@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { CoveredContext } from '@/components/ui';
 import { VoicePlayer } from '@/components/voice';
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { CLASSIC_SKIN } from '@/theme/skins';
 
 import { audio, resetAudio } from '../support/fakeAudio';
@@ -10,7 +10,6 @@ import { touch } from '../support/finger';
 
 let mockFocused = true;
 jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
-jest.mock('@/lib/device/appPresence', () => require('../support/fakeServices'));
 
 const player = ({ covered = false, file = 'note.m4a' } = {}) => (
   <CoveredContext value={covered}>

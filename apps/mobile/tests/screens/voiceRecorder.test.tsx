@@ -9,7 +9,6 @@ import { appPresence, disk } from '../support/fakeServices';
 import { touch } from '../support/finger';
 import { openApp } from '../support/openApp';
 
-jest.mock('@/lib/device/appPresence', () => require('../support/fakeServices'));
 jest.mock('expo-file-system', () => ({
   File: function File(uri) {
     const { files } = require('../support/fakeAudio').audio;

@@ -5,10 +5,14 @@ import { ActivityIndicator, View, type HostInstance } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
-import type { PhotoProgress } from '@/screens/compose/usePhotoImport';
 import type { Paper } from '@/theme/skins';
 
 import PhotoThumbnail from './PhotoThumbnail';
+
+export interface PhotoProgress {
+  number: number;
+  total: number;
+}
 
 interface PhotoTrayProps {
   decisionId: string;

@@ -6,7 +6,8 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Zoomable } from '@/components/motion';
-import { CoveredContext, IconButton, Text } from '@/components/ui';
+import { IconButton, Text } from '@/components/ui';
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { useI18n } from '@/i18n/useI18n';
 
 import StoredPhoto from './StoredPhoto';

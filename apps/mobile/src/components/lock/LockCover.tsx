@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CoveredContext } from '@/components/ui';
+import { CoveredContext } from '@/hooks/CoveredContext';
 
 interface LockCoverProps extends PropsWithChildren {
   covered: boolean;

@@ -1,13 +1,14 @@
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CoveredContext, Text, useArrivalFocus } from '@/components/ui';
+import { Text, useArrivalFocus } from '@/components/ui';
+import { CoveredContext } from '@/hooks/CoveredContext';
+import { useAppActive } from '@/hooks/useAppActive';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useI18n } from '@/i18n/useI18n';
 import type { Stage } from '@/theme/skins';
 
 import { PAGE } from './pageLayout';
-import { useAppActive } from './useAppActive';
 
 interface LetterPageProps extends PropsWithChildren {
   stage: Stage;

@@ -3,12 +3,12 @@ import { useContext, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { useI18n } from '@/i18n/useI18n';
 
 import Appear from './Appear';
 import BesideKeyboard from './BesideKeyboard';
 import Button, { type ButtonProps } from './Button';
-import { CoveredContext } from './CoveredContext';
 import ErrorText from './ErrorText';
 import IconButton from './IconButton';
 import Text from './Text';

@@ -5,7 +5,6 @@ export { default as Breathing } from './Breathing';
 export { default as Button, type Action, type ButtonProps } from './Button';
 export { default as Card } from './Card';
 export { default as ChoiceTile } from './ChoiceTile';
-export { CoveredContext } from './CoveredContext';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorText } from './ErrorText';
 export { default as Icon, type IconName } from './Icon';

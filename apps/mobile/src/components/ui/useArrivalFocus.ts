@@ -2,9 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { use, useCallback, useRef, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { moveFocusTo } from '@/lib/device/assistive';
-
-import { CoveredContext } from './CoveredContext';
 
 /** For a screen's heading: the control that led here is hidden now, and the focus would be lost with it. */
 export function useArrivalFocus(wanted = true): RefObject<HostInstance | null> {

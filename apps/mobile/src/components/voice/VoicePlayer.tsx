@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useMediaUri } from '@/hooks/useMediaUri';
+import { useStopWhenAway } from '@/hooks/useStopWhenAway';
 import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import Scrubber from './Scrubber';
-import { useStopWhenAway } from './useStopWhenAway';
 import { useVoicePlayback } from './useVoicePlayback';
 import VoiceStrip from './VoiceStrip';
 

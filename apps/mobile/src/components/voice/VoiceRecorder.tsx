@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
+import { useStopWhenAway } from '@/hooks/useStopWhenAway';
 import { useI18n } from '@/i18n/useI18n';
 import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';
 import { announce } from '@/lib/device/assistive';
@@ -11,7 +12,6 @@ import type { Paper } from '@/theme/skins';
 
 import LiveTake from './LiveTake';
 import RecordButton from './RecordButton';
-import { useStopWhenAway } from './useStopWhenAway';
 import { useVoiceRecording } from './useVoiceRecording';
 import VoiceStrip from './VoiceStrip';
 

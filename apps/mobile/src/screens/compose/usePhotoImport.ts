@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { PhotoProgress } from '@/components/compose';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useI18n } from '@/i18n/useI18n';
@@ -8,12 +9,6 @@ import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos'
 import { getDraft } from '@/stores/drafts/draftStore';
 import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/drafts/photoPickActions';
-
-
-export interface PhotoProgress {
-  number: number;
-  total: number;
-}
 
 export interface PhotoImport {
   /** Null unless photos are being stored. */

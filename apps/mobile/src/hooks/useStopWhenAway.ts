@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
-import { CoveredContext } from '@/components/ui';
-import { appPresence } from '@/lib/device/appPresence';
+import { appPresence } from '@/lib/services';
+
+import { CoveredContext } from './CoveredContext';
 
 /** Calls `stop` when the app is left, the screen is left or covered, or the component goes. */
 export function useStopWhenAway(stop: () => void): void {
