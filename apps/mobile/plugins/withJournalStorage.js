@@ -1,29 +1,32 @@
-const { mkdir, writeFile } = require('node:fs/promises');
-const { join } = require('node:path');
-
 const {
   AndroidConfig,
   withAndroidManifest,
-  withDangerousMod,
   withGradleProperties,
   withInfoPlist,
   withPlugins,
 } = require('expo/config-plugins');
 
+const withAndroidFiles = require('./withAndroidFiles');
+
 const DATABASE_LIMIT = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '256' };
 
-// Once a rule includes anything, all else stays behind, and that covers SecureStore's preferences.
+// An `include` excludes everything that is not listed, which keeps SecureStore's preferences out.
 const RECORDS = '<include domain="database" path="RKStorage"/>';
 // Past 25 MB Android's cloud backup uploads nothing at all, so media moves only from phone to phone.
 const FILES = '<include domain="file" path="journal/"/>';
 
-const RULES = {
-  // Android 11 and older.
-  journal_backup_rules: `<full-backup-content>
+const RULE_FILES = {
+  // Android 7 to 8.1 abort the whole backup at a third attribute, so they cannot be given `requireFlags`.
+  'src/main/res/xml/journal_backup_rules.xml': `<full-backup-content>
+  ${RECORDS}
+</full-backup-content>`,
+  // Android 9 to 11.
+  'src/main/res/xml-v28/journal_backup_rules.xml': `<full-backup-content>
   ${RECORDS}
   <include domain="file" path="journal/" requireFlags="deviceToDeviceTransfer"/>
 </full-backup-content>`,
-  journal_data_extraction_rules: `<data-extraction-rules>
+  // Android 12 and newer.
+  'src/main/res/xml/journal_data_extraction_rules.xml': `<data-extraction-rules>
   <cloud-backup>
     ${RECORDS}
   </cloud-backup>
@@ -34,19 +37,6 @@ const RULES = {
 </data-extraction-rules>`,
 };
 
-const withRuleFiles = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      await mkdir(folder, { recursive: true });
-      for (const [name, xml] of Object.entries(RULES)) {
-        await writeFile(join(folder, `${name}.xml`), `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`);
-      }
-      return mod;
-    },
-  ]);
-
 const withRulesInManifest = (config) =>
   withAndroidManifest(config, (mod) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
@@ -56,7 +46,7 @@ const withRulesInManifest = (config) =>
     return mod;
   });
 
-const withRoomyDatabase = (config) =>
+const withLargerDatabase = (config) =>
   withGradleProperties(config, (mod) => {
     mod.modResults = [...mod.modResults.filter(({ key }) => key !== DATABASE_LIMIT.key), DATABASE_LIMIT];
     return mod;
@@ -70,4 +60,9 @@ const withRecordsInIosBackup = (config) =>
 
 /** With the libraries' defaults, a new phone would not get the journal, and Android would stop at 6 MB. */
 module.exports = (config) =>
-  withPlugins(config, [withRuleFiles, withRulesInManifest, withRoomyDatabase, withRecordsInIosBackup]);
+  withPlugins(config, [
+    [withAndroidFiles, RULE_FILES],
+    withRulesInManifest,
+    withLargerDatabase,
+    withRecordsInIosBackup,
+  ]);

@@ -1,14 +1,20 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
-const { ANDROID_MAIN, androidManifest, infoPlist, read, readXml } = require('../project');
+const { ANDROID_MAIN, androidManifest, find, infoPlist, read, readXml } = require('../project');
 
 const RECORDS = { domain: 'database', path: 'RKStorage' };
 const FILES = { domain: 'file', path: 'journal/' };
 
-async function rulesNamedBy(attribute) {
+/** The file that Android picks at an API level: the one in the highest `xml-vN` folder up to that level. */
+async function rulesNamedBy(attribute, apiLevel) {
   const { application } = await androidManifest();
-  return readXml(`${ANDROID_MAIN}/res/${application[0].$[attribute].slice(1)}.xml`);
+  const name = application[0].$[attribute].replace('@xml/', '');
+  const levelOf = (path) => Number(/xml-v(\d+)/.exec(path)?.[1] ?? 0);
+  const [path] = find(`${ANDROID_MAIN}/res/xml*/${name}.xml`)
+    .filter((path) => levelOf(path) <= apiLevel)
+    .sort((a, b) => levelOf(b) - levelOf(a));
+  return readXml(path);
 }
 
 const included = (rules) => rules.include.map(({ $ }) => ({ ...$ }));
@@ -23,14 +29,24 @@ test('Android allows backups', async () => {
 });
 
 test('Android 12 and newer put records in the cloud, and hand files to a new phone', async () => {
-  const rules = (await rulesNamedBy('android:dataExtractionRules'))['data-extraction-rules'];
+  const rules = (await rulesNamedBy('android:dataExtractionRules', 31))['data-extraction-rules'];
   assert.deepEqual(included(rules['cloud-backup'][0]), [RECORDS]);
   assert.deepEqual(included(rules['device-transfer'][0]), [RECORDS, FILES]);
 });
 
-test('older Android does the same', async () => {
-  const rules = (await rulesNamedBy('android:fullBackupContent'))['full-backup-content'];
-  assert.deepEqual(included(rules), [RECORDS, { ...FILES, requireFlags: 'deviceToDeviceTransfer' }]);
+test('Android 9 to 11 do the same', async () => {
+  for (const apiLevel of [28, 29, 30]) {
+    const rules = (await rulesNamedBy('android:fullBackupContent', apiLevel))['full-backup-content'];
+    assert.deepEqual(included(rules), [RECORDS, { ...FILES, requireFlags: 'deviceToDeviceTransfer' }]);
+  }
+});
+
+test('Android 7 to 8.1 back up the records, by rules with no third attribute', async () => {
+  for (const apiLevel of [24, 25, 26, 27]) {
+    const rules = (await rulesNamedBy('android:fullBackupContent', apiLevel))['full-backup-content'];
+    assert.deepEqual(included(rules)[0], RECORDS);
+    for (const rule of included(rules)) assert.deepEqual(Object.keys(rule), ['domain', 'path']);
+  }
 });
 
 test('the rules name the database and the folder that the app really uses', () => {
