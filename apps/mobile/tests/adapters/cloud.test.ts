@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { cloud } from '@/lib/cloud/cloud';
 import { connectToICloud } from '@/lib/cloud/cloudApple';
 import { askForDriveAccess, connectToDrive } from '@/lib/cloud/cloudDrive';
 
@@ -71,6 +72,21 @@ test('signed out, or without our module, it says which', async () => {
 });
 
 if (onApple) {
+  test("the running query's updates reach a listener until it stops", () => {
+    const listener = jest.fn();
+    const stop = cloud.onChange(listener);
+    for (const notify of phone.listeners) notify();
+    expect(listener).toHaveBeenCalledTimes(1);
+    stop();
+    expect(phone.listeners.size).toBe(0);
+  });
+
+  test('listening without our module does nothing, and leaves the error to the connection', () => {
+    phone.linked = false;
+    cloud.onChange(jest.fn())();
+    expect(phone.listeners.size).toBe(0);
+  });
+
   test('a file that iCloud has not brought yet is listed, and left alone', async () => {
     phone.files.set('far', 'text');
     phone.distant.add('far');
@@ -92,6 +108,34 @@ if (onApple) {
     await fails(folder.write('a', 'text'), 'signed-out');
   });
 } else {
+  test.each([
+    ['first', ['', 'pixels']],
+    ['last', ['pixels', '']],
+    ['on both sides', ['pix', 'pixels', '']],
+  ])('a photo arrives though an unfinished file of its name is listed %s', async (_, contents) => {
+    contents.forEach((content, index) => phone.files.set(index ? `media#${index + 1}` : 'media', content));
+    expect(await folder.list()).toEqual([{ name: 'media', bytes: 6, state: 'stored' }]);
+    expect([...phone.files.values()]).toEqual(['pixels']);
+    expect(await folder.download('media', 6)).toBe('file:///My%20Caches/media');
+  });
+
+  test('of two whole files of one name, every device keeps the same one', async () => {
+    for (const keys of [
+      ['a', 'a#2'],
+      ['a#2', 'a'],
+    ]) {
+      phone.files = new Map(keys.map((key) => [key, 'text']));
+      await folder.list();
+      expect([...phone.files.keys()]).toEqual(['a']);
+    }
+  });
+
+  test('two empty files of one name stay, since an upload may be filling either', async () => {
+    phone.files.set('media', '').set('media#2', '');
+    expect(await folder.list()).toMatchObject([{ name: 'media', bytes: 0 }]);
+    expect(phone.files.size).toBe(2);
+  });
+
   test('a full Drive is named, and the empty file that it leaves shows by its size', async () => {
     phone.full = true;
     await fails(folder.write('a', 'text'), 'full');

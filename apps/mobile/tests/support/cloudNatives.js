@@ -4,12 +4,16 @@
 const refusal = (code, message = code) => Promise.reject(Object.assign(new Error(message), { code }));
 const sizeOf = (text) => Buffer.byteLength(text);
 
-/** `local` is the phone's files by plain path, and `files` is the cloud's by name. */
+/**
+ * `local` is the phone's files by plain path, and `files` is the cloud's by name. Drive allows several files of one
+ * name: the later ones have keys such as `name#2`.
+ */
 const phone = {};
 
 function resetNatives() {
   Object.assign(phone, { local: new Map(), files: new Map(), signedIn: true, online: true, full: false });
   Object.assign(phone, { distant: new Set(), linked: true, playServices: true, token: 'fresh' });
+  phone.listeners = new Set();
 }
 
 class File {
@@ -49,15 +53,20 @@ const cloudKit = {
   }),
 };
 
-// A file's id is its name in hex. Pages hold two files.
+// A file's id is its key in hex. Pages hold two files.
 const idOf = (name) => Buffer.from(name).toString('hex');
 const nameIn = (url) => Buffer.from(url.pathname.split('/files/')[1] ?? '', 'hex').toString();
 
 function listDrive({ searchParams }) {
   const wanted = /^name = '(.*?)' and 'appDataFolder' in parents/.exec(searchParams.get('q'))?.[1];
-  const found = [...phone.files].filter(([name]) => !wanted || name === wanted);
+  const nameOf = (key) => key.split('#')[0];
+  const found = [...phone.files].filter(([key]) => !wanted || nameOf(key) === wanted);
   const from = Number(searchParams.get('pageToken'));
-  const files = found.map(([name, text]) => ({ id: idOf(name), name, size: String(sizeOf(text)) }));
+  const files = found.map(([key, text]) => ({
+    id: idOf(key),
+    name: nameOf(key),
+    size: String(sizeOf(text)),
+  }));
   return { files: files.slice(from, from + 2), nextPageToken: files[from + 2] && String(from + 2) };
 }
 
@@ -108,7 +117,11 @@ const transfers = {
 /** Our own module. */
 const cloudAccess = {
   account: async () => (phone.signedIn ? 'someone' : null),
-  survey: async () =>
+  addListener(event, listener) {
+    if (event === 'onChange') phone.listeners.add(listener);
+    return { remove: () => phone.listeners.delete(listener) };
+  },
+  listItems: async () =>
     [...phone.files].map(([name, text]) => ({
       name,
       bytes: sizeOf(text),

@@ -6,10 +6,19 @@ export const sky = { account: 'first', consented: true, consents: true, clouds: 
 
 export const cloudOf = (account = 'first') => (sky.clouds[account] ??= new MemoryCloud());
 
+const listeners = new Set();
+
+/** As iCloud's running query does when files arrive. */
+export const announceCloudChange = () => listeners.forEach((listener) => listener());
+
 export const cloud = {
   service: 'icloud',
   async askForAccess() {
     sky.consented ||= sky.consents;
+  },
+  onChange(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
   },
   async connect() {
     if (!sky.account || !sky.consented) throw new CloudError('signed-out');
@@ -22,4 +31,5 @@ export const cloud = {
 export function resetCloud() {
   Object.assign(sky, { account: 'first', consented: true, consents: true, clouds: {} });
   cloud.service = 'icloud';
+  listeners.clear();
 }

@@ -1,7 +1,7 @@
 import type { CloudFolder } from '@journal/sync';
 
 export interface CloudConnection {
-  /** Differs for each account, and says nothing about it. */
+  /** An opaque id that is stable for each account. */
   account: string;
   folder: CloudFolder;
 }
@@ -13,4 +13,6 @@ export interface Cloud {
   askForAccess(): Promise<void>;
   /** Never shows anything. Rejects with a `CloudError`. */
   connect(): Promise<CloudConnection>;
+  /** Reports that files arrived or finished uploading, from the first listing on. Only iCloud does. */
+  onChange(listener: () => void): () => void;
 }
