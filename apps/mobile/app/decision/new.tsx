@@ -1,4 +1,4 @@
-import type { Decision } from '@journal/core';
+import { BLANK_DECISION, sameFields, type Decision } from '@journal/core';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
@@ -6,12 +6,12 @@ import { Keyboard } from 'react-native';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { TemplatePicker } from '@/components/templates';
 import { Button, Screen } from '@/components/ui';
+import { useDraft } from '@/hooks/useDraft';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
 import { useI18n } from '@/i18n/useI18n';
 import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/cycle/CycleSheet';
-import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { getDraft } from '@/stores/drafts/draftStore';
@@ -27,10 +27,11 @@ export default function NewDecisionRoute(): ReactNode {
   const limits = useLimits();
   const { report } = useRefusalHandler();
   const [blank] = useState(() => blankDecisionDraft(DEFAULT_CYCLE_DAYS));
-  const { draft, restored, unsaved, change, changeFields, discard } = useDecisionDraft(
-    getDraft('new'),
-    blank,
-  );
+  const { draft, restored, unsaved, update, changeFields, discard } = useDraft({
+    waiting: getDraft('new'),
+    untouched: blank,
+    isUntouched: ({ fields }) => sameFields(BLANK_DECISION, fields),
+  });
   const form = useRef<DecisionFormHandle>(null);
   const [picking, setPicking] = useState(false);
 
@@ -86,7 +87,7 @@ export default function NewDecisionRoute(): ReactNode {
         <CycleSheet
           title={t('decision.picker.title')}
           days={draft.cycleDays}
-          onDaysChange={(cycleDays) => change({ cycleDays })}
+          onDaysChange={(cycleDays) => update((held) => ({ ...held, cycleDays }))}
           save={(cycleDays) => saveNewDecision({ id: draft.decisionId, fields: draft.fields, cycleDays })}
           onSaved={handleSaved}
           onSavedForLetter={handleSavedForLetter}

@@ -3,7 +3,9 @@ import {
   canReschedule,
   editBasisOf,
   fieldsOf,
+  sameFields,
   type Decision,
+  type EditDraft,
   type Refusal,
   type Result,
 } from '@journal/core';
@@ -14,12 +16,12 @@ import { Keyboard, View } from 'react-native';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { Button, ErrorText, Screen } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
+import { useDraft } from '@/hooks/useDraft';
 import { useDecision } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
-import { useDecisionDraft } from '@/screens/decision/useDecisionDraft';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { getDraft } from '@/stores/drafts/draftStore';
@@ -32,11 +34,10 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
   const today = useToday();
-  const { draft, restored, unsaved, changeFields, discard } = useDecisionDraft(getDraft('edit', id), {
-    kind: 'edit',
-    decisionId: id,
-    fields: fieldsOf(decision),
-    basis: editBasisOf(decision),
+  const { draft, restored, unsaved, changeFields, discard } = useDraft<EditDraft>({
+    waiting: getDraft('edit', id),
+    untouched: { kind: 'edit', decisionId: id, fields: fieldsOf(decision), basis: editBasisOf(decision) },
+    isUntouched: ({ fields }) => sameFields(decision, fields),
   });
   const form = useRef<DecisionFormHandle>(null);
   const [busy, run] = useBusy();

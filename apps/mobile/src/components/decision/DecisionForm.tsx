@@ -1,6 +1,5 @@
 import {
   checkFields,
-  checkLength,
   countCharacters,
   isBlank,
   LIMITS,
@@ -11,6 +10,7 @@ import {
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, View, type HostInstance } from 'react-native';
 
+import { LongField } from '@/components/form';
 import { MenuGroup, RatingScale, Section, SwitchRow, Text, TextField } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -63,17 +63,13 @@ export default function DecisionForm({
   }));
 
   function longField(name: 'context' | 'rationale' | 'expectedOutcome'): ReactNode {
-    const refusal = checkLength(name, fields[name].trim());
     return (
-      <TextField
+      <LongField
         ref={(input) => void (inputs.current[name] = input)}
-        multiline
         label={t(`common.fields.${name}`)}
         placeholder={t(`decision.form.${name}Hint`)}
         value={fields[name]}
-        error={refusal && words.refusal(refusal)}
         onChangeText={(text) => onChange({ [name]: text })}
-        className="min-h-20"
       />
     );
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import LabelPicker from '@/components/decision/LabelPicker';
+import { LongField } from '@/components/form';
 import { MenuGroup, SwitchRow, Text, TextField } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -24,13 +25,11 @@ export default function TemplateForm({ template, tags, problem, onChange }: Temp
 
   function longField(name: (typeof PROMPTED_FIELDS)[number]): ReactNode {
     return (
-      <TextField
-        multiline
+      <LongField
         label={t(`common.fields.${name}`)}
         value={preset[name]}
         error={errorAt(name)}
         onChangeText={(text) => changePreset({ [name]: text })}
-        className="min-h-20"
       />
     );
   }

@@ -7,9 +7,10 @@ import {
   type ReviewDraft,
   type ReviewFields,
 } from '@journal/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+import { useDraft } from '@/hooks/useDraft';
+import { getDraft } from '@/stores/drafts/draftStore';
 
 interface ReviewDraftHandle {
   draft: ReviewDraft;
@@ -23,25 +24,18 @@ export function waitingDraft({ id, review }: Cycle): ReviewDraft | undefined {
   return draft && review && sameAnswers(review, draft.fields) ? undefined : draft;
 }
 
-/** Every change is stored at once. The form keeps its own copy, which outlasts the save that erases the draft. */
 export function useReviewDraft(entry: CycleEntry): ReviewDraftHandle {
-  // A correction that nothing has been typed into goes on showing the saved review, which sync may change.
-  const [held, setHeld] = useState(
-    () => waitingDraft(entry.cycle) ?? (entry.cycle.review ? null : firstReviewDraft(entry)),
-  );
-  const draft = held ?? firstReviewDraft(entry);
-  // An input method can commit its text in the same tick as a tap on a rating.
-  const latest = useRef(held);
-
-  function keep(next: ReviewDraft): void {
-    latest.current = next;
-    setHeld(next);
-    void saveDraft(next);
-  }
+  // A first review stays blank if one arrives by sync. An untouched correction follows the saved review.
+  const [blank] = useState(() => (entry.cycle.review ? null : firstReviewDraft(entry)));
+  const { draft, update } = useDraft({
+    waiting: waitingDraft(entry.cycle),
+    untouched: blank ?? firstReviewDraft(entry),
+    isUntouched: ({ basis, fields }) => basis !== null && sameAnswers(basis, fields),
+  });
 
   return {
     draft,
-    answer: (answers) => keep(answerReview(latest.current ?? draft, answers)),
-    reveal: () => keep({ ...(latest.current ?? draft), revealed: true }),
+    answer: (answers) => update((held) => answerReview(held, answers)),
+    reveal: () => update((held) => ({ ...held, revealed: true })),
   };
 }
