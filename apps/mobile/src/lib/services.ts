@@ -45,6 +45,7 @@ export const {
 
 export { appPresence } from './device/appPresence';
 export { authenticator } from './security/authenticator';
+export { keepAwake } from './device/keepAwake';
 export { network } from './device/network';
 export { sweepSharedFiles } from './sharing/shareFile';
 export const newId: IdSource = randomUUID;

@@ -44,6 +44,14 @@ export const appPresence = {
   },
 };
 
+/** One entry for each caller that is keeping the screen on. */
+export const wakeLocks = new Set();
+export function keepAwake() {
+  const lock = {};
+  wakeLocks.add(lock);
+  return () => void wakeLocks.delete(lock);
+}
+
 export const network = {
   onReconnect(listener) {
     reconnectListeners.add(listener);
@@ -60,5 +68,6 @@ export function resetPhone() {
   disk.reset();
   reminders.reset();
   secrets.clear();
+  wakeLocks.clear();
   system.languageTag = 'en-US';
 }
