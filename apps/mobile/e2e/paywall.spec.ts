@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { buildDecision } from '@journal/core/testing';
-import { encode, slotKey } from '@journal/storage';
+import { slotRow } from '@journal/storage/testing';
 
 import { expect, test } from './support/journal';
 
@@ -37,10 +37,7 @@ test('acceptance 12: Restore purchase', async ({ page, journal }) => {
   await expect(journal.button('Get Pro, Basic · 25 of 25 decisions')).toBeVisible();
   // Only the store knows of the purchase: this install's own entitlement is still Basic.
   const sale = { pro: true, source: 'lifetime', expiresAt: null, checkedAt: null };
-  await page.evaluate(
-    ([key, text]) => localStorage.setItem(key, text),
-    [slotKey('test-purchase'), encode({ write: 1, value: sale })],
-  );
+  await page.evaluate(([key, text]) => localStorage.setItem(key, text), slotRow('test-purchase', sale));
 
   await journal.button('Restore purchases').click();
   await expect(journal.text('Pro is restored.')).toBeVisible();

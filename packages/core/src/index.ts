@@ -10,6 +10,8 @@ export * from './views/decisionList';
 export * from './journal/decisions';
 export * from './journal/drafts';
 export * from './journal/fieldChecks';
+export * from './journal/fields';
+export * from './journal/keptFields';
 export * from './views/letterBox';
 export * from './journal/letters';
 export * from './library/library';

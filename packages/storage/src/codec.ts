@@ -1,6 +1,7 @@
 import { LIMITS } from '@journal/core';
 
-const FORMAT_VERSION = 1;
+import { openValue, storedForm, versionOf, type Format } from './format';
+
 const MOST_UTF8_BYTES_PER_UNIT = 3;
 
 export class RecordTooLargeError extends Error {}
@@ -13,27 +14,26 @@ export interface Versioned<T> {
 
 export type Decoded<T> = ({ state: 'ok' } & Versioned<T>) | { state: 'damaged' | 'newer' };
 
-export type Guard<T> = (value: unknown) => value is T;
-
-export function encode<T>({ write, value }: Versioned<T>): string {
-  return JSON.stringify({ format: FORMAT_VERSION, write, value });
+export function encode<T>(format: Format<T>, { write, value }: Versioned<T>): string {
+  return JSON.stringify({ format: versionOf(format), write, value: storedForm(format, value) });
 }
 
 /** Android stores a row of any size, but cannot read one of over 2 MB back. */
-export function encodeWithinLimit<T>(entry: Versioned<T>): string {
-  const text = encode(entry);
+export function encodeWithinLimit<T>(format: Format<T>, entry: Versioned<T>): string {
+  const text = encode(format, entry);
   const mayExceed = text.length * MOST_UTF8_BYTES_PER_UNIT > LIMITS.recordBytes;
   if (mayExceed && new TextEncoder().encode(text).length > LIMITS.recordBytes)
     throw new RecordTooLargeError();
   return text;
 }
 
-export function decode<T>(text: string, isValid: Guard<T>): Decoded<T> {
+/** An older value is upgraded in memory only. It is written in today's format at its next save. */
+export function decode<T>(format: Format<T>, text: string): Decoded<T> {
   try {
-    const { format, write, value } = JSON.parse(text) as Record<string, unknown>;
-    if (typeof format === 'number' && format > FORMAT_VERSION) return { state: 'newer' };
-    if (format === FORMAT_VERSION && typeof write === 'number' && isValid(value))
-      return { state: 'ok', write, value };
+    const { format: version, write, value } = JSON.parse(text) as Record<string, unknown>;
+    const opened = openValue(format, version, value);
+    if (opened.state !== 'ok') return opened;
+    if (typeof write === 'number') return { state: 'ok', write, value: opened.value };
   } catch {
     // Text that is not JSON is damaged, like any other wrong shape.
   }

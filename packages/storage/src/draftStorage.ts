@@ -1,10 +1,10 @@
 import type { Draft } from '@journal/core';
 
 import { decode, encodeWithinLimit } from './codec';
+import { DRAFT_FORMAT } from './formats';
 import { draftKey, isDraftKey } from './keys';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
-import { isDraft } from './schemas';
 
 interface DraftStorage {
   /** Skips a draft that cannot be read, and leaves its bytes. */
@@ -24,14 +24,14 @@ export function openDraftStorage(keyValue: KeyValueStore): DraftStorage {
     waiting.delete(name);
     const key = draftKey(name);
     return draft
-      ? keyValue.setItem(key, encodeWithinLimit({ write: 1, value: draft }))
+      ? keyValue.setItem(key, encodeWithinLimit(DRAFT_FORMAT, { write: 1, value: draft }))
       : keyValue.removeItem(key);
   }
 
   async function readKey(key: string): Promise<Draft | null> {
     const text = await keyValue.getItem(key);
     if (text === null) return null;
-    const decoded = decode(text, isDraft);
+    const decoded = decode(DRAFT_FORMAT, text);
     if (decoded.state !== 'ok') throw new Error(`The draft is ${decoded.state}`);
     return decoded.value;
   }

@@ -1,6 +1,8 @@
 export * from './calendarSlot';
 export * from './draftStorage';
 export * from './codec';
+export * from './format';
+export * from './formats';
 export { recordKey, slotKey } from './keys';
 export type { LoadFault, LoadReport } from './loadRecords';
 export * from './lockSlot';

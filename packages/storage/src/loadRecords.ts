@@ -1,10 +1,10 @@
 import type { JournalRecord } from '@journal/core';
 
 import { decode, encode, type Decoded, type Versioned } from './codec';
+import { RECORD_FORMAT } from './formats';
 import { idOfRecordKey, isRecordKey, recordKey, SLOT_FOLDER } from './keys';
 import type { Disk } from './ports';
 import { chunksOf } from './queue';
-import { isJournalRecord } from './schemas';
 import { readSpare, setAside } from './spares';
 
 export interface LoadFault {
@@ -23,7 +23,7 @@ export interface LoadReport {
 export const CHUNK_SIZE = 200;
 
 export function decodeRecord(id: string, text: string): Decoded<JournalRecord> {
-  const decoded = decode(text, isJournalRecord);
+  const decoded = decode(RECORD_FORMAT, text);
   return decoded.state === 'ok' && decoded.value.id !== id ? { state: 'damaged' } : decoded;
 }
 
@@ -42,7 +42,7 @@ export async function loadRecords(
         return;
       }
       if (damagedText !== null) await setAside(files, id, damagedText);
-      await keyValue.setItem(recordKey(id), encode(spare));
+      await keyValue.setItem(recordKey(id), encode(RECORD_FORMAT, spare));
       keep(spare);
       report.restoredIds.push(id);
     } catch {

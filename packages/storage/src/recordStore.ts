@@ -1,6 +1,7 @@
 import { isTombstone, type JournalRecord, type StoredDecision, type Tombstone } from '@journal/core';
 
 import { encode, encodeWithinLimit, type Versioned } from './codec';
+import { RECORD_FORMAT } from './formats';
 import { recordKey } from './keys';
 import { CHUNK_SIZE, decodeRecord, loadRecords, type LoadReport } from './loadRecords';
 import type { Disk } from './ports';
@@ -98,7 +99,7 @@ export class RecordStore {
 
     write: async (decision) => {
       const entry = this.nextEntry(decision);
-      await this.disk.keyValue.setItem(recordKey(decision.id), encodeWithinLimit(entry));
+      await this.disk.keyValue.setItem(recordKey(decision.id), encodeWithinLimit(RECORD_FORMAT, entry));
       this.noteWritten([entry]);
     },
 
@@ -106,7 +107,7 @@ export class RecordStore {
       for (const chunk of chunksOf(decisions, CHUNK_SIZE)) {
         const entries = chunk.map((decision) => this.nextEntry(decision));
         await this.disk.keyValue.multiSet(
-          entries.map((entry) => [recordKey(entry.value.id), encodeWithinLimit(entry)]),
+          entries.map((entry) => [recordKey(entry.value.id), encodeWithinLimit(RECORD_FORMAT, entry)]),
         );
         this.noteWritten(entries);
       }
@@ -119,7 +120,7 @@ export class RecordStore {
         const entry = this.nextEntry(tombstone);
         await writeSpare(files, entry);
         try {
-          await keyValue.setItem(recordKey(tombstone.id), encode(entry));
+          await keyValue.setItem(recordKey(tombstone.id), encode(RECORD_FORMAT, entry));
         } catch (error) {
           await files.remove(tombstone.id, spareName(entry));
           throw error;
@@ -166,7 +167,7 @@ export class RecordStore {
   }
 
   private async replaceWith(spare: Versioned<JournalRecord>): Promise<Versioned<JournalRecord>> {
-    await this.disk.keyValue.setItem(recordKey(spare.value.id), encode(spare));
+    await this.disk.keyValue.setItem(recordKey(spare.value.id), encode(RECORD_FORMAT, spare));
     this.spareNames.set(spare.value.id, spareName(spare));
     this.onReplaced(spare.value);
     return spare;

@@ -9,7 +9,7 @@ import {
 } from '@journal/core';
 import * as v from 'valibot';
 
-import type { Guard } from './codec';
+import type { Guard } from './format';
 
 const text = v.string();
 const texts = v.array(text);
@@ -21,6 +21,7 @@ const day = v.pipe(text, v.isoDate());
 const time = v.pipe(text, v.isoTime());
 const rating = v.nullable(v.picklist([0, 1, 2, 3, 4, 5]));
 const revision = v.record(text, count);
+const answer = v.nullable(v.picklist(['yes', 'partly', 'no']));
 
 const preset = {
   context: text,
@@ -38,7 +39,10 @@ const decisionFields = v.object({
   confidence: rating,
   emotionIds: texts,
   templateId: v.nullable(text),
+  decidedOn: v.nullable(day),
 });
+
+const reasoning = v.pick(decisionFields, ['context', 'options', 'chosenOption', 'rationale', 'emotionIds']);
 
 const letterContent = v.object({
   text,
@@ -59,7 +63,9 @@ const reviewFields = v.object({
   lesson: text,
   emotionId: v.nullable(text),
   rememberedConfidence: rating,
-  soundness: v.nullable(v.picklist(['yes', 'partly', 'no'])),
+  soundness: answer,
+  asExpected: answer,
+  interim: v.boolean(),
 });
 
 const review = v.nullable(
@@ -72,9 +78,22 @@ const cycle = v.object({
   startDate: day,
   dueDate: day,
   expectation: v.object({ outcome: text, confidence: rating }),
+  reasoning: v.nullable(reasoning),
   revision,
   letter: v.nullable(letter),
   review,
+});
+
+const note = v.object({
+  id: name,
+  kind: v.picklist(['note', 'changedCourse']),
+  text,
+  confidence: rating,
+  nextDecisionId: v.nullable(name),
+  writtenAt: text,
+  writtenOn: day,
+  revision,
+  deleted: v.boolean(),
 });
 
 const decision = v.object({
@@ -86,6 +105,9 @@ const decision = v.object({
   revision,
   rivalEdits: v.array(v.object({ revision, updatedAt: text, fields: decisionFields })),
   cycles: v.array(cycle),
+  removedCycleIds: v.array(name),
+  notes: v.array(note),
+  atUpgrade: v.nullable(v.object({ updatedAt: text, revision, reasoning })),
 });
 
 const libraryItem = { id: name, name: text, revision, deleted: v.boolean() };

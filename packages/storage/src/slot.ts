@@ -7,15 +7,15 @@ import {
   type Settings,
 } from '@journal/core';
 
-import { decode, encode, type Guard, type Versioned } from './codec';
+import { decode, encode, type Versioned } from './codec';
+import type { Format } from './format';
 import { SLOT_FOLDER, slotKey } from './keys';
 import type { Disk } from './ports';
 import { createQueue } from './queue';
 import { isEntitlement, isLibrary, isSettings, isText } from './schemas';
 
-export interface SlotSpec<T> {
+export interface SlotSpec<T> extends Format<T> {
   name: string;
-  isValid: Guard<T>;
   initial: T;
   /** Also kept as a file, so that it outlives a wiped key-value store. */
   spare?: boolean;
@@ -28,16 +28,14 @@ interface Slot<T> {
   update(change: (current: T) => T): Promise<T>;
 }
 
-export function openSlot<T>(
-  { keyValue, files }: Disk,
-  { name, isValid, initial, spare }: SlotSpec<T>,
-): Slot<T> {
+export function openSlot<T>({ keyValue, files }: Disk, spec: SlotSpec<T>): Slot<T> {
+  const { name, initial, spare } = spec;
   const enqueue = createQueue();
   const key = slotKey(name);
   const spareFile = `${name}.json`;
 
   function parse(text: string | null): Versioned<T> | null {
-    const decoded = decode(text ?? '', isValid);
+    const decoded = decode(spec, text ?? '');
     if (decoded.state === 'newer') throw new Error(`${name} was written by a newer release`);
     return decoded.state === 'ok' ? decoded : null;
   }
@@ -57,7 +55,7 @@ export function openSlot<T>(
         const before = await current();
         const value = change(before.value);
         if (value === before.value) return value;
-        const text = encode({ write: before.write + 1, value });
+        const text = encode(spec, { write: before.write + 1, value });
         await keyValue.setItem(key, text);
         if (spare) await files.writeText(SLOT_FOLDER, spareFile, text).catch(() => undefined);
         return value;

@@ -1,8 +1,8 @@
 import { isTombstone, type JournalRecord } from '@journal/core';
 
 import { decode, encode, type Decoded, type Versioned } from './codec';
+import { RECORD_FORMAT } from './formats';
 import type { PrivateFiles } from './ports';
-import { isJournalRecord } from './schemas';
 
 // Both platforms wipe AsyncStorage when it is corrupt, so each record also lies in its decision's folder.
 
@@ -21,7 +21,7 @@ export function writeOfSpare(name: string): number {
 }
 
 export function writeSpare(files: PrivateFiles, entry: Versioned<JournalRecord>): Promise<void> {
-  return files.writeText(entry.value.id, spareName(entry), encode(entry));
+  return files.writeText(entry.value.id, spareName(entry), encode(RECORD_FORMAT, entry));
 }
 
 function hasLaterSpare(names: string[], { write }: Versioned<JournalRecord>): boolean {
@@ -53,7 +53,7 @@ export async function settleFolder(
 export async function readSpare(files: PrivateFiles, id: string): Promise<Decoded<JournalRecord> | null> {
   const names = (await files.names(id)).filter(isSpareName).sort((a, b) => writeOfSpare(b) - writeOfSpare(a));
   for (const name of names) {
-    const spare = decode((await files.readText(id, name)) ?? '', isJournalRecord);
+    const spare = decode(RECORD_FORMAT, (await files.readText(id, name)) ?? '');
     if (spare.state === 'newer' || (spare.state === 'ok' && spare.value.id === id)) return spare;
   }
   return names.length > 0 ? { state: 'damaged' } : null;

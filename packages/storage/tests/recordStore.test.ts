@@ -100,7 +100,7 @@ describe('spare copies', () => {
 
   test('never replace a record of a newer format, and neither does a save', async () => {
     const { disk } = await journalWith(lisbon);
-    const newer = JSON.stringify({ format: 2, anything: true });
+    const newer = JSON.stringify({ format: 99, anything: true });
     disk.values.set(recordKey('lisbon'), newer);
 
     const { store, faults } = await open(disk);

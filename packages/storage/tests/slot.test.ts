@@ -25,7 +25,7 @@ test('a damaged value comes back from its spare, with its bytes kept', async () 
 });
 
 test("a newer release's value is never overwritten", async () => {
-  disk.values.set(KEY, '{"format":2}');
+  disk.values.set(KEY, '{"format":99}');
   await expect(change({ skin: 'night' })).rejects.toThrow(/newer/);
-  expect(disk.values.get(KEY)).toBe('{"format":2}');
+  expect(disk.values.get(KEY)).toBe('{"format":99}');
 });

@@ -1,13 +1,13 @@
 import { checkFields, checkReviewFields, isTombstone, mediaOf, type JournalRecord } from '@journal/core';
-import { isJournalRecord, type Guard } from '@journal/storage';
+import { isJournalRecord, openValue, storedForm, versionOf, type Format } from '@journal/storage';
 
 import { digest } from './digest';
 import type { CloudFile } from './ports';
 
-const CLOUD_FORMAT = 1;
 const HEADER = /^decision-journal (\d+) (\w*)\n/;
 const PART_NAME = /^part~(\w+)~(\w+)~([\w.-]+)\.txt$/;
 const MEDIA_NAME = /^media~([\w.-]+)~[\w.-]+~([\w.-]+)$/;
+const TOMBSTONE = /\{(?:"(?:id|deletedAt)":"[^"]*",?){2}\}/g;
 const MEDIA_FILE = /\.(?:jpg|m4a|webm)$/;
 
 export const LIBRARY_PART = 'library';
@@ -46,27 +46,28 @@ export function mediaCopies(listing: CloudFile[]): MediaCopy[] {
   });
 }
 
-export function pack(content: unknown): string {
-  const body = JSON.stringify(content);
-  return `decision-journal ${CLOUD_FORMAT} ${digest(body)}\n${body}`;
+/** A part's number is that of the stored format inside it. */
+export function pack<T>(format: Format<T>, content: T): string {
+  const body = JSON.stringify(storedForm(format, content));
+  return `decision-journal ${versionOf(format)} ${digest(body)}\n${body}`;
 }
 
-export function unpack<T extends object>(text: string, isValid: Guard<T>): T | 'damaged' | 'newer' {
-  const [header = '', format, checksum] = HEADER.exec(text) ?? [];
-  if (Number(format) > CLOUD_FORMAT) return 'newer';
+export function unpack<T extends object>(format: Format<T>, text: string): T | 'damaged' | 'newer' {
+  const [header = '', version, checksum] = HEADER.exec(text) ?? [];
+  if (Number(version) > versionOf(format)) return 'newer';
   const body = text.slice(header.length);
   if (checksum !== digest(body)) return 'damaged';
   try {
-    const content: unknown = JSON.parse(body);
-    return isValid(content) ? content : 'damaged';
+    const opened = openValue(format, Number(version), JSON.parse(body));
+    return opened.state === 'ok' ? opened.value : opened.state;
   } catch {
     return 'damaged';
   }
 }
 
-/** The decisions, tombstones aside, that can still be made out in a damaged file. */
-export function decisionIdsIn(text: string): string[] {
-  return [...text.matchAll(/"id":"([\w.-]+)","title"/g)].map(([, id = '']) => id);
+/** The ids that can still be made out in a damaged file, except those of tombstones. */
+export function idsWithContentIn(text: string): string[] {
+  return [...text.replace(TOMBSTONE, '').matchAll(/"id":"([\w.-]+)"/g)].map(([, id = '']) => id);
 }
 
 /** The form's own rules, and no name that could land on the app's own files, such as `_slots` or a spare. */

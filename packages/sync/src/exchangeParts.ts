@@ -1,7 +1,7 @@
 import { compareText } from '@journal/core';
 import { chunksOf } from '@journal/storage';
 
-import { decisionIdsIn, pack, partName, unpack, type PartFile } from './cloudFormat';
+import { idsWithContentIn, pack, partName, unpack, type PartFile } from './cloudFormat';
 import { groupBy } from './merge/versions';
 import { surveyParts, type Part } from './parts';
 import { isStored, send, type Pass } from './pass';
@@ -22,7 +22,7 @@ interface Exchange {
 function keepsDeleted({ local }: Pass, file: PartFile, text: string): boolean {
   const { deletedIds } = local.view();
   const whole = new TextEncoder().encode(text).length >= file.bytes;
-  return whole && decisionIdsIn(text).some((id) => deletedIds.has(id));
+  return whole && idsWithContentIn(text).some((id) => deletedIds.has(id));
 }
 
 async function fetchFiles(pass: Pass, exchange: Exchange, absorbed: Set<string>): Promise<void> {
@@ -36,7 +36,7 @@ async function fetchFiles(pass: Pass, exchange: Exchange, absorbed: Set<string>)
       pass.backlog.receiving = true;
       continue;
     }
-    const content = unpack(text, part.accepts);
+    const content = unpack(part.format, text);
     if (content === 'newer') pass.backlog.newerFiles++;
     else if (content !== 'damaged') intact.set(file, content);
     // This device has what the file should hold, so it is simply replaced.
@@ -73,7 +73,7 @@ async function publish(pass: Pass, exchange: Exchange, absorbed: Set<string>): P
   absorbed.add(kept);
   const stored = equal
     ? isStored(pass, equal.state)
-    : await send(pass, () => pass.cloud.write(kept, pack(content)));
+    : await send(pass, () => pass.cloud.write(kept, pack(exchange.part.format, content)));
   if (!stored) return;
   for (const { name } of exchange.files)
     if (name !== kept && absorbed.has(name)) await pass.cloud.remove(name);

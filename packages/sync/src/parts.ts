@@ -1,5 +1,12 @@
 import { isTombstone, type JournalRecord, type Library } from '@journal/core';
-import { chunksOf, isLibrary, type Transaction } from '@journal/storage';
+import {
+  chunksOf,
+  LIBRARY_SLOT,
+  listOf,
+  RECORD_FORMAT,
+  type Format,
+  type Transaction,
+} from '@journal/storage';
 
 import { isAcceptableRecord, LIBRARY_PART, partOf } from './cloudFormat';
 import { mergeLibraries } from './merge/library';
@@ -11,7 +18,7 @@ import { tombstoneDigest, recordDigest, summarize, summarizeLibrary } from './su
 export interface Part<Content extends object = object> {
   /** As it stood when the pass began. */
   summary: string;
-  accepts(this: void, value: unknown): value is Content;
+  format: Format<Content>;
   /** Merges with what is stored at that moment. Rejects unless all of it is now held. */
   absorb(content: Content): Promise<void>;
   load(): Promise<{ summary: string; content: Content }>;
@@ -46,14 +53,16 @@ async function absorbRecords(
   if (!complete) throw new Error('A record could not be stored');
 }
 
-function recordsPart(local: LocalJournal, name: string, stamps: Map<string, string>): Part<JournalRecord[]> {
-  const ids = new Set(stamps.keys());
+function recordsPart(local: LocalJournal, name: string, digests: Map<string, string>): Part<JournalRecord[]> {
+  const ids = new Set(digests.keys());
   return {
-    summary: summarize([...stamps.values()]),
-    accepts: (value): value is JournalRecord[] =>
-      Array.isArray(value) && value.every((item) => isAcceptableRecord(item) && partOf(item.id) === name),
+    summary: summarize([...digests.values()]),
+    format: listOf({
+      ...RECORD_FORMAT,
+      isValid: (value): value is JournalRecord => isAcceptableRecord(value) && partOf(value.id) === name,
+    }),
     absorb(records) {
-      const news = records.filter((record) => stamps.get(record.id) !== recordDigest(record));
+      const news = records.filter((record) => digests.get(record.id) !== recordDigest(record));
       for (const { id } of news) ids.add(id);
       return local.transact((transaction) => absorbRecords(local, transaction, news));
     },
@@ -71,7 +80,7 @@ function recordsPart(local: LocalJournal, name: string, stamps: Map<string, stri
 function libraryPart(local: LocalJournal): Part<Library> {
   return {
     summary: summarizeLibrary(local.view().library),
-    accepts: isLibrary,
+    format: LIBRARY_SLOT,
     absorb: (arrived) =>
       local.changeLibrary((held) => {
         const merged = mergeLibraries(held, arrived);
@@ -91,10 +100,10 @@ export async function surveyParts(
   pace: () => Promise<void>,
 ): Promise<Map<string, Part>> {
   const { decisions, deletedIds } = local.view();
-  const stamps = new Map([...inCloud].map((name) => [name, new Map<string, string>()]));
-  function note(id: string, stamp: string): void {
+  const digests = new Map([...inCloud].map((name) => [name, new Map<string, string>()]));
+  function note(id: string, version: string): void {
     const name = partOf(id);
-    stamps.set(name, (stamps.get(name) ?? new Map<string, string>()).set(id, stamp));
+    digests.set(name, (digests.get(name) ?? new Map<string, string>()).set(id, version));
   }
 
   for (const id of deletedIds) note(id, tombstoneDigest(id));
@@ -104,7 +113,7 @@ export async function surveyParts(
   }
   // The library goes first, so that a decision seldom arrives before its tags.
   const parts = new Map<string, Part>([[LIBRARY_PART, libraryPart(local)]]);
-  for (const [name, held] of stamps) {
+  for (const [name, held] of digests) {
     if (name !== LIBRARY_PART) parts.set(name, recordsPart(local, name, held));
     await pace();
   }

@@ -1,5 +1,5 @@
 import { buildDecision, generateJournal } from '@journal/core/testing';
-import { recordKey } from '@journal/storage';
+import { listOf, RECORD_FORMAT, recordKey } from '@journal/storage';
 
 import { CloudError, createEngine } from '../src';
 import { pack, partName, partOf } from '../src/cloudFormat';
@@ -111,14 +111,14 @@ test('a damaged file is skipped and reported, until the device that has its cont
 });
 
 test('a damaged file does not keep a deleted decision in the cloud', async () => {
-  put(foreign, pack([decision]).slice(0, -5));
+  put(foreign, pack(listOf(RECORD_FORMAT), [decision]).slice(0, -5));
   await a.save({ id: 'lisbon', deletedAt: 'now' });
   expect(await sync(a)).toEqual(NOTHING);
   expect(cloud.dump()).not.toContain('Dear me');
 });
 
 test('a file from a newer release is reported and left alone', async () => {
-  put(foreign, 'decision-journal 2 \nanything');
+  put(foreign, 'decision-journal 99 \nanything');
   expect(await sync(a)).toEqual({ ...NOTHING, newerFiles: 1 });
   expect(cloud.files.has(foreign)).toBe(true);
 });
@@ -131,16 +131,16 @@ test.each([
   ['a spare copy for a photo', withPhoto('spare-9.json')],
   ['a record of another file', { ...decision, id: 'porto' }],
 ])('a file that holds %s counts as damaged', async (_, record) => {
-  put(foreign, pack([record]));
+  put(foreign, pack({ upgrades: RECORD_FORMAT.upgrades }, [record]));
   expect(await sync(b)).toEqual({ ...NOTHING, damagedFiles: 1 });
   expect(b.records.size).toBe(0);
 });
 
 test('a record that cannot be read here is neither overwritten nor lost from the cloud', async () => {
   await sync(a);
-  b.disk.values.set(recordKey('lisbon'), '{"format":2}');
+  b.disk.values.set(recordKey('lisbon'), '{"format":99}');
   expect(await sync(await b.start())).toEqual({ ...NOTHING, unsaved: true });
-  expect(b.disk.values.get(recordKey('lisbon'))).toBe('{"format":2}');
+  expect(b.disk.values.get(recordKey('lisbon'))).toBe('{"format":99}');
   expect(cloud.dump()).toContain('Dear me');
 });
 
@@ -182,7 +182,7 @@ test('nothing more is sent once sync is stopped', async () => {
 });
 
 test('names and checksums stay as released', () => {
-  expect([partOf('lisbon'), pack(['里斯本'])]).toMatchInlineSnapshot(`
+  expect([partOf('lisbon'), pack({}, ['里斯本'])]).toMatchInlineSnapshot(`
    [
      "f2",
      "decision-journal 1 aa2366161f2d93ca

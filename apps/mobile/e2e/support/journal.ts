@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS } from '@journal/core';
-import { encode, recordKey, slotKey } from '@journal/storage';
+import { recordRow, slotRow } from '@journal/storage/testing';
 import { test as base, expect } from '@playwright/test';
 
 const LIFETIME = { pro: true, source: 'lifetime', expiresAt: null, checkedAt: null };
@@ -10,10 +10,7 @@ export function storedEntries({ decisions = [], pro = false, settings = {} }) {
     settings: { ...DEFAULT_SETTINGS, onboarded: true, ...settings },
     ...(pro && { entitlement: LIFETIME, 'test-purchase': LIFETIME }),
   };
-  return [
-    ...decisions.map((decision) => [recordKey(decision.id), decision]),
-    ...Object.entries(slots).map(([name, value]) => [slotKey(name), value]),
-  ].map(([key, value]) => [key, encode({ write: 1, value })]);
+  return [...decisions.map(recordRow), ...Object.entries(slots).map(([name, value]) => slotRow(name, value))];
 }
 
 /** Runs in the page. Moves `Date` alone, so that timers and animation frames stay real. */

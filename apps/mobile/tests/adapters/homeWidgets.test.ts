@@ -1,6 +1,6 @@
 import { addDays, momentIn } from '@journal/core';
 import { buildWidgetAgenda } from '@journal/core/widgets';
-import { encode, slotKey } from '@journal/storage';
+import { slotRow } from '@journal/storage/testing';
 import { AppRegistry, Platform } from 'react-native';
 
 import { homeWidgets } from '@/lib/homeWidgets/homeWidgets';
@@ -165,7 +165,7 @@ function onAndroid() {
   });
 
   it("counts the days when it draws, in the system's zone and the app's language", async () => {
-    mockPhone.stored.set(slotKey('widgets'), encode({ write: 1, value: planOf({ language: 'zh-Hans' }) }));
+    mockPhone.stored.set(...slotRow('widgets', planOf({ language: 'zh-Hans' })));
     const time = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-14T20:00:00Z'));
     expect(await drawnBySystem('NextReviewDay')).toBe('下一个复盘日 | 3月15日 | 还有 1 天');
     mockPhone.zone = 'Asia/Shanghai';

@@ -1,21 +1,25 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { keptFields } from '@journal/core';
 import { unwrap } from '@journal/core/testing';
 import * as storage from '@journal/storage';
 
 import { getDraft } from '@/stores/drafts/draftStore';
+import { saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { auditJournal, decisionById, useJournalStore } from '@/stores/journal/journalStore';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useLibraryStore } from '@/stores/library/libraryStore';
 import { useSettingsStore } from '@/stores/settingsStore';
+import { syncNow } from '@/stores/sync/syncStore';
 
-import { decisions, launch } from '../support/app';
-import { clock, disk, reminders } from '../support/fakeServices';
+import { decisions, launch, quit, restart, settle } from '../support/app';
+import { clock, cloudOf, disk, reminders, resetPhone } from '../support/fakeServices';
 
-// The fixture is a phone's storage as the first release left it. Never regenerate or edit it.
+// The fixtures are a phone's storage and its cloud folder as release 1.0.0 left them. Never regenerate or edit them.
 
 const FIXTURE = join(__dirname, '../fixtures/format-1');
+const CLOUD_FIXTURE = join(__dirname, '../fixtures/cloud-format-1');
 const storedFile = (folder, name) => new Uint8Array(readFileSync(join(FIXTURE, 'journal', folder, name)));
 
 function copyFiles() {
@@ -180,4 +184,73 @@ test.each([
 ])('the %s of format 1 is read', async (spec, value) => {
   copyKeys();
   expect({ value: await storage.openSlot(disk, storage[spec]).read() }).toMatchObject({ value });
+});
+
+const everyRecord = () => [...disk.values].filter(([key]) => key.startsWith('decision/'));
+
+test('a start rewrites no record of format 1, and a save rewrites only its own', async () => {
+  copyFiles();
+  copyKeys();
+  const before = everyRecord();
+  await launch();
+  await auditJournal();
+  expect(everyRecord()).toEqual(before);
+
+  unwrap(await saveDecisionEdit('lisbon', { ...decisionById('lisbon'), context: 'Rewritten' }));
+  await restart();
+  const rewritten = everyRecord().filter(([, text]) => JSON.parse(text).format > 1);
+  expect(rewritten.map(([key]) => key)).toEqual(['decision/lisbon']);
+  const lisbon = decisionById('lisbon');
+  expect(lisbon.cycles.map((cycle) => keptFields(lisbon, cycle).context)).toEqual([
+    LISBON.context,
+    LISBON.context,
+  ]);
+});
+
+test.each([
+  ['as it was stored', copyKeys],
+  ['from its spare copies alone', () => undefined],
+])('a journal of format 1, %s, is whole after a kill at any write of its first use', async (_, copyRest) => {
+  for (let allowed = 0, killed = true; killed; allowed++) {
+    resetPhone();
+    copyFiles();
+    copyRest();
+    let writes = 0;
+    killed = false;
+    disk.before = ({ kind }) => {
+      killed ||= kind === 'write' && writes++ >= allowed;
+      if (killed && kind === 'write') throw new Error('Killed');
+    };
+    await launch();
+    if (decisionById('lisbon'))
+      await saveDecisionEdit('lisbon', { ...decisionById('lisbon'), importance: 'normal' });
+    await restart();
+
+    expect(decisions()).toHaveLength(3);
+    expect(decisionById('lisbon')).toMatchObject({ ...LISBON, importance: expect.any(String) });
+    clock.set('2027-12-01');
+    expect(unwrap(await unsealLetter('id-9')).cycles[1].letter.content.text).toBe('A year on: are you home?');
+    await quit();
+  }
+});
+
+test('a cloud folder of format 1 arrives whole on a new phone, and is left as it was', async () => {
+  const files = readdirSync(CLOUD_FIXTURE).map((name) => [
+    name,
+    new Uint8Array(readFileSync(join(CLOUD_FIXTURE, name))),
+  ]);
+  for (const [name, bytes] of files) cloudOf().files.set(name, bytes);
+  await launch({ settings: { cloudSync: true } });
+  await syncNow();
+  await settle();
+
+  expect(decisions()).toHaveLength(3);
+  expect(decisionById('lisbon')).toMatchObject(LISBON);
+  expect(decisionById('job').cycles).toHaveLength(2);
+  expect(useJournalStore.getState().deletedIds).toEqual(new Set(['gone']));
+  expect(useLibraryStore.getState().library.tags[0].name).toBe('航海');
+  expect(JSON.stringify(decisions())).not.toContain('A year on');
+  for (const file of ['id-4.jpg', 'id-5.m4a', 'id-11.jpg', 'id-12.m4a'])
+    expect(await disk.files.readBytes('lisbon', file)).toEqual(storedFile('lisbon', file));
+  expect([...cloudOf().files]).toEqual(files);
 });

@@ -1,6 +1,6 @@
 import { BLANK_DECISION, DEFAULT_SETTINGS } from '@journal/core';
 import { unwrap } from '@journal/core/testing';
-import { encode, slotKey } from '@journal/storage';
+import { slotRow } from '@journal/storage/testing';
 
 import { startApp, stopApp } from '@/stores/appStore';
 import { saveNewDecision } from '@/stores/journal/decisionActions';
@@ -13,7 +13,7 @@ import { resetStores } from './resettableZustand';
 const LIFETIME = { pro: true, source: 'lifetime', expiresAt: null, checkedAt: null };
 
 export function seedSlot(name, value) {
-  disk.values.set(slotKey(name), encode({ write: 1, value }));
+  disk.values.set(...slotRow(name, value));
 }
 
 /** Puts a used phone's data on the disk, before the app starts. */

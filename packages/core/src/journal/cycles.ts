@@ -1,13 +1,13 @@
 import { LIMITS, type PlanLimits } from '../billing/limits';
 import { addDays, type Day } from '../days';
 import type { RuleContext } from '../ports';
+import { expectationOf, reasoningOf } from './keptFields';
 import {
   nextRevision,
   type Cycle,
   type CycleEntry,
   type Decision,
   type DecisionFields,
-  type Expectation,
   type StoredCycle,
   type StoredDecision,
 } from './records';
@@ -47,10 +47,6 @@ export function dueQueue(decisions: readonly Decision[], today: Day): CycleEntry
   return cycleEntries(decisions, (cycle) => !cycle.review && cycle.dueDate <= today).sort(byUrgency);
 }
 
-export function expectationOf(fields: DecisionFields): Expectation {
-  return { outcome: fields.expectedOutcome, confidence: fields.confidence };
-}
-
 export function isEditedSince(fields: DecisionFields, { expectation }: Cycle): boolean {
   return fields.expectedOutcome !== expectation.outcome || fields.confidence !== expectation.confidence;
 }
@@ -83,6 +79,7 @@ export function addCycle(
     startDate: context.now.day,
     dueDate: addDays(context.now.day, lengthDays),
     expectation: expectationOf(decision),
+    reasoning: reasoningOf(decision),
     revision: {},
     letter: null,
     review: null,

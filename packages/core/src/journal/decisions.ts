@@ -1,60 +1,27 @@
-import { addCycle, expectationOf, isEditedSince } from './cycles';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import { addCycle } from './cycles';
 import { checkLength, checkRating } from './fieldChecks';
+import { DECISION_FIELDS, fieldsOf, TEXT_FIELDS } from './fields';
+import { differingFields, expectationOf, keptFields, reasoningOf } from './keptFields';
 import { LIMITS, type PlanLimits } from '../billing/limits';
 import type { RuleContext } from '../ports';
 import { nextRevision, type DecisionFields, type StoredDecision } from './records';
 import { accept, refuse, type Refusal, type Result } from '../result';
 import { isBlank } from '../text/text';
 
-export const BLANK_DECISION: DecisionFields = {
-  title: '',
-  context: '',
-  options: [],
-  chosenOption: null,
-  rationale: '',
-  expectedOutcome: '',
-  confidence: null,
-  importance: 'normal',
-  tagIds: [],
-  emotionIds: [],
-  templateId: null,
-};
-
-/** The editable fields alone, without whatever else the source holds. */
-export function fieldsOf(source: DecisionFields): DecisionFields {
-  return {
-    title: source.title,
-    context: source.context,
-    options: source.options,
-    chosenOption: source.chosenOption,
-    rationale: source.rationale,
-    expectedOutcome: source.expectedOutcome,
-    confidence: source.confidence,
-    importance: source.importance,
-    tagIds: source.tagIds,
-    emotionIds: source.emotionIds,
-    templateId: source.templateId,
-  };
-}
-
 /** Trims text and drops blank options, keeping the mark on the chosen one. */
 export function tidyFields(fields: DecisionFields): DecisionFields {
   const kept = fields.options.map((text, row) => ({ text, row })).filter(({ text }) => !isBlank(text));
   const chosen = kept.findIndex(({ row }) => row === fields.chosenOption);
-  return {
-    ...fieldsOf(fields),
-    title: fields.title.trim(),
-    context: fields.context.trim(),
-    options: kept.map(({ text }) => text.trim()),
-    chosenOption: chosen < 0 ? null : chosen,
-    rationale: fields.rationale.trim(),
-    expectedOutcome: fields.expectedOutcome.trim(),
-  };
+  const tidy = fieldsOf(fields);
+  for (const name of TEXT_FIELDS) if (name !== 'options') tidy[name] = fields[name].trim();
+  return { ...tidy, options: kept.map(({ text }) => text.trim()), chosenOption: chosen < 0 ? null : chosen };
 }
 
 /** Whether saving `typed` would leave `held` as it is. */
 export function sameFields(held: DecisionFields, typed: DecisionFields): boolean {
-  return JSON.stringify(tidyFields(typed)) === JSON.stringify(fieldsOf(held));
+  return isEqual(tidyFields(typed), fieldsOf(held));
 }
 
 /** Expects tidied fields. */
@@ -63,14 +30,13 @@ export function checkFields(fields: DecisionFields): Refusal | null {
   if (fields.options.length > LIMITS.options) {
     return { code: 'too-many-options', field: 'options', limit: LIMITS.options };
   }
-  return (
-    checkLength('title', fields.title, LIMITS.titleCharacters) ??
-    checkLength('context', fields.context) ??
-    fields.options.map((option) => checkLength('options', option)).find(Boolean) ??
-    checkLength('rationale', fields.rationale) ??
-    checkLength('expectedOutcome', fields.expectedOutcome) ??
-    checkRating('confidence', fields.confidence)
-  );
+  for (const name of TEXT_FIELDS) {
+    for (const text of [fields[name]].flat()) {
+      const refusal = checkLength(name, text, DECISION_FIELDS[name].limit);
+      if (refusal) return refusal;
+    }
+  }
+  return checkRating('confidence', fields.confidence);
 }
 
 export function checkDecisionCap(held: number, limits: PlanLimits): Refusal | null {
@@ -103,6 +69,9 @@ export function createDecision(
       revision: nextRevision({}, context.deviceId),
       rivalEdits: [],
       cycles: [],
+      removedCycleIds: [],
+      notes: [],
+      atUpgrade: null,
     },
     input.cycleDays,
     context,
@@ -121,12 +90,16 @@ export function editDecision(
   if (refusal) return refuse(refusal);
   if (sameFields(decision, edited)) return accept(decision);
 
-  // A slip can be mended on the first day. After that, or once sealed, the expectation is history.
+  // A slip can be mended on the first day. After that, or once sealed, what the cycle kept is fixed.
   const cycles = decision.cycles.map((cycle) =>
-    cycle.startDate === context.now.day && !cycle.letter && !cycle.review && isEditedSince(fields, cycle)
+    cycle.startDate === context.now.day &&
+    !cycle.letter &&
+    !cycle.review &&
+    differingFields(keptFields(decision, cycle), fields).length > 0
       ? {
           ...cycle,
           expectation: expectationOf(fields),
+          reasoning: reasoningOf(fields),
           revision: nextRevision(cycle.revision, context.deviceId),
         }
       : cycle,

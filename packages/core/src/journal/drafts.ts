@@ -1,4 +1,4 @@
-import { fieldsOf } from './decisions';
+import { fieldsOf } from './fields';
 import type { Decision, DecisionFields, LetterContent, Review, ReviewFields, Revision } from './records';
 
 /** Its decision id is chosen before the first save, so a repeated save cannot make a second decision. */

@@ -1,11 +1,13 @@
+import type { FieldWith } from './fields';
 import type { Day, Instant } from '../days';
 
 /** 1 to 5, or 0 to 5 for regret. `null` is unrated and stays out of every figure. */
 export type Rating = number | null;
 export type Importance = 'normal' | 'high';
-export type Soundness = 'yes' | 'partly' | 'no';
+export type Answer = 'yes' | 'partly' | 'no';
+export type Soundness = Answer;
 
-/** What the form edits. */
+/** What the form edits. `DECISION_FIELDS` describes each one. */
 export interface DecisionFields {
   title: string;
   context: string;
@@ -19,10 +21,16 @@ export interface DecisionFields {
   tagIds: string[];
   emotionIds: string[];
   templateId: string | null;
+  /** Null where the user gave no day. */
+  decidedOn: Day | null;
 }
 
+export type KeptFields = Pick<DecisionFields, FieldWith<'kept'>>;
+/** What a cycle keeps besides its expectation. */
+export type Reasoning = Omit<KeptFields, 'expectedOutcome' | 'confidence'>;
+
 /**
- * The edits that led to a value, so that merging can tell "later" from "meanwhile" without a clock. Each entry
+ * The edits that led to a value, so that merging can tell a later edit from a concurrent one without a clock. Each entry
  * counts one unbroken run by one device: `{ phone: 2, 'tablet@2': 1 }` is two edits there, then one here.
  */
 export type Revision = Record<string, number>;
@@ -87,6 +95,9 @@ export interface ReviewFields {
   emotionId: string | null;
   rememberedConfidence: Rating;
   soundness: Soundness | null;
+  asExpected: Answer | null;
+  /** "Too early to tell". It counts as a review, but for no rating figure. */
+  interim: boolean;
 }
 
 export interface Review extends ReviewFields {
@@ -108,10 +119,35 @@ export interface Cycle<L extends Letter = Letter> {
   startDate: Day;
   dueDate: Day;
   expectation: Expectation;
-  /** Counts changes to the length and the expectation. */
+  /** Null for a cycle from format 1. Read it through `keptFields`. */
+  reasoning: Reasoning | null;
+  /** Counts changes to the length, the expectation and the reasoning. */
   revision: Revision;
   letter: L | null;
   review: Review | null;
+}
+
+/** Concurrent corrections leave several notes with one id, which their revisions tell apart. */
+export interface Note {
+  id: string;
+  kind: 'note' | 'changedCourse';
+  /** Empty once deleted. */
+  text: string;
+  confidence: Rating;
+  /** The decision that a change of course led to. */
+  nextDecisionId: string | null;
+  writtenAt: Instant;
+  writtenOn: Day;
+  revision: Revision;
+  /** A deleted note stays as a marker, so that sync does not bring it back. */
+  deleted: boolean;
+}
+
+/** The version of a format 1 decision that was upgraded. Its cycles had kept no reasoning, and share this. */
+export interface UpgradeSnapshot {
+  updatedAt: Instant;
+  revision: Revision;
+  reasoning: Reasoning;
 }
 
 export interface Decision<L extends Letter = Letter> extends DecisionFields {
@@ -121,7 +157,12 @@ export interface Decision<L extends Letter = Letter> extends DecisionFields {
   updatedAt: Instant;
   revision: Revision;
   rivalEdits: RivalEdit[];
+  /** Empty only where two devices each removed a different cycle. */
   cycles: Cycle<L>[];
+  /** So that sync does not bring them back. A letter or review in one of them is still kept. */
+  removedCycleIds: string[];
+  notes: Note[];
+  atUpgrade: UpgradeSnapshot | null;
 }
 
 export type StoredCycle = Cycle<StoredLetter>;
@@ -148,7 +189,7 @@ export function editCount(revision: Revision): number {
   return Object.values(revision).reduce((sum, count) => sum + count, 0);
 }
 
-/** With one count for each device, an edit to a conflict's winner would pass for the heir of the loser too. */
+/** With one count for each device, an edit to a conflict's winner would look like a descendant of both versions. */
 export function nextRevision(revision: Revision, deviceId: string): Revision {
   const edits = editCount(revision);
   const runFrom = (start: number): string => (start === 0 ? deviceId : `${deviceId}@${start}`);

@@ -1,3 +1,6 @@
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import type { Day } from '../days';
 import { checkLength, checkRating } from './fieldChecks';
 import { hasSealedLetter } from './letters';
@@ -6,6 +9,7 @@ import { nextRevision, type Cycle, type ReviewFields, type StoredCycle } from '.
 import { accept, refuse, type Refusal, type Result } from '../result';
 import { isBlank } from '../text/text';
 
+/** Its order settles ties in a merge, so add at the end. */
 export const BLANK_REVIEW: ReviewFields = {
   actualOutcome: '',
   satisfaction: null,
@@ -14,11 +18,14 @@ export const BLANK_REVIEW: ReviewFields = {
   emotionId: null,
   rememberedConfidence: null,
   soundness: null,
+  asExpected: null,
+  interim: false,
 };
 
+const REVIEW_FIELDS = Object.keys(BLANK_REVIEW) as (keyof ReviewFields)[];
+
 export function reviewFieldsOf(source: ReviewFields): ReviewFields {
-  const { actualOutcome, satisfaction, regret, lesson, emotionId, rememberedConfidence, soundness } = source;
-  return { actualOutcome, satisfaction, regret, lesson, emotionId, rememberedConfidence, soundness };
+  return pick(source, REVIEW_FIELDS);
 }
 
 function tidyAnswers(answers: ReviewFields): ReviewFields {
@@ -28,7 +35,7 @@ function tidyAnswers(answers: ReviewFields): ReviewFields {
 
 /** Whether saving `typed` would leave `held` as it is. */
 export function sameAnswers(held: ReviewFields, typed: ReviewFields): boolean {
-  return JSON.stringify(tidyAnswers(typed)) === JSON.stringify(reviewFieldsOf(held));
+  return isEqual(tidyAnswers(typed), reviewFieldsOf(held));
 }
 
 /** The second lock, and "ritual first". A saved review can always be corrected. */

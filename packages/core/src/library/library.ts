@@ -1,3 +1,6 @@
+import { pick } from 'es-toolkit/object/pick';
+
+import { BLANK_DECISION, fieldsWith, type FieldWith } from '../journal/fields';
 import type { DecisionFields, Revision } from '../journal/records';
 
 export const BUILT_IN_TAGS = [
@@ -38,30 +41,13 @@ export interface LibraryItem {
 
 export type OwnLabel = LibraryItem;
 
-export type TemplatePreset = Pick<
-  DecisionFields,
-  'context' | 'options' | 'rationale' | 'expectedOutcome' | 'importance' | 'tagIds'
->;
+export type TemplatePreset = Pick<DecisionFields, FieldWith<'inTemplates'>>;
 
-export const BLANK_PRESET: TemplatePreset = {
-  context: '',
-  options: [],
-  rationale: '',
-  expectedOutcome: '',
-  importance: 'normal',
-  tagIds: [],
-};
-
-export function presetOf({
-  context,
-  options,
-  rationale,
-  expectedOutcome,
-  importance,
-  tagIds,
-}: DecisionFields): TemplatePreset {
-  return { context, options, rationale, expectedOutcome, importance, tagIds };
+export function presetOf(fields: TemplatePreset): TemplatePreset {
+  return pick(fields, fieldsWith('inTemplates'));
 }
+
+export const BLANK_PRESET = presetOf(BLANK_DECISION);
 
 export interface OwnTemplate extends LibraryItem {
   presetFields: TemplatePreset;

@@ -8,7 +8,8 @@ import {
   type TemplatePreset,
 } from './library';
 import { LIMITS } from '../billing/limits';
-import { BLANK_DECISION, checkFields, tidyFields } from '../journal/decisions';
+import { checkFields, tidyFields } from '../journal/decisions';
+import { BLANK_DECISION } from '../journal/fields';
 import { checkLength } from '../journal/fieldChecks';
 import { nextRevision } from '../journal/records';
 import type { RuleContext } from '../ports';

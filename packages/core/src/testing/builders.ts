@@ -1,7 +1,8 @@
 import { PLANS, type Plan } from '../billing/limits';
 import { addDays, type Day } from '../days';
 import { withCycle } from '../journal/cycles';
-import { BLANK_DECISION, createDecision } from '../journal/decisions';
+import { createDecision } from '../journal/decisions';
+import { BLANK_DECISION } from '../journal/fields';
 import { BLANK_LETTER, openLetter, sealLetter } from '../journal/letters';
 import type { DecisionFields, LetterContent, ReviewFields, StoredDecision } from '../journal/records';
 import { BLANK_REVIEW, recordReview } from '../journal/reviews';

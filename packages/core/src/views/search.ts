@@ -1,4 +1,7 @@
+import { fieldsWith } from '../journal/fields';
 import type { Decision } from '../journal/records';
+
+const SEARCHED_FIELDS = fieldsWith('searchable');
 
 // A save replaces its decision's object, so an entry can never go stale.
 const searchTexts = new WeakMap<Decision, string>();
@@ -7,10 +10,10 @@ function searchTextOf(decision: Decision): string {
   const known = searchTexts.get(decision);
   if (known !== undefined) return known;
 
-  const { title, context, options, rationale, expectedOutcome } = decision;
-  const parts = [title, context, ...options, rationale, expectedOutcome];
+  const parts = SEARCHED_FIELDS.flatMap((name) => decision[name]);
+  for (const note of decision.notes) parts.push(note.text);
   for (const { expectation, letter, review } of decision.cycles) {
-    if (expectation.outcome !== expectedOutcome) parts.push(expectation.outcome);
+    if (expectation.outcome !== decision.expectedOutcome) parts.push(expectation.outcome);
     if (letter?.state === 'opened') parts.push(letter.content.text);
     if (review) parts.push(review.actualOutcome, review.lesson);
   }

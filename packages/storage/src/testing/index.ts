@@ -1,1 +1,2 @@
 export * from './memoryDisk';
+export * from './storedRows';

@@ -1,7 +1,6 @@
 import type { JournalRecord } from '@journal/core';
 
-import { encode } from '../codec';
-import { recordKey } from '../keys';
+import { recordRow } from './storedRows';
 import type { Disk, KeyValueStore, PrivateFiles } from '../ports';
 
 interface DiskCall {
@@ -57,7 +56,7 @@ export class MemoryDisk implements Disk {
   };
 
   seed(records: readonly JournalRecord[]): void {
-    for (const value of records) this.values.set(recordKey(value.id), encode({ write: 1, value }));
+    for (const record of records) this.values.set(...recordRow(record));
   }
 
   /** Lets `allowed` more writes through and fails the rest: a full disk, or a kill. */

@@ -15,17 +15,16 @@ import {
   type RuleContext,
   type StoredDecision,
 } from '@journal/core';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { familyOf, mergeCycles } from './cycles';
 import { mergeDecisions } from './records';
 
 // A form can stay open, or its draft can wait, while sync changes what it was begun from. Saving it then ends
 // as it would have had it been saved offline: both texts are kept. Its edits count as a run of their own, so
-// that they pass for neither the ancestor nor the heir of what arrived.
+// that the merge sees them as concurrent with what arrived.
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
-/** What was typed here becomes the decision's text, and what arrived meanwhile its rival edit. */
+/** What was typed here becomes the decision's text, and what arrived since its rival edit. */
 export function editFrom(
   basis: EditBasis,
   decision: StoredDecision,
@@ -52,12 +51,12 @@ export function reviewFrom(
     family.filter(({ review }) => review && test(review));
   // A merge may have moved the review that is being corrected to a twin.
   const cycle =
-    holding((review) => isSame(review, basis))[0] ??
+    holding((review) => isEqual(review, basis))[0] ??
     holding((review) => review.id === basis?.id)[0] ??
     family.find(({ id }) => id === cycleId) ??
     family[0];
   if (!cycle) return refuse({ code: 'not-found' });
-  if (!cycle.review || isSame(cycle.review, basis)) {
+  if (!cycle.review || isEqual(cycle.review, basis)) {
     return withCycle(decision, cycle.id, () => recordReview(cycle, fields, context));
   }
 
@@ -66,5 +65,7 @@ export function reviewFrom(
   );
   if (nothingNew) return accept(decision);
   const own = recordReview({ ...cycle, review: basis }, fields, { ...context, deviceId: context.newId() });
-  return own.ok ? accept({ ...decision, cycles: mergeCycles([...decision.cycles, own.value]) }) : own;
+  return own.ok
+    ? accept({ ...decision, cycles: mergeCycles([...decision.cycles, own.value], decision.removedCycleIds) })
+    : own;
 }

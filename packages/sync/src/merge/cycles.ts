@@ -1,6 +1,7 @@
 import { compareText, type Review, type StoredCycle, type StoredLetter } from '@journal/core';
 
 import { digest } from '../digest';
+import { canonicalReview, termsOf, type Terms } from './canonical';
 import { byPrecedence, groupBy, concurrentVersions } from './versions';
 
 // A cycle and its twins are taken apart into letters, reviews and terms, and put together again. The result
@@ -11,7 +12,6 @@ const TWIN_MARK = '_twin-';
 /** The id that a cycle shares with its twins. */
 export const familyOf = (cycleId: string): string => cycleId.split(TWIN_MARK)[0] ?? cycleId;
 
-type Terms = Omit<StoredCycle, 'id' | 'letter' | 'review'>;
 type Lettered = StoredCycle & { letter: StoredLetter };
 type Reviewed = StoredCycle & { review: Review };
 
@@ -19,10 +19,6 @@ type Reviewed = StoredCycle & { review: Review };
 interface CycleBranch extends Pick<StoredCycle, 'letter' | 'review'> {
   key: string;
   terms: Terms;
-}
-
-function termsOf({ revision, dueDate, lengthDays, startDate, expectation }: StoredCycle): Terms {
-  return { revision, dueDate, lengthDays, startDate, expectation };
 }
 
 // A backup copies a draft with its letter's id, so two phones can seal different words under one id.
@@ -40,7 +36,7 @@ function reviewBranches(family: StoredCycle[]): Map<string, CycleBranch> {
   const reviewed = family.filter((cycle): cycle is Reviewed => cycle.review !== null);
   const branches = new Map<string, CycleBranch>();
   for (const [key, copies] of groupBy(reviewed, ({ review }) => reviewKey(review))) {
-    concurrentVersions(copies.map(({ review }) => review))
+    concurrentVersions(copies.map(({ review }) => canonicalReview(review)))
       // Unlike precedence, this order rarely turns over when one of them is corrected again.
       .sort((a, b) => compareText(Object.keys(a.revision).join(), Object.keys(b.revision).join()))
       .forEach((review, place) => {
@@ -67,10 +63,10 @@ function branchesOf(family: StoredCycle[]): CycleBranch[] {
   return [...letters, ...reviews.values()];
 }
 
-function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]]): StoredCycle[] {
+function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]], removed: boolean): StoredCycle[] {
   const branches = branchesOf(family);
   const latest = family.map(termsOf).reduce((a, b) => (byPrecedence(a, b) <= 0 ? a : b));
-  if (!branches.some(({ terms }) => byPrecedence(terms, latest) === 0)) {
+  if (!removed && !branches.some(({ terms }) => byPrecedence(terms, latest) === 0)) {
     branches.push({ key: '', terms: latest, letter: null, review: null });
   }
   return branches
@@ -83,9 +79,16 @@ function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]]): Store
     }));
 }
 
-export function mergeCycles(cycles: readonly StoredCycle[]): StoredCycle[] {
+/** A removed cycle stays only for a letter or review that another device had put into it. */
+export function mergeCycles(cycles: readonly StoredCycle[], removedIds: readonly string[]): StoredCycle[] {
   const order = ({ startDate, dueDate, id }: StoredCycle): string => startDate + dueDate + id;
   return [...groupBy(cycles, ({ id }) => familyOf(id))]
-    .flatMap(([id, family]) => mergeFamily(id, family))
+    .flatMap(([id, family]) =>
+      mergeFamily(
+        id,
+        family,
+        removedIds.some((removed) => familyOf(removed) === id),
+      ),
+    )
     .sort((a, b) => compareText(order(a), order(b)));
 }

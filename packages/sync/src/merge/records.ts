@@ -1,19 +1,25 @@
 import {
-  fieldsOf,
+  compareText,
   isTombstone,
   type JournalRecord,
+  type Note,
   type RivalEdit,
   type StoredDecision,
 } from '@journal/core';
 
+import { canonicalEdit, canonicalNote, canonicalSnapshot } from './canonical';
 import { mergeCycles } from './cycles';
-import { concurrentVersions } from './versions';
+import { byPrecedence, concurrentVersions, groupBy } from './versions';
 
-/** The time comes first, so that between two histories of one length the later edit wins. */
 function editsOf(decision: StoredDecision): RivalEdit[] {
-  return [{ ...decision, fields: decision }, ...decision.rivalEdits].map(
-    ({ updatedAt, revision, fields }) => ({ updatedAt, revision, fields: fieldsOf(fields) }),
-  );
+  return [{ ...decision, fields: decision }, ...decision.rivalEdits].map(canonicalEdit);
+}
+
+/** A correction that a delete did not know of outlives it, like any other concurrent version. */
+function mergeNotes(notes: Note[]): Note[] {
+  return [...groupBy(notes.map(canonicalNote), ({ id }) => id).values()]
+    .flatMap(concurrentVersions)
+    .sort((a, b) => compareText(a.writtenAt + a.id, b.writtenAt + b.id) || byPrecedence(a, b));
 }
 
 export function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDecision {
@@ -22,6 +28,11 @@ export function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDeci
     ...RivalEdit[],
   ];
   const { id, createdAt, createdOn } = a.createdAt + a.createdOn <= b.createdAt + b.createdOn ? a : b;
+  const removedCycleIds = [...new Set([...a.removedCycleIds, ...b.removedCycleIds])].sort();
+  const [atUpgrade = null] = [a, b]
+    .flatMap((copy) => copy.atUpgrade ?? [])
+    .map(canonicalSnapshot)
+    .sort(byPrecedence);
   return {
     id,
     ...winner.fields,
@@ -30,7 +41,10 @@ export function mergeDecisions(a: StoredDecision, b: StoredDecision): StoredDeci
     updatedAt: winner.updatedAt,
     revision: winner.revision,
     rivalEdits,
-    cycles: mergeCycles([...a.cycles, ...b.cycles]),
+    cycles: mergeCycles([...a.cycles, ...b.cycles], removedCycleIds),
+    removedCycleIds,
+    notes: mergeNotes([...a.notes, ...b.notes]),
+    atUpgrade,
   };
 }
 
