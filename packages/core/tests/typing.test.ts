@@ -15,7 +15,14 @@ describe('limitEdit', () => {
     ['over-long text is kept whole', 'abcdefg', 'abcdefgh', 'abcdefg'],
     ['over-long text can be shortened', 'abcdefg', 'abdefg', 'abdefg'],
   ])('%s', (_, before, after, kept) => {
-    expect(limitEdit(before, after, 4)).toBe(kept);
+    expect(limitEdit(before, after, 4).text).toBe(kept);
+  });
+
+  test('a paste that starts like the text after it is cut at its own end', () => {
+    expect(limitEdit('the end', 'the very the end', 9, 0)).toEqual({
+      text: 'ththe end',
+      overflow: { characters: 7, caret: 2 },
+    });
   });
 
   test('an insertion keeps every old character and fills exactly the room left', () => {
@@ -24,7 +31,10 @@ describe('limitEdit', () => {
       fc.property(characters, characters, fc.nat(12), fc.nat(20), (old, tail, typed, limit) => {
         const around = (count) => old.join('') + '本'.repeat(count) + tail.join('');
         const room = Math.max(0, limit - countCharacters(around(0)));
-        expect(limitEdit(around(0), around(typed), limit)).toBe(around(Math.min(typed, room)));
+        expect(limitEdit(around(0), around(typed), limit)).toEqual({
+          text: around(Math.min(typed, room)),
+          overflow: typed > room ? { characters: typed - room, caret: old.join('').length + room } : null,
+        });
       }),
       { seed: 4 },
     );
@@ -36,6 +46,10 @@ test.each([
   ['li si ben', true],
   ['里siben', true],
   ['ㄌㄧˇ', true],
+  ['人弓火', true],
+  ['一丨丿丶乛', true],
+  ['⼀⼁㇒', true],
+  ['nei5', true],
   ['里斯本', false],
   ['。', false],
   ['a'.repeat(40), false],

@@ -44,11 +44,15 @@ const decisionFields = v.object({
 
 const reasoning = v.pick(decisionFields, ['context', 'options', 'chosenOption', 'rationale', 'emotionIds']);
 
-const letterContent = v.object({
-  text,
-  photos: v.array(v.object({ file: name, bytes: count, width: count, height: count })),
-  voice: v.nullable(v.object({ file: name, bytes: count, seconds: count, waveform: v.array(count) })),
+const photo = v.object({
+  file: name,
+  bytes: count,
+  width: count,
+  height: count,
+  backdrop: v.optional(v.picklist(['light', 'dark'])),
 });
+const voiceNote = v.object({ file: name, bytes: count, seconds: count, waveform: v.array(count) });
+const letterContent = v.object({ text, photos: v.array(photo), voice: v.nullable(voiceNote) });
 
 const letterBase = { id: name, sealedAt: text, sealedOn: day, content: letterContent };
 const letter = v.variant('state', [
@@ -135,6 +139,12 @@ export const isDraft = guardOf<Draft>(
       cycleId: name,
       letterId: name,
       content: letterContent,
+      writtenOn: v.optional(day),
+      removedPhotos: v.optional(v.array(v.object({ photo, index: count }))),
+      earlierTakes: v.optional(v.array(voiceNote)),
+      unfinishedTake: v.optional(
+        v.object({ files: v.array(text), limitSeconds: count, waveform: v.array(count) }),
+      ),
     }),
     v.object({
       kind: v.literal('review'),

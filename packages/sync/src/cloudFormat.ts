@@ -8,7 +8,7 @@ const HEADER = /^decision-journal (\d+) (\w*)\n/;
 const PART_NAME = /^part~(\w+)~(\w+)~([\w.-]+)\.txt$/;
 const MEDIA_NAME = /^media~([\w.-]+)~[\w.-]+~([\w.-]+)$/;
 const TOMBSTONE = /\{(?:"(?:id|deletedAt)":"[^"]*",?){2}\}/g;
-const MEDIA_FILE = /\.(?:jpg|m4a|webm)$/;
+const MEDIA_FILE = /\.(?:jpg|png|m4a|webm)$/;
 
 export const LIBRARY_PART = 'library';
 

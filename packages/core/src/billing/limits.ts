@@ -68,6 +68,10 @@ export const LIMITS = {
   cycleDays: 3650,
   shortestVoiceSeconds: 1,
   photoEdgePixels: 2048,
+  photoShortSidePixels: 1080,
+  /** Android refuses to draw a bitmap over 100 MB, at 4 bytes a pixel. This is half of that. */
+  photoAreaPixels: 12_000_000,
+  photoLongestEdgePixels: 16_000,
   recordBytes: 1_000_000,
   importBytes: 20_000_000,
   importRows: 20_000,

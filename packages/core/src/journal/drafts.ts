@@ -1,5 +1,15 @@
 import { fieldsOf } from './fields';
-import type { Decision, DecisionFields, LetterContent, Review, ReviewFields, Revision } from './records';
+import type {
+  Decision,
+  DecisionFields,
+  LetterContent,
+  Photo,
+  Review,
+  ReviewFields,
+  Revision,
+  VoiceNote,
+} from './records';
+import type { Day } from '../days';
 
 /** Its decision id is chosen before the first save, so a repeated save cannot make a second decision. */
 export interface NewDecisionDraft {
@@ -28,6 +38,14 @@ export interface EditDraft {
   basis?: EditBasis;
 }
 
+/** A take that is being recorded. One that is found after a start was cut short by a kill. */
+export interface UnfinishedTake {
+  /** The recorder's temporary files. A browser has none. */
+  files: string[];
+  limitSeconds: number;
+  waveform: number[];
+}
+
 export interface LetterDraft {
   kind: 'letter';
   decisionId: string;
@@ -35,6 +53,13 @@ export interface LetterDraft {
   /** The id that the sealed letter will have. */
   letterId: string;
   content: LetterContent;
+  /** The day of its last change. Unknown for a draft from format 1. */
+  writtenOn?: Day;
+  /** For Undo, until the seal. The latest is last. */
+  removedPhotos?: { photo: Photo; index: number }[];
+  /** Takes that were replaced, removed or discarded, kept until the seal. The latest is last. */
+  earlierTakes?: VoiceNote[];
+  unfinishedTake?: UnfinishedTake;
 }
 
 export interface ReviewDraft {

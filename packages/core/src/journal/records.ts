@@ -48,9 +48,13 @@ export interface MediaFile {
   bytes: number;
 }
 
+export type Backdrop = 'light' | 'dark';
+
 export interface Photo extends MediaFile {
   width: number;
   height: number;
+  /** What to draw it on. Only a picture with transparency has one. */
+  backdrop?: Backdrop;
 }
 
 export interface VoiceNote extends MediaFile {

@@ -2,7 +2,7 @@ import type { Language } from '../settings';
 
 export type WritingScript = 'latin' | 'simplified' | 'traditional';
 
-const CHINESE = /[\u3100-\u312f\u3400-\u9fff\uf900-\ufaff]/;
+const CHINESE = /[\u2e80-\u2fdf\u3100-\u312f\u31c0-\u31ef\u3400-\u9fff\uf900-\ufaff]/;
 
 // Frequent characters that only one of the two scripts uses.
 const SIMPLIFIED =

@@ -1,3 +1,5 @@
+import { backdropColorOf } from '@journal/core';
+
 import type { Block, PhotoBlock } from './blocks';
 
 const TAGS = { cover: 'h1', title: 'h2', heading: 'h3', label: 'h4', text: 'p', item: 'p', note: 'p' };
@@ -16,7 +18,8 @@ h3 { margin-top: 10pt; color: #047857; font-size: 9.5pt; }
 h4 { margin-top: 6pt; color: #475569; font-size: 9.5pt; }
 .item { display: list-item; margin-left: 14pt; }
 .note { color: #475569; font-size: 9.5pt; }
-img { max-width: 48%; max-height: 75mm; margin: 6pt 6pt 0 0; vertical-align: top; break-inside: avoid; }`;
+img { max-width: 48%; max-height: 75mm; margin: 6pt 6pt 0 0; vertical-align: top; break-inside: avoid; }
+img { -webkit-print-color-adjust: exact; print-color-adjust: exact; }`;
 
 const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
@@ -26,6 +29,12 @@ function base64Of(bytes: Uint8Array): string {
     text += btoa(Reflect.apply(String.fromCharCode, null, bytes.subarray(at, at + BASE64_STEP)));
   }
   return text;
+}
+
+function imageTag({ text, photo }: PhotoBlock, bytes: Uint8Array): string {
+  const backdrop = backdropColorOf(photo);
+  const [type, style] = backdrop ? ['png', ` style="background: ${backdrop}"`] : ['jpeg', ''];
+  return `<img alt="${escapeHtml(text)}"${style} src="data:image/${type};base64,${base64Of(bytes)}">`;
 }
 
 type ReadPhoto = (block: PhotoBlock) => Promise<Uint8Array>;
@@ -41,7 +50,7 @@ export async function writeHtml(
     const text = escapeHtml(block.text);
     body.push(
       block.kind === 'photo'
-        ? `<img alt="${text}" src="data:image/jpeg;base64,${base64Of(await readPhoto(block))}">`
+        ? imageTag(block, await readPhoto(block))
         : `<${TAGS[block.kind]} class="${block.kind}" dir="auto">${text}</${TAGS[block.kind]}>`,
     );
   }

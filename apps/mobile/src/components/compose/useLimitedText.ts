@@ -36,7 +36,7 @@ export function useLimitedText(text: string, limit: number, onChange: (text: str
   }
 
   function onChangeText(typed: string): void {
-    const kept = limitEdit(text, typed, limit);
+    const kept = limitEdit(text, typed, limit).text;
     setUnsettled(kept !== typed && isComposing(typed) ? typed : null);
     if (kept !== text) onChange(kept);
   }
