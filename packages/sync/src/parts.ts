@@ -1,16 +1,8 @@
-import { isTombstone, type JournalRecord, type Library } from '@journal/core';
-import {
-  chunksOf,
-  LIBRARY_SLOT,
-  listOf,
-  RECORD_FORMAT,
-  type Format,
-  type Transaction,
-} from '@journal/storage';
+import { type JournalRecord, type Library } from '@journal/core';
+import { chunksOf, LIBRARY_SLOT, listOf, RECORD_FORMAT, type Format } from '@journal/storage';
 
+import { absorbLibrary, absorbRecords } from './absorb';
 import { isAcceptableRecord, LIBRARY_PART, partOf } from './cloudFormat';
-import { mergeLibraries } from './merge/library';
-import { mergeRecords } from './merge/records';
 import type { LocalJournal } from './ports';
 import { tombstoneDigest, recordDigest, summarize, summarizeLibrary } from './summaries';
 
@@ -26,33 +18,6 @@ export interface Part<Content extends object = object> {
 
 const SURVEY_CHUNK_SIZE = 50;
 
-/** One record that cannot be read or written does not keep the others out. */
-async function absorbRecords(
-  local: LocalJournal,
-  transaction: Transaction,
-  arrived: JournalRecord[],
-): Promise<void> {
-  const written: JournalRecord[] = [];
-  let complete = true;
-  for (const record of arrived) {
-    try {
-      const held = await transaction.read(record.id);
-      const merged = held ? mergeRecords(held, record) : record;
-      if (held && recordDigest(held) === recordDigest(merged)) {
-        // One that failed to load is left out of this device's file, which must then not replace the cloud's.
-        complete &&= local.holds(record.id);
-        continue;
-      }
-      await (isTombstone(merged) ? transaction.erase(merged) : transaction.write(merged));
-      written.push(merged);
-    } catch {
-      complete = false;
-    }
-  }
-  if (written.length > 0) local.applyToStore(written);
-  if (!complete) throw new Error('A record could not be stored');
-}
-
 function recordsPart(local: LocalJournal, name: string, digests: Map<string, string>): Part<JournalRecord[]> {
   const ids = new Set(digests.keys());
   return {
@@ -61,10 +26,11 @@ function recordsPart(local: LocalJournal, name: string, digests: Map<string, str
       ...RECORD_FORMAT,
       isValid: (value): value is JournalRecord => isAcceptableRecord(value) && partOf(value.id) === name,
     }),
-    absorb(records) {
+    async absorb(records) {
       const news = records.filter((record) => digests.get(record.id) !== recordDigest(record));
       for (const { id } of news) ids.add(id);
-      return local.transact((transaction) => absorbRecords(local, transaction, news));
+      if ((await absorbRecords(local, news)).failed.length > 0)
+        throw new Error('A record could not be stored');
     },
     async load() {
       const stored = await local.transact((transaction) =>
@@ -81,11 +47,7 @@ function libraryPart(local: LocalJournal): Part<Library> {
   return {
     summary: summarizeLibrary(local.view().library),
     format: LIBRARY_SLOT,
-    absorb: (arrived) =>
-      local.changeLibrary((held) => {
-        const merged = mergeLibraries(held, arrived);
-        return summarizeLibrary(merged) === summarizeLibrary(held) ? held : merged;
-      }),
+    absorb: async (arrived) => void (await absorbLibrary(local, arrived)),
     async load() {
       const { library } = local.view();
       return { summary: summarizeLibrary(library), content: library };

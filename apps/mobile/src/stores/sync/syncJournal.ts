@@ -1,4 +1,4 @@
-import { accept, type Library, type Result } from '@journal/core';
+import { accept, type Result } from '@journal/core';
 import type { LocalJournal } from '@journal/sync';
 
 import { disk } from '@/lib/services';
@@ -9,15 +9,12 @@ import { decisionById, applyToStore, transact, useJournalStore } from '../journa
 import { changeLibrary, useLibraryStore } from '../library/libraryStore';
 import { withSurfacesPaused } from '../surfaces/followJournal';
 
-let remembering = false;
-let mergedLibrary: Library | null = null;
-
 function orThrow<T>(result: Result<T, string>): T {
   if (!result.ok) throw new Error(result.refusal.code);
   return result.value;
 }
 
-/** The stores, as the sync engine sees them. */
+/** The stores, as sync and a restore merge into them. */
 export function localJournal(): LocalJournal {
   return {
     deviceId: useDeviceStore.getState().deviceId,
@@ -28,33 +25,12 @@ export function localJournal(): LocalJournal {
     inBulk: withSurfacesPaused,
 
     applyToStore(written) {
-      remembering = true;
-      try {
-        applyToStore(written);
-      } finally {
-        remembering = false;
-      }
+      applyToStore(written);
       void dropObsoleteDrafts();
     },
 
     async changeLibrary(change) {
-      orThrow(
-        await changeLibrary((held) => {
-          mergedLibrary = change(held);
-          return accept(mergedLibrary);
-        }),
-      );
+      orThrow(await changeLibrary((held) => accept(change(held))));
     },
   };
-}
-
-/** Tells of changes made on this device, and not of those that sync brought. */
-export function onLocalChange(listener: () => void): () => void {
-  const stops = [
-    useJournalStore.subscribe(
-      (now, before) => now.decisions !== before.decisions && !remembering && listener(),
-    ),
-    useLibraryStore.subscribe(({ library }) => library !== mergedLibrary && listener()),
-  ];
-  return () => stops.forEach((stop) => stop());
 }

@@ -3,7 +3,7 @@ import { CloudError, createEngine, createSchedule, withinTime, type Backlog } fr
 
 import { appPresence, clock, cloud, disk, network } from '@/lib/services';
 
-import { localJournal, onLocalChange } from './syncJournal';
+import { watchedJournal } from './localChanges';
 import { useSyncStore, type SyncFault, type SyncState } from './syncState';
 
 export interface SyncSession {
@@ -21,7 +21,7 @@ const isWaiting = ({ sending, receiving, unsaved }: Backlog): boolean => sending
 
 /** Syncs now, and after every change, return to the app and new connection, until `signal` ends it. */
 export function startSyncSession(signal: AbortSignal): SyncSession {
-  const local = localJournal();
+  const { local, onChange: onLocalChange } = watchedJournal();
   const engine = createEngine(local, signal);
 
   function show(state: Partial<SyncState>): void {
