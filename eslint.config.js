@@ -18,11 +18,10 @@ const FRAMEWORKS = ban(
 );
 const TESTING = ban('Test helpers stay out of the product.', '@journal/*/testing');
 const ICON_BARREL = { name: '@expo/vector-icons', message: 'The barrel bundles every icon font.' };
-const above = (...layers) =>
-  ban(
-    'Imports run one way: routes, screens, components and hooks, stores, lib.',
-    ...layers.map((layer) => `@/${layer}`),
-  );
+const TOOLKIT_BARREL = {
+  regex: '^es-toolkit(/[a-z]+)?$',
+  message: 'Metro bundles a whole barrel. Import one function, as in es-toolkit/array/chunk.',
+};
 const NAVIGATION = {
   name: 'expo-router',
   importNames: ['router', 'useRouter', 'Link', 'Redirect'],
@@ -32,10 +31,22 @@ const NAVIGATION = {
 const layer = (files, patterns, paths = []) => ({
   files,
   rules: {
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths: [ICON_BARREL, ...paths] }],
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [TOOLKIT_BARREL, ...patterns], paths: [ICON_BARREL, ...paths] },
+    ],
   },
 });
 const app = (folder) => [`apps/mobile/${folder}/**/*.{ts,tsx}`];
+
+// A folder imports only from those after it.
+const LAYERS = ['screens', 'components', 'hooks', 'stores', 'lib', 'widgets', 'i18n', 'theme'];
+const FOLDERS = ['apps/mobile/app', ...LAYERS.map((name) => `apps/mobile/src/${name}`)];
+const UPWARD_IMPORTS = FOLDERS.slice(1).map((target, place) => ({
+  target,
+  from: FOLDERS.slice(0, place + 1),
+  message: `Imports run one way: routes, ${LAYERS.join(', ')}.`,
+}));
 
 // On a phone only React Native's own components take classes, though in a browser others seem to.
 const TAKES_NO_CLASSES = 'Svg|Image|FlashList|List|Appear|FormScroll|GestureHandlerRootView|Calendar';
@@ -74,8 +85,18 @@ module.exports = defineConfig([
   {
     ignores: SOURCE,
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    // A Jest mock's factory cannot import.
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      // A Jest mock's factory cannot import.
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await it, or a failure crashes Jest and names no test.',
+        },
+      ],
+    },
   },
   {
     files: SOURCE,
@@ -90,6 +111,7 @@ module.exports = defineConfig([
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: UPWARD_IMPORTS }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // A log could carry a sealed letter off the device.
       'no-console': 'error',
@@ -119,16 +141,14 @@ module.exports = defineConfig([
     app('src/components'),
     [
       TESTING,
-      above('screens'),
-      { ...ban('Components draw from props.', '@/stores', '@/lib/services'), allowTypeImports: true },
+      { ...ban('Components draw from props.', '**/stores/**', '**/lib/services'), allowTypeImports: true },
     ],
     [NAVIGATION],
   ),
-  layer(app('src/hooks'), [TESTING, above('screens', 'components')], [NAVIGATION]),
+  layer(app('src/hooks'), [TESTING], [NAVIGATION]),
   layer(app('src/stores'), [
     TESTING,
-    above('screens', 'components', 'hooks'),
     ban('Stores reach the device through lib/services.', 'react-native', 'react-native-*', 'expo', 'expo-*'),
   ]),
-  layer(app('src/{lib,theme,i18n,widgets}'), [TESTING, above('screens', 'components', 'hooks', 'stores')]),
+  layer(app('src/{lib,theme,i18n,widgets}'), [TESTING]),
 ]);

@@ -18,8 +18,8 @@ test('30 days from just after midnight in New York keep their date across the en
   expect(addDays(day, 30)).toBe('2027-11-19');
 });
 
-test('adding days agrees with the calendar, and counting undoes it', () => {
-  fc.assert(
+test('adding days agrees with the calendar, and counting undoes it', async () => {
+  await fc.assert(
     fc.property(anyDay, fc.integer({ min: 1, max: 3650 }), (start, length) => {
       const [year, month, day] = start.split('-').map(Number);
       const due = addDays(start, length);
@@ -29,8 +29,8 @@ test('adding days agrees with the calendar, and counting undoes it', () => {
   );
 });
 
-test('a wall time maps to an instant on the same day that shows it, or just after a skipped hour', () => {
-  fc.assert(
+test('a wall time maps to an instant on the same day that shows it, or just after a skipped hour', async () => {
+  await fc.assert(
     fc.property(anyZone, anyDay, anyTime, (zone, day, time) => {
       const shown = momentIn(zone, epochMsAt(zone, day, time));
       expect(shown.day).toBe(day);

@@ -102,8 +102,8 @@ describe('editing cannot rewrite the past', () => {
 });
 
 describe('cycles', () => {
-  test('status follows the day', () => {
-    fc.assert(
+  test('status follows the day', async () => {
+    await fc.assert(
       fc.property(
         anyDay,
         fc.integer({ min: 1, max: 3650 }),

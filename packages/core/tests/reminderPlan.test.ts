@@ -68,7 +68,7 @@ test('past 60, the last falls on the first day left out and asks to open the app
   expect(summary(reminders.slice(58))).toEqual(['2027-03-31 09:00 due', '2027-04-01 09:00 more']);
 });
 
-test('any plan is short, ahead, outside quiet hours, and covers every due day up to its end', () => {
+test('any plan is short, ahead, outside quiet hours, and covers every due day up to its end', async () => {
   const inputs = fc.record({
     zone: anyZone,
     day: anyDay,
@@ -79,7 +79,7 @@ test('any plan is short, ahead, outside quiet hours, and covers every due day up
     quietEnd: anyTime,
     preDueReminderDays: fc.nat(30),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(inputs, ({ zone, day, time, offsets, ...settings }) => {
       const now = new ManualClock(day, time, zone).now();
       const agenda = offsets

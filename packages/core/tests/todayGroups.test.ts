@@ -35,10 +35,10 @@ test('Upcoming includes day 30, and the rest is counted with its nearest day', (
   expect(later).toMatchObject({ count: 2, first: { cycle: { dueDate: '2027-02-06' } } });
 });
 
-test('every unreviewed cycle is in exactly one place, and what is due is the batch queue', () => {
+test('every unreviewed cycle is in exactly one place, and what is due is the batch queue', async () => {
   const decisions = generateJournal(300, TODAY);
   const waiting = cycleEntries(decisions, (cycle) => !cycle.review).length;
-  fc.assert(
+  await fc.assert(
     fc.property(fc.integer({ min: -900, max: 1100 }), (shift) => {
       const day = addDays(TODAY, shift);
       const { ready, overdue, upcoming, due, later } = groupToday(decisions, day);

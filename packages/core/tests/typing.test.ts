@@ -25,9 +25,9 @@ describe('limitEdit', () => {
     });
   });
 
-  test('an insertion keeps every old character and fills exactly the room left', () => {
+  test('an insertion keeps every old character and fills exactly the room left', async () => {
     const characters = fc.array(fc.constantFrom('a', 'b', '里', '\n', FAMILY), { maxLength: 12 });
-    fc.assert(
+    await fc.assert(
       fc.property(characters, characters, fc.nat(12), fc.nat(20), (old, tail, typed, limit) => {
         const around = (count) => old.join('') + '本'.repeat(count) + tail.join('');
         const room = Math.max(0, limit - countCharacters(around(0)));

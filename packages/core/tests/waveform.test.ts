@@ -15,9 +15,9 @@ test('any reading of a microphone becomes a level from 0 to 100', () => {
   expect(readings.map(levelOfDecibels)).toEqual([0, 0, 0, 25, 100, 100, 0]);
 });
 
-test('the loudest moment survives at any width', () => {
+test('the loudest moment survives at any width', async () => {
   const levels = fc.array(fc.integer({ min: 0, max: 100 }), { minLength: 1, maxLength: 2500, size: 'max' });
-  fc.assert(
+  await fc.assert(
     fc.property(levels, fc.integer({ min: 1, max: 120 }), (heard, count) => {
       const bars = resampleLevels(heard, count);
       expect(bars).toHaveLength(count);

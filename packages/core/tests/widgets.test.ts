@@ -41,9 +41,9 @@ describe('a widget day', () => {
     expect(widgetDay.next).toEqual({ day: '2027-01-08', reviews: 2, letters: 1, daysLeft: 2 });
   });
 
-  it('agrees with the whole agenda on any later day, and after a flight west', () => {
+  it('agrees with the whole agenda on any later day, and after a flight west', async () => {
     const item = fc.tuple(fc.integer({ min: -60, max: 120 }), fc.constantFrom('none', 'sealed', 'opened'));
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(item), fc.integer({ min: -2, max: 130 }), (pairs, ahead) => {
         const items = pairs.sort((a, b) => a[0] - b[0]).map((pair) => due(...pair));
         const day = addDays(TODAY, ahead);

@@ -78,7 +78,7 @@ test.each([
 ])(
   'any text comes back equal from .%s',
   (extension, write) =>
-    fc.assert(
+    await fc.assert(
       fc.asyncProperty(journal, async (decisions) => {
         const reading = await readOk(`a.${extension}`, write(decisions));
         expect(reading.decisions).toEqual(decisions.map(sixFields));
@@ -89,8 +89,8 @@ test.each([
   60_000,
 );
 
-test('no cell begins as a formula', () => {
-  fc.assert(
+test('no cell begins as a formula', async () => {
+  await fc.assert(
     fc.property(journal, (decisions) => {
       expect(
         Papa.parse(toCsv(decisions), { delimiter: ',' })
@@ -101,9 +101,9 @@ test('no cell begins as a formula', () => {
   );
 });
 
-test('no text becomes Markdown markup', () => {
+test('no text becomes Markdown markup', async () => {
   const kindsIn = (tokens) => tokens.flatMap((token) => [token.type, ...kindsIn(token.tokens ?? [])]);
-  fc.assert(
+  await fc.assert(
     fc.property(fields, ({ title }) => {
       const kinds = kindsIn(new Lexer({ gfm: false }).lex(writeMarkdown([{ kind: 'text', text: title }])));
       expect(kinds.filter((kind) => !['paragraph', 'space', 'text', 'escape', 'br'].includes(kind))).toEqual(
@@ -180,7 +180,7 @@ test('image pages lose no text, split no emoji and never end on a heading', () =
   }
 });
 
-test('a PDF is parted between decisions once its photos pass 12 MB', () => {
+test('a PDF is parted between decisions once its photos pass 12 MB', async () => {
   const heavy = [
     { kind: 'title', text: 'A' },
     { kind: 'photo', photo: { bytes: 5_000_000 } },
