@@ -1,11 +1,16 @@
 import { expectAccessible } from './support/access';
 import { everyRoute, livedInJournal } from './support/everyRoute';
 import { expect, test } from './support/journal';
+import english from '../src/i18n/en/shell';
+import traditional from '../src/i18n/zh-Hant/shell';
+
+const SHELL_WORDS = { en: english, 'zh-Hant': traditional };
 
 test.setTimeout(300_000);
 
 async function visitEveryRoute(journal, { language, pro }, check) {
   const sample = livedInJournal(language);
+  const shell = SHELL_WORDS[language];
   // Not onboarded at first, or /onboarding would lead to Today.
   await journal.open('/onboarding', {
     decisions: sample.decisions,
@@ -22,6 +27,8 @@ async function visitEveryRoute(journal, { language, pro }, check) {
     await test.step(path, async () => {
       await journal.page.goto(path);
       await journal.page.getByRole('button').first().waitFor();
+      for (const trouble of [shell.crashed, shell.loadFailed])
+        await expect(journal.text(trouble.title)).toHaveCount(0);
       await check();
     });
   }
