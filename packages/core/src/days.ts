@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 dayjs.extend(utc);
 
@@ -78,4 +79,12 @@ export function epochMsAt(zone: string, day: Day, time: TimeOfDay): number {
   return (
     [byEarlierOffset, byLaterOffset].find((guess) => guess + offsetAt(guess) === wanted) ?? byEarlierOffset
   );
+}
+
+/** One group for each day, earliest first. Without a JIT this is much quicker than sorting through a callback. */
+export function inDayGroups<T>(items: readonly T[], dayOf: (item: T) => Day): T[][] {
+  const byDay = groupBy(items, dayOf);
+  return Object.keys(byDay)
+    .sort()
+    .map((day) => byDay[day] ?? []);
 }

@@ -1,5 +1,7 @@
-import { addDays, type Day } from '../days';
-import { byUrgency } from '../journal/cycles';
+import { partition } from 'es-toolkit/array/partition';
+
+import { addDays, inDayGroups, type Day } from '../days';
+import { byUrgency, cycleEntries } from '../journal/cycles';
 import type { CycleEntry, Decision } from '../journal/records';
 
 export const UPCOMING_DAYS = 30;
@@ -18,31 +20,15 @@ export interface TodayGroups {
 
 export function groupToday(decisions: readonly Decision[], today: Day): TodayGroups {
   const horizon = addDays(today, UPCOMING_DAYS);
-  // Sorted a day at a time, which stays quick without a JIT when thousands are overdue.
-  const byDay = new Map<Day, CycleEntry[]>();
-  let laterCount = 0;
-  let first: CycleEntry | undefined;
-  for (const decision of decisions) {
-    for (const cycle of decision.cycles) {
-      if (cycle.review) continue;
-      const entry = { decision, cycle };
-      if (cycle.dueDate > horizon) {
-        laterCount++;
-        if (!first || byUrgency(entry, first) < 0) first = entry;
-        continue;
-      }
-      const sameDay = byDay.get(cycle.dueDate);
-      if (sameDay) sameDay.push(entry);
-      else byDay.set(cycle.dueDate, [entry]);
-    }
-  }
-
-  const near = [...byDay.keys()].sort().flatMap((day) => byDay.get(day)?.sort(byUrgency) ?? []);
+  const open = cycleEntries(decisions, (cycle) => !cycle.review);
+  const [soon, later] = partition(open, ({ cycle }) => cycle.dueDate <= horizon);
+  const near = inDayGroups(soon, ({ cycle }) => cycle.dueDate).flatMap((sameDay) => sameDay.sort(byUrgency));
+  const first = later.length > 0 && later.reduce((a, b) => (byUrgency(b, a) < 0 ? b : a));
   return {
     ready: near.filter(({ cycle }) => cycle.dueDate === today && cycle.letter),
     overdue: near.filter(({ cycle }) => cycle.dueDate < today),
     upcoming: near.filter(({ cycle }) => cycle.dueDate > today || (cycle.dueDate === today && !cycle.letter)),
     due: near.filter(({ cycle }) => cycle.dueDate <= today),
-    later: first ? { count: laterCount, first } : null,
+    later: first ? { count: later.length, first } : null,
   };
 }
