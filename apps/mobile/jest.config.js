@@ -7,6 +7,8 @@ const moduleNameMapper = {
   '^zustand$': '<rootDir>/tests/support/resettableZustand.ts',
 };
 
+const SCRIPTS = '\\.[jt]sx?$';
+
 const UNCOMPILED = [
   '\\.pnpm',
   'react-native',
@@ -19,6 +21,14 @@ const UNCOMPILED = [
   '@shopify/flash-list',
 ];
 
+/** The preset's own transforms, with `import()` added: Jest cannot run it, and Metro's Babel leaves it as it is. */
+function transformFor(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, options] = transform[SCRIPTS];
+  const plugins = [require.resolve('@babel/plugin-transform-dynamic-import')];
+  return { ...transform, [SCRIPTS]: [babelJest, { ...options, plugins }] };
+}
+
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -26,6 +36,7 @@ const onPhone = (platform) => ({
   setupFiles: ['<rootDir>/../../scripts/hermes-gaps.js', '<rootDir>/tests/support/nativeMocks.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.ts'],
   moduleNameMapper,
+  transform: transformFor(platform),
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],
 });
 

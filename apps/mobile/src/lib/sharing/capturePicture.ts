@@ -14,8 +14,7 @@ interface ViewShot {
  * pictures must have loaded.
  */
 export async function capturePicture(view: RefObject<HostInstance | null>): Promise<string> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { captureRef } = require('react-native-view-shot') as ViewShot;
+  const { captureRef } = (await import('react-native-view-shot' as string)) as ViewShot;
   const file = await captureRef(view, { format: 'png', result: 'tmpfile' });
   // iOS answers with a bare path.
   return file.startsWith('/') ? `file://${file}` : file;
