@@ -12,6 +12,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
 import { AppFrame, ToastBar, Trouble } from '@/components/shell';
+import { OverlayHost, TapShield } from '@/components/ui';
 import LockGate from '@/screens/lock/LockGate';
 import LockOfferSheet from '@/screens/lock/LockOfferSheet';
 import { useReminderTap } from '@/screens/reminders/useReminderTap';
@@ -63,12 +64,15 @@ export default function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       {phase === 'ready' && (
         <LockGate>
-          <Routes />
-          <LockOfferSheet />
+          <OverlayHost>
+            <Routes />
+            <LockOfferSheet />
+          </OverlayHost>
           <Arrivals />
         </LockGate>
       )}
       {phase === 'failed' && <Trouble kind="loadFailed" onRetry={() => void startApp()} />}
+      <TapShield />
     </AppFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { buildDecision } from '@journal/core/testing';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
+import { OverlayHost } from '@/components/ui';
 import { withPickedFile } from '@/lib/files/pickFile';
 import { offerPdf } from '@/lib/sharing/offerPdf';
 import DataSections from '@/screens/data/DataSections';
@@ -17,7 +18,13 @@ test('notes are previewed and imported, and a large journal is printed in parts'
   const long = Array.from({ length: 45 }, () => buildDecision({ context: 'x'.repeat(10_000) }));
   await launch({ pro: true, decisions: long });
   // The real route loads this with import(), which Jest's phone presets cannot run.
-  await renderRouter({ index: DataSections });
+  await renderRouter({
+    index: () => (
+      <OverlayHost>
+        <DataSections />
+      </OverlayHost>
+    ),
+  });
   jest.useRealTimers();
   const bytes = Buffer.from('# Sell the car\n\n## Options\n\n- Sell\n- Keep');
   withPickedFile.mockImplementation((read) =>

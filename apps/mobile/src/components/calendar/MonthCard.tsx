@@ -30,11 +30,23 @@ export default function MonthCard({ onTurn, ...grid }: MonthCardProps): ReactNod
   return (
     <Card className="gap-1 p-0" style={narrow ? { marginHorizontal: -12 } : { paddingHorizontal: 6 }}>
       <View className="flex-row items-center pt-1.5">
-        <IconButton icon="chevron-back" size={20} label={t('calendar.previous')} onPress={() => onTurn(-1)} />
+        <IconButton
+          repeats
+          icon="chevron-back"
+          size={20}
+          label={t('calendar.previous')}
+          onPress={() => onTurn(-1)}
+        />
         <Text variant="subheading" level={2} aria-live="polite" className="flex-1 text-center">
           {day(firstDayOf(month), 'month')}
         </Text>
-        <IconButton icon="chevron-forward" size={20} label={t('calendar.next')} onPress={() => onTurn(1)} />
+        <IconButton
+          repeats
+          icon="chevron-forward"
+          size={20}
+          label={t('calendar.next')}
+          onPress={() => onTurn(1)}
+        />
       </View>
       <View aria-hidden className="flex-row">
         {WEEK.map((offset) => (

@@ -23,6 +23,7 @@ export default function SearchBox({ query, onChange, onFocus, onClear, ref }: Se
         placeholder={t('today.all.searchHint')}
         returnKeyType="search"
         autoCapitalize="none"
+        autoCorrect={false}
         value={query}
         onChangeText={onChange}
         onFocus={onFocus}

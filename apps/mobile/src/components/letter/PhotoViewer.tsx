@@ -1,13 +1,11 @@
 import type { Photo } from '@journal/core';
-import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Zoomable } from '@/components/motion';
-import { IconButton, Text } from '@/components/ui';
-import { CoveredContext } from '@/hooks/CoveredContext';
+import { IconButton, Overlay, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 import StoredPhoto from './StoredPhoto';
@@ -29,10 +27,8 @@ export default function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
-  const covered = useContext(CoveredContext);
-  const focused = useIsFocused();
   const photo = photos[index];
-  if (covered || !focused || !photo) return null;
+  if (!photo) return null;
 
   const title = t('letterBox.paper.photo', { number: index + 1, total: photos.length });
   const handleStep = (step: number): void => onShow((index + step + photos.length) % photos.length);
@@ -41,13 +37,9 @@ export default function PhotoViewer({
   );
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
-      <View
-        onAccessibilityEscape={onClose}
-        className="flex-1 bg-black"
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-      >
+      <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <View className="items-end p-2">
           <IconButton icon="close" tint="white" label={t('common.close')} onPress={onClose} />
         </View>
@@ -58,6 +50,7 @@ export default function PhotoViewer({
           {photos.length > 1 && (
             <>
               <IconButton
+                repeats
                 icon="chevron-back"
                 tint="white"
                 label={t('letterBox.paper.previous')}
@@ -67,6 +60,7 @@ export default function PhotoViewer({
                 {title}
               </Text>
               <IconButton
+                repeats
                 icon="chevron-forward"
                 tint="white"
                 label={t('letterBox.paper.next')}
@@ -76,6 +70,6 @@ export default function PhotoViewer({
           )}
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

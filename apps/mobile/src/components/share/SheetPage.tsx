@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader, IconButton } from '@/components/ui';
-import { useI18n } from '@/i18n/useI18n';
+import { SheetFrame } from '@/components/ui';
 
 interface SheetPageProps {
   title: string;
@@ -13,26 +12,15 @@ interface SheetPageProps {
 }
 
 /** A route that looks like a sheet. A native one would draw above the app lock. */
-export default function SheetPage({ title, onClose, footer, children }: SheetPageProps): ReactNode {
-  const { t } = useI18n();
-  const insets = useSafeAreaInsets();
+export default function SheetPage(props: SheetPageProps): ReactNode {
+  const { top } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-backdrop" style={{ paddingTop: insets.top + 12 }}>
-      <View
-        onAccessibilityEscape={onClose}
-        className="flex-1 rounded-t-sheet border border-b-0 border-line bg-page pt-2"
-      >
-        <ScreenHeader
-          title={title}
-          trailing={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
-        />
-        <ScrollView tabIndex={0} contentContainerClassName="grow gap-5 px-4 pb-4 pt-1">
-          {children}
-        </ScrollView>
-        <View className="gap-2 border-t border-line px-4 pt-3" style={{ paddingBottom: insets.bottom + 12 }}>
-          {footer}
-        </View>
-      </View>
+    <View
+      onAccessibilityEscape={props.onClose}
+      className="flex-1 bg-backdrop"
+      style={{ paddingTop: top + 12 }}
+    >
+      <SheetFrame page {...props} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import './coveredScreens.css';
 
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { fetchParts } from '@/components/motion/fetchParts.web';
 import { useI18n } from '@/i18n/useI18n';
@@ -29,7 +30,8 @@ export default function AppFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <View className="flex-1 items-center bg-backdrop">
       <View role="main" className="w-full max-w-120 flex-1 overflow-hidden bg-page">
-        {children}
+        {/* The router's own provider reports no insets in a browser. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
     </View>
   );

@@ -1,17 +1,13 @@
-import { useIsFocused } from 'expo-router';
-import { useContext, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { CoveredContext } from '@/hooks/CoveredContext';
-import { useI18n } from '@/i18n/useI18n';
 
 import Appear from './Appear';
 import BesideKeyboard from './BesideKeyboard';
 import Button, { type ButtonProps } from './Button';
 import ErrorText from './ErrorText';
-import IconButton from './IconButton';
-import Text from './Text';
+import Overlay from './Overlay';
+import SheetFrame from './SheetFrame';
 
 export interface SheetProps {
   visible: boolean;
@@ -19,12 +15,12 @@ export interface SheetProps {
   onClose: () => void;
   primary?: ButtonProps;
   secondary?: ButtonProps;
-  /** Toasts lie under a sheet, so its problems are shown here. */
+  /** Shown above the buttons, since a toast would pass before it is dealt with. */
   error?: string | null;
   children?: ReactNode;
 }
 
-/** The one bottom sheet. It steps aside while another screen, such as the Paywall, is on top of its own. */
+/** The one bottom sheet. */
 export default function Sheet({
   visible,
   title,
@@ -34,20 +30,21 @@ export default function Sheet({
   error,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useI18n();
   const insets = useSafeAreaInsets();
-  const covered = useContext(CoveredContext);
-  const focused = useIsFocused();
-  if (!visible || covered || !focused) return null;
+  if (!visible) return null;
+
+  const footer = (
+    <>
+      <ErrorText message={error} />
+      <View className="flex-row flex-wrap gap-3">
+        {secondary && <Button variant="secondary" {...secondary} className="max-w-full grow" />}
+        {primary && <Button {...primary} className="max-w-full grow-[3]" />}
+      </View>
+    </>
+  );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <BesideKeyboard
         style={{ flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
       >
@@ -60,36 +57,11 @@ export default function Sheet({
           />
         </Appear>
         <Appear rise={48} style={{ width: '100%', maxWidth: 480, flexShrink: 1 }}>
-          <View
-            onAccessibilityEscape={onClose}
-            className="shrink rounded-t-sheet border border-b-0 border-line bg-page"
-            style={{ paddingBottom: insets.bottom + 16 }}
-          >
-            <View className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
-            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-1">
-              <Text variant="heading" level={2} className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              className="shrink grow-0"
-              contentContainerClassName="gap-4 px-5 py-2"
-            >
-              {children}
-            </ScrollView>
-            <View className="gap-3 px-5 pt-3">
-              <ErrorText message={error} />
-              <View className="flex-row flex-wrap gap-3">
-                {secondary && <Button variant="secondary" {...secondary} className="max-w-full grow" />}
-                {primary && <Button {...primary} className="max-w-full grow-[3]" />}
-              </View>
-            </View>
-          </View>
+          <SheetFrame title={title} onClose={onClose} footer={footer}>
+            {children}
+          </SheetFrame>
         </Appear>
       </BesideKeyboard>
-    </Modal>
+    </Overlay>
   );
 }

@@ -6,6 +6,7 @@ import { cn, usePalette } from '@/theme';
 import { caretColors } from './caretColors';
 import ErrorText from './ErrorText';
 import Text from './Text';
+import { useEchoedText } from './useEchoedText';
 
 export interface TextFieldProps extends TextInputProps {
   /** Shown above the box, and its name for screen readers. */
@@ -27,6 +28,7 @@ export default function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const palette = usePalette();
+  const text = useEchoedText(props);
 
   return (
     <View className="gap-2">
@@ -50,9 +52,11 @@ export default function TextField({
         {...caretColors(palette.action)}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         {...props}
+        {...text}
         className={cn(
-          'min-h-12 w-full rounded-input border bg-card px-3 py-3 text-base text-ink web:outline-none',
-          props.multiline && 'min-h-24 web:resize-none web:field-sizing-content',
+          'min-h-12 w-full rounded-input border bg-card px-3 py-3 text-ink web:outline-none',
+          // iOS draws a single line off centre if it has a line height.
+          props.multiline ? 'min-h-24 text-base web:resize-none web:field-sizing-content' : 'text-[1rem]',
           error ? 'border-accent' : 'border-line-strong focus:border-action',
           className,
         )}

@@ -1,16 +1,27 @@
 import type { ReactNode, Ref } from 'react';
-import { Platform, Pressable, type HostInstance, type PressableProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type HostInstance,
+  type PressableProps,
+} from 'react-native';
 
 import { cn } from '@/theme';
 
+import { acceptPress } from './tapGuard';
+
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
+  /** For a button that is meant to be tapped quickly again, such as "Next month". Radios and switches always are. */
+  repeats?: boolean;
   ref?: Ref<HostInstance>;
 }
 
-/** Everything that can be tapped. It shows the press, and never hands its event to the handler. */
+/** Everything that can be tapped. It shows the press, ignores a double tap, and hands no event to the handler. */
 export default function Touchable({
   role = 'button',
+  repeats = role !== 'button' && role !== 'link',
   className,
   onPress,
   ref,
@@ -26,11 +37,19 @@ export default function Touchable({
       },
     };
 
+  // Without this VoiceOver presses by faking a touch, which the guard could take for a second tap.
+  function handleVoiceOver(event?: GestureResponderEvent): void {
+    if (props.disabled) return;
+    if (event) acceptPress(event, false);
+    onPress();
+  }
+
   return (
     <Pressable
       ref={ref as never}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => acceptPress(event, !repeats) && onPress()}
+      onAccessibilityTap={handleVoiceOver}
       {...spaceBar}
       {...props}
       className={cn(!props.disabled && 'active:opacity-70', className)}

@@ -5,6 +5,7 @@ import { ReportCard } from '@/components/reports';
 import { MenuGroup, MenuRow } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSkin } from '@/hooks/useSkin';
+import { useStepBack } from '@/hooks/useStepBack';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
@@ -21,6 +22,7 @@ export default function ReportShareScreen({ report }: { report: PeriodReport }):
   const [picking, setPicking] = useState(false);
   const quotes = letters.filter(({ cycle }) => cycleIds.includes(cycle.id)).map(quoteOf);
   const id = periodId(report.period);
+  useStepBack(picking, () => setPicking(false));
 
   if (picking) {
     return (

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useI18n } from '@/i18n/useI18n';
+import { cn } from '@/theme';
+
+import IconButton from './IconButton';
+import Text from './Text';
+import { useArrivalFocus } from './useArrivalFocus';
+
+interface SheetFrameProps {
+  title: string;
+  /** For a route that looks like a sheet: it fills the height, and its title is the page's heading. */
+  page?: boolean;
+  onClose: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** What a sheet looks like: a title with Close, content that scrolls, and a footer that stays. */
+export default function SheetFrame({
+  title,
+  page = false,
+  onClose,
+  footer,
+  children,
+}: SheetFrameProps): ReactNode {
+  const { t } = useI18n();
+  const insets = useSafeAreaInsets();
+  // A browser's dialog places the focus itself.
+  const heading = useArrivalFocus(page || Platform.OS !== 'web');
+
+  return (
+    <View
+      className={cn('shrink rounded-t-sheet border border-b-0 border-line bg-page', page && 'grow')}
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      <View className="mt-2 h-1 w-10 self-center rounded-full bg-line-strong" />
+      <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-1">
+        <Text ref={heading} variant="heading" level={page ? 1 : 2} className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        className={cn('shrink', !page && 'grow-0')}
+        contentContainerClassName="grow gap-4 px-5 py-2"
+      >
+        {children}
+      </ScrollView>
+      <View className="gap-3 px-5 pt-3">{footer}</View>
+    </View>
+  );
+}
