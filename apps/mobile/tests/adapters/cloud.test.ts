@@ -104,7 +104,10 @@ if (onApple) {
   });
 
   test('signing out in the middle is noticed', async () => {
+    const { isCurrent } = await connect();
+    expect(await isCurrent()).toBe(true);
     phone.signedIn = false;
+    expect(await isCurrent()).toBe(false);
     await fails(folder.write('a', 'text'), 'signed-out');
   });
 } else {

@@ -51,5 +51,9 @@ export async function connectToICloud(): Promise<CloudConnection> {
   const access = requireCloudAccess<AppleAccess>();
   const account = await access.account();
   if (!account) throw new CloudError('signed-out');
-  return { account, folder: iCloudFolder(access) };
+  return {
+    account,
+    folder: iCloudFolder(access),
+    isCurrent: async () => (await access.account()) === account,
+  };
 }

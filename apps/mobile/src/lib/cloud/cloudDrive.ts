@@ -61,5 +61,7 @@ export async function connectToDrive(): Promise<CloudConnection> {
       ...libraryFiles(storage, 'stored', toCloudError),
       list: () => listUniqueFiles(token).catch(fail),
     },
+    // The token belongs to one account.
+    isCurrent: () => Promise.resolve(true),
   };
 }

@@ -4,6 +4,8 @@ export interface CloudConnection {
   /** An opaque id that is stable for each account. */
   account: string;
   folder: CloudFolder;
+  /** False once the phone has left `account`, when `folder` would reach another account's files. */
+  isCurrent(): Promise<boolean>;
 }
 
 export interface Cloud {

@@ -1,5 +1,6 @@
 import type { CloudFile } from '@journal/sync';
-import { groupBy, orderBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 // The Drive requests that react-native-cloud-storage does not offer.
 
