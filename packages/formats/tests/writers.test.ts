@@ -118,7 +118,7 @@ test('the printed page escapes text and holds its photos', async () => {
   const bytes = Uint8Array.from({ length: 10_000 }, (_, at) => at);
   const blocks = [
     { kind: 'title', text: '</title><script>' },
-    { kind: 'photo', text: '" onerror="' },
+    { kind: 'photo', photo: {}, text: '" onerror="' },
   ];
   const html = await writeHtml(blocks, 'en', async () => bytes);
   expect(html).not.toMatch(/<script|" onerror/);
