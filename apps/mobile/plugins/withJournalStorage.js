@@ -12,23 +12,28 @@ const DATABASE_LIMIT = { type: 'property', key: 'AsyncStorage_db_size_in_MB', va
 
 // An `include` excludes everything that is not listed, which keeps SecureStore's preferences out.
 const RECORDS = '<include domain="database" path="RKStorage"/>';
-// Past 25 MB Android's cloud backup uploads nothing at all, so media moves only from phone to phone.
+// Past 25 MB Android's cloud backup uploads nothing at all. The app copies here as much media as fits.
+const BUDGETED_MEDIA = '<include domain="file" path="backup-media/"/>';
+// All the media moves only from phone to phone.
 const FILES = '<include domain="file" path="journal/"/>';
 
 const RULE_FILES = {
   // Android 7 to 8.1 abort the whole backup at a third attribute, so they cannot be given `requireFlags`.
   'src/main/res/xml/journal_backup_rules.xml': `<full-backup-content>
   ${RECORDS}
+  ${BUDGETED_MEDIA}
 </full-backup-content>`,
   // Android 9 to 11.
   'src/main/res/xml-v28/journal_backup_rules.xml': `<full-backup-content>
   ${RECORDS}
+  ${BUDGETED_MEDIA}
   <include domain="file" path="journal/" requireFlags="deviceToDeviceTransfer"/>
 </full-backup-content>`,
   // Android 12 and newer.
   'src/main/res/xml/journal_data_extraction_rules.xml': `<data-extraction-rules>
   <cloud-backup>
     ${RECORDS}
+    ${BUDGETED_MEDIA}
   </cloud-backup>
   <device-transfer>
     ${RECORDS}

@@ -49,6 +49,7 @@ export function realOrSample(real: JournalServices): JournalServices {
     cloud: absentCloud,
     homeWidgets: { ...real.homeWidgets, available: false },
     systemCalendar: { ...real.systemCalendar, available: false },
+    systemBackupFolder: null,
     deviceSecrets: {
       get: (name) => real.deviceSecrets.get(`sample.${name}`),
       set: (name, value) => real.deviceSecrets.set(`sample.${name}`, value),

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import { systemBackupFolder as platformBackupFolder } from './backup/systemBackupFolder';
 import { createBilling } from './billing/billing';
 import { systemCalendar as platformCalendar } from './calendar/systemCalendar';
 import { cloud as platformCloud } from './cloud/cloud';
@@ -27,6 +28,7 @@ const real: JournalServices = {
   cloud: platformCloud,
   homeWidgets: platformWidgets,
   systemCalendar: platformCalendar,
+  systemBackupFolder: platformBackupFolder,
 };
 
 export const {
@@ -38,11 +40,14 @@ export const {
   cloud,
   homeWidgets,
   systemCalendar,
+  systemBackupFolder,
 }: JournalServices = __DEV__
   ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would stay in release bundles
     require('@/dev/sampleServices').realOrSample(real)
   : real;
 
+export { backupFiles } from './backup/backupFiles';
+export { cipher } from './backup/cipher';
 export { appPresence } from './device/appPresence';
 export { authenticator } from './security/authenticator';
 export { keepAwake } from './device/keepAwake';

@@ -2,6 +2,7 @@ import { countingIds, ManualClock, MemoryReminders } from '@journal/core/testing
 import { MemoryDisk } from '@journal/storage/testing';
 
 import { resetAuthenticator } from './fakeAuthenticator';
+import { createFakeBackupFiles, setSystemBackupFolder } from './fakeBackupFiles';
 import { createFakeBilling, resetBilling } from './fakeBilling';
 import { resetCalendar } from './fakeCalendar';
 import { resetCloud } from './fakeCloud';
@@ -9,7 +10,9 @@ import { resetWidgets } from './fakeWidgets';
 
 // Stands in for src/lib/services.ts: a phone that a test owns.
 
+export { webCipher as cipher } from '@journal/backup/testing';
 export * from './fakeAuthenticator';
+export { systemBackupFolder } from './fakeBackupFiles';
 export * from './fakeCalendar';
 export * from './fakeCloud';
 export * from './fakeWidgets';
@@ -22,6 +25,7 @@ export const clock = new ManualClock();
 export const disk = new MemoryDisk();
 export const newId = countingIds();
 export const reminders = new MemoryReminders(clock);
+export const backupFiles = createFakeBackupFiles(disk);
 export const billing = createFakeBilling(disk, clock);
 export { yieldToUi as afterPaint } from '@journal/storage';
 export const sweepSharedFiles = async () => undefined;
@@ -66,6 +70,8 @@ export function resetPhone() {
   for (const reset of [resetAuthenticator, resetBilling, resetCalendar, resetCloud, resetWidgets]) reset();
   clock.set('2027-01-06', '12:00', 'UTC');
   disk.reset();
+  backupFiles.reset();
+  setSystemBackupFolder(null);
   reminders.reset();
   secrets.clear();
   wakeLocks.clear();

@@ -4,6 +4,7 @@ const { test } = require('node:test');
 const { ANDROID_MAIN, androidManifest, find, infoPlist, read, readXml } = require('../project');
 
 const RECORDS = { domain: 'database', path: 'RKStorage' };
+const BUDGETED_MEDIA = { domain: 'file', path: 'backup-media/' };
 const FILES = { domain: 'file', path: 'journal/' };
 
 /** The file that Android picks at an API level: the one in the highest `xml-vN` folder up to that level. */
@@ -28,32 +29,37 @@ test('Android allows backups', async () => {
   assert.equal((await androidManifest()).application[0].$['android:allowBackup'], 'true');
 });
 
-test('Android 12 and newer put records in the cloud, and hand files to a new phone', async () => {
+test('Android 12 and newer put records and the budgeted media in the cloud, and hand all files to a new phone', async () => {
   const rules = (await rulesNamedBy('android:dataExtractionRules', 31))['data-extraction-rules'];
-  assert.deepEqual(included(rules['cloud-backup'][0]), [RECORDS]);
+  assert.deepEqual(included(rules['cloud-backup'][0]), [RECORDS, BUDGETED_MEDIA]);
   assert.deepEqual(included(rules['device-transfer'][0]), [RECORDS, FILES]);
 });
 
 test('Android 9 to 11 do the same', async () => {
   for (const apiLevel of [28, 29, 30]) {
     const rules = (await rulesNamedBy('android:fullBackupContent', apiLevel))['full-backup-content'];
-    assert.deepEqual(included(rules), [RECORDS, { ...FILES, requireFlags: 'deviceToDeviceTransfer' }]);
+    assert.deepEqual(included(rules), [
+      RECORDS,
+      BUDGETED_MEDIA,
+      { ...FILES, requireFlags: 'deviceToDeviceTransfer' },
+    ]);
   }
 });
 
-test('Android 7 to 8.1 back up the records, by rules with no third attribute', async () => {
+test('Android 7 to 8.1 back up the records and the budgeted media, by rules with no third attribute', async () => {
   for (const apiLevel of [24, 25, 26, 27]) {
     const rules = (await rulesNamedBy('android:fullBackupContent', apiLevel))['full-backup-content'];
-    assert.deepEqual(included(rules)[0], RECORDS);
+    assert.deepEqual(included(rules), [RECORDS, BUDGETED_MEDIA]);
     for (const rule of included(rules)) assert.deepEqual(Object.keys(rule), ['domain', 'path']);
   }
 });
 
-test('the rules name the database and the folder that the app really uses', () => {
+test('the rules name the database and the folders that the app really uses', () => {
   const library = 'node_modules/@react-native-async-storage/async-storage/android/src/main/java';
   const supplier = read(`${library}/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`);
   assert.match(supplier, /DATABASE_NAME = "RKStorage"/);
   assert.match(read('src/lib/files/privateFiles.ts'), /ROOT = 'journal'/);
+  assert.match(read('src/lib/backup/systemBackupFolder.android.ts'), /FOLDER = 'backup-media'/);
 });
 
 test("Android's database may grow to 256 MB", () => {

@@ -1,3 +1,4 @@
+import type { BackupFolder } from '@journal/backup/systemBackup';
 import type { Billing, Clock, Reminders } from '@journal/core';
 import type { Disk } from '@journal/storage';
 
@@ -16,4 +17,5 @@ export interface JournalServices {
   cloud: Cloud;
   homeWidgets: HomeWidgets;
   systemCalendar: SystemCalendar;
+  systemBackupFolder: BackupFolder | null;
 }

@@ -4,13 +4,14 @@ import { shareAsync } from 'expo-sharing';
 
 import type { SharedFile } from './sharedFile';
 
-const FOLDER = 'shared';
+/** For files on their way out or in. Every start empties it. */
+export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
 let lastShare: Promise<unknown> = Promise.resolve();
 
 async function offer(shared: SharedFile): Promise<void> {
   // A folder each, because the app that got the last file of this name may still be reading it.
-  const folder = new Directory(Paths.cache, FOLDER, randomUUID());
+  const folder = new Directory(sharedFolder(), randomUUID());
   folder.create({ intermediates: true });
   const file = new File(folder, shared.name);
   if ('uri' in shared) await new File(shared.uri).move(file);
@@ -30,6 +31,6 @@ export function shareFile(shared: SharedFile): Promise<void> {
 
 /** For the start of the app: by then nobody is reading what was shared, and it may hold private words. */
 export async function sweepSharedFiles(): Promise<void> {
-  const folder = new Directory(Paths.cache, FOLDER);
+  const folder = sharedFolder();
   if (folder.exists) folder.delete();
 }

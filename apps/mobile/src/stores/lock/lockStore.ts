@@ -63,6 +63,12 @@ export async function unlockJournal(): Promise<void> {
   if (check === 'failed' || check === 'no-passcode') setState({ problem: check });
 }
 
+/** For what takes the journal past the lock. It asks only while the lock is on and the phone has a passcode. */
+export async function confirmOwner(reason: string): Promise<Exclude<OwnerCheck, 'no-passcode'>> {
+  const check = getState().enabled ? await askOwner(reason) : 'passed';
+  return check === 'no-passcode' ? 'passed' : check;
+}
+
 /** A phone without a passcode has nothing to ask for, and must not shut its owner out for good. */
 export async function enterWithoutPasscode(): Promise<void> {
   if (getState().problem !== 'no-passcode') return;

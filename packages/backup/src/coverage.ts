@@ -1,0 +1,41 @@
+import { daysBetween, type Day, type Decision, type Instant } from '@journal/core';
+
+export const UNCOPIED_DAYS = 90;
+
+/** Which letters have a copy outside this device. */
+export interface Copies {
+  /** Letters sealed up to this time are in a backup file. */
+  fileUntil: Instant | null;
+  /** The same for cloud sync, or `all`. */
+  cloudUntil: Instant | 'all' | null;
+}
+
+export function isCopied(sealedAt: Instant, { fileUntil, cloudUntil }: Copies): boolean {
+  return cloudUntil === 'all' || [fileUntil, cloudUntil].some((until) => until !== null && sealedAt <= until);
+}
+
+/** The time of the last seal, which is how far a backup of these decisions reaches whatever the clock says. */
+export function lastSealedAt(decisions: readonly Decision[]): Instant | null {
+  let last: Instant | null = null;
+  for (const { cycles } of decisions) {
+    for (const { letter } of cycles) if (letter && letter.sealedAt > (last ?? '')) last = letter.sealedAt;
+  }
+  return last;
+}
+
+/** Sealed letters that have been in no copy for 90 days. A dismissed offer never counts its letters again. */
+export function countLongUncopied(
+  decisions: readonly Decision[],
+  copies: Copies,
+  today: Day,
+  dismissedOn: Day | null,
+): number {
+  let count = 0;
+  for (const { cycles } of decisions) {
+    for (const { letter } of cycles) {
+      if (letter?.state !== 'sealed' || letter.sealedOn <= (dismissedOn ?? '')) continue;
+      if (!isCopied(letter.sealedAt, copies) && daysBetween(letter.sealedOn, today) >= UNCOPIED_DAYS) count++;
+    }
+  }
+  return count;
+}

@@ -1,0 +1,79 @@
+import type { Library } from '@journal/core';
+import { LIBRARY_SLOT } from '@journal/storage';
+import type { LocalJournal } from '@journal/sync/merge';
+
+import { findChange, type Change } from './changes';
+import { BackupError } from './errors';
+import { ChunkReader, type Chunk } from './file/chunkReader';
+import { CHUNK_KINDS, FILE_LIMITS } from './file/layout';
+import { decodeMedia, decodeRecords, decodeValue, SUMMARY_FORMAT, type Summary } from './file/payloads';
+import { createCheckpoint, type Job } from './job';
+import type { ByteSource, Cipher } from './ports';
+
+/** What one pass over a backup found. It holds places in the file, and no record or media. */
+export interface Inspection {
+  reader: ChunkReader;
+  /** Null where both copies were lost. */
+  summary: Summary | null;
+  library: Library | null;
+  readRecords: number;
+  damaged: boolean;
+  /** The chunks of records that would change something here. */
+  batches: { offset: number; changes: Change[] }[];
+  /** The intact media chunks, by path. */
+  media: Map<string, { offset: number; bytes: number }>;
+}
+
+/** Checks every byte of a backup and compares it with the journal. Writes nothing. */
+export async function inspectBackup(
+  { local, cipher, source }: { local: LocalJournal; cipher: Cipher; source: ByteSource },
+  job: Job = {},
+): Promise<Inspection> {
+  const reader = await ChunkReader.open(source, cipher);
+  const found: Inspection = {
+    reader,
+    summary: null,
+    library: null,
+    readRecords: 0,
+    damaged: false,
+    batches: [],
+    media: new Map(),
+  };
+  const held = new Map(local.view().decisions.map((decision) => [decision.id, decision]));
+  let listedRecords = 0;
+
+  async function visitRecords({ offset, payload }: Chunk): Promise<void> {
+    const decoded = decodeRecords(payload);
+    listedRecords += decoded.length;
+    const records = decoded.filter((record) => record !== null);
+    found.readRecords += records.length;
+    const changes = await Promise.all(
+      records.map((record) => findChange(local, record, held.get(record.id))),
+    );
+    if (changes.some(Boolean)) found.batches.push({ offset, changes: changes.filter((one) => one !== null) });
+  }
+
+  async function visit(chunk: Chunk): Promise<'more' | 'end'> {
+    const { kind, offset, payload } = chunk;
+    if (kind === CHUNK_KINDS.records) await visitRecords(chunk);
+    else if (kind === CHUNK_KINDS.library) found.library = decodeValue(LIBRARY_SLOT, payload);
+    else if (kind === CHUNK_KINDS.media) {
+      const { path, content } = decodeMedia(payload);
+      found.media.set(path, { offset, bytes: content.length });
+    } else if (kind === CHUNK_KINDS.start || kind === CHUNK_KINDS.end) {
+      found.summary = decodeValue(SUMMARY_FORMAT, payload) ?? found.summary;
+    } else throw new BackupError('newer');
+
+    if (Math.max(listedRecords, found.summary?.records ?? 0) > FILE_LIMITS.records) {
+      throw new BackupError('over-limit');
+    }
+    return kind === CHUNK_KINDS.end ? 'end' : 'more';
+  }
+
+  await reader.scan(visit, createCheckpoint(job));
+  found.damaged = reader.damaged || !found.library || found.summary?.records !== found.readRecords;
+  const { tags = [], emotions = [], templates = [] } = found.library ?? {};
+  const isEmpty = found.readRecords + tags.length + emotions.length + templates.length === 0;
+  if (found.damaged && isEmpty) throw new BackupError('damaged');
+  return found;
+}

@@ -1,0 +1,96 @@
+import type { Day, Library, MediaFile, OwnLabel } from '@journal/core';
+import { mergeLibraries } from '@journal/sync/merge';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import type { Change } from './changes';
+import { mediaPath } from './file/payloads';
+import type { Inspection } from './inspect';
+import { TYPICAL_RECORD_BYTES } from './save';
+
+export interface RestoreOptions {
+  /** Also takes decisions whose letters lost a photo or voice note to damage. */
+  includeIncomplete?: boolean;
+}
+
+/** What a restore would do, in counts alone. */
+export interface RestorePreview {
+  madeOn: Day | null;
+  newDecisions: number;
+  updatedDecisions: number;
+  sealedLetters: number;
+  /** Decisions here that had been deleted where the backup was made, and the sealed letters that go with them. */
+  deletedDecisions: number;
+  destroyedLetters: number;
+  /** Letters already here that get a missing photo or voice note back. */
+  repairedLetters: number;
+  libraryItems: number;
+  changesAnything: boolean;
+  /** About how much space it takes. */
+  bytes: number;
+  /** Null for an intact file. `lostRecords` is null where the file no longer says how many it had. */
+  damage: { lostRecords: number | null; incompleteDecisions: number } | null;
+}
+
+/** Where the backup holds this file, at the size that its letter names. */
+export function mediaOffset({ media }: Inspection, id: string, { file, bytes }: MediaFile): number | null {
+  const place = media.get(mediaPath(id, file));
+  return place?.bytes === bytes ? place.offset : null;
+}
+
+function isIncomplete({ media }: Inspection, { id, kind, lacking }: Change): boolean {
+  return kind !== 'media' && lacking.flat().some(({ file }) => !media.has(mediaPath(id, file)));
+}
+
+export function isTaken(inspection: Inspection, change: Change, options: RestoreOptions): boolean {
+  return options.includeIncomplete === true || !isIncomplete(inspection, change);
+}
+
+/** About how many bytes the change writes: the record twice, with its spare copy, and its media. */
+export function bytesOfChange(inspection: Inspection, { id, kind, lacking }: Change): number {
+  const media = lacking.flat().filter((file) => mediaOffset(inspection, id, file) !== null);
+  return (kind === 'media' ? 0 : 2 * TYPICAL_RECORD_BYTES) + sumBy(media, ({ bytes }) => bytes);
+}
+
+function changedItems(held: Library, arrived: Library | null): OwnLabel[] {
+  const itemsOf = (library: Library): OwnLabel[] => [
+    ...library.tags,
+    ...library.emotions,
+    ...library.templates,
+  ];
+  const before = new Map(itemsOf(held).map((item) => [item.id, item]));
+  return itemsOf(mergeLibraries(held, arrived ?? held)).filter((item) => !isEqual(item, before.get(item.id)));
+}
+
+export function previewRestore(
+  inspection: Inspection,
+  heldLibrary: Library,
+  options: RestoreOptions = {},
+): RestorePreview {
+  const { summary, library, readRecords, damaged, batches } = inspection;
+  const all = batches.flatMap(({ changes }) => changes);
+  const taken = all.filter((change) => isTaken(inspection, change, options));
+  const ofKind = (...kinds: Change['kind'][]): Change[] => taken.filter(({ kind }) => kinds.includes(kind));
+  const repaired = ({ id, lacking }: Change): number =>
+    lacking.filter((files) => files.some((file) => mediaOffset(inspection, id, file) !== null)).length;
+  const items = changedItems(heldLibrary, library);
+  const bytes = sumBy(taken, (change) => bytesOfChange(inspection, change));
+  const damage = {
+    lostRecords: summary && Math.max(0, summary.records - readRecords),
+    incompleteDecisions: all.filter((change) => isIncomplete(inspection, change)).length,
+  };
+
+  return {
+    madeOn: summary?.madeOn ?? null,
+    newDecisions: ofKind('new').length,
+    updatedDecisions: ofKind('updated').length,
+    sealedLetters: sumBy(ofKind('new', 'updated'), (change) => change.sealedLetters),
+    deletedDecisions: ofKind('deleted').length,
+    destroyedLetters: sumBy(ofKind('deleted'), (change) => change.sealedLetters),
+    repairedLetters: sumBy(ofKind('media'), repaired),
+    libraryItems: items.filter(({ deleted }) => !deleted).length,
+    changesAnything: bytes > 0 || items.length > 0,
+    bytes,
+    damage: damaged || damage.incompleteDecisions > 0 ? damage : null,
+  };
+}

@@ -1,0 +1,2 @@
+export * from './memoryFiles';
+export * from './webCipher';
