@@ -9,7 +9,7 @@ APP := cd apps/mobile &&
 INSTALLED := node_modules/.installed
 PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build native icons screenshots bench import-preview ios android format
+.PHONY: help setup dev test lint types unit web e2e build native icons screenshots bench import-preview ios android ios-release android-release format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -73,6 +73,20 @@ ios: setup ## Build and run on iOS (needs Xcode)
 
 android: setup ## Build and run on Android (needs the Android SDK)
 	$(APP) expo run:android
+
+ios-release: setup ## Archive for the App Store, and open the archive in Xcode's Organizer
+	$(APP) expo prebuild --platform ios --no-install --clean
+	$(APP) node scripts/release/check.js ios
+	$(APP) pod install --project-directory=ios
+	$(APP) xcodebuild archive -workspace ios/DecisionJournal.xcworkspace -scheme DecisionJournal -configuration Release \
+		-destination generic/platform=iOS -archivePath dist-release/DecisionJournal.xcarchive -allowProvisioningUpdates
+	$(APP) open dist-release/DecisionJournal.xcarchive
+
+android-release: setup ## Build a signed bundle for Google Play, into apps/mobile/dist-release
+	$(APP) expo prebuild --platform android --no-install --clean
+	$(APP) node scripts/release/check.js android
+	$(APP) NODE_ENV=production android/gradlew --project-dir android :app:bundleRelease
+	$(APP) mkdir -p dist-release && cp android/app/build/outputs/bundle/release/app-release.aab dist-release/
 
 format: setup ## Fix formatting and the order of imports
 	eslint . --fix; prettier --write --log-level warn .

@@ -1,20 +1,19 @@
-const { mkdir, writeFile } = require('node:fs/promises');
-const { join } = require('node:path');
+const { withPlugins } = require('expo/config-plugins');
 
-const { withDangerousMod, withPlugins } = require('expo/config-plugins');
-
-const words = require('./widgetWords');
+const strings = require('./widgetStrings');
+const withAndroidFiles = require('./withAndroidFiles');
+const withWidgetPrivacyManifest = require('./withWidgetPrivacyManifest');
 
 const SQUARE = { family: 'systemSmall', cells: 2, minWidth: '110dp' };
 const WIDE = { family: 'systemMedium', cells: 4, minWidth: '250dp' };
 // As named in src/widgets/widgetView.ts.
 const WIDGETS = Object.entries({ ReviewCountdown: SQUARE, NextReviewDay: SQUARE, ReviewWeek: WIDE });
 
-// Android's shortest period. It is what turns a widget's day over after midnight.
+// Android's shortest period. These updates move a widget to the new day after midnight.
 const UPDATE_PERIOD_MS = 30 * 60 * 1000;
 
 const iosWidgets = WIDGETS.map(([name, { family }]) => {
-  const [displayName, description] = words.en[name];
+  const [displayName, description] = strings.en[name];
   return { name, displayName, description, ios: { supportedFamilies: [family] } };
 });
 
@@ -30,30 +29,21 @@ const androidWidgets = WIDGETS.map(([name, { cells, minWidth }]) => ({
   updatePeriodMillis: UPDATE_PERIOD_MS,
 }));
 
-const withAndroidPickerWords = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (mod) => {
-      for (const [language, widgets] of Object.entries(words)) {
-        const values = language === 'en' ? 'values' : `values-b+${language.replace('-', '+')}`;
-        const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res', values);
-        const strings = Object.entries(widgets).flatMap(([name, [label, about]]) => [
-          `  <string name="${name}_label">${label}</string>`,
-          `  <string name="${name}_about">${about}</string>`,
-        ]);
-        await mkdir(folder, { recursive: true });
-        await writeFile(
-          join(folder, 'widget_strings.xml'),
-          `<resources>\n${strings.join('\n')}\n</resources>\n`,
-        );
-      }
-      return mod;
-    },
-  ]);
+const androidStringFiles = Object.fromEntries(
+  Object.entries(strings).map(([language, widgets]) => {
+    const folder = language === 'en' ? 'values' : `values-b+${language.replace('-', '+')}`;
+    const lines = Object.entries(widgets).flatMap(([name, [label, about]]) => [
+      `  <string name="${name}_label">${label}</string>`,
+      `  <string name="${name}_about">${about}</string>`,
+    ]);
+    return [`src/main/res/${folder}/widget_strings.xml`, `<resources>\n${lines.join('\n')}\n</resources>`];
+  }),
+);
 
 /** expo-widgets serves iOS alone, because its Android widgets cannot update while the app is closed. */
 module.exports = (config) =>
   withPlugins(config, [
+    withWidgetPrivacyManifest,
     [
       'expo-widgets',
       {
@@ -63,5 +53,5 @@ module.exports = (config) =>
       },
     ],
     ['react-native-android-widget', { widgets: androidWidgets }],
-    withAndroidPickerWords,
+    [withAndroidFiles, androidStringFiles],
   ]);

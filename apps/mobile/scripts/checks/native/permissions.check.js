@@ -2,21 +2,37 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
 const { dependencies } = require('../../../package.json');
-const { androidManifest, entitlements, find, infoPlist, read } = require('../project');
+const { androidManifest, entitlements, find, infoPlist, linkedFolders, read } = require('../project');
 
 const NEEDED = [
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
+  'CAMERA',
   'READ_CALENDAR',
   'WRITE_CALENDAR',
   'USE_BIOMETRIC',
   'DETECT_SCREEN_CAPTURE',
 ];
 const UNWANTED =
-  /CAMERA|EXTERNAL_STORAGE|READ_MEDIA|LOCATION|CONTACTS|EXACT_ALARM|ALERT_WINDOW|FOREGROUND_SERVICE_M/;
+  /READ_EXTERNAL_STORAGE|READ_MEDIA|LOCATION|CONTACTS|EXACT_ALARM|ALERT_WINDOW|FOREGROUND_SERVICE_M/;
 
-/** What Gradle's merge will come to: ours and the installed libraries', less the ones that we block. */
+/** Apple refuses an upload that links one of these APIs without its purpose string, used or not. */
+const PURPOSE_STRINGS = {
+  AVCaptureDevice: 'NSCameraUsageDescription',
+  PHPhotoLibrary: 'NSPhotoLibraryUsageDescription',
+  EKReminder: 'NSRemindersUsageDescription',
+  CLLocationManager: 'NSLocationWhenInUseUsageDescription',
+  CNContactStore: 'NSContactsUsageDescription',
+  CMMotionActivityManager: 'NSMotionUsageDescription',
+  CMPedometer: 'NSMotionUsageDescription',
+  CBCentralManager: 'NSBluetoothAlwaysUsageDescription',
+  SFSpeechRecognizer: 'NSSpeechRecognitionUsageDescription',
+  MPMediaLibrary: 'NSAppleMusicUsageDescription',
+  ATTrackingManager: 'NSUserTrackingUsageDescription',
+};
+
+/** The result of Gradle's manifest merge: ours and the installed libraries', less the ones that we block. */
 async function androidPermissions() {
   const ours = (await androidManifest())['uses-permission'].map(({ $ }) => $);
   const blocked = ours
@@ -29,7 +45,7 @@ async function androidPermissions() {
   return [...ours.map((entry) => entry['android:name']), ...theirs].filter((name) => !blocked.includes(name));
 }
 
-test('Android can remind, record, write review days, lock and block capture', async () => {
+test('Android can remind, record, take a photo, write review days, lock and block capture', async () => {
   const held = await androidPermissions();
   assert.deepEqual(
     NEEDED.filter((name) => !held.includes(`android.permission.${name}`)),
@@ -37,16 +53,46 @@ test('Android can remind, record, write review days, lock and block capture', as
   );
 });
 
-test('Android asks for no camera, shared storage, location, exact alarm or background audio', async () => {
+test('Android cannot read shared storage, and has no location, exact alarm or background audio', async () => {
   assert.deepEqual(
     (await androidPermissions()).filter((name) => UNWANTED.test(name)),
     [],
   );
 });
 
-test('iOS has no camera or reminders prompt', () => {
+test('only Android 9 and older, whose camera needs it, may write to shared storage', async () => {
+  const entries = (await androidManifest())['uses-permission']
+    .map(({ $ }) => ({ ...$ }))
+    .filter((entry) => entry['android:name'].endsWith('.WRITE_EXTERNAL_STORAGE'));
+  assert.deepEqual(entries, [
+    {
+      'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    },
+  ]);
+});
+
+test('Google Play also offers the app to devices without a camera or a microphone', async () => {
+  const optional = ((await androidManifest())['uses-feature'] ?? [])
+    .filter(({ $ }) => $['android:required'] === 'false')
+    .map(({ $ }) => $['android:name'].replace('android.hardware.', ''));
+  assert.deepEqual(optional, ['camera', 'camera.autofocus', 'microphone']);
+});
+
+test('iOS has a purpose string for every protected API that a linked library names', () => {
+  const source = linkedFolders('ios')
+    .flatMap((folder) => find(`${folder}/**/*.{swift,m,mm}`))
+    .filter((path) => !path.includes('/Tests/'))
+    .map(read)
+    .join('\n');
+  const needed = new Set([
+    ...source.match(/NS\w+UsageDescription/g),
+    ...Object.keys(PURPOSE_STRINGS).flatMap((api) => (source.includes(api) ? PURPOSE_STRINGS[api] : [])),
+  ]);
+  assert.ok(needed.has('NSCameraUsageDescription'));
   assert.deepEqual(
-    Object.keys(infoPlist()).filter((key) => /^NS(Camera|Reminders|Location|Contacts)/.test(key)),
+    [...needed].filter((key) => !infoPlist()[key]),
     [],
   );
 });

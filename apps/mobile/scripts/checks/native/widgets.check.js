@@ -61,7 +61,7 @@ test("a widget's links use the app's own scheme", () => {
   assert.deepEqual([...new Set(schemes)], [scheme]);
 });
 
-// On Android it would add a C++ build, WidgetDay and two more bundles, for nothing that the app calls.
+// On Android it would add a C++ build, Glance and two more bundles, for nothing that the app calls.
 test('expo-widgets is linked for iOS alone', () => {
   const links = (platform) =>
     linkedModules(platform).some(({ packageName }) => packageName === 'expo-widgets');
