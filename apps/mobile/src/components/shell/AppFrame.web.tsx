@@ -4,7 +4,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { fetchParts } from '@/components/motion/fetchParts.web';
+import { preloadMotion } from '@/components/motion';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
@@ -23,7 +23,7 @@ export default function AppFrame({ children }: PropsWithChildren): ReactNode {
 
   // Ahead of need, so that a letter opens at once, and also if the connection has gone by then.
   useEffect(() => {
-    const timer = setTimeout(() => void fetchParts().catch(() => undefined), FETCH_AFTER_MS);
+    const timer = setTimeout(() => void preloadMotion().catch(() => undefined), FETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);
 
