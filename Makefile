@@ -7,9 +7,10 @@ export TURBO_TELEMETRY_DISABLED := 1
 SHELL := /usr/bin/env bash
 APP := cd apps/mobile &&
 INSTALLED := node_modules/.installed
+BUNDLED := app src assets index.ts *.config.js ../../packages/*/src ../../pnpm-lock.yaml
 PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build native icons screenshots bench import-preview ios android ios-release android-release format
+.PHONY: help setup dev test lint types unit web e2e build bundles phone phone-calls native icons screenshots bench import-preview ios android ios-release android-release format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -48,6 +49,18 @@ build: setup ## Export iOS, Android and web into apps/mobile/dist
 	$(APP) expo export --platform all --no-bytecode --source-maps
 	$(APP) node --test 'scripts/checks/bundles/*.check.js'
 
+# Exports the two phone bundles, unless those in dist are newer than every source.
+bundles: setup
+	@$(APP) if [[ ! -f dist/metadata.json || $$(find $(BUNDLED) -type f -newer dist/metadata.json) ]]; then \
+		expo export --platform ios --platform android --no-bytecode --source-maps >&2; fi
+
+phone: bundles ## Run both phones' release bundles through the scenarios, or those whose file name holds ONLY=
+	$(APP) tsc --project phone
+	$(APP) node phone/run.js "$$ONLY"
+
+phone-calls: bundles ## Print as JSON the native calls that a start makes, at three sizes of journal
+	@$(APP) node phone/run.js --calls
+
 native: setup ## Generate both phone projects, and check their settings and our Swift and Kotlin
 	$(APP) expo prebuild --no-install --clean
 	$(APP) node --test 'scripts/checks/native/*.check.js'
@@ -60,9 +73,10 @@ screenshots: web ## Remake the README's pictures
 	scripts/find-chromium.sh
 	$(APP) SPEC_FOLDER=scripts playwright test
 
-bench: web ## Time the stores without a JIT, and the screens in Chromium
+bench: web bundles ## Time the stores and a phone's start without a JIT, and the screens in Chromium
 	scripts/find-chromium.sh
 	$(APP) node bench/runStores.js
+	$(APP) node phone/run.js --times
 	$(APP) node bench/runScreens.js
 
 import-preview: setup ## Print as JSON what FILE=path would import

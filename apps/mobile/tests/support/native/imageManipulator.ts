@@ -1,0 +1,76 @@
+import type { Fields, Host, StandIns } from './device';
+import { pathOf } from './memoryFiles';
+import { pictureOf, sizeOfPicture, type PictureSize } from './pictureBytes';
+import { SharedObject } from './sharedObject';
+
+interface Bounds {
+  maxWidth?: number;
+  maxHeight?: number;
+}
+type Step = (size: PictureSize) => PictureSize;
+
+const scaled = ({ width, height }: PictureSize, scale: number): PictureSize => ({
+  width: Math.round(width * scale),
+  height: Math.round(height * scale),
+});
+
+/** expo-image-manipulator. It follows sizes only, and a file that is no picture fails at `renderAsync`. */
+export function imageManipulator({ device: { files } }: Host): StandIns {
+  class Image extends SharedObject {
+    readonly width: number;
+    readonly height: number;
+
+    constructor({ width, height }: PictureSize) {
+      super();
+      this.width = width;
+      this.height = height;
+    }
+    async saveAsync({ format = 'jpeg' }: { format?: 'jpeg' | 'png' } = {}): Promise<Fields> {
+      this.assertAlive();
+      const extension = format === 'png' ? '.png' : '.jpg';
+      const uri = files.writeTemporary('ImageManipulator', extension, pictureOf(this, format));
+      return { uri, width: this.width, height: this.height };
+    }
+  }
+
+  class Context extends SharedObject {
+    readonly steps: Step[] = [];
+
+    constructor(private readonly source: string | Image) {
+      super();
+    }
+    resize({ width, height }: Partial<PictureSize>): this {
+      this.steps.push((size) =>
+        width && height
+          ? { width, height }
+          : scaled(size, width ? width / size.width : (height ?? 0) / size.height),
+      );
+      return this;
+    }
+    crop({ originX, originY, width, height }: PictureSize & { originX: number; originY: number }): this {
+      this.steps.push((size) => {
+        const fits = originX + width <= size.width && originY + height <= size.height;
+        if (!fits) throw new Error('Invalid crop options have been passed');
+        return { width, height };
+      });
+      return this;
+    }
+    async renderAsync(): Promise<Image> {
+      this.assertAlive();
+      const { source } = this;
+      const size = typeof source === 'string' ? sizeOfPicture(files.read(pathOf(source))) : source;
+      return new Image(this.steps.reduce((result, step) => step(result), size));
+    }
+  }
+
+  function manipulate(
+    source: string | Image,
+    { maxWidth = Infinity, maxHeight = Infinity }: Bounds = {},
+  ): Context {
+    const context = new Context(source);
+    context.steps.push((size) => scaled(size, Math.min(1, maxWidth / size.width, maxHeight / size.height)));
+    return context;
+  }
+
+  return { ExpoImageManipulator: { Context, Image, manipulate } };
+}

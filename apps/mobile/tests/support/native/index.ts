@@ -1,0 +1,19 @@
+import { asyncStorage } from './asyncStorage';
+import { billing } from './billing';
+import { cloud } from './cloud';
+import { crypto } from './crypto';
+import type { Host, StandIns } from './device';
+import { fileSystem } from './fileSystem';
+import { imageManipulator } from './imageManipulator';
+import { pickers } from './pickers';
+import { sharing } from './sharing';
+import { widgets } from './widgets';
+
+/** The stand-ins that need nothing but the device. */
+export const deviceModules = (host: Host): StandIns =>
+  Object.assign(
+    {},
+    ...[asyncStorage, billing, cloud, crypto, fileSystem, imageManipulator, pickers, sharing, widgets].map(
+      (create) => create(host),
+    ),
+  );
