@@ -18,12 +18,14 @@ export function encode<T>(format: Format<T>, { write, value }: Versioned<T>): st
   return JSON.stringify({ format: versionOf(format), write, value: storedForm(format, value) });
 }
 
+export function exceedsBytes(text: string, bytes: number): boolean {
+  return text.length * MOST_UTF8_BYTES_PER_UNIT > bytes && new TextEncoder().encode(text).length > bytes;
+}
+
 /** Android stores a row of any size, but cannot read one of over 2 MB back. */
 export function encodeWithinLimit<T>(format: Format<T>, entry: Versioned<T>): string {
   const text = encode(format, entry);
-  const mayExceed = text.length * MOST_UTF8_BYTES_PER_UNIT > LIMITS.recordBytes;
-  if (mayExceed && new TextEncoder().encode(text).length > LIMITS.recordBytes)
-    throw new RecordTooLargeError();
+  if (exceedsBytes(text, LIMITS.recordBytes)) throw new RecordTooLargeError();
   return text;
 }
 

@@ -1,8 +1,12 @@
 const RECORD_PREFIX = 'decision/';
 const DRAFT_PREFIX = 'draft/';
 
-/** Spare copies of slots share this folder. Every other folder is named after its decision. */
 export const SLOT_FOLDER = '_slots';
+export const DRAFT_FOLDER = '_drafts';
+export const RESERVE_FOLDER = '_reserve';
+
+/** Every other folder is named after its decision. */
+export const isDecisionFolder = (name: string): boolean => !name.startsWith('_');
 
 export const recordKey = (id: string): string => RECORD_PREFIX + id;
 export const draftKey = (name: string): string => DRAFT_PREFIX + name;

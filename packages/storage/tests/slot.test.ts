@@ -21,6 +21,7 @@ test('a damaged value comes back from its spare, with its bytes kept', async () 
   await change({ skin: 'night' });
   disk.values.set(KEY, '{"format":1,');
   expect((await slot().read()).skin).toBe('night');
+  await change({ followUp: false });
   expect(disk.values.get(`${KEY}/damaged`)).toBe('{"format":1,');
 });
 

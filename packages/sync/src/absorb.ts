@@ -1,9 +1,8 @@
-import { isTombstone, type JournalRecord, type Library } from '@journal/core';
+import type { JournalRecord, Library } from '@journal/core';
 
 import { mergeLibraries } from './merge/library';
-import { mergeRecords } from './merge/records';
 import type { LocalJournal } from './ports';
-import { recordDigest, summarizeLibrary } from './summaries';
+import { summarizeLibrary } from './summaries';
 
 /** Decision ids. One that brought nothing new is in none of the lists. */
 export interface AbsorbResult {
@@ -18,19 +17,7 @@ export interface AbsorbResult {
  */
 export function absorbRecords(local: LocalJournal, arrived: JournalRecord[]): Promise<AbsorbResult> {
   return local.transact(async (transaction) => {
-    const written: JournalRecord[] = [];
-    const failed: string[] = [];
-    for (const record of arrived) {
-      try {
-        const held = await transaction.read(record.id);
-        const merged = held ? mergeRecords(held, record) : record;
-        if (held && local.holds(record.id) && recordDigest(held) === recordDigest(merged)) continue;
-        await (isTombstone(merged) ? transaction.erase(merged) : transaction.write(merged));
-        written.push(merged);
-      } catch {
-        failed.push(record.id);
-      }
-    }
+    const { written, failedIds: failed } = await transaction.merge(arrived);
     const ids = written.map(({ id }) => id);
     const result = {
       added: ids.filter((id) => !local.holds(id)),

@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '@journal/core';
 import { openSlot, RecordStore, SETTINGS_SLOT, type Disk } from '@journal/storage';
+import { mergeRecords } from '@journal/sync/merge';
 
 import { disk } from '@/lib/services';
 import { refreshClock } from '@/stores/clockStore';
@@ -32,7 +33,7 @@ async function restartWith(daysAhead: number | null): Promise<void> {
 export async function enterSample(): Promise<void> {
   const { settings, language } = useSettingsStore.getState();
   const sampleDisk = await emptySampleDisk();
-  const records = new RecordStore(sampleDisk);
+  const records = new RecordStore(sampleDisk, mergeRecords);
   await records.load(() => undefined);
   await records.transact((transaction) => transaction.writeMany(buildSampleJournal(language, ruleContext())));
   await records.idle();

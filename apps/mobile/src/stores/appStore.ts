@@ -1,16 +1,20 @@
+import { createQueue, slotFaults, type LoadedDrafts, type SlotFault } from '@journal/storage';
 import { create } from 'zustand';
 
-import { appPresence, sweepSharedFiles } from '@/lib/services';
+import { afterPaint, appPresence, disk, sweepSharedFiles } from '@/lib/services';
 
 import { loadEntitlement } from './billing/entitlementStore';
 import { watchBilling } from './billing/purchaseActions';
 import { refreshClock, watchClock } from './clockStore';
 import { loadDevice } from './deviceStore';
-import { loadDrafts } from './drafts/draftStore';
-import { auditJournal, loadJournal } from './journal/journalStore';
+import { draftStorage } from './drafts/draftState';
+import { adoptDrafts } from './drafts/draftStore';
+import { loadDueDecisions } from './journal/dueIndex';
+import { holdTransactionsFor, loadJournal, repairJournal } from './journal/journalStore';
 import { loadLibrary } from './library/libraryStore';
 import { loadLock, watchLock } from './lock/lockStore';
 import { loadSettings, refreshLanguage } from './settingsStore';
+import { watchStorage } from './storageUpkeep';
 import { calendarSurface } from './surfaces/calendarSurface';
 import { followJournal, refreshSurfaces } from './surfaces/followJournal';
 import { watchReminderTaps } from './surfaces/reminderStore';
@@ -19,14 +23,18 @@ import { widgetSurface } from './surfaces/widgetSurface';
 import { watchSync } from './sync/syncStore';
 
 interface AppState {
-  /** `failed` is storage that did not answer. Nothing is written, or shown as empty, until it does. */
-  phase: 'loading' | 'ready' | 'failed';
+  /**
+   * `today` is a large journal of which only what Today shows has loaded. `failed` is storage that did not answer:
+   * nothing is written, or shown as empty, until it does.
+   */
+  phase: 'loading' | 'today' | 'ready' | 'failed';
+  /** Small values that could not be read, until the user has been told. */
+  slotFaults: SlotFault[];
 }
 
-const AUDIT_DELAY_MS = 3000;
+export const useAppStore = create<AppState>(() => ({ phase: 'loading', slotFaults: [] }));
 
-export const useAppStore = create<AppState>(() => ({ phase: 'loading' }));
-
+const inTurn = createQueue();
 let stops: (() => void)[] = [];
 
 function handleForeground(): void {
@@ -35,33 +43,33 @@ function handleForeground(): void {
   refreshSurfaces(true);
 }
 
-function auditSoon(): () => void {
-  const timer = setTimeout(() => void auditJournal().catch(() => undefined), AUDIT_DELAY_MS);
-  return () => clearTimeout(timer);
-}
-
 export function stopApp(): void {
   for (const stop of stops) stop();
   stops = [];
 }
 
-/** Loads everything stored, then starts what runs in the background. Call it again to retry. */
-export async function startApp(): Promise<void> {
-  try {
-    await Promise.all([
-      loadSettings(),
-      loadEntitlement(),
-      loadDevice(),
-      loadLibrary(),
-      loadJournal().then(loadDrafts),
-    ]);
+/** Reads first and writes last, so that a start that fails has changed nothing. */
+async function loadEverything(): Promise<LoadedDrafts> {
+  const early = useAppStore.getState().phase !== 'ready' && loadDueDecisions();
+  const [showsToday] = await Promise.all([early, loadSettings(), loadEntitlement(), loadLibrary()]);
+  useAppStore.setState({ slotFaults: slotFaults(disk) });
+  if (showsToday) {
     await loadLock();
-  } catch {
-    stopApp();
-    useAppStore.setState({ phase: 'failed' });
-    return;
+    stops = [watchClock(), watchLock()];
+    useAppStore.setState({ phase: 'today' });
+    await afterPaint();
   }
+  const [drafts] = await Promise.all([draftStorage.load(), loadJournal()]);
+  await Promise.all([loadDevice(), loadLock()]);
+  return drafts;
+}
+
+async function start(): Promise<void> {
+  const loading = loadEverything();
+  holdTransactionsFor(loading);
+  const storeDrafts = await loading.then(adoptDrafts).catch(() => null);
   stopApp();
+  if (!storeDrafts) return useAppStore.setState({ phase: 'failed' });
   stops = [
     watchClock(),
     watchReminderTaps(),
@@ -70,8 +78,18 @@ export async function startApp(): Promise<void> {
     watchBilling(),
     watchSync(),
     appPresence.onChange((presence) => presence === 'active' && handleForeground()),
-    auditSoon(),
+    watchStorage(),
   ];
   useAppStore.setState({ phase: 'ready' });
-  await sweepSharedFiles().catch(() => undefined);
+  void repairJournal().catch(() => undefined);
+  await Promise.allSettled([storeDrafts(), sweepSharedFiles()]);
+}
+
+/** Loads everything stored, then starts what runs in the background. Call it again to retry. */
+export function startApp(): Promise<void> {
+  return inTurn(start);
+}
+
+export function dismissSlotFaults(): void {
+  useAppStore.setState({ slotFaults: [] });
 }

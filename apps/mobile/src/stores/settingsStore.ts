@@ -6,7 +6,7 @@ import {
   type Result,
   type Settings,
 } from '@journal/core';
-import { openSlot, SETTINGS_SLOT } from '@journal/storage';
+import { openSlot, SETTINGS_SLOT, slotFaults } from '@journal/storage';
 import { create } from 'zustand';
 
 import { applyLanguage } from '@/i18n';
@@ -36,7 +36,12 @@ export function refreshLanguage(): void {
 
 export async function loadSettings(): Promise<void> {
   refreshLanguage();
-  adopt(await slot.read());
+  const settings = await slot.read();
+  // Settings that cannot be changed would hold the user on the welcome screen for good.
+  const stuck = slotFaults(disk).some(
+    ({ name, cause }) => name === SETTINGS_SLOT.name && cause !== 'damaged',
+  );
+  adopt(stuck ? { ...settings, onboarded: true } : settings);
 }
 
 function changeSettings(change: (current: Settings) => Settings): Promise<Result<void>> {

@@ -140,7 +140,8 @@ describe('a draft', () => {
     await quit();
     spoil();
     await launch();
-    expect([decisions(), mediaFiles().length]).toEqual([[], 1]);
+    await restart();
+    expect([letter(), mediaFiles().length]).toEqual([null, 1]);
   });
 
   test('holds on to a first take that cannot be written, says so, and seals it later', async () => {

@@ -1,6 +1,7 @@
 import { dueQueue, LANGUAGES } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import { RecordStore } from '@journal/storage';
+import { mergeRecords } from '@journal/sync/merge';
 
 import { enterSample, leaveSample, moveDate } from '@/dev/sampleActions';
 import { realOrSample } from '@/dev/sampleServices';
@@ -20,7 +21,7 @@ jest.mock('@/dev/sampleState', () => {
 
 async function recordsOn(disk) {
   const records = [];
-  const { faults } = await new RecordStore(disk).load((record) => records.push(record));
+  const { faults } = await new RecordStore(disk, mergeRecords).load((record) => records.push(record));
   expect(faults).toEqual([]);
   return records;
 }

@@ -6,7 +6,7 @@ import { startApp, useAppStore } from '@/stores/appStore';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 import { deleteDecision, saveNewDecision } from '@/stores/journal/decisionActions';
-import { useJournalStore } from '@/stores/journal/journalStore';
+import { auditJournal, useJournalStore } from '@/stores/journal/journalStore';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { decisions, launch, logDecision, quit, restart, seed, settle } from '../support/app';
@@ -135,6 +135,9 @@ test('deleting erases the words, the media and the drafts', async () => {
   await launch({ decisions: [decision] });
   await disk.files.writeText('z', 'photo.jpg', 'ZEBRA');
   await saveDraft({ kind: 'edit', decisionId: 'z', fields: { ...BLANK_DECISION, title: 'ZEBRA too' } });
+  await auditJournal();
+  for (const stored of [recordKey('z'), 'draft/edit:z']) expect(disk.values.get(stored)).toContain('ZEBRA');
+  expect(await disk.files.readText('z', 'spare-1.json')).toContain('ZEBRA');
   await deleteDecision('z');
   await settle();
   expect(disk.dump()).not.toContain('ZEBRA');

@@ -1,6 +1,6 @@
 import type { LetterDraft } from './drafts';
 import { checkCanCompose, isEmptyLetter, mediaOf } from './letters';
-import type { Cycle, LetterContent, MediaFile, Photo, VoiceNote } from './records';
+import type { Cycle, LetterContent, MediaFile, Photo, StoredDecision, VoiceNote } from './records';
 import type { Day } from '../days';
 
 export function withContent(draft: LetterDraft, changes: Partial<LetterContent>): LetterDraft {
@@ -53,6 +53,18 @@ export function withEarlierTake(draft: LetterDraft, take: VoiceNote): LetterDraf
 export function withVoice(draft: LetterDraft, voice: VoiceNote | null): LetterDraft {
   const takes = [...(draft.earlierTakes ?? []), ...(draft.content.voice ? [draft.content.voice] : [])];
   return { ...withContent(draft, { voice }), earlierTakes: takes.filter(({ file }) => file !== voice?.file) };
+}
+
+/** Whether one of the decision's letters holds just this: the same words, and the same files in the same order. */
+export function isSealedIn({ cycles }: StoredDecision, content: LetterContent): boolean {
+  const filesOf = (held: LetterContent): string =>
+    mediaOf(held)
+      .map(({ file }) => file)
+      .join();
+  return cycles.some(
+    ({ letter }) =>
+      letter?.content.text.trim() === content.text.trim() && filesOf(letter.content) === filesOf(content),
+  );
 }
 
 /** True for a letter that was written but can no longer be sealed. It stays readable. */

@@ -19,6 +19,8 @@ export class MemoryDisk implements Disk {
   readonly folders = new Map<string, Map<string, Uint8Array>>();
   /** Files outside the app's folder, by address: what a picker or recorder hands over. */
   readonly temporary = new Map<string, Uint8Array>();
+  /** The most bytes that rows and files may hold together. A write needs room for all of itself. */
+  capacity = Infinity;
   /** Runs before every call. Throw to fail it, or return a promise to delay it. */
   before: (call: DiskCall) => void | Promise<void> = () => undefined;
 
@@ -67,7 +69,13 @@ export class MemoryDisk implements Disk {
     };
   }
 
+  /** Leaves no room, until something is removed. */
+  fillUp(): void {
+    this.capacity = this.usedBytes();
+  }
+
   heal(): void {
+    this.capacity = Infinity;
     this.before = () => undefined;
   }
 
@@ -82,6 +90,12 @@ export class MemoryDisk implements Disk {
       [...folder.values()].map((bytes) => decoder.decode(bytes)),
     );
     return [...this.values.values(), ...fileTexts].join('\n');
+  }
+
+  private usedBytes(): number {
+    const rows = [...this.values.values()].map((text) => encoder.encode(text));
+    const files = [...this.folders.values()].flatMap((folder) => [...folder.values()]);
+    return [...rows, ...files].reduce((sum, bytes) => sum + bytes.length, 0);
   }
 
   private put(folder: string, name: string, bytes: Uint8Array): Promise<void> {
@@ -99,6 +113,8 @@ export class MemoryDisk implements Disk {
 
   private async write(target: string, change: () => unknown, bytes?: number): Promise<void> {
     await this.before({ kind: 'write', target, bytes });
+    if (bytes !== undefined && this.capacity < Infinity && this.usedBytes() + bytes > this.capacity)
+      throw new Error('No space left on device');
     change();
   }
 }

@@ -10,6 +10,7 @@ import { LIBRARY_SLOT, openSlot, RecordStore, type Transaction } from '@journal/
 import { MemoryDisk } from '@journal/storage/testing';
 
 import { createEngine, type SyncEngine } from '../engine';
+import { mergeRecords } from '../merge/records';
 import type { JournalView, LocalJournal } from '../ports';
 
 /** Another phone: the real storage and engine, without the app around them. */
@@ -20,7 +21,7 @@ export class TestDevice implements LocalJournal {
   readonly records = new Map<string, JournalRecord>();
   library = EMPTY_LIBRARY;
   sync: SyncEngine = createEngine(this);
-  private store = new RecordStore(this.disk);
+  private store = new RecordStore(this.disk, mergeRecords);
   private readonly shown = new Map<string, Decision>();
   private readonly slot = openSlot(this.disk, LIBRARY_SLOT);
 
@@ -32,7 +33,7 @@ export class TestDevice implements LocalJournal {
     this.disk.heal();
     this.records.clear();
     this.shown.clear();
-    this.store = new RecordStore(this.disk);
+    this.store = new RecordStore(this.disk, mergeRecords);
     await this.store.load((record) => this.applyToStore([record]));
     this.library = await this.slot.read();
     this.sync = createEngine(this);

@@ -2,74 +2,79 @@ import {
   accept,
   draftName,
   editBasisOf,
-  isSpent,
-  isTombstone,
-  mediaOf,
   nameOfDraft,
   type Draft,
   type DraftKind,
-  type LetterContent,
   type Result,
 } from '@journal/core';
-import { openDraftStorage, openLooseMedia, type LooseFile, type MediaUsage } from '@journal/storage';
-import { create } from 'zustand';
+import type { LoadedDrafts } from '@journal/storage';
+import { omit } from 'es-toolkit/object/omit';
 
-import { disk, newId } from '@/lib/services';
+import { newId } from '@/lib/services';
 
-import { attemptWrite } from '../attempt';
-import { decisionById, transact, useJournalStore } from '../journal/journalStore';
+import { draftStorage, getDraft, useDraftStore } from './draftState';
+import { forgetErasures, markSpent, unsavedDraftNames, writeDraft } from './draftWrites';
+import { sweepLooseMedia } from './mediaSweep';
+import { isObsolete, spentAmong } from './spentDrafts';
+import { decisionById, useJournalStore } from '../journal/journalStore';
 
-export type DraftOf<Kind extends DraftKind> = Extract<Draft, { kind: Kind }>;
-
-interface DraftState {
-  drafts: Readonly<Record<string, Draft>>;
-  /** A write failed, so a draft would not survive the app closing. */
-  unsaved: boolean;
-}
-
-const shelf = openDraftStorage(disk.keyValue);
-const unsavedNames = new Set<string>();
-export const looseMedia = openLooseMedia(disk);
-
-export const useDraftStore = create<DraftState>(() => ({ drafts: {}, unsaved: false }));
-
-export function selectDraft<Kind extends DraftKind>(
-  state: DraftState,
-  kind: Kind,
-  subjectId?: string,
-): DraftOf<Kind> | undefined {
-  return state.drafts[draftName(kind, subjectId)] as DraftOf<Kind> | undefined;
-}
-
-export function getDraft<Kind extends DraftKind>(kind: Kind, subjectId?: string): DraftOf<Kind> | undefined {
-  return selectDraft(useDraftStore.getState(), kind, subjectId);
-}
-
-function isObsolete(draft: Draft): boolean {
-  if (useJournalStore.getState().deletedIds.has(draft.decisionId)) return true;
-  return isSpent(draft, decisionById(draft.decisionId));
-}
+export { getDraft, selectDraft, useDraftStore, type DraftOf } from './draftState';
+export { looseMedia, sweepLooseMedia } from './mediaSweep';
 
 /**
  * A backup copies a draft to a second phone. Under one id, a save on either would make the other's words look
  * spent, so each start gives a waiting draft an id of its own.
  */
-async function renew(draft: Draft): Promise<Draft> {
-  if (draft.kind !== 'letter' && draft.kind !== 'new') return draft;
+function withOwnId(draft: Draft): Draft {
   // With a record missing, there is no telling whether its draft is spent.
-  const unsure = useJournalStore.getState().faults.some(({ id }) => id === draft.decisionId);
-  if (unsure || isObsolete(draft)) return draft;
-  const renewed = draft.kind === 'new' ? { ...draft, decisionId: newId() } : { ...draft, letterId: newId() };
-  return (await attemptWrite(() => shelf.put(nameOfDraft(draft), renewed))).ok ? renewed : draft;
+  if (useJournalStore.getState().faults.some(({ id }) => id === draft.decisionId)) return draft;
+  if (draft.kind === 'new') return { ...draft, decisionId: newId() };
+  return draft.kind === 'letter' ? { ...draft, letterId: newId() } : draft;
 }
 
-/** Needs the journal, to drop a draft that outlived its seal or its decision. */
-export async function loadDrafts(): Promise<void> {
-  unsavedNames.clear();
-  const stored = await Promise.all((await shelf.load()).map(renew));
-  useDraftStore.setState({ drafts: Object.fromEntries(stored.map((draft) => [nameOfDraft(draft), draft])) });
-  await dropObsoleteDrafts();
-  await sweepLooseMedia();
+function eraseSpent(draft: Draft): Promise<unknown> {
+  const name = nameOfDraft(draft);
+  if (draft.kind === 'letter' && decisionById(draft.decisionId)) markSpent(name, draft.decisionId);
+  return writeDraft(name);
+}
+
+/**
+ * Needs the journal, to leave out a draft that outlived its seal or its decision. What memory already holds is never
+ * older than storage, and stays. Gives back the writes that follow, which the first screen need not wait for.
+ */
+export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<void>> {
+  const spent = await spentAmong(loaded.drafts);
+  const held = useDraftStore.getState().drafts;
+  const isNews = (draft: Draft): boolean => !(nameOfDraft(draft) in held) && !spent.includes(draft);
+  const waiting = loaded.drafts.filter(isNews).map(withOwnId);
+  forgetErasures();
+  useDraftStore.setState({
+    drafts: { ...Object.fromEntries(waiting.map((draft) => [nameOfDraft(draft), draft])), ...held },
+    faults: loaded.faults,
+    restoredCount: loaded.restored.filter(isNews).length,
+  });
+
+  return async () => {
+    const changed = waiting.filter(
+      (draft) => !loaded.drafts.includes(draft) || loaded.restored.includes(draft),
+    );
+    await Promise.all([
+      ...changed.map((draft) => refreshStored(nameOfDraft(draft))),
+      ...spent.map(eraseSpent),
+    ]);
+    await dropObsoleteDrafts();
+    await sweepLooseMedia();
+  };
+}
+
+/** The words are stored already, so a failure is not shown as unsaved. */
+async function refreshStored(name: string): Promise<void> {
+  const draft = useDraftStore.getState().drafts[name];
+  if (draft) await draftStorage.put(name, draft).catch(() => undefined);
+}
+
+export function dismissDraftNotices(): void {
+  useDraftStore.setState({ faults: [], restoredCount: 0 });
 }
 
 function withBasis(draft: Draft): Draft {
@@ -81,73 +86,38 @@ function withBasis(draft: Draft): Draft {
   };
 }
 
-function showUnsaved(): void {
-  const unsaved = unsavedNames.size > 0;
-  useDraftStore.setState((state) => (state.unsaved === unsaved ? state : { unsaved }));
-}
-
-async function writeDraft(name: string): Promise<Result<void>> {
-  const held = (): Draft | null => useDraftStore.getState().drafts[name] ?? null;
-  const written = await attemptWrite(() => shelf.put(name, held()));
-  if (written.ok || !held()) unsavedNames.delete(name);
-  else unsavedNames.add(name);
-  showUnsaved();
-  return written;
-}
-
 /** Memory first, unlike every other save: typing cannot wait for the disk. */
 export async function saveDraft(typed: Draft): Promise<Result<void>> {
   const draft = withBasis(typed);
   // A keystroke or blur that lands just after the seal must not leave the words behind.
-  if (isObsolete(draft)) return { ok: true, value: undefined };
+  if (isObsolete(draft)) return accept(undefined);
   const name = nameOfDraft(draft);
   useDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [name]: draft } }));
-  // Otherwise a draft that failed earlier would wait for its own next keystroke.
-  const retries = [...unsavedNames].filter((other) => other !== name).map(writeDraft);
-  const [written] = await Promise.all([writeDraft(name), ...retries]);
+  const others = unsavedDraftNames().filter((other) => other !== name);
+  const [written] = await Promise.all([writeDraft(name), ...others.map(writeDraft)]);
   return written;
 }
 
-async function dropDrafts(shouldDrop: (draft: Draft, name: string) => boolean): Promise<Result<unknown>> {
-  const drafts = { ...useDraftStore.getState().drafts };
-  const names = Object.entries(drafts).flatMap(([name, draft]) => (shouldDrop(draft, name) ? [name] : []));
-  for (const name of names) {
-    delete drafts[name];
-    unsavedNames.delete(name);
-  }
-  showUnsaved();
-  if (names.length > 0) useDraftStore.setState({ drafts });
-  return attemptWrite(() => Promise.all(names.map((name) => shelf.put(name, null))));
+function forget(names: string[]): void {
+  if (names.length > 0) useDraftStore.setState(({ drafts }) => ({ drafts: omit(drafts, names) }));
 }
 
-/** Leaves a letter draft's media alone. */
-export function dropDraft(kind: DraftKind, subjectId?: string): Promise<Result<unknown>> {
-  return dropDrafts((_, name) => name === draftName(kind, subjectId));
+/** Leaves a letter draft's media alone. One that cannot be erased now is tried again. */
+export async function dropDraft(kind: DraftKind, subjectId?: string): Promise<Result<unknown>> {
+  if (!getDraft(kind, subjectId)) return accept(undefined);
+  forget([draftName(kind, subjectId)]);
+  return writeDraft(draftName(kind, subjectId));
 }
 
-/** One that cannot be erased now is found again at the next start. */
+/** Reads records, so it must not be awaited inside a transaction. */
 export async function dropObsoleteDrafts(): Promise<void> {
-  await dropDrafts(isObsolete);
-}
-
-/** Asks what is stored, since memory does not know what a sealed letter holds. Nothing unread counts as empty. */
-async function mediaUsage({ decisionId, cycleId, file }: LooseFile): Promise<MediaUsage> {
-  const isIn = (content?: LetterContent): boolean =>
-    content !== undefined && mediaOf(content).some((media) => media.file === file);
-  const verdict = await transact(async (transaction): Promise<Result<MediaUsage>> => {
-    const record = await transaction.read(decisionId);
-    if (!record) return accept('unsure');
-    if (isTombstone(record)) return accept('unused');
-    if (record.cycles.some(({ letter }) => isIn(letter?.content))) return accept('used');
-    const stored = await shelf.read(draftName('letter', cycleId));
-    const onDisk = stored?.kind === 'letter' && isIn(stored.content);
-    if (onDisk !== isIn(getDraft('letter', cycleId)?.content)) return accept('unsure');
-    return accept(onDisk ? 'used' : 'unused');
-  });
-  return verdict.ok ? verdict.value : 'unsure';
-}
-
-/** Removes the photos and takes that left a draft, or never reached it. A failure waits for the next sweep. */
-export async function sweepLooseMedia(): Promise<void> {
-  await attemptWrite(() => looseMedia.sweep(mediaUsage));
+  const held = (): Draft[] => Object.values(useDraftStore.getState().drafts);
+  const drop = (drafts: Draft[]): Promise<unknown> => {
+    forget(drafts.map(nameOfDraft));
+    return Promise.all(drafts.map(eraseSpent));
+  };
+  await drop(held().filter(isObsolete));
+  // One that was typed in meanwhile is no longer the one that was compared.
+  await drop((await spentAmong(held())).filter((draft) => held().includes(draft)));
+  await draftStorage.tidy(useJournalStore.getState().deletedIds);
 }

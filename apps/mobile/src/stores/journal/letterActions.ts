@@ -1,11 +1,19 @@
-import { mediaOf, openLetter, refuse, sealLetter, type Decision, type Result } from '@journal/core';
+import {
+  draftMedia,
+  mediaOf,
+  openLetter,
+  refuse,
+  sealLetter,
+  type Decision,
+  type Result,
+} from '@journal/core';
 import { missingMedia } from '@journal/storage';
 
 import { disk } from '@/lib/services';
 
 import { attemptWrite } from '../attempt';
 import { changeCycle } from './journalStore';
-import { dropObsoleteDrafts, getDraft, sweepLooseMedia } from '../drafts/draftStore';
+import { dropObsoleteDrafts, getDraft, looseMedia, sweepLooseMedia } from '../drafts/draftStore';
 import { inLetterOrder } from '../drafts/letterDraftActions';
 
 /** The draft's media already lies in the decision's folder, so the one write of the record is the seal. */
@@ -17,6 +25,10 @@ async function seal(cycleId: string): Promise<Result<Decision>> {
   );
   if (!missing.ok) return missing;
   if (missing.value.length > 0) return refuse({ code: 'media-missing' });
+
+  // Files that only Undo still needs go after the seal, also where a kill comes between.
+  const unused = draftMedia(draft).filter((media) => !mediaOf(draft.content).includes(media));
+  await looseMedia.note(unused.map(({ file }) => ({ decisionId: draft.decisionId, cycleId, file })));
 
   const sealed = await changeCycle(cycleId, (cycle, context) =>
     sealLetter(cycle, draft.letterId, draft.content, context),

@@ -1,12 +1,13 @@
 import { buildDecision, generateJournal } from '@journal/core/testing';
 import * as fc from 'fast-check';
 
-import { recordKey, RecordStore, RecordTooLargeError } from '../src';
-import { MemoryDisk } from '../src/testing';
+import { recordKey, RecordStore, RecordTooLargeError } from '@journal/storage';
+import { MemoryDisk } from '@journal/storage/testing';
+import { mergeRecords } from '@journal/sync/merge';
 
 async function open(disk) {
   disk.heal();
-  const store = new RecordStore(disk);
+  const store = new RecordStore(disk, mergeRecords);
   const records = new Map();
   const keep = (record) => records.set(record.id, record);
   const report = await store.load(keep);
@@ -31,6 +32,8 @@ async function journalWith(...decisions) {
 }
 
 const lisbon = buildDecision({ id: 'lisbon', letter: { text: 'ZEBRA' } });
+const unsealed = { ...lisbon, cycles: [{ ...lisbon.cycles[0], letter: null }] };
+const porto = { ...lisbon, title: 'Porto', revision: { ...lisbon.revision, later: 1 } };
 const house = buildDecision({ id: 'house', title: 'Buy the house' });
 
 test('any text comes back as it was saved', async () => {
@@ -53,12 +56,12 @@ test('a save writes one key, however large the journal', async () => {
   disk.before = ({ kind, target }) => void (kind === 'write' && written.push(target));
   await save(store, lisbon);
   expect(records.size).toBe(450);
-  expect(written).toEqual([recordKey('lisbon'), 'lisbon/spare-1.json']);
+  expect(written).toEqual([recordKey('lisbon'), 'lisbon/spare-1.json', '_slots/audit.json']);
 });
 
 test('nothing is written before a load has succeeded', async () => {
   const disk = new MemoryDisk();
-  await expect(save(new RecordStore(disk), lisbon)).rejects.toThrow();
+  await expect(save(new RecordStore(disk, mergeRecords), lisbon)).rejects.toThrow();
   expect(disk.values.size).toBe(0);
 });
 
@@ -72,12 +75,12 @@ test('a record past 1 MB is refused, counted in bytes', async () => {
 
 describe('spare copies', () => {
   test('bring a wiped store back whole, without its deleted decisions', async () => {
-    const { disk, store } = await journalWith(lisbon, house, { ...lisbon, title: 'Porto' });
+    const { disk, store } = await journalWith(lisbon, house, porto);
     await erase(store, 'house');
     disk.values.clear();
 
     const { records, restoredIds, faults } = await open(disk);
-    expect(records.get('lisbon')).toEqual({ ...lisbon, title: 'Porto' });
+    expect(records.get('lisbon')).toEqual(porto);
     expect(Object.keys(records.get('house'))).toEqual(['id', 'deletedAt']);
     expect({ restoredIds, faults }).toEqual({ restoredIds: ['lisbon', 'house'], faults: [] });
     expect((await open(disk)).restoredIds).toEqual([]);
@@ -112,14 +115,14 @@ describe('spare copies', () => {
   test('are repaired at the next start where their write failed', async () => {
     const { disk, store } = await journalWith(lisbon);
     disk.failWritesAfter(1);
-    await save(store, { ...lisbon, title: 'Porto' });
+    await save(store, porto);
     expect(filesOf(disk, 'lisbon')).toEqual(['spare-1.json']);
     await open(disk);
     expect(filesOf(disk, 'lisbon')).toEqual(['spare-2.json']);
   });
 
   test('win over a store that was rolled back', async () => {
-    const { disk, store } = await journalWith({ ...lisbon, cycles: house.cycles });
+    const { disk, store } = await journalWith(unsealed);
     const older = disk.values.get(recordKey('lisbon'));
     await save(store, lisbon);
     disk.values.set(recordKey('lisbon'), older);
@@ -127,16 +130,18 @@ describe('spare copies', () => {
   });
 
   test('win over a rolled-back store also where a save comes before the audit', async () => {
-    const { disk, store } = await journalWith({ ...lisbon, cycles: house.cycles });
+    const { disk, store } = await journalWith(unsealed);
     const older = disk.values.get(recordKey('lisbon'));
     await save(store, lisbon);
     disk.values.set(recordKey('lisbon'), older);
 
-    const early = new RecordStore(disk);
+    const early = new RecordStore(disk, mergeRecords);
     await early.load(() => undefined);
-    await early.transact(async ({ read, write }) => write({ ...(await read('lisbon')), title: 'Porto' }));
+    await early.transact(async ({ read, write }) =>
+      write({ ...(await read('lisbon')), title: 'Porto', revision: porto.revision }),
+    );
     await early.idle();
-    expect((await open(disk)).records.get('lisbon')).toEqual({ ...lisbon, title: 'Porto' });
+    expect((await open(disk)).records.get('lisbon')).toEqual(porto);
   });
 
   test('are not written late over a delete from another tab', async () => {
@@ -148,14 +153,14 @@ describe('spare copies', () => {
       await otherTab.transact((transaction) => transaction.read('lisbon'));
       await erase(otherTab, 'lisbon');
     };
-    await save(store, { ...lisbon, title: 'Porto' });
+    await save(store, porto);
     expect(filesOf(disk, 'lisbon')).toEqual(['deleted-3.json']);
   });
 
   test("leave alone a folder's media when its record is gone", async () => {
     const disk = new MemoryDisk();
     await disk.files.writeText('lisbon', 'photo.jpg', 'pixels');
-    expect((await open(disk)).faults).toEqual([]);
+    expect((await open(disk)).faults).toEqual([{ id: 'lisbon', cause: 'missing' }]);
     expect(filesOf(disk, 'lisbon')).toEqual(['photo.jpg']);
   });
 });
