@@ -1,3 +1,4 @@
+export * from './backupSlot';
 export * from './calendarSlot';
 export * from './draftStorage';
 export * from './codec';

@@ -88,7 +88,7 @@ describe('text', () => {
   test('a draft written under Pro is kept whole on Basic, and must be shortened to seal', async () => {
     const content = { ...BLANK_LETTER, text: 'a'.repeat(300) };
     const stored = { kind: 'letter', decisionId: decision.id, cycleId, letterId: 'letter', content };
-    await openDraftStorage(disk.keyValue).put(`letter:${cycleId}`, stored);
+    await openDraftStorage(disk).put(`letter:${cycleId}`, stored);
     await openCompose();
     await fireEvent.changeText(box(), `${content.text}b`);
     await press('Seal');
