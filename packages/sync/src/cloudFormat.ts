@@ -1,11 +1,11 @@
 import { checkFields, checkReviewFields, isTombstone, mediaOf, type JournalRecord } from '@journal/core';
-import { isJournalRecord, openValue, storedForm, versionOf, type Format } from '@journal/storage';
+import { isJournalRecord, storedForm, versionOf, type Format } from '@journal/storage';
 
 import { digest } from './digest';
 import type { CloudFile } from './ports';
 
 const HEADER = /^decision-journal (\d+) (\w*)\n/;
-const PART_NAME = /^part~(\w+)~(\w+)~([\w.-]+)\.txt$/;
+const PART_NAME = /^part~(\w+)~(\w+)~[\w.-]+\.txt$/;
 const MEDIA_NAME = /^media~([\w.-]+)~[\w.-]+~([\w.-]+)$/;
 const TOMBSTONE = /\{(?:"(?:id|deletedAt)":"[^"]*",?){2}\}/g;
 const MEDIA_FILE = /\.(?:jpg|png|m4a|webm)$/;
@@ -14,9 +14,8 @@ export const LIBRARY_PART = 'library';
 
 export interface PartFile extends CloudFile {
   part: string;
-  /** Names the versions inside, so a listing alone shows whether there is anything to read. */
+  /** A digest of the versions inside, so that a listing alone shows which parts differ. */
   summary: string;
-  deviceId: string;
 }
 
 export interface MediaCopy extends CloudFile {
@@ -34,8 +33,8 @@ export const mediaName = (decisionId: string, file: string, deviceId: string): s
 
 export function partFiles(listing: CloudFile[]): PartFile[] {
   return listing.flatMap((entry) => {
-    const [, part, summary, deviceId] = PART_NAME.exec(entry.name) ?? [];
-    return part && summary && deviceId ? { ...entry, part, summary, deviceId } : [];
+    const [, part, summary] = PART_NAME.exec(entry.name) ?? [];
+    return part && summary ? { ...entry, part, summary } : [];
   });
 }
 
@@ -46,20 +45,29 @@ export function mediaCopies(listing: CloudFile[]): MediaCopy[] {
   });
 }
 
-/** A part's number is that of the stored format inside it. */
-export function pack<T>(format: Format<T>, content: T): string {
-  const body = JSON.stringify(storedForm(format, content));
-  return `decision-journal ${versionOf(format)} ${digest(body)}\n${body}`;
+export const byteLength = (text: string): number => new TextEncoder().encode(text).length;
+
+/** `version` is that of the stored format inside. */
+export function packStored(version: number, stored: unknown): string {
+  const body = JSON.stringify(stored);
+  return `decision-journal ${version} ${digest(body)}\n${body}`;
 }
 
-export function unpack<T extends object>(format: Format<T>, text: string): T | 'damaged' | 'newer' {
+export function pack<T>(format: Format<T>, content: T): string {
+  return packStored(versionOf(format), storedForm(format, content));
+}
+
+/** The JSON of a file whose checksum holds, neither upgraded nor validated. */
+export function unpack(
+  text: string,
+  latestVersion: number,
+): { version: number; stored: unknown } | 'damaged' | 'newer' {
   const [header = '', version, checksum] = HEADER.exec(text) ?? [];
-  if (Number(version) > versionOf(format)) return 'newer';
+  if (Number(version) > latestVersion) return 'newer';
   const body = text.slice(header.length);
   if (checksum !== digest(body)) return 'damaged';
   try {
-    const opened = openValue(format, Number(version), JSON.parse(body));
-    return opened.state === 'ok' ? opened.value : opened.state;
+    return { version: Number(version), stored: JSON.parse(body) };
   } catch {
     return 'damaged';
   }
@@ -70,7 +78,7 @@ export function idsWithContentIn(text: string): string[] {
   return [...text.replace(TOMBSTONE, '').matchAll(/"id":"([\w.-]+)"/g)].map(([, id = '']) => id);
 }
 
-/** The form's own rules, and no name that could land on the app's own files, such as `_slots` or a spare. */
+/** Applies the forms' rules, and refuses a name that could overwrite the app's own files, such as a spare. */
 export function isAcceptableRecord(value: unknown): value is JournalRecord {
   if (!isJournalRecord(value) || value.id.startsWith('_')) return false;
   if (isTombstone(value)) return !('title' in value);

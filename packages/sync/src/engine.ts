@@ -1,38 +1,67 @@
+import { SYNC_PROGRESS_SLOT, type SyncProgress } from '@journal/storage';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
+
+import { EMPTY_BACKLOG } from './backlog';
 import { mediaCopies, partFiles } from './cloudFormat';
 import { exchangeMedia } from './exchangeMedia';
 import { exchangeParts } from './exchangeParts';
-import { guardedFolder } from './guardedFolder';
+import { guardedFolder, type FolderGuards } from './guardedFolder';
 import { createPacer } from './pacing';
-import type { Pass } from './pass';
-import type { Backlog, CloudFolder, LocalJournal } from './ports';
+import { saveProgress, type EngineCache, type Pass } from './pass';
+import type { Backlog, CloudFile, CloudFolder, LocalJournal } from './ports';
+import { sampleMedia } from './sampleMedia';
+import { createSurvey } from './survey';
+import { forgetFinishedUploads } from './uploads';
 
 /** One pass over the whole journal. Run one at a time; any of them may be cut off at any point. */
-export type SyncEngine = (cloud: CloudFolder) => Promise<Backlog>;
+export type SyncEngine = (
+  cloud: CloudFolder,
+  isSameAccount?: FolderGuards['isSameAccount'],
+) => Promise<Backlog>;
+
+async function runPass(pass: Pass, listing: CloudFile[]): Promise<void> {
+  const [files, copies] = [partFiles(listing), mediaCopies(listing)];
+  const survey = createSurvey(pass, files);
+  forgetFinishedUploads(pass, files);
+  await sampleMedia(pass, copies);
+
+  // What failed last time goes last, so that a file that hangs does not hold up the rest.
+  const failedBefore = new Set(pass.progress.failedParts);
+  for (const retrying of failedBefore.size > 0 ? [false, true] : [false]) {
+    const inTurn = ({ name }: { name: string }): boolean => failedBefore.has(name) === retrying;
+    const { library, records } = await survey();
+    await exchangeParts(pass, [library, ...records].filter(inTurn), files);
+    await exchangeMedia(pass, (await survey()).records.filter(inTurn), copies);
+  }
+}
 
 /**
- * Nothing about the cloud is stored: each pass compares a listing with the journal. So a kill, a restored
- * backup or an emptied cloud leaves no stale belief to act on. Make a new engine whenever the journal is loaded.
+ * Each pass compares a listing with the journal. What is remembered only saves repeating a check while both are
+ * unchanged, so a kill, a restored backup or an emptied cloud cannot make it remove the wrong file.
  */
 export function createEngine(local: LocalJournal, signal?: AbortSignal): SyncEngine {
-  const absorbed = new Set<string>();
+  const cache: EngineCache = { lastSynced: new Map(), missingMedia: new Map(), newerFiles: new Set() };
+  let progress: SyncProgress | undefined;
 
-  return async (folder) => {
+  return async (folder, isSameAccount) => {
+    progress ??= cloneDeep(await local.progress.read().catch(() => SYNC_PROGRESS_SLOT.initial));
     const pass: Pass = {
       local,
-      cloud: guardedFolder(folder, signal),
-      backlog: {
-        sending: false,
-        receiving: false,
-        full: false,
-        unsaved: false,
-        damagedFiles: 0,
-        newerFiles: 0,
-      },
+      cloud: guardedFolder(folder, { signal, isSameAccount }),
+      backlog: { ...EMPTY_BACKLOG },
+      cache,
+      progress,
+      failures: { parts: new Set(), inARow: 0 },
       pace: createPacer(),
     };
     const listing = await pass.cloud.list();
-    await exchangeParts(pass, partFiles(listing), absorbed);
-    await exchangeMedia(pass, mediaCopies(listing));
-    return pass.backlog;
+    try {
+      await runPass(pass, listing);
+      progress.failedParts = [];
+    } finally {
+      progress.failedParts = [...new Set([...progress.failedParts, ...pass.failures.parts])];
+      await saveProgress(pass);
+    }
+    return { ...pass.backlog, failedParts: pass.failures.parts.size };
   };
 }

@@ -1,108 +1,62 @@
-import { compareText } from '@journal/core';
-import { chunksOf } from '@journal/storage';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
-import { idsWithContentIn, pack, partName, unpack, type PartFile } from './cloudFormat';
-import { groupBy } from './merge/versions';
-import { surveyParts, type Part } from './parts';
-import { isStored, send, type Pass } from './pass';
-import { EMPTY_SUMMARY } from './summaries';
+import type { PartFile } from './cloudFormat';
+import type { Part } from './parts';
+import type { Pass } from './pass';
+import { isChecked, markChecked, publishPart } from './publishPart';
+import { readPartFile, type ReadFile } from './readPartFile';
+import { isUnfinishedUpload } from './uploads';
 
 const PARTS_AT_ONCE = 8;
 
 interface Exchange {
-  name: string;
   part: Part;
   files: PartFile[];
-  /** The files that were read whole in this pass. */
-  intact: Map<PartFile, object>;
-  damaged: boolean;
+  /** This device's own uploads that stopped short. They are replaced without being read. */
+  unfinished: PartFile[];
 }
 
-/** Whether the cloud's own copy, not just a short read of it, is the damaged one and holds a deleted decision. */
-function keepsDeleted({ local }: Pass, file: PartFile, text: string): boolean {
-  const { deletedIds } = local.view();
-  const whole = new TextEncoder().encode(text).length >= file.bytes;
-  return whole && idsWithContentIn(text).some((id) => deletedIds.has(id));
+async function readFiles(pass: Pass, { part, files }: Exchange): Promise<ReadFile[]> {
+  const read: ReadFile[] = [];
+  for (const file of files) read.push(await readPartFile(pass, part, file));
+  return read;
 }
 
-async function fetchFiles(pass: Pass, exchange: Exchange, absorbed: Set<string>): Promise<void> {
-  const { part, files, intact } = exchange;
-  for (const file of files) {
-    const current = file.summary === part.summary;
-    if (absorbed.has(file.name) && !current) continue;
-    const text = await pass.cloud.read(file.name);
-    await pass.pace();
-    if (text === null) {
-      pass.backlog.receiving = true;
-      continue;
-    }
-    const content = unpack(part.format, text);
-    if (content === 'newer') pass.backlog.newerFiles++;
-    else if (content !== 'damaged') intact.set(file, content);
-    // This device has what the file should hold, so it is simply replaced.
-    else if (current || file.deviceId === pass.local.deviceId) absorbed.add(file.name);
-    else if (keepsDeleted(pass, file, text)) await pass.cloud.remove(file.name);
-    else {
-      exchange.damaged = true;
-      pass.backlog.damagedFiles++;
-    }
+async function exchangeBatch(pass: Pass, batch: Exchange[]): Promise<void> {
+  const fetched = await Promise.all(
+    batch.map(async (exchange) => ({ ...exchange, read: await readFiles(pass, exchange) })),
+  );
+  const arrivals = fetched.flatMap(({ part, read }) =>
+    read.flatMap((file) => (file.kind === 'intact' ? { part, content: file.content } : [])),
+  );
+  if (arrivals.length > 0) {
+    await pass.local.inBulk(async () => {
+      for (const { part, content } of arrivals) {
+        await part.absorb(content);
+        await pass.pace();
+      }
+    });
   }
-}
-
-async function absorbFiles(pass: Pass, { part, intact }: Exchange, absorbed: Set<string>): Promise<void> {
-  for (const [file, content] of intact) {
-    await part.absorb(content).then(
-      () => absorbed.add(file.name),
-      () => (pass.backlog.unsaved = true),
-    );
+  for (const { part, read, unfinished } of fetched) {
+    await publishPart(pass, part, read, unfinished);
     await pass.pace();
   }
 }
 
-/** Sees that one file holds all that this device has. Only once that is stored do the files within it go. */
-async function publish(pass: Pass, exchange: Exchange, absorbed: Set<string>): Promise<void> {
-  const { summary, content } = await exchange.part.load();
-  // An empty file beside a damaged one makes the device that has the content look again, and rewrite it.
-  if (summary === EMPTY_SUMMARY && !exchange.damaged) return;
-
-  // Of equal files every device keeps the same one, or two could each remove the other's.
-  const [equal] = [...exchange.intact.keys()]
-    .filter((file) => file.summary === summary)
-    .sort((a, b) => compareText(a.name, b.name));
-  const kept = equal?.name ?? partName(exchange.name, summary, pass.local.deviceId);
-  absorbed.add(kept);
-  const stored = equal
-    ? isStored(pass, equal.state)
-    : await send(pass, () => pass.cloud.write(kept, pack(exchange.part.format, content)));
-  if (!stored) return;
-  for (const { name } of exchange.files)
-    if (name !== kept && absorbed.has(name)) await pass.cloud.remove(name);
-}
-
-/** `absorbed` names the files whose whole content this device is known to hold. */
-export async function exchangeParts(pass: Pass, listed: PartFile[], absorbed: Set<string>): Promise<void> {
-  const filesByPart = groupBy(listed, ({ part }) => part);
+/** Merges each part that differs from the cloud, and leaves one file that holds it all. */
+export async function exchangeParts(pass: Pass, parts: Part[], listed: PartFile[]): Promise<void> {
+  const listedByPart = new Map(Object.entries(groupBy(listed, ({ part }) => part)));
   const exchanges: Exchange[] = [];
-  for (const [name, part] of await surveyParts(pass.local, filesByPart.keys(), pass.pace)) {
-    const files: PartFile[] = filesByPart.get(name) ?? [];
+  for (const part of parts) {
+    const all = listedByPart.get(part.name) ?? [];
+    const unfinished = all.filter((file) => isUnfinishedUpload(pass, file));
+    // Drive creates an empty file before each upload. It holds nothing, and another device may still be filling it.
+    const files = all.filter((file) => file.bytes > 0 && !unfinished.includes(file));
     const [only] = files;
-    if (files.length === 1 && only?.summary === part.summary) {
-      absorbed.add(only.name);
-      isStored(pass, only.state);
-    } else exchanges.push({ name, part, files, intact: new Map(), damaged: false });
+    if (only && files.length + unfinished.length === 1 && isChecked(pass, part, only)) {
+      markChecked(pass, part, part.summary, only);
+    } else exchanges.push({ part, files, unfinished });
   }
-
-  for (const batch of chunksOf(exchanges, PARTS_AT_ONCE)) {
-    await Promise.all(batch.map((exchange) => fetchFiles(pass, exchange, absorbed)));
-    if (batch.some(({ intact }) => intact.size > 0)) {
-      await pass.local.inBulk(async () => {
-        for (const exchange of batch) await absorbFiles(pass, exchange, absorbed);
-      });
-    }
-    for (const exchange of batch) {
-      await publish(pass, exchange, absorbed);
-      exchange.intact.clear();
-      await pass.pace();
-    }
-  }
+  for (const batch of chunk(exchanges, PARTS_AT_ONCE)) await exchangeBatch(pass, batch);
 }

@@ -1,4 +1,5 @@
+export * from './backlog';
 export * from './engine';
-export { withinTime } from './guardedFolder';
+export { callCloud } from './guardedFolder';
 export * from './ports';
 export * from './schedule';

@@ -1,83 +1,124 @@
-import { type JournalRecord, type Library } from '@journal/core';
-import { chunksOf, LIBRARY_SLOT, listOf, RECORD_FORMAT, type Format } from '@journal/storage';
+import {
+  EMPTY_LIBRARY,
+  type Decision,
+  type JournalRecord,
+  type Library,
+  type Tombstone,
+} from '@journal/core';
+import { LIBRARY_SLOT, listOf, openValue, RECORD_FORMAT, type Format } from '@journal/storage';
 
 import { absorbLibrary, absorbRecords } from './absorb';
 import { isAcceptableRecord, LIBRARY_PART, partOf } from './cloudFormat';
-import type { LocalJournal } from './ports';
-import { tombstoneDigest, recordDigest, summarize, summarizeLibrary } from './summaries';
+import { mergeLibraries } from './merge/library';
+import { mergeRecords } from './merge/records';
+import type { Pass } from './pass';
+import { recordDigest, summarize, summarizeLibrary } from './summaries';
 
 /** The share of the journal that travels in one file. */
 export interface Part<Content extends object = object> {
-  /** As it stood when the pass began. */
+  name: string;
+  /** From memory, so without what sealed letters hold. */
+  inMemory: Content;
+  /** Of `inMemory`. */
   summary: string;
   format: Format<Content>;
-  /** Merges with what is stored at that moment. Rejects unless all of it is now held. */
+  summarize(content: Content): string;
+  /** Splits a file's JSON into what this release accepts and, as they were stored, the values that it refuses. */
+  open(version: number, stored: unknown): { content: Content; refused: unknown[] };
+  /** Whether merging `other` into `content` would add nothing. */
+  contains(content: Content, other: Content): boolean;
+  /** Merges into the journal. The backlog notes what could not be stored. */
   absorb(content: Content): Promise<void>;
-  load(): Promise<{ summary: string; content: Content }>;
+  /** What is stored now. The backlog notes what could not be read. */
+  load(): Promise<Content>;
 }
 
-const SURVEY_CHUNK_SIZE = 50;
+type AnyRecord = Decision | Tombstone;
+export type RecordsPart = Part<AnyRecord[]>;
 
-function recordsPart(local: LocalJournal, name: string, digests: Map<string, string>): Part<JournalRecord[]> {
-  const ids = new Set(digests.keys());
+const RECORDS_FORMAT = listOf(RECORD_FORMAT);
+
+const summarizeRecords = (records: AnyRecord[]): string => summarize(records.map(recordDigest));
+
+function openRecords(part: string, version: number, stored: unknown): ReturnType<RecordsPart['open']> {
+  const [content, refused]: [JournalRecord[], unknown[]] = [[], []];
+  for (const item of [stored].flat()) {
+    const opened = openValue(RECORD_FORMAT, version, item);
+    const record = opened.state === 'ok' && opened.value;
+    if (isAcceptableRecord(record) && partOf(record.id) === part) content.push(record);
+    else refused.push(item);
+  }
+  return { content, refused };
+}
+
+/** Merging never looks inside a letter, so this also holds for records from memory. */
+function containsRecords(records: JournalRecord[], others: JournalRecord[]): boolean {
+  const byId = new Map(records.map((record) => [record.id, record]));
+  return others.every((other) => {
+    const held = byId.get(other.id);
+    if (!held || recordDigest(held) === recordDigest(other)) return held !== undefined;
+    // A merge also sorts the cycles, so the comparison is with a merge that adds nothing.
+    return recordDigest(mergeRecords(held, other)) === recordDigest(mergeRecords(held, held));
+  });
+}
+
+export function recordsPart({ local, backlog }: Pass, name: string, inMemory: AnyRecord[]): RecordsPart {
+  const ids = new Set(inMemory.map(({ id }) => id));
   return {
-    summary: summarize([...digests.values()]),
-    format: listOf({
-      ...RECORD_FORMAT,
-      isValid: (value): value is JournalRecord => isAcceptableRecord(value) && partOf(value.id) === name,
-    }),
-    async absorb(records) {
-      const news = records.filter((record) => digests.get(record.id) !== recordDigest(record));
-      for (const { id } of news) ids.add(id);
-      if ((await absorbRecords(local, news)).failed.length > 0)
-        throw new Error('A record could not be stored');
+    name,
+    inMemory,
+    summary: summarizeRecords(inMemory),
+    format: RECORDS_FORMAT,
+    summarize: summarizeRecords,
+    open: (version, stored) => openRecords(name, version, stored),
+    contains: containsRecords,
+
+    async absorb(records: JournalRecord[]) {
+      const known = new Set(inMemory.map(recordDigest));
+      const arrived = records.filter((record) => !known.has(recordDigest(record)));
+      for (const { id } of arrived) ids.add(id);
+      for (const id of (await absorbRecords(local, arrived)).failed) {
+        const readable = await local
+          .transact((transaction) => transaction.read(id))
+          .then(
+            () => true,
+            () => false,
+          );
+        backlog[readable ? 'unsaved' : 'unreadable'] = true;
+      }
     },
-    async load() {
-      const stored = await local.transact((transaction) =>
-        // A record that the journal holds must be in the file, since older files are removed in its favour.
-        Promise.all([...ids].map((id) => (local.holds(id) ? transaction.read(id) : Promise.resolve(null)))),
-      );
-      const content = stored.flatMap((record) => record ?? []);
-      return { summary: summarize(content.map(recordDigest)), content };
-    },
+
+    load: () =>
+      local.transact(async (transaction) => {
+        const held = [...ids].filter((id) => local.holds(id));
+        const read = await Promise.all(held.map((id) => transaction.read(id).catch(() => null)));
+        if (read.includes(null)) backlog.unreadable = true;
+        return read.filter((record) => record !== null);
+      }),
   };
 }
 
-function libraryPart(local: LocalJournal): Part<Library> {
+export function libraryPart({ local, backlog }: Pass): Part<Library> {
+  const { library } = local.view();
   return {
-    summary: summarizeLibrary(local.view().library),
+    name: LIBRARY_PART,
+    inMemory: library,
+    summary: summarizeLibrary(library),
     format: LIBRARY_SLOT,
-    absorb: async (arrived) => void (await absorbLibrary(local, arrived)),
-    async load() {
-      const { library } = local.view();
-      return { summary: summarizeLibrary(library), content: library };
+    summarize: summarizeLibrary,
+    contains: (content, other) =>
+      summarizeLibrary(mergeLibraries(content, other)) === summarizeLibrary(content),
+    load: async () => local.view().library,
+
+    open(version, stored) {
+      const opened = openValue(LIBRARY_SLOT, version, stored);
+      return opened.state === 'ok'
+        ? { content: opened.value, refused: [] }
+        : { content: EMPTY_LIBRARY, refused: [stored] };
+    },
+
+    async absorb(arrived) {
+      await absorbLibrary(local, arrived).catch(() => (backlog.unsaved = true));
     },
   };
-}
-
-/** Every part that this device or the cloud has, worked out from memory alone. */
-export async function surveyParts(
-  local: LocalJournal,
-  inCloud: Iterable<string>,
-  pace: () => Promise<void>,
-): Promise<Map<string, Part>> {
-  const { decisions, deletedIds } = local.view();
-  const digests = new Map([...inCloud].map((name) => [name, new Map<string, string>()]));
-  function note(id: string, version: string): void {
-    const name = partOf(id);
-    digests.set(name, (digests.get(name) ?? new Map<string, string>()).set(id, version));
-  }
-
-  for (const id of deletedIds) note(id, tombstoneDigest(id));
-  for (const chunk of chunksOf(decisions, SURVEY_CHUNK_SIZE)) {
-    for (const decision of chunk) note(decision.id, recordDigest(decision));
-    await pace();
-  }
-  // The library goes first, so that a decision seldom arrives before its tags.
-  const parts = new Map<string, Part>([[LIBRARY_PART, libraryPart(local)]]);
-  for (const [name, held] of digests) {
-    if (name !== LIBRARY_PART) parts.set(name, recordsPart(local, name, held));
-    await pace();
-  }
-  return parts;
 }

@@ -1,7 +1,7 @@
 import type { Decision, JournalRecord, Library } from '@journal/core';
-import type { PrivateFiles, Transaction } from '@journal/storage';
+import type { PrivateFiles, SyncProgress, Transaction } from '@journal/storage';
 
-export type CloudFault = 'unavailable' | 'signed-out' | 'full' | 'unreachable';
+export type CloudFault = 'unavailable' | 'signed-out' | 'other-account' | 'full' | 'unreachable';
 
 /** Carries a code alone: a library's own message could name a sealed letter's file. */
 export class CloudError extends Error {
@@ -40,6 +40,10 @@ export interface JournalView {
 export interface LocalJournal {
   deviceId: string;
   files: PrivateFiles;
+  progress: {
+    read(): Promise<SyncProgress>;
+    update(change: () => SyncProgress): Promise<unknown>;
+  };
   view(): JournalView;
   /** Whether the journal has this decision, or its tombstone. */
   holds(id: string): boolean;
@@ -51,15 +55,23 @@ export interface LocalJournal {
   inBulk(task: () => Promise<void>): Promise<void>;
 }
 
-/** What one pass left undone. Media is never counted, since that would tell what a sealed letter holds. */
+/** What one pass left undone. Media files are never counted, since that would tell what a sealed letter holds. */
 export interface Backlog {
   /** Something here is not in the cloud yet. */
   sending: boolean;
-  /** Something from another device is not here yet. */
+  /** Something in the cloud is not here yet. */
   receiving: boolean;
   full: boolean;
-  /** Some of what arrived could not be stored. */
+  /** Something that arrived could not be stored. */
   unsaved: boolean;
+  /** A record or file on this device could not be read, so it was neither sent nor merged. */
+  unreadable: boolean;
+  /** Parts in which a cloud call failed, for the part's own file or for its media. */
+  failedParts: number;
   damagedFiles: number;
   newerFiles: number;
+  /** Records in whole cloud files that this release does not accept. They stay in the cloud. */
+  refusedRecords: number;
+  /** Decisions with a photo or voice note that is neither here nor in the cloud. */
+  missingMedia: number;
 }

@@ -1,19 +1,11 @@
 import { buildDecision, generateJournal } from '@journal/core/testing';
 import { listOf, RECORD_FORMAT, recordKey } from '@journal/storage';
 
-import { CloudError, createEngine } from '../src';
+import { CloudError, createEngine, EMPTY_BACKLOG } from '../src';
 import { pack, partName, partOf } from '../src/cloudFormat';
 import { MemoryCloud, TestDevice } from '../src/testing';
 import { act, on } from './support/actions';
 
-const NOTHING = {
-  sending: false,
-  receiving: false,
-  full: false,
-  unsaved: false,
-  damagedFiles: 0,
-  newerFiles: 0,
-};
 const PHOTO = { file: 'photo.jpg', bytes: 6, width: 1, height: 1 };
 const decision = buildDecision({ id: 'lisbon', letter: { text: 'Dear me', photos: [PHOTO] } });
 
@@ -41,7 +33,8 @@ test('with nothing new, a sync only lists, also after a restart or under a new d
   await sync(b);
   cloud.calls = [];
   b.deviceId = 'restored';
-  for (const device of [a, await a.start(), await b.start()]) expect(await sync(device)).toEqual(NOTHING);
+  for (const device of [a, await a.start(), await b.start()])
+    expect(await sync(device)).toEqual(EMPTY_BACKLOG);
   expect(kinds()).toEqual(['list', 'list', 'list']);
 });
 
@@ -79,17 +72,17 @@ test('a device that lost its records gets them back, and does not take them out 
 test('media that has gone from the device is fetched again', async () => {
   await sync(a);
   await a.files.remove('lisbon', PHOTO.file);
-  expect(await sync(a)).toEqual(NOTHING);
+  expect(await sync(a)).toEqual(EMPTY_BACKLOG);
   expect(await a.files.readText('lisbon', PHOTO.file)).toBe('pixels');
 });
 
 test('half an upload is never taken for the photo, and is sent again', async () => {
   await sync(a);
   put(nameOf('media'), 'pix');
-  expect(await sync(b)).toEqual({ ...NOTHING, receiving: true });
+  expect(await sync(b)).toEqual({ ...EMPTY_BACKLOG, missingMedia: 1 });
   expect(await b.files.size('lisbon', PHOTO.file)).toBeNull();
   await sync(a);
-  expect(await sync(b)).toEqual(NOTHING);
+  expect(await sync(b)).toEqual(EMPTY_BACKLOG);
 });
 
 test('a delete during a download leaves no photo behind', async () => {
@@ -103,23 +96,23 @@ test('a damaged file is skipped and reported, until the device that has its cont
   await sync(a);
   const name = nameOf('part');
   put(name, new TextDecoder().decode(cloud.files.get(name)).replace('Dear', 'Deer'));
-  expect(await sync(b)).toEqual({ ...NOTHING, damagedFiles: 1 });
+  expect(await sync(b)).toEqual({ ...EMPTY_BACKLOG, damagedFiles: 1 });
   expect(b.records.size).toBe(0);
   await sync(a);
-  expect(await sync(b)).toEqual(NOTHING);
+  expect(await sync(b)).toEqual(EMPTY_BACKLOG);
   expect(b.records.get('lisbon')).toEqual(decision);
 });
 
 test('a damaged file does not keep a deleted decision in the cloud', async () => {
   put(foreign, pack(listOf(RECORD_FORMAT), [decision]).slice(0, -5));
   await a.save({ id: 'lisbon', deletedAt: 'now' });
-  expect(await sync(a)).toEqual(NOTHING);
+  expect(await sync(a)).toEqual(EMPTY_BACKLOG);
   expect(cloud.dump()).not.toContain('Dear me');
 });
 
 test('a file from a newer release is reported and left alone', async () => {
   put(foreign, 'decision-journal 99 \nanything');
-  expect(await sync(a)).toEqual({ ...NOTHING, newerFiles: 1 });
+  expect(await sync(a)).toEqual({ ...EMPTY_BACKLOG, newerFiles: 1 });
   expect(cloud.files.has(foreign)).toBe(true);
 });
 
@@ -130,16 +123,16 @@ test.each([
   ['a path for a photo', withPhoto('../photo.jpg')],
   ['a spare copy for a photo', withPhoto('spare-9.json')],
   ['a record of another file', { ...decision, id: 'porto' }],
-])('a file that holds %s counts as damaged', async (_, record) => {
+])('a file that holds %s is refused', async (_, record) => {
   put(foreign, pack({ upgrades: RECORD_FORMAT.upgrades }, [record]));
-  expect(await sync(b)).toEqual({ ...NOTHING, damagedFiles: 1 });
+  expect(await sync(b)).toEqual({ ...EMPTY_BACKLOG, refusedRecords: 1 });
   expect(b.records.size).toBe(0);
 });
 
 test('a record that cannot be read here is neither overwritten nor lost from the cloud', async () => {
   await sync(a);
   b.disk.values.set(recordKey('lisbon'), '{"format":99}');
-  expect(await sync(await b.start())).toEqual({ ...NOTHING, unsaved: true });
+  expect(await sync(await b.start())).toEqual({ ...EMPTY_BACKLOG, unreadable: true });
   expect(b.disk.values.get(recordKey('lisbon'))).toBe('{"format":99}');
   expect(cloud.dump()).toContain('Dear me');
 });
@@ -149,10 +142,10 @@ test('a file stays until the one that replaces it has really been uploaded', asy
   const old = nameOf('part');
   cloud.queuesWrites = true;
   await edit(a, 'Porto');
-  for (let pass = 0; pass < 2; pass++) expect(await sync(a)).toEqual({ ...NOTHING, sending: true });
+  for (let pass = 0; pass < 2; pass++) expect(await sync(a)).toEqual({ ...EMPTY_BACKLOG, sending: true });
   expect(cloud.files.has(old)).toBe(true);
   cloud.queued.clear();
-  expect(await sync(a)).toEqual(NOTHING);
+  expect(await sync(a)).toEqual(EMPTY_BACKLOG);
   expect(cloud.files.has(old)).toBe(false);
 });
 
@@ -162,7 +155,7 @@ test('a full cloud still delivers, and says that it is full', async () => {
   cloud.before = ({ kind }) => {
     if (kind === 'write') throw new CloudError('full');
   };
-  expect(await sync(b)).toEqual({ ...NOTHING, full: true, sending: true });
+  expect(await sync(b)).toEqual({ ...EMPTY_BACKLOG, full: true, sending: true });
   expect(await b.files.readText('lisbon', PHOTO.file)).toBe('pixels');
 });
 

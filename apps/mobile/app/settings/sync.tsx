@@ -12,6 +12,8 @@ import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
 import { useSyncStatus } from '@/screens/sync/useSyncStatus';
 import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
+const COUNTS = ['failedParts', 'damagedFiles', 'newerFiles', 'refusedRecords', 'missingMedia'] as const;
+
 export default function SyncSettingsRoute(): ReactNode {
   const { t, day } = useI18n();
   const { watch } = useRefusalHandler();
@@ -33,14 +35,14 @@ export default function SyncSettingsRoute(): ReactNode {
         )}
       </MenuGroup>
 
-      {status === 'other-account' && (
+      {(status === 'other-account' || status === 'unknown-account') && (
         <Banner
           icon="person-circle-outline"
-          message={t('sync.otherAccount')}
+          message={t(status === 'other-account' ? 'sync.otherAccount' : 'sync.unknownAccount')}
           action={{ label: t('sync.adoptAccount'), onPress: () => watch(adoptCloudAccount()) }}
         />
       )}
-      {(['damagedFiles', 'newerFiles'] as const).map((kind) =>
+      {COUNTS.map((kind) =>
         on && backlog?.[kind] ? (
           <Banner
             key={kind}

@@ -1,8 +1,7 @@
-import { BLANK_DECISION, BLANK_PRESET, LANGUAGES } from '@journal/core';
+import { BLANK_DECISION, BLANK_PRESET, LANGUAGES, editCount } from '@journal/core';
 import { unwrap } from '@journal/core/testing';
 
 import { t } from '@/i18n';
-import { useDeviceStore } from '@/stores/deviceStore';
 import {
   applyTemplate,
   deleteLabel,
@@ -19,7 +18,7 @@ import { decisions, launch, logDecision, restart } from '../support/app';
 import { disk } from '../support/fakeServices';
 
 const library = () => useLibraryStore.getState().library;
-const revision = (edits) => ({ [useDeviceStore.getState().deviceId]: edits });
+const revision = (edits) => ({ asymmetricMatch: (held) => editCount(held) === edits });
 const hiring = (preset) => ({ id: 'hiring', name: 'Hiring', presetFields: { ...BLANK_PRESET, ...preset } });
 
 describe('tags and emotions', () => {

@@ -20,6 +20,7 @@ export function seedSlot(name, value) {
 export function seed({ decisions = [], pro = false, settings = {} } = {}) {
   disk.seed(decisions);
   seedSlot('settings', { ...DEFAULT_SETTINGS, onboarded: true, ...settings });
+  if (settings.cloudSync) seedSlot('cloud-account', { account: 'first', enabledOn: null });
   if (pro) for (const name of ['entitlement', 'test-purchase']) seedSlot(name, LIFETIME);
 }
 

@@ -24,7 +24,20 @@ export const cloud = {
     if (!sky.account || !sky.consented) throw new CloudError('signed-out');
     // Loaded late, because that module is made of this one.
     const { disk } = require('./fakeServices');
-    return { account: sky.account, folder: cloudOf(sky.account).folderOn(disk) };
+    const { account } = sky;
+    // As on iOS, each call reaches the account that is signed in at that moment.
+    const call =
+      (name) =>
+      (...given) =>
+        cloudOf(sky.account)
+          .folderOn(disk)
+          [name](...given);
+    const names = Object.keys(cloudOf(account).folderOn(disk));
+    return {
+      account,
+      folder: Object.fromEntries(names.map((name) => [name, call(name)])),
+      isCurrent: async () => sky.account === account,
+    };
   },
 };
 

@@ -1,11 +1,12 @@
 import { compareText, type Review, type StoredCycle, type StoredLetter } from '@journal/core';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { digest } from '../digest';
 import { canonicalReview, termsOf, type Terms } from './canonical';
-import { byPrecedence, groupBy, concurrentVersions } from './versions';
+import { byPrecedence, concurrentVersions } from './versions';
 
-// A cycle and its twins are taken apart into letters, reviews and terms, and put together again. The result
-// depends only on those parts, never on which device held what, so the order of merges cannot matter.
+// A cycle and its twins are split into letters, reviews and terms, and rebuilt from them. The result does not
+// depend on which device held what, so the order of merges cannot matter.
 
 const TWIN_MARK = '_twin-';
 
@@ -15,11 +16,15 @@ export const familyOf = (cycleId: string): string => cycleId.split(TWIN_MARK)[0]
 type Lettered = StoredCycle & { letter: StoredLetter };
 type Reviewed = StoredCycle & { review: Review };
 
-/** A cycle that has no id yet. `key` names the letter or review that it is there for. */
+/** A cycle that has no id yet. `key` identifies its letter or review. */
 interface CycleBranch extends Pick<StoredCycle, 'letter' | 'review'> {
   key: string;
   terms: Terms;
 }
+
+/** Typed so that each group is known to have a first item. */
+const groups = <T>(items: readonly T[], keyOf: (item: T) => string): [string, [T, ...T[]]][] =>
+  Object.entries(groupBy(items, keyOf) as Record<string, [T, ...T[]]>);
 
 // A backup copies a draft with its letter's id, so two phones can seal different words under one id.
 const letterKey = (letter: StoredLetter): string => `letter ${letter.sealedAt} ${letter.id}`;
@@ -35,9 +40,9 @@ function byOpening({ letter: a }: Lettered, { letter: b }: Lettered): number {
 function reviewBranches(family: StoredCycle[]): Map<string, CycleBranch> {
   const reviewed = family.filter((cycle): cycle is Reviewed => cycle.review !== null);
   const branches = new Map<string, CycleBranch>();
-  for (const [key, copies] of groupBy(reviewed, ({ review }) => reviewKey(review))) {
+  for (const [key, copies] of groups(reviewed, ({ review }) => reviewKey(review))) {
     concurrentVersions(copies.map(({ review }) => canonicalReview(review)))
-      // Unlike precedence, this order rarely turns over when one of them is corrected again.
+      // Not by precedence, which would swap two twins whenever the second is corrected again.
       .sort((a, b) => compareText(Object.keys(a.revision).join(), Object.keys(b.revision).join()))
       .forEach((review, place) => {
         const placed = place === 0 ? key : `${key} ${place}`;
@@ -51,15 +56,13 @@ function reviewBranches(family: StoredCycle[]): Map<string, CycleBranch> {
 function branchesOf(family: StoredCycle[]): CycleBranch[] {
   const reviews = reviewBranches(family);
   const lettered = family.filter((cycle): cycle is Lettered => cycle.letter !== null);
-  const letters = [...groupBy(lettered, ({ letter }) => letterKey(letter))].map(
-    ([key, copies]): CycleBranch => {
-      const [first] = copies.sort(byOpening);
-      const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
-      const review = reviews.get(answer)?.review ?? null;
-      reviews.delete(answer);
-      return { key, terms: termsOf(first), letter: first.letter, review };
-    },
-  );
+  const letters = groups(lettered, ({ letter }) => letterKey(letter)).map(([key, copies]): CycleBranch => {
+    const [first] = copies.sort(byOpening);
+    const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
+    const review = reviews.get(answer)?.review ?? null;
+    reviews.delete(answer);
+    return { key, terms: termsOf(first), letter: first.letter, review };
+  });
   return [...letters, ...reviews.values()];
 }
 
@@ -82,7 +85,7 @@ function mergeFamily(id: string, family: [StoredCycle, ...StoredCycle[]], remove
 /** A removed cycle stays only for a letter or review that another device had put into it. */
 export function mergeCycles(cycles: readonly StoredCycle[], removedIds: readonly string[]): StoredCycle[] {
   const order = ({ startDate, dueDate, id }: StoredCycle): string => startDate + dueDate + id;
-  return [...groupBy(cycles, ({ id }) => familyOf(id))]
+  return groups(cycles, ({ id }) => familyOf(id))
     .flatMap(([id, family]) =>
       mergeFamily(
         id,

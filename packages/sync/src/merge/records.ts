@@ -6,10 +6,11 @@ import {
   type RivalEdit,
   type StoredDecision,
 } from '@journal/core';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { canonicalEdit, canonicalNote, canonicalSnapshot } from './canonical';
 import { mergeCycles } from './cycles';
-import { byPrecedence, concurrentVersions, groupBy } from './versions';
+import { byPrecedence, concurrentVersions } from './versions';
 
 function editsOf(decision: StoredDecision): RivalEdit[] {
   return [{ ...decision, fields: decision }, ...decision.rivalEdits].map(canonicalEdit);
@@ -17,7 +18,7 @@ function editsOf(decision: StoredDecision): RivalEdit[] {
 
 /** A correction that a delete did not know of outlives it, like any other concurrent version. */
 function mergeNotes(notes: Note[]): Note[] {
-  return [...groupBy(notes.map(canonicalNote), ({ id }) => id).values()]
+  return Object.values(groupBy(notes.map(canonicalNote), ({ id }) => id))
     .flatMap(concurrentVersions)
     .sort((a, b) => compareText(a.writtenAt + a.id, b.writtenAt + b.id) || byPrecedence(a, b));
 }

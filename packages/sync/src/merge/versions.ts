@@ -23,14 +23,3 @@ export function concurrentVersions<V extends Version>(versions: readonly V[]): V
     .filter((version) => !distinct.some((other) => isAncestor(version.revision, other.revision)))
     .sort(byPrecedence);
 }
-
-export function groupBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, [T, ...T[]]> {
-  const groups = new Map<string, [T, ...T[]]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}

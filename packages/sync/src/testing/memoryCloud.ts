@@ -18,6 +18,8 @@ export class MemoryCloud {
   readonly queued = new Set<string>();
   calls: CloudCall[] = [];
   queuesWrites = false;
+  /** How many of the next reads give only half of the file. */
+  shortReads = 0;
   /** Runs before every call. Throw to fail it, or return a promise to delay it. */
   before: (call: CloudCall) => void | Promise<void> = () => undefined;
 
@@ -31,7 +33,8 @@ export class MemoryCloud {
       },
       read: async (name) => {
         const bytes = await this.take('read', name);
-        return bytes ? decoder.decode(bytes) : null;
+        if (!bytes) return null;
+        return decoder.decode(this.shortReads-- > 0 ? bytes.slice(0, bytes.length / 2) : bytes);
       },
       write: (name, text) => this.put('write', name, encoder.encode(text)),
       download: async (name, size) => {

@@ -6,7 +6,7 @@ import {
   type JournalRecord,
   type Library,
 } from '@journal/core';
-import { LIBRARY_SLOT, openSlot, RecordStore, type Transaction } from '@journal/storage';
+import { LIBRARY_SLOT, openSlot, RecordStore, SYNC_PROGRESS_SLOT, type Transaction } from '@journal/storage';
 import { MemoryDisk } from '@journal/storage/testing';
 
 import { createEngine, type SyncEngine } from '../engine';
@@ -17,6 +17,7 @@ import type { JournalView, LocalJournal } from '../ports';
 export class TestDevice implements LocalJournal {
   readonly disk = new MemoryDisk();
   readonly files = this.disk.files;
+  readonly progress = openSlot(this.disk, SYNC_PROGRESS_SLOT);
   /** What is stored, sealed content included. */
   readonly records = new Map<string, JournalRecord>();
   library = EMPTY_LIBRARY;

@@ -21,13 +21,40 @@ export default {
     running: 'Syncing…',
     synced: 'Up to date with {{service}}',
     sending: 'Changes are waiting to go to {{service}}',
-    receiving: 'Waiting for the rest of your journal from another device',
+    receiving: 'Waiting for the rest of your journal to download',
     skipped: 'Synced, except for files that could not be read',
     full: '{{service}} is full. Your changes are safe here until you free some space.',
     unreachable: 'Cannot reach {{service}}. Your changes are safe here, and sync will try again.',
     unsaved: 'Some changes could not be stored on this device. Check that it has free space.',
     'other-account': 'Paused: this device now uses a different {{service}} account.',
+    unreadable: 'Synced, except for a decision that cannot be read on this device.',
+    failing: 'Some files could not be transferred. Sync will try them again.',
+    missing: 'Up to date with {{service}}, but some photos or voice notes are missing',
+    'unknown-account': 'Paused until you confirm that this {{service}} account is yours.',
   },
+  brief: {
+    off: 'Off',
+    on: 'On',
+    synced: 'Up to date',
+    waiting: 'Waiting',
+    incomplete: 'Incomplete',
+    'signed-out': 'Signed out',
+    full: 'Cloud full',
+    paused: 'Paused',
+    unavailable: 'Unavailable',
+  },
+  notice: {
+    'signed-out':
+      'Sync has stopped, because this device is signed out of {{service}}. Your journal is safe here.',
+    'other-account': 'Sync is paused, because this device now uses a different {{service}} account.',
+    'unknown-account': 'Sync is paused until you confirm your {{service}} account.',
+    unavailable: 'Sync has stopped, because {{service}} cannot be used on this device.',
+    full: '{{service}} is full, so your latest changes are only on this device.',
+    unsent: 'Some changes have waited three days or more to reach {{service}}. They are safe here.',
+    action: 'See sync',
+  },
+  unknownAccount:
+    'This device no longer knows which account your journal was synced with. Go on only if the account on it is yours: sealed letters go with the journal, and a merge cannot be undone.',
   otherAccount:
     'Sign back in to the earlier account, or merge this journal with the new one. Sealed letters go with it, and a merge cannot be undone.',
   adoptAccount: 'Merge with this account',
@@ -38,6 +65,16 @@ export default {
   newerFiles_one: '{{count}} cloud file is from a newer version and was skipped. Update the app to read it.',
   newerFiles_other:
     '{{count}} cloud files are from a newer version and were skipped. Update the app to read them.',
+  failedParts_one: '{{count}} part of your journal could not be transferred. The rest has been synced.',
+  failedParts_other: '{{count}} parts of your journal could not be transferred. The rest has been synced.',
+  refusedRecords_one:
+    '{{count}} item in the cloud cannot be read by this version. It is kept there unchanged.',
+  refusedRecords_other:
+    '{{count}} items in the cloud cannot be read by this version. They are kept there unchanged.',
+  missingMedia_one:
+    '{{count}} decision has a photo or voice note that is neither here nor in the cloud. If another device has it, open the app there.',
+  missingMedia_other:
+    '{{count}} decisions have photos or voice notes that are neither here nor in the cloud. If another device has them, open the app there.',
   about: {
     heading: 'How it works',
     carried: 'Letters travel sealed',
@@ -46,6 +83,7 @@ export default {
     own: 'Your cloud, not ours',
     ownDetail: 'It uses the account already on your phone. Nothing is sent to a server of ours.',
     apart: 'iPhone and Android stay apart',
-    apartDetail: 'iPhones sync through iCloud and Android phones through Google Drive. The two do not meet.',
+    apartDetail:
+      'iPhones sync through iCloud and Android phones through Google Drive. To move between them, save a backup and restore it.',
   },
 };

@@ -9,7 +9,27 @@ interface SyncWords {
   status: SyncStatus | 'off' | 'absent';
   on: boolean;
   line: string;
+  /** A word or two for the row in Settings. */
+  brief?: string;
 }
+
+const BRIEF = {
+  running: 'on',
+  synced: 'synced',
+  sending: 'waiting',
+  receiving: 'waiting',
+  unreachable: 'waiting',
+  unsaved: 'incomplete',
+  unreadable: 'incomplete',
+  failing: 'incomplete',
+  skipped: 'incomplete',
+  missing: 'incomplete',
+  full: 'full',
+  'signed-out': 'signed-out',
+  'other-account': 'paused',
+  'unknown-account': 'paused',
+  unavailable: 'unavailable',
+} as const satisfies Record<SyncStatus, string>;
 
 export function useSyncStatus(): SyncWords {
   const { t } = useI18n();
@@ -24,10 +44,11 @@ export function useSyncStatus(): SyncWords {
   }
 
   const service = t(`sync.${cloud.service}.name`);
-  if (!cloudSync) return { status: 'off', on: false, line: t('sync.off', { service }) };
+  if (!cloudSync)
+    return { status: 'off', on: false, line: t('sync.off', { service }), brief: t('sync.brief.off') };
   const line =
     status === 'signed-out' || status === 'unavailable'
       ? t(`sync.${cloud.service}.${status}`)
       : t(`sync.status.${status}`, { service });
-  return { status, on: true, line };
+  return { status, on: true, line, brief: t(`sync.brief.${BRIEF[status]}`) };
 }

@@ -1,4 +1,5 @@
 import { accept, type Result } from '@journal/core';
+import { openSlot, SYNC_PROGRESS_SLOT } from '@journal/storage';
 import type { LocalJournal } from '@journal/sync';
 
 import { disk } from '@/lib/services';
@@ -19,6 +20,7 @@ export function localJournal(): LocalJournal {
   return {
     deviceId: useDeviceStore.getState().deviceId,
     files: disk.files,
+    progress: openSlot(disk, SYNC_PROGRESS_SLOT),
     view: () => ({ ...useJournalStore.getState(), ...useLibraryStore.getState() }),
     holds: (id) => decisionById(id) !== undefined || useJournalStore.getState().deletedIds.has(id),
     transact: async (task) => orThrow(await transact(async (transaction) => accept(await task(transaction)))),

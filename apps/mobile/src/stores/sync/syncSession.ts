@@ -1,53 +1,49 @@
-import { openSlot, SYNC_SLOT, type SyncMark } from '@journal/storage';
-import { CloudError, createEngine, createSchedule, withinTime, type Backlog } from '@journal/sync';
+import {
+  callCloud,
+  CloudError,
+  createEngine,
+  createSchedule,
+  isWholePass,
+  isWorthRetrying,
+  type Backlog,
+} from '@journal/sync';
 
-import { appPresence, clock, cloud, disk, network } from '@/lib/services';
+import { appPresence, cloud, network } from '@/lib/services';
 
+import { createAccountGuard } from './accountGuard';
 import { watchedJournal } from './localChanges';
 import { useSyncStore, type SyncFault, type SyncState } from './syncState';
+import { createSyncTimes } from './syncTimes';
 
 export interface SyncSession {
   now(): Promise<void>;
-  /** Lets the next pass take whichever account the phone has. */
-  forgetAccount(): Promise<void>;
+  /** Lets the next pass go on with the account that sync has paused at. */
+  adoptAccount(): Promise<void>;
 }
 
-/** Trying again cannot help with these. The user has to act, and coming back to the app starts a pass. */
-const LASTING: readonly SyncFault[] = ['unavailable', 'signed-out', 'other-account'];
-
-const slot = openSlot(disk, SYNC_SLOT);
-
-const isWaiting = ({ sending, receiving, unsaved }: Backlog): boolean => sending || receiving || unsaved;
-
 /** Syncs now, and after every change, return to the app and new connection, until `signal` ends it. */
-export function startSyncSession(signal: AbortSignal): SyncSession {
-  const { local, onChange: onLocalChange } = watchedJournal();
+export function startSyncSession(signal: AbortSignal, justTurnedOn: boolean): SyncSession {
+  const { local, onChange } = watchedJournal();
   const engine = createEngine(local, signal);
+  const accounts = createAccountGuard(local.deviceId, justTurnedOn);
+  const times = createSyncTimes(local.deviceId, show);
 
   function show(state: Partial<SyncState>): void {
     if (!signal.aborted) useSyncStore.setState(state);
   }
 
-  async function mark(changes?: Partial<SyncMark>): Promise<SyncMark> {
-    const { deviceId } = local;
-    const marked = await slot.update((held) => {
-      const own = held.deviceId === deviceId ? held : { ...SYNC_SLOT.initial, deviceId };
-      return changes ? { ...own, ...changes } : own;
-    });
-    show({ syncedAt: marked.syncedAt });
-    return marked;
-  }
-
   async function pass(): Promise<Backlog | SyncFault> {
-    const known = await mark();
-    const { account, folder } = await withinTime(cloud.connect());
-    // It may be someone else's, and a merge cannot be undone.
-    if (known.account && known.account !== account) return 'other-account';
-    if (!known.account) await mark({ account });
-    show({ fault: null });
+    await times.load();
+    const connection = await callCloud(() => cloud.connect());
+    const question = await accounts.check(connection.account);
+    if (question) return question;
+    await times.noteAccount(connection.account);
+    // iCloud connects without a network, so only a finished pass shows that it can be reached.
+    if (useSyncStore.getState().fault !== 'unreachable') show({ fault: null });
 
-    const backlog = await engine(folder);
-    if (!isWaiting(backlog)) await mark({ syncedAt: clock.now().instant });
+    const backlog = await engine(connection.folder, () => connection.isCurrent());
+    const allSent = !backlog.sending && !useSyncStore.getState().changed;
+    if (!signal.aborted) await times.notePass({ whole: isWholePass(backlog), allSent });
     return backlog;
   }
 
@@ -58,28 +54,33 @@ export function startSyncSession(signal: AbortSignal): SyncSession {
     );
     if (typeof end === 'string') {
       show({ running: false, fault: end });
-      return LASTING.includes(end) ? 'done' : 'again';
+      return end === 'unavailable' ? 'done' : 'again';
     }
-    show({ running: false, backlog: end });
-    return isWaiting(end) ? 'again' : 'done';
+    show({ running: false, fault: null, backlog: end });
+    return isWorthRetrying(end) ? 'again' : 'done';
   }, signal);
 
-  const stops = [
-    onLocalChange(() => {
-      show({ changed: true });
-      schedule.soon();
-    }),
-    // Timers stop in the background, so a change that still waits leaves at once.
-    appPresence.onChange((presence) => {
-      if (presence === 'active' || useSyncStore.getState().changed) void schedule.now();
-    }),
-    network.onReconnect(() => void schedule.now()),
-  ];
-  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  function listen(): void {
+    const stops = [
+      onChange(() => {
+        show({ changed: true });
+        void times.noteUnsent();
+        schedule.soon();
+      }),
+      // Timers stop in the background, so a change that still waits leaves at once.
+      appPresence.onChange((presence) => {
+        if (presence === 'active' || useSyncStore.getState().changed) void schedule.now();
+      }),
+      network.onReconnect(() => void schedule.now()),
+      cloud.onChange(() => schedule.soon()),
+    ];
+    signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  }
+
+  // Sync may have been turned off again while this module loaded.
+  if (!signal.aborted) listen();
+  if (justTurnedOn) void times.noteTurnedOn();
   void schedule.now();
 
-  return {
-    now: () => schedule.now(),
-    forgetAccount: async () => void (await mark({ account: null, syncedAt: null })),
-  };
+  return { now: () => schedule.now(), adoptAccount: () => accounts.adopt() };
 }

@@ -9,27 +9,29 @@ import { useSyncStore } from './syncState';
 
 export * from './syncState';
 
-let current: { stopper: AbortController; session: SyncSession } | null = null;
+let current: { stopper: AbortController; session: Promise<SyncSession> } | null = null;
 
 function stop(): void {
   current?.stopper.abort();
   current = null;
 }
 
-function followSetting(): void {
-  if (!useSettingsStore.getState().settings.cloudSync || !cloud.service) return stop();
-  if (current) return;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run the engine's code at every start
-  const { startSyncSession } = require('./syncSession') as typeof import('./syncSession');
+function followSetting(justTurnedOn: boolean): void {
+  const wanted = useSettingsStore.getState().settings.cloudSync && cloud.service !== null;
+  if (wanted === (current !== null)) return;
   useSyncStore.setState(useSyncStore.getInitialState());
+  if (!wanted) return stop();
   const stopper = new AbortController();
-  current = { stopper, session: startSyncSession(stopper.signal) };
+  const session = import('./syncSession').then(({ startSyncSession }) =>
+    startSyncSession(stopper.signal, justTurnedOn),
+  );
+  current = { stopper, session };
 }
 
 /** The engine and the cloud's library are loaded only while sync is on. */
 export function watchSync(): () => void {
-  followSetting();
-  const unsubscribe = useSettingsStore.subscribe(followSetting);
+  followSetting(false);
+  const unsubscribe = useSettingsStore.subscribe(() => followSetting(true));
   return () => {
     unsubscribe();
     stop();
@@ -40,7 +42,7 @@ export function watchSync(): () => void {
 export async function syncNow(): Promise<void> {
   if (!current) return;
   await cloud.askForAccess().catch(() => undefined);
-  await current?.session.now();
+  await (await current?.session)?.now();
 }
 
 /** Turning it off deletes nothing, here or in the cloud. */
@@ -50,9 +52,9 @@ export async function setCloudSync(cloudSync: boolean): Promise<Result<void>> {
   return saved;
 }
 
-/** Merges this journal with that of the account that the phone has now. */
+/** Merges this journal with that of the account that sync has paused at. */
 export async function adoptCloudAccount(): Promise<Result<void>> {
-  const forgotten = await attemptWrite(async () => current?.session.forgetAccount());
-  if (forgotten.ok) await syncNow();
-  return forgotten;
+  const adopted = await attemptWrite(async () => (await current?.session)?.adoptAccount());
+  if (adopted.ok) await syncNow();
+  return adopted;
 }

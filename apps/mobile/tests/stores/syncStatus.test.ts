@@ -1,0 +1,106 @@
+import { editDecision, fieldsOf } from '@journal/core';
+import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
+import { recordKey } from '@journal/storage';
+import { CloudError } from '@journal/sync';
+import { partOf, TestDevice } from '@journal/sync/testing';
+
+import { saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { selectSyncNotice, syncNow, useSyncStore } from '@/stores/sync/syncStore';
+
+import { decisions, launch, logDecision, quit, restart } from '../support/app';
+import { announceCloudChange, clock, cloudOf, disk, sky } from '../support/fakeServices';
+import { launchSyncing, status } from '../support/syncing';
+
+const plain = buildDecision({ id: 'lisbon' });
+const notice = () => selectSyncNotice(useSyncStore.getState(), clock.now());
+const lastSynced = () => useSyncStore.getState().syncedAt?.slice(0, 10);
+const failEvery = (failing, fault = 'unreachable') =>
+  (cloudOf().before = ({ kind }) => kind === failing && Promise.reject(new CloudError(fault)));
+const putPart = (text) =>
+  cloudOf().files.set(`part~${partOf('porto')}~abc~tablet.txt`, new TextEncoder().encode(text));
+
+async function syncOn(day) {
+  clock.set(day);
+  await syncNow();
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('Today is told', () => {
+  beforeEach(() => launchSyncing([plain]));
+
+  test.each([
+    ['signed-out', () => (sky.account = null)],
+    ['other-account', () => (sky.account = 'second')],
+    ['full', () => failEvery('write', 'full')],
+  ])('at once of %s', async (reason, stop) => {
+    expect(notice()).toBeNull();
+    stop();
+    await logDecision();
+    await syncNow();
+    expect(notice()).toBe(reason);
+  });
+
+  test.each(['list', 'write'])('of changes that a failing %s kept back for three days', async (kind) => {
+    failEvery(kind);
+    await syncOn('2027-01-20');
+    expect(notice()).toBeNull();
+    await logDecision();
+    await syncOn('2027-01-22');
+    expect(notice()).toBeNull();
+
+    await restart();
+    await syncOn('2027-01-23');
+    expect(notice()).toBe('unsent');
+    cloudOf().before = () => undefined;
+    await syncNow();
+    expect(notice()).toBeNull();
+  });
+});
+
+test.each([
+  ['a damaged file', () => putPart('decision-journal 1 abc\n[{'), 'skipped'],
+  ['a newer file', () => putPart('decision-journal 99 abc\n[]'), 'skipped'],
+  ['a file that fails', () => putPart('Unread') && failEvery('read'), 'failing'],
+])('"Last synced" stays where %s was left', async (_, trouble, said) => {
+  await launchSyncing([plain]);
+  trouble();
+  await syncOn('2027-01-09');
+  expect([status(), lastSynced()]).toEqual([said, '2027-01-06']);
+});
+
+test('a photo that is nowhere is called missing, and sync goes on', async () => {
+  const photos = [{ file: 'gone.jpg', bytes: 6, width: 1, height: 1 }];
+  await launchSyncing([buildDecision({ letter: { photos } })]);
+  await syncOn('2027-01-09');
+  expect([status(), lastSynced(), notice()]).toEqual(['missing', '2027-01-09', null]);
+});
+
+test('signed out, it tries again by itself', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  sky.account = null;
+  await launchSyncing([plain]);
+  sky.account = 'first';
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(status()).toBe('synced');
+});
+
+test('files that iCloud announces are fetched', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await launchSyncing();
+  const tablet = await new TestDevice('tablet').start();
+  await tablet.save(plain);
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+  announceCloudChange();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(decisions()).toHaveLength(1);
+});
+
+test('a record of a newer release on this device is not blamed on free space', async () => {
+  await launchSyncing([plain]);
+  await quit();
+  disk.values.set(recordKey('lisbon'), '{"format":99}');
+  await launch();
+  await syncNow();
+  expect(status()).toBe('unreadable');
+});
