@@ -1,3 +1,3 @@
 import 'expo-router/entry';
 
-import './src/widgets/registerTask';
+import './src/lib/homeWidgets/registerTask';

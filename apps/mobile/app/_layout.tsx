@@ -13,6 +13,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { AppFrame, ToastBar, Trouble } from '@/components/shell';
 import { OverlayHost, TapShield } from '@/components/ui';
+import { useCalendarRevokedToast } from '@/screens/calendar/useCalendarRevokedToast';
 import LockGate from '@/screens/lock/LockGate';
 import LockOfferSheet from '@/screens/lock/LockOfferSheet';
 import { useReminderTap } from '@/screens/reminders/useReminderTap';
@@ -48,6 +49,7 @@ function Arrivals(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const covered = useLockStore(isCovered);
   useReminderTap(!covered);
+  useCalendarRevokedToast();
   return toast && !covered && <ToastBar key={toast.id} toast={toast} onExpire={dismissToast} />;
 }
 

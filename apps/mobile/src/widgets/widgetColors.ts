@@ -4,16 +4,16 @@ import tokens from '@/theme/tokens.json';
 
 import type { WidgetColors } from './widgetView';
 
-/** The app's own colours, or for a ritual layout those of the stage on which the skin's envelope opens. */
+/** The app's own colours, or for a ritual layout those of the skin's opening screen. */
 export function widgetColors(ritualSkin: string | null, scheme: Scheme): WidgetColors {
   if (ritualSkin === null) {
-    const { card, ink, muted, action, accent, 'on-action': onMark } = tokens[scheme];
+    const { card, ink, muted, action, accent, 'on-action': onDueDay } = tokens[scheme];
     return {
-      ground: card,
+      background: card,
       ink,
-      faded: muted,
-      mark: action,
-      onMark,
+      muted,
+      dueDay: action,
+      onDueDay,
       paper: card,
       wax: accent,
     } as WidgetColors;
@@ -21,11 +21,11 @@ export function widgetColors(ritualSkin: string | null, scheme: Scheme): WidgetC
   const { stage, envelope, seal } = SKINS.find(({ id }) => id === ritualSkin) ?? CLASSIC_SKIN;
   const { ground, ink, faded } = stage[scheme];
   return {
-    ground,
+    background: ground,
     ink,
-    faded,
-    mark: ink,
-    onMark: ground,
+    muted: faded,
+    dueDay: ink,
+    onDueDay: ground,
     paper: envelope.paper,
     wax: seal.wax,
   } as WidgetColors;

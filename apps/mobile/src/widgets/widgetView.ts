@@ -5,12 +5,12 @@ export type WidgetName = (typeof WIDGET_NAMES)[number];
 export type Hex = `#${string}`;
 
 export interface WidgetColors {
-  ground: Hex;
+  background: Hex;
   ink: Hex;
-  faded: Hex;
-  /** A review day's mark, and the text on it. */
-  mark: Hex;
-  onMark: Hex;
+  muted: Hex;
+  /** The circle behind a review day, and the text on it. */
+  dueDay: Hex;
+  onDueDay: Hex;
   /** An envelope and its seal. */
   paper: Hex;
   wax: Hex;
@@ -23,7 +23,7 @@ export interface WeekCell {
   letter: boolean;
 }
 
-/** One widget on one day, in words and colours. iOS stores it as a property list, which cannot hold a null. */
+/** The text and colours of one widget on one day. iOS stores it as a property list, which cannot hold a null. */
 export interface WidgetView {
   heading: string;
   /** The large line. Empty where there is only a caption. */
@@ -33,8 +33,9 @@ export interface WidgetView {
   days: WeekCell[];
   /** Whether what it shows involves a sealed letter. */
   letter: boolean;
+  /** True for Pro's layout in the colours of the ritual skin. */
   ritual: boolean;
-  spoken: string;
+  accessibilityLabel: string;
   url: string;
   light: WidgetColors;
   dark: WidgetColors;

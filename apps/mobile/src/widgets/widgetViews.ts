@@ -7,29 +7,29 @@ import { formatDay } from '@/i18n/dates';
 import { widgetColors } from './widgetColors';
 import type { WidgetView, WidgetName } from './widgetView';
 
-// Words come from the plan's language, because Android draws widgets without starting the app.
+// Text uses the plan's language, because Android draws widgets without starting the app.
 
-type Look = Pick<WidgetPlan, 'language' | 'ritualSkin'>;
-type Wording = Pick<WidgetView, 'heading' | 'caption'> & Partial<WidgetView>;
+type Appearance = Pick<WidgetPlan, 'language' | 'ritualSkin'>;
+type ViewContent = Pick<WidgetView, 'heading' | 'caption'> & Partial<WidgetView>;
 
 const TODAY_URL = 'decisionjournal:///';
 const CALENDAR_URL = 'decisionjournal:///calendar';
 
-function dressed(wording: Wording, { ritualSkin }: Look): WidgetView {
+function toView(content: ViewContent, { ritualSkin }: Appearance): WidgetView {
   return {
     figure: '',
     days: [],
     letter: false,
-    spoken: [wording.heading, wording.figure, wording.caption].filter(Boolean).join(', '),
+    accessibilityLabel: [content.heading, content.figure, content.caption].filter(Boolean).join(', '),
     url: TODAY_URL,
     ritual: ritualSkin !== null,
     light: widgetColors(ritualSkin, 'light'),
     dark: widgetColors(ritualSkin, 'dark'),
-    ...wording,
+    ...content,
   };
 }
 
-function countdown(widgetDay: WidgetDay, language: Language): Wording {
+function countdown(widgetDay: WidgetDay, language: Language): ViewContent {
   const t = i18n.getFixedT(language);
   const shown = countdownOf(widgetDay);
   if (shown.kind === 'nothing') return { heading: t('common.appName'), caption: t('widgets.nothing') };
@@ -42,7 +42,7 @@ function countdown(widgetDay: WidgetDay, language: Language): Wording {
   };
 }
 
-function nextReviewDay({ next, reviewsDue }: WidgetDay, language: Language): Wording {
+function nextReviewDay({ next, reviewsDue }: WidgetDay, language: Language): ViewContent {
   const t = i18n.getFixedT(language);
   const heading = t('widgets.nextDay');
   if (!next) {
@@ -58,7 +58,7 @@ function nextReviewDay({ next, reviewsDue }: WidgetDay, language: Language): Wor
   };
 }
 
-function reviewWeek({ week, reviewsThisWeek }: WidgetDay, language: Language): Wording {
+function reviewWeek({ week, reviewsThisWeek }: WidgetDay, language: Language): ViewContent {
   const t = i18n.getFixedT(language);
   const heading = t('widgets.week');
   const caption = reviewsThisWeek > 0 ? t('widgets.reviews', { count: reviewsThisWeek }) : t('widgets.quiet');
@@ -72,26 +72,39 @@ function reviewWeek({ week, reviewsThisWeek }: WidgetDay, language: Language): W
       due: reviews > 0,
       letter: letters > 0,
     })),
-    spoken: [heading, caption, ...dueDays.map(({ day }) => formatDay(day, language, 'short'))].join(', '),
+    accessibilityLabel: [
+      heading,
+      caption,
+      ...dueDays.map(({ day }) => formatDay(day, language, 'short')),
+    ].join(', '),
     url: CALENDAR_URL,
   };
 }
 
-const WORDINGS = { ReviewCountdown: countdown, NextReviewDay: nextReviewDay, ReviewWeek: reviewWeek };
+const CONTENT_OF = { ReviewCountdown: countdown, NextReviewDay: nextReviewDay, ReviewWeek: reviewWeek };
 
-/** Says nothing that time could make untrue. */
-export function neutralView(look: Look): WidgetView {
-  const t = i18n.getFixedT(look.language);
-  return dressed({ heading: t('common.appName'), caption: t('widgets.stale') }, look);
+/** Shown where there is no data for the day. It holds no date or count, so it cannot go out of date. */
+export function placeholderView(appearance: Appearance): WidgetView {
+  const t = i18n.getFixedT(appearance.language);
+  return toView({ heading: t('common.appName'), caption: t('widgets.stale') }, appearance);
 }
 
-export function viewOf(name: WidgetName, widgetDay: WidgetDay | null, look: Look): WidgetView {
-  return widgetDay ? dressed(WORDINGS[name](widgetDay, look.language), look) : neutralView(look);
+export function widgetViewOf(
+  name: WidgetName,
+  widgetDay: WidgetDay | null,
+  appearance: Appearance,
+): WidgetView {
+  return widgetDay
+    ? toView(CONTENT_OF[name](widgetDay, appearance.language), appearance)
+    : placeholderView(appearance);
 }
 
-export function hintView(count: number, look: Look): WidgetView {
-  const t = i18n.getFixedT(look.language);
+export function liveActivityView(count: number, appearance: Appearance): WidgetView {
+  const t = i18n.getFixedT(appearance.language);
   const heading = t('today.hero.letters', { count });
   const caption = t('today.sections.ready');
-  return dressed({ heading, figure: String(count), caption, spoken: `${heading}, ${caption}` }, look);
+  return toView(
+    { heading, figure: String(count), caption, accessibilityLabel: `${heading}, ${caption}` },
+    appearance,
+  );
 }

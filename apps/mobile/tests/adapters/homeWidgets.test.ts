@@ -120,8 +120,8 @@ function onIos() {
 
   it('keeps one live activity while letters are ready, and ends it after', async () => {
     const plan = planOf({ ritualSkin: 'classic' });
-    await homeWidgets.hintAtLetters(1, plan);
-    await homeWidgets.hintAtLetters(2, plan);
+    await homeWidgets.showLiveActivity(1, plan);
+    await homeWidgets.showLiveActivity(2, plan);
     expect(mockPhone.activities).toHaveLength(1);
 
     const [{ layout, props }] = mockPhone.activities;
@@ -129,7 +129,7 @@ function onIos() {
     expect(textOf(sections.banner)).toBe('2 letters from your past self | Ready to open');
     expect(textOf(sections.compactTrailing)).toBe('2');
 
-    await homeWidgets.hintAtLetters(0, plan);
+    await homeWidgets.showLiveActivity(0, plan);
     expect(mockPhone.activities).toEqual([]);
   });
 }
@@ -138,7 +138,7 @@ function onAndroid() {
   let runTask;
   beforeAll(() => {
     jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation((_, provide) => (runTask = provide()));
-    require('@/widgets/registerTask');
+    require('@/lib/homeWidgets/registerTask');
   });
 
   async function drawnBySystem(widgetName) {

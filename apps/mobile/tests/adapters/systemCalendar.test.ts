@@ -55,7 +55,7 @@ const ours = () => system.calendars[2];
 async function sync(knownId = null) {
   const calendar = await systemCalendar.open(now(), knownId);
   const { add, removeIds } = calendarChanges(DAYS, calendar.events, { title, onlyAdd: false });
-  for (const day of add) await calendar.add(day, title);
+  for (const day of add) await calendar.add({ day, title, decisionId: `due-${day}` });
   for (const id of removeIds) await calendar.remove(id);
   return { add, removeIds };
 }
@@ -89,7 +89,7 @@ it('keeps its calendar out of a work account, and finds it after a rename', asyn
   expect((await sync(ours().id)).add).toEqual([]);
 });
 
-it('removes the twins that a second copy of its calendar brings', async () => {
+it('removes the duplicates that a second copy of its calendar brings', async () => {
   await sync();
   const copy = mockCalendar({ title: ours().title, name: ours().name });
   const [day, next] = [new Date('2027-02-05'), new Date('2027-02-06')];
@@ -98,9 +98,22 @@ it('removes the twins that a second copy of its calendar brings', async () => {
   expect([...ours().events, ...copy.events]).toHaveLength(DAYS.length);
 });
 
+it("marks events with a decision only on iOS, and keeps a calendar that holds another journal's", async () => {
+  await sync();
+  const { events } = await systemCalendar.open(now(), null);
+  const shared = Platform.OS === 'ios';
+  expect(systemCalendar.shared).toBe(shared);
+  expect(events.map(({ decisionId }) => decisionId)).toEqual(
+    DAYS.map((day) => (shared ? `due-${day}` : undefined)),
+  );
+
+  await systemCalendar.clear(now(), null, ({ day }) => day !== '2027-02-05');
+  expect(ours().events).toMatchObject([{ day: '2027-02-05' }]);
+});
+
 it('takes its calendar away, and touches no other', async () => {
   await sync();
-  await systemCalendar.clear(now(), null);
+  await systemCalendar.clear(now(), null, () => true);
   expect(system.calendars.map(({ events }) => events.length)).toEqual([0, 1]);
 });
 
@@ -109,6 +122,6 @@ it("does not take a hidden calendar for an empty one, and keeps the user's own e
   ours().events.push({ id: 'dentist', day: '2027-03-01', title: 'Dentist', allDay: true });
   ours().isVisible = false;
   expect((await systemCalendar.open(now(), null)).events).toBeNull();
-  await systemCalendar.clear(now(), null);
+  await systemCalendar.clear(now(), null, () => true);
   expect(ours().events).toMatchObject([{ title: 'Dentist' }]);
 });

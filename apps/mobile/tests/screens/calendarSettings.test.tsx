@@ -2,7 +2,7 @@ import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { settle } from '../support/app';
-import { phoneCalendar } from '../support/fakeServices';
+import { appPresence, phoneCalendar } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
 const syncSwitch = () => screen.getByRole('switch', { name: 'Sync to system calendar' });
@@ -25,4 +25,13 @@ it('says why the switch stays off, and syncs once access is allowed', async () =
   expect(syncSwitch()).toBeChecked();
   expect(screen.queryByText(/may not use your calendar/)).toBeNull();
   expect(phoneCalendar.events).toMatchObject([{ day: '2027-02-05', title: 'Review day' }]);
+});
+
+it('says on any screen that sync turned off when access was taken away', async () => {
+  phoneCalendar.access = true;
+  await openApp('/settings', { decisions: [buildDecision()], settings: { calendarSync: true } });
+  phoneCalendar.access = false;
+  await act(async () => appPresence.become('active'));
+  await act(settle);
+  expect(await screen.findByText(/no longer has access/)).toBeOnTheScreen();
 });

@@ -9,9 +9,8 @@ import { unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { updateSettings, useSettingsStore } from '@/stores/settingsStore';
 import { setCalendarSync, useCalendarSyncStore } from '@/stores/surfaces/calendarSyncStore';
-import { useToastStore } from '@/stores/toastStore';
 import { WIDGET_NAMES } from '@/widgets/widgetView';
-import { viewOf, hintView } from '@/widgets/widgetViews';
+import { widgetViewOf, liveActivityView } from '@/widgets/widgetViews';
 
 import { launch, logDecision, quit, restart, settle } from '../support/app';
 import {
@@ -94,6 +93,45 @@ describe('calendar sync', () => {
     }
   });
 
+  describe('in a calendar that two iPhones share', () => {
+    async function switchPhone(decisions) {
+      await quit();
+      disk.values.clear();
+      disk.folders.clear();
+      deviceSecrets.clear();
+      await launchSyncing({ decisions });
+    }
+    const unmarked = (day) => ({ id: `old-${day}`, day, title: 'Review day' });
+
+    it("leaves another journal's events alone, also on a day that both use", async () => {
+      const alsoInFebruary = buildDecision({ cycleDays: 30 });
+      await launchSyncing({ decisions: [inFebruary, inApril] });
+      const theirs = [...phoneCalendar.events];
+
+      await switchPhone([alsoInFebruary, readyToday]);
+      expect(eventDays()).toEqual(['2027-01-06', '2027-02-05', '2027-02-05', '2027-04-06']);
+      await after(deleteDecision(alsoInFebruary.id));
+      expect(eventDays()).toEqual(['2027-01-06', '2027-02-05', '2027-04-06']);
+      await after(setCalendarSync(false));
+      expect(phoneCalendar.events).toEqual(theirs);
+    });
+
+    it('keeps one event a day for a journal that is on both', async () => {
+      await launchSyncing({ decisions: [inFebruary, inApril] });
+      const first = [...phoneCalendar.events];
+      await switchPhone([inFebruary, inApril]);
+      expect(phoneCalendar.events).toEqual(first);
+    });
+
+    it('takes over the unmarked events of version 1.0.0 on its own review days, and no others', async () => {
+      phoneCalendar.events = [unmarked('2027-02-05'), unmarked('2027-03-01')];
+      await launchSyncing({ decisions: [inFebruary] });
+      expect(eventDays()).toEqual(['2027-02-05', '2027-03-01']);
+      await after(deleteDecision(inFebruary.id));
+      expect(phoneCalendar.events).toEqual([unmarked('2027-03-01')]);
+    });
+  });
+
   it('finishes clearing up on a later start', async () => {
     await launchSyncing({ decisions: [inFebruary] });
     phoneCalendar.access = false;
@@ -116,8 +154,9 @@ describe('calendar sync', () => {
     await launchSyncing({ decisions: [inFebruary] });
     phoneCalendar.access = false;
     await comeBack();
-    expect(useToastStore.getState().toast.message).toMatch(/no longer has access/);
+    expect(useCalendarSyncStore.getState().justRevoked).toBe(true);
     await restart();
+    expect(useCalendarSyncStore.getState().justRevoked).toBe(false);
     expect(syncState()).toEqual([false, 'revoked']);
 
     await after(setCalendarSync(true));
@@ -195,10 +234,10 @@ describe('every surface', () => {
 
     const plan = homeScreen.plans.at(-1);
     const told = {
-      widgets: WIDGET_NAMES.map((name) => viewOf(name, widgetDayOn(plan.agenda, '2027-01-06'), plan)),
+      widgets: WIDGET_NAMES.map((name) => widgetViewOf(name, widgetDayOn(plan.agenda, '2027-01-06'), plan)),
       plans: homeScreen.plans,
       stored: disk.values.get(slotKey('widgets')),
-      liveActivity: homeScreen.hints.map((hint) => [hint, hintView(hint.count, hint.plan)]),
+      liveActivity: homeScreen.hints.map((hint) => [hint, liveActivityView(hint.count, hint.plan)]),
       notifications: [...reminders.pending.values()],
       events: phoneCalendar.events,
     };

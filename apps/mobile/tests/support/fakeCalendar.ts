@@ -1,12 +1,13 @@
 const untouched = () => ({ access: false, userAllows: true, events: [], opened: 0, writesLeft: Infinity });
 
-/** The phone's side of calendar sync. Once `writesLeft` runs out, an event is made but the call fails. */
+/** An iCloud calendar, which outlives the app's data. Once `writesLeft` runs out, an event is made but the call fails. */
 export const phoneCalendar = untouched();
 
 let lastId = 0;
 
 export const systemCalendar = {
   available: true,
+  shared: true,
   hasAccess: async () => phoneCalendar.access,
   requestAccess: async () => (phoneCalendar.access = phoneCalendar.userAllows),
   async open() {
@@ -14,8 +15,8 @@ export const systemCalendar = {
     return {
       id: 'ours',
       events: [...phoneCalendar.events],
-      async add(day, title) {
-        phoneCalendar.events.push({ id: `event-${++lastId}`, day, title });
+      async add(event) {
+        phoneCalendar.events.push({ id: `event-${++lastId}`, ...event });
         if (--phoneCalendar.writesLeft <= 0) throw new Error('The calendar stopped answering');
       },
       async remove(eventId) {
@@ -23,8 +24,8 @@ export const systemCalendar = {
       },
     };
   },
-  async clear() {
-    phoneCalendar.events = [];
+  async clear(_now, _knownId, isOwn) {
+    phoneCalendar.events = phoneCalendar.events.filter((event) => !isOwn(event));
   },
 };
 

@@ -4,7 +4,7 @@ export const homeScreen = { plans: [], hints: [], activitiesAllowed: true };
 export const homeWidgets = {
   available: true,
   show: async (plan) => void homeScreen.plans.push(plan),
-  async hintAtLetters(count, plan) {
+  async showLiveActivity(count, plan) {
     if (count > 0 && !homeScreen.activitiesAllowed) throw new Error('Live activities are turned off');
     homeScreen.hints.push({ count, plan });
   },

@@ -4,6 +4,7 @@ const unavailable = (): Promise<never> => Promise.reject(new Error('A browser ha
 
 export const systemCalendar: SystemCalendar = {
   available: false,
+  shared: false,
   hasAccess: unavailable,
   requestAccess: unavailable,
   open: unavailable,

@@ -12,5 +12,5 @@ export const homeWidgets: HomeWidgets = {
       await requestWidgetUpdate({ widgetName, renderWidget: () => drawWidget(widgetName, plan, now.day) });
     }
   },
-  hintAtLetters: null,
+  showLiveActivity: null,
 };

@@ -6,5 +6,5 @@ export interface HomeWidgets {
   readonly available: boolean;
   show(plan: WidgetPlan, now: Moment): Promise<void>;
   /** Starts or updates the live activity, and ends it at 0. Null where the system has no live activities. */
-  readonly hintAtLetters: ((count: number, plan: WidgetPlan) => Promise<void>) | null;
+  readonly showLiveActivity: ((count: number, plan: WidgetPlan) => Promise<void>) | null;
 }

@@ -1,4 +1,10 @@
-import { calendarChanges, reviewDaysOf, type Day } from '@journal/core';
+import {
+  belongsToJournal,
+  calendarChanges,
+  reviewDaysOf,
+  type Day,
+  type ReviewDayEvent,
+} from '@journal/core';
 import { CALENDAR_SLOT, openSlot, type CalendarLink } from '@journal/storage';
 
 import { t } from '@/i18n';
@@ -6,8 +12,8 @@ import { disk, systemCalendar } from '@/lib/services';
 
 import { useCalendarSyncStore, type CalendarProblem } from './calendarSyncStore';
 import { useDeviceStore } from '../deviceStore';
+import { cycleById, decisionById, useJournalStore } from '../journal/journalStore';
 import { updateSettings } from '../settingsStore';
-import { showToast } from '../toastStore';
 import type { SurfaceInput } from './surface';
 
 const slot = openSlot(disk, CALENDAR_SLOT);
@@ -18,12 +24,25 @@ async function readLink(): Promise<CalendarLink> {
   return link.deviceId === deviceId ? link : { ...CALENDAR_SLOT.initial, deviceId };
 }
 
-async function follow(days: Day[], { complete, now }: SurfaceInput): Promise<CalendarProblem | null> {
+const knowsDecision = (id: string): boolean =>
+  decisionById(id) !== undefined || useJournalStore.getState().deletedIds.has(id);
+
+function ownEventFilter({ agenda }: SurfaceInput): (event: ReviewDayEvent) => boolean {
+  const reviewDays = new Set(agenda.map(({ dueDate }) => dueDate));
+  return (event) => !systemCalendar.shared || belongsToJournal(event, reviewDays, knowsDecision);
+}
+
+async function updateEvents(days: Day[], input: SurfaceInput): Promise<CalendarProblem | null> {
+  const { agenda, complete, now } = input;
+  // Looked up before any wait, while the journal still holds each cycle of this agenda.
+  const decisionDueOn = new Map(
+    agenda.map(({ dueDate, cycleId }) => [dueDate, cycleById(cycleId)?.decision.id]),
+  );
   const link = await readLink();
   if (!(await systemCalendar.hasAccess())) {
     await slot.update(() => ({ ...link, state: 'revoked' }));
-    if ((await updateSettings({ calendarSync: false })).ok)
-      showToast(t('systemCalendar.turnedOff'), 'problem');
+    const { ok } = await updateSettings({ calendarSync: false });
+    useCalendarSyncStore.setState({ justRevoked: ok });
     return 'revoked';
   }
 
@@ -35,17 +54,21 @@ async function follow(days: Day[], { complete, now }: SurfaceInput): Promise<Cal
   if (!calendar.events) return null;
 
   const title = t('systemCalendar.event');
-  const { add, removeIds } = calendarChanges(days, calendar.events, { title, onlyAdd: !complete });
-  for (const day of add) await calendar.add(day, title);
+  const { add, removeIds } = calendarChanges(days, calendar.events.filter(ownEventFilter(input)), {
+    title,
+    onlyAdd: !complete,
+    shared: systemCalendar.shared,
+  });
+  for (const day of add) await calendar.add({ day, title, decisionId: decisionDueOn.get(day) });
   for (const id of removeIds) await calendar.remove(id);
   return null;
 }
 
-async function withdraw({ now }: SurfaceInput): Promise<CalendarProblem | null> {
+async function removeEvents(input: SurfaceInput): Promise<CalendarProblem | null> {
   const link = await readLink();
   if (link.state === 'none') return useCalendarSyncStore.getState().problem === 'refused' ? 'refused' : null;
   if (!(await systemCalendar.hasAccess())) return link.state === 'revoked' ? 'revoked' : 'not-removed';
-  await systemCalendar.clear(now, link.calendarId);
+  await systemCalendar.clear(input.now, link.calendarId, ownEventFilter(input));
   await slot.update(() => CALENDAR_SLOT.initial);
   return null;
 }
@@ -58,7 +81,7 @@ export async function calendarSurface(input: SurfaceInput): Promise<void> {
   if (signature === useCalendarSyncStore.getState().matched && !fromScratch) return;
 
   try {
-    const problem = days ? await follow(days, input) : await withdraw(input);
+    const problem = days ? await updateEvents(days, input) : await removeEvents(input);
     useCalendarSyncStore.setState({ problem, matched: signature });
   } catch {
     useCalendarSyncStore.setState({ problem: days ? 'failed' : 'not-removed', matched: '' });

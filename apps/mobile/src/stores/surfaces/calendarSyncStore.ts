@@ -13,13 +13,20 @@ interface CalendarSyncState {
   problem: CalendarProblem | null;
   /** What the calendar was last made to match. */
   matched: string;
+  /** Sync turned itself off for lack of access, and the user has not been told yet. */
+  justRevoked: boolean;
 }
 
 export const useCalendarSyncStore = create<CalendarSyncState>(() => ({
   available: systemCalendar.available,
   problem: null,
   matched: '',
+  justRevoked: false,
 }));
+
+export function acknowledgeRevoked(): void {
+  useCalendarSyncStore.setState({ justRevoked: false });
+}
 
 /** Only sets the switch. The calendar follows it, as it follows the journal. */
 export async function setCalendarSync(calendarSync: boolean): Promise<Result<void>> {

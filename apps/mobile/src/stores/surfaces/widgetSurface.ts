@@ -9,7 +9,7 @@ import type { SurfaceInput } from './surface';
 const slot = openSlot(disk, WIDGET_SLOT);
 
 /** What the system was last given, so that a save which changes nothing shown costs no calls. */
-const told = create(() => ({ widgets: '', hint: '' }));
+const lastSent = create(() => ({ widgets: '', liveActivity: '' }));
 
 async function showWidgets(current: WidgetPlan, { complete, now }: SurfaceInput): Promise<void> {
   const earlier = complete ? null : await slot.read();
@@ -18,30 +18,30 @@ async function showWidgets(current: WidgetPlan, { complete, now }: SurfaceInput)
     : current;
   const planText = JSON.stringify(plan);
   const signature = [planText, now.day, now.zone].join();
-  if (signature === told.getState().widgets) return;
+  if (signature === lastSent.getState().widgets) return;
 
-  told.setState({ widgets: '' });
+  lastSent.setState({ widgets: '' });
   // A full disk must not keep the widgets from being drawn, so neither waits for the other.
   const outcomes = await Promise.allSettled([
     slot.update((stored) => (JSON.stringify(stored) === planText ? stored : plan)),
     homeWidgets.show(plan, now),
   ]);
-  if (outcomes.every(({ status }) => status === 'fulfilled')) told.setState({ widgets: signature });
+  if (outcomes.every(({ status }) => status === 'fulfilled')) lastSent.setState({ widgets: signature });
 }
 
-async function showHint(
+async function showLiveActivity(
   plan: WidgetPlan,
   { complete, fromScratch, limits, now }: SurfaceInput,
 ): Promise<void> {
   const count = limits.ritualWidgets ? lettersReadyOn(plan.agenda, now.day) : 0;
   if (count === 0 && limits.ritualWidgets && !complete) return;
   const signature = [count, plan.language, plan.ritualSkin].join();
-  // The system ends a live activity after some hours, so each return to the app looks again.
-  if (signature === told.getState().hint && !fromScratch) return;
+  // The system ends a live activity after some hours, so each return to the app checks it again.
+  if (signature === lastSent.getState().liveActivity && !fromScratch) return;
 
-  told.setState({ hint: '' });
-  await homeWidgets.hintAtLetters?.(count, plan);
-  told.setState({ hint: signature });
+  lastSent.setState({ liveActivity: '' });
+  await homeWidgets.showLiveActivity?.(count, plan);
+  lastSent.setState({ liveActivity: signature });
 }
 
 export async function widgetSurface(input: SurfaceInput): Promise<void> {
@@ -52,5 +52,5 @@ export async function widgetSurface(input: SurfaceInput): Promise<void> {
     language,
     ritualSkin: limits.ritualWidgets ? settings.skin : null,
   };
-  await Promise.allSettled([showHint(plan, input), showWidgets(plan, input)]);
+  await Promise.allSettled([showLiveActivity(plan, input), showWidgets(plan, input)]);
 }

@@ -11,7 +11,7 @@ interface WidgetLineProps {
   lines?: number;
 }
 
-// A widget cannot grow or scroll, so only its small print follows the system's text size.
+// A widget cannot grow or scroll, so only its small text follows the system's text size.
 const LARGEST_SCALED = 14;
 
 export default function WidgetLine({ text, size, color, ritual, lines = 1 }: WidgetLineProps): ReactNode {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { FlexWidget, type WidgetRepresentation } from 'react-native-android-widget';
 
 import type { WidgetView, WidgetColors, WidgetName } from '../widgetView';
-import { viewOf } from '../widgetViews';
+import { widgetViewOf } from '../widgetViews';
 import FigureWidget from './FigureWidget';
 import WeekWidget from './WeekWidget';
 
@@ -15,14 +15,14 @@ function card(view: WidgetView, colors: WidgetColors): ReactElement {
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: view.url }}
-      accessibilityLabel={view.spoken}
+      accessibilityLabel={view.accessibilityLabel}
       style={{
         width: 'match_parent',
         height: 'match_parent',
         justifyContent: 'center',
         paddingHorizontal: 14,
         borderRadius: 24,
-        backgroundColor: colors.ground,
+        backgroundColor: colors.background,
       }}
     >
       <Content view={view} colors={colors} />
@@ -35,5 +35,5 @@ export function drawView(view: WidgetView): WidgetRepresentation {
 }
 
 export function drawWidget(name: WidgetName, plan: WidgetPlan, today: Day): WidgetRepresentation {
-  return drawView(viewOf(name, widgetDayOn(plan.agenda, today), plan));
+  return drawView(widgetViewOf(name, widgetDayOn(plan.agenda, today), plan));
 }

@@ -30,10 +30,14 @@ export function figureLayout(view: WidgetView, environment: WidgetEnvironment): 
   const colors = environment.colorScheme === 'dark' ? view.dark : view.light;
   const fill = frame({ maxWidth: 1000, maxHeight: 1000, alignment: view.ritual ? 'center' : 'leading' });
   // iOS 16 has neither content margins nor container backgrounds.
-  const ground = environment.widgetContentMargins
-    ? [fill, containerBackground(colors.ground, 'widget')]
-    : [padding({ all: 16 }), fill, background(colors.ground)];
-  const whole = ground.concat(accessibilityElement(), accessibilityLabel(view.spoken), widgetURL(view.url));
+  const container = environment.widgetContentMargins
+    ? [fill, containerBackground(colors.background, 'widget')]
+    : [padding({ all: 16 }), fill, background(colors.background)];
+  const rootModifiers = container.concat(
+    accessibilityElement(),
+    accessibilityLabel(view.accessibilityLabel),
+    widgetURL(view.url),
+  );
 
   const line = (text: string, size: number, color: string, lines: number): ReactElement => (
     <Text
@@ -48,13 +52,13 @@ export function figureLayout(view: WidgetView, environment: WidgetEnvironment): 
       {text}
     </Text>
   );
-  const heading = line(view.heading, 13, colors.faded, 1);
+  const heading = line(view.heading, 13, colors.muted, 1);
   const figure = view.figure !== '' && line(view.figure, view.ritual ? 30 : 44, colors.ink, 1);
   const caption = line(view.caption, 14, colors.ink, 2);
 
   if (view.ritual) {
     return (
-      <VStack spacing={2} modifiers={whole}>
+      <VStack spacing={2} modifiers={rootModifiers}>
         <ZStack modifiers={[padding({ bottom: 4 })]}>
           <Image systemName="envelope.fill" size={40} color={colors.paper} />
           {view.letter && (
@@ -68,12 +72,12 @@ export function figureLayout(view: WidgetView, environment: WidgetEnvironment): 
     );
   }
   return (
-    <VStack alignment="leading" spacing={0} modifiers={whole}>
+    <VStack alignment="leading" spacing={0} modifiers={rootModifiers}>
       <HStack spacing={6}>
         <Image
           systemName={view.letter ? 'envelope.fill' : 'calendar'}
           size={14}
-          color={view.letter ? colors.wax : colors.mark}
+          color={view.letter ? colors.wax : colors.dueDay}
         />
         {heading}
       </HStack>

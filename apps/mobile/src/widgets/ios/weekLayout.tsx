@@ -20,18 +20,18 @@ declare const {
   widgetURL,
 }: typeof import('@expo/ui/swift-ui/modifiers');
 
-/** The 7-day overview. It must stand alone, for the reason given at `figureLayout`. */
+/** The 7-day overview. It cannot use helpers or constants: see `figureLayout`. */
 export function weekLayout(view: WidgetView, environment: WidgetEnvironment): ReactElement {
   'widget';
   const colors = environment.colorScheme === 'dark' ? view.dark : view.light;
   const fill = frame({ maxWidth: 1000, maxHeight: 1000 });
-  const ground = environment.widgetContentMargins
-    ? [fill, containerBackground(colors.ground, 'widget')]
-    : [padding({ all: 16 }), fill, background(colors.ground)];
-  // A tinted home screen keeps only opacity, so a solid disc would swallow its date.
+  const container = environment.widgetContentMargins
+    ? [fill, containerBackground(colors.background, 'widget')]
+    : [padding({ all: 16 }), fill, background(colors.background)];
+  // A tinted home screen keeps only opacity, so a solid disc would hide its date.
   const tinted = environment.widgetRenderingMode !== 'fullColor';
-  const disc = tinted ? colors.mark + '40' : colors.mark;
-  const onDisc = tinted ? colors.ink : colors.onMark;
+  const disc = tinted ? colors.dueDay + '40' : colors.dueDay;
+  const onDisc = tinted ? colors.ink : colors.onDueDay;
 
   const line = (text: string, size: number, color: string): ReactElement => (
     <Text
@@ -48,17 +48,21 @@ export function weekLayout(view: WidgetView, environment: WidgetEnvironment): Re
   return (
     <VStack
       spacing={16}
-      modifiers={ground.concat(accessibilityElement(), accessibilityLabel(view.spoken), widgetURL(view.url))}
+      modifiers={container.concat(
+        accessibilityElement(),
+        accessibilityLabel(view.accessibilityLabel),
+        widgetURL(view.url),
+      )}
     >
       <HStack>
-        {line(view.heading, 14, colors.faded)}
+        {line(view.heading, 14, colors.muted)}
         <Spacer />
         {line(view.caption, 14, colors.ink)}
       </HStack>
       <HStack spacing={0}>
         {view.days.map((day) => (
           <VStack key={day.date} spacing={5} modifiers={[frame({ maxWidth: 1000 })]}>
-            {line(day.weekday, 12, colors.faded)}
+            {line(day.weekday, 12, colors.muted)}
             <VStack
               modifiers={[
                 frame({ width: 34, height: 34 }),

@@ -15,7 +15,7 @@ import tokens from '@/theme/tokens.json';
 /** Android's internal name for the calendar, which renaming leaves alone. iOS has only the title. */
 const INTERNAL_NAME = 'decision-journal';
 
-/** Several where iCloud brought another phone's calendar after this one had made its own. */
+/** There can be several, where iCloud delivered another phone's calendar after this phone had made its own. */
 export async function findOwnCalendars(knownId: string | null): Promise<ExpoCalendar[]> {
   const all = await getCalendars(EntityTypes.EVENT);
   if (Platform.OS === 'android') return all.filter(({ name }) => name === INTERNAL_NAME);

@@ -13,8 +13,11 @@ declare const {
   padding,
 }: typeof import('@expo/ui/swift-ui/modifiers');
 
-/** The live activity. It must stand alone, for the reason given at `figureLayout`. */
-export function hintLayout(view: WidgetView, environment: LiveActivityEnvironment): LiveActivityLayout {
+/** The live activity. It cannot use helpers or constants: see `figureLayout`. */
+export function liveActivityLayout(
+  view: WidgetView,
+  environment: LiveActivityEnvironment,
+): LiveActivityLayout {
   'widget';
   const banner = environment.colorScheme === 'dark' ? view.dark : view.light;
   // The Dynamic Island is always black.
@@ -35,7 +38,7 @@ export function hintLayout(view: WidgetView, environment: LiveActivityEnvironmen
         <Text modifiers={[font({ textStyle: 'headline', design: 'serif' }), foregroundStyle(colors.ink)]}>
           {view.heading}
         </Text>
-        <Text modifiers={[font({ textStyle: 'subheadline' }), foregroundStyle(colors.faded)]}>
+        <Text modifiers={[font({ textStyle: 'subheadline' }), foregroundStyle(colors.muted)]}>
           {view.caption}
         </Text>
       </VStack>
@@ -44,7 +47,7 @@ export function hintLayout(view: WidgetView, environment: LiveActivityEnvironmen
   );
 
   return {
-    banner: <VStack modifiers={[activityBackgroundTint(banner.ground)]}>{row(banner)}</VStack>,
+    banner: <VStack modifiers={[activityBackgroundTint(banner.background)]}>{row(banner)}</VStack>,
     compactLeading: envelope(island, 16),
     compactTrailing: <Text modifiers={[foregroundStyle(island.ink)]}>{view.figure}</Text>,
     minimal: envelope(island, 14),

@@ -4,20 +4,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
 
-import { systemClock } from '@/lib/device/clock';
-import { privateFiles } from '@/lib/files/privateFiles';
+import { drawView, drawWidget } from '@/widgets/android/drawWidget';
+import type { WidgetName } from '@/widgets/widgetView';
+import { placeholderView } from '@/widgets/widgetViews';
 
-import type { WidgetName } from '../widgetView';
-import { neutralView } from '../widgetViews';
-import { drawView, drawWidget } from './drawWidget';
+import { systemClock } from '../device/clock';
+import { privateFiles } from '../files/privateFiles';
 
-/** Runs with no app around it when a widget is added, resized or due an update. It never loads the journal. */
+/** Runs headless when a widget is added, resized or due an update. It never loads the journal. */
 export async function widgetTask({ widgetInfo, renderWidget }: WidgetTaskHandlerProps): Promise<void> {
   const slot = openSlot({ keyValue: AsyncStorage, files: privateFiles }, WIDGET_SLOT);
   const plan = await slot.read().catch(() => null);
   renderWidget(
     plan
       ? drawWidget(widgetInfo.widgetName as WidgetName, plan, systemClock.now().day)
-      : drawView(neutralView({ language: languageOfTag(getLocales()[0].languageTag), ritualSkin: null })),
+      : drawView(placeholderView({ language: languageOfTag(getLocales()[0].languageTag), ritualSkin: null })),
   );
 }
