@@ -2,11 +2,10 @@ import { DEFAULT_SETTINGS, isTombstone, mediaOf, type Settings, type StoredDecis
 import { decode, RECORD_FORMAT, recordKey, RecordStore } from '@journal/storage';
 import { MemoryDisk, slotRow } from '@journal/storage/testing';
 
+import type { Phone } from './phone';
 import { soundOf } from '../tests/support/native/audioRecorder';
 import type { Device, NamedFile } from '../tests/support/native/device';
 import { pictureOf } from '../tests/support/native/pictureBytes';
-
-import type { Phone } from './phone';
 
 interface UsedPhone {
   decisions?: StoredDecision[];

@@ -4,10 +4,6 @@ import type { Script } from 'node:vm';
 
 import { epochMsAt, PRODUCT_IDS } from '@journal/core';
 
-import { APP } from '../scripts/checks/project';
-import { Device, type NotificationRequest, type Platform } from '../tests/support/native/device';
-import { responseTo } from '../tests/support/native/notifications';
-
 import { releaseBundle } from './runtime/bundle';
 import { RunningApp } from './runtime/runningApp';
 import { isControl, isDisabled, nameOf, reachable, textsOn } from './ui/controls';
@@ -15,6 +11,9 @@ import type { Point } from './ui/gestures';
 import { layoutFaults } from './ui/layoutFaults';
 import { touch, viewAt, type Finger } from './ui/touch';
 import { ancestors, frameOnScreen, isScrollView, isTextInput, type View } from './ui/view';
+import { APP } from '../scripts/checks/project';
+import { Device, type NotificationRequest, type Platform } from '../tests/support/native/device';
+import { responseTo } from '../tests/support/native/notifications';
 
 /** A whole accessible name, or a pattern for it. */
 type Name = string | RegExp;

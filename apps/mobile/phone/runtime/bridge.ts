@@ -1,8 +1,7 @@
-import { EventEmitter, SharedObject } from '../../tests/support/native/sharedObject';
-
 import type { DeclaredApi, MemberKind } from './declaredApi';
 import type { EventLoop } from './eventLoop';
 import { copyInto, type Realm } from './realm';
+import { EventEmitter, SharedObject } from '../../tests/support/native/sharedObject';
 
 type Method = (...args: unknown[]) => unknown;
 type Members = Record<string, unknown>;

@@ -1,7 +1,6 @@
-import type { StandIns } from '../../tests/support/native/device';
-
 import type { EventLoop } from './eventLoop';
 import type { Realm } from './realm';
+import type { StandIns } from '../../tests/support/native/device';
 
 type Callback = (...args: unknown[]) => unknown;
 

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Script } from 'node:vm';
 
+import { Bridge } from './bridge';
+import { declaredApi } from './declaredApi';
+import { EventLoop } from './eventLoop';
+import { installGlobals, runtimeModules } from './globals';
+import { copyInto, createRealm, type Realm } from './realm';
+import { WorkletRuntime } from './worklets';
+import { deviceModules } from '../../tests/support/native';
 import { audio, AudioSystem } from '../../tests/support/native/audio';
 import type {
   Device,
@@ -9,7 +16,6 @@ import type {
   Presence,
   StandIns,
 } from '../../tests/support/native/device';
-import { deviceModules } from '../../tests/support/native';
 import { notifications } from '../../tests/support/native/notifications';
 import { reactNative } from '../../tests/support/native/reactNative';
 import { ScreenState, security } from '../../tests/support/native/security';
@@ -17,13 +23,6 @@ import { EventEmitter, SharedObject } from '../../tests/support/native/sharedObj
 import { system } from '../../tests/support/native/system';
 import { Gestures } from '../ui/gestures';
 import { ROOT_TAG, Surface } from '../ui/surface';
-
-import { Bridge } from './bridge';
-import { declaredApi } from './declaredApi';
-import { EventLoop } from './eventLoop';
-import { installGlobals, runtimeModules } from './globals';
-import { copyInto, createRealm, type Realm } from './realm';
-import { WorkletRuntime } from './worklets';
 
 export interface Launch {
   bundle: Script;

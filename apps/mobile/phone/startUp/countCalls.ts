@@ -2,11 +2,10 @@ import assert from 'node:assert/strict';
 
 import { sumBy } from 'es-toolkit/math/sumBy';
 
+import { SETTLE_MS, startUntilToday, usedPhone } from './largeJournal';
 import { cloudAccount, resetCloud } from '../../tests/support/native/cloud';
 import type { Platform } from '../../tests/support/native/device';
 import type { RunningApp } from '../runtime/runningApp';
-
-import { SETTLE_MS, startUntilToday, usedPhone } from './largeJournal';
 
 export interface StartUpCalls {
   decisions: number;

@@ -34,7 +34,7 @@ export async function startUntilToday(phone: Phone): Promise<{ app: RunningApp; 
     if (app.surface.revision === checked) return false;
     const before = performance.now();
     checked = app.surface.revision;
-    usable = phone.control('New decision') !== undefined && phone.shows(/^Upcoming$/);
+    usable = phone.control('New decision') !== undefined && phone.shows(/^(Ready to open|Overdue|Upcoming)$/);
     checkingMs += performance.now() - before;
     return usable;
   });

@@ -1,8 +1,7 @@
-import type { EventLoop } from '../runtime/eventLoop';
-import type { WorkletRuntime } from '../runtime/worklets';
-
 import type { Surface } from './surface';
 import { ancestors, frameOnScreen, type View } from './view';
+import type { EventLoop } from '../runtime/eventLoop';
+import type { WorkletRuntime } from '../runtime/worklets';
 
 export interface Point {
   x: number;

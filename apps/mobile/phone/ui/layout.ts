@@ -1,10 +1,9 @@
 import Yoga, { Errata, MeasureMode, type Node } from 'yoga-layout';
 
-import type { Device } from '../../tests/support/native/device';
-
 import { textSize } from './textSize';
 import { isModal, isTextInput, textOf, type Props, type ShadowNode, type View } from './view';
 import { applyStyle } from './yogaStyle';
+import type { Device } from '../../tests/support/native/device';
 
 const config = Yoga.Config.create();
 // React Native keeps all of Yoga's old behaviours.

@@ -1,7 +1,6 @@
-import type { Screen } from '../../tests/support/native/device';
-
 import { isControl, nameOf, reachable } from './controls';
 import { ancestors, contentSize, frameOnScreen, isModal, isScrollView, scrollAxis, type View } from './view';
+import type { Screen } from '../../tests/support/native/device';
 
 type Axis = 'x' | 'y';
 type Span = [start: number, end: number];

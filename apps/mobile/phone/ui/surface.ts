@@ -1,11 +1,10 @@
-import type { Device, StandIns } from '../../tests/support/native/device';
-import type { EventLoop } from '../runtime/eventLoop';
-import { copyInto, type Realm } from '../runtime/realm';
-
 import { domModule } from './dom';
 import { Layout } from './layout';
 import { contentSize, type Props, type ShadowNode, type View } from './view';
 import { ViewEvents } from './viewEvents';
+import type { Device, StandIns } from '../../tests/support/native/device';
+import type { EventLoop } from '../runtime/eventLoop';
+import { copyInto, type Realm } from '../runtime/realm';
 
 export const ROOT_TAG = 1;
 

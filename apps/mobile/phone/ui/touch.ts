@@ -1,8 +1,7 @@
-import type { RunningApp } from '../runtime/runningApp';
-
 import { drawnChildren, topLayer } from './controls';
 import type { Point } from './gestures';
 import { frameOnScreen, isScrollView, type View } from './view';
+import type { RunningApp } from '../runtime/runningApp';
 
 export interface Finger {
   slide(dx: number, dy: number): void;

@@ -1,8 +1,7 @@
-import { pathOf } from '../../tests/support/native/memoryFiles';
-import { sizeOfPicture } from '../../tests/support/native/pictureBytes';
-
 import type { Surface } from './surface';
 import { isModal, isScrollView, type View } from './view';
+import { pathOf } from '../../tests/support/native/memoryFiles';
+import { sizeOfPicture } from '../../tests/support/native/pictureBytes';
 
 const IMAGE = 'ViewManagerAdapter_ExpoImage';
 

@@ -1,5 +1,4 @@
 import { cloudAccess, cloudKit, fetchDrive, phone, resetNatives, transfers } from '../cloudNatives';
-
 import type { Host, StandIns } from './device';
 import { SharedObject } from './sharedObject';
 
