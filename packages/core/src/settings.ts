@@ -18,6 +18,7 @@ export interface Settings {
   preDueReminderDays: number;
   followUp: boolean;
   importanceBoost: boolean;
+  missedReminder: boolean;
   calendarSync: boolean;
   cloudSync: boolean;
   skin: string;
@@ -32,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   preDueReminderDays: 3,
   followUp: true,
   importanceBoost: true,
+  missedReminder: false,
   calendarSync: false,
   cloudSync: false,
   skin: 'classic',

@@ -44,6 +44,6 @@ test('lists each decision once, newest first, under the cycle that needs attenti
     all: ['overdue', 'done', 'again'],
     due: ['overdue'],
     scheduled: ['again'],
-    reviewed: ['done'],
+    reviewed: ['done', 'again'],
   });
 });

@@ -1,4 +1,4 @@
-import type { Day } from '@journal/core';
+import { checkCycleLength, daysBetween, type Day } from '@journal/core';
 import { addMonths, dueOn, landingDay, markMonth, monthOf, nextReviewDay } from '@journal/core/calendar';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { View, type HostInstance } from 'react-native';
 import { DayHeading, MonthCard } from '@/components/calendar';
 import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
+import { useLimits } from '@/hooks/usePlan';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import { moveFocusTo } from '@/lib/device/assistive';
@@ -17,6 +18,7 @@ import TabScreen from '@/screens/shell/TabScreen';
 export default function CalendarRoute(): ReactNode {
   const { t, day } = useI18n();
   const decisions = useDecisions();
+  const limits = useLimits();
   const today = useToday();
   // Until a day is picked, the selection follows today over midnight.
   const [picked, setPicked] = useState<Day | null>(null);
@@ -34,22 +36,27 @@ export default function CalendarRoute(): ReactNode {
   }
 
   const next = entries.length === 0 ? nextReviewDay(decisions, selected) : null;
-  const wayOn = next ? (
-    <Row
-      icon="arrow-forward"
-      tone="info"
-      title={t('calendar.nextReviewDay')}
-      meta={day(next, 'weekday')}
-      onPress={() => jumpTo(next)}
-    />
-  ) : (
-    <Row
-      icon="add"
-      tone="action"
-      title={t('today.logDecision')}
-      meta={t('calendar.logDetail')}
-      onPress={() => router.push('/decision/new')}
-    />
+  const plannable = checkCycleLength(daysBetween(today, selected), limits) === null && limits.customCycles;
+  const emptyDay = (
+    <>
+      {(plannable || !next) && (
+        <Row
+          icon="add"
+          tone="action"
+          title={t(plannable ? 'calendar.logForDay' : 'today.logDecision')}
+          onPress={() => router.push(plannable ? `/decision/new?due=${selected}` : '/decision/new')}
+        />
+      )}
+      {next && (
+        <Row
+          icon="arrow-forward"
+          tone="info"
+          title={t('calendar.nextReviewDay')}
+          meta={day(next, 'weekday')}
+          onPress={() => jumpTo(next)}
+        />
+      )}
+    </>
   );
 
   const header = (
@@ -68,7 +75,7 @@ export default function CalendarRoute(): ReactNode {
         ref={heading}
         onToday={selected === today ? undefined : () => jumpTo(null)}
       />
-      {entries.length === 0 && wayOn}
+      {entries.length === 0 && emptyDay}
     </View>
   );
 

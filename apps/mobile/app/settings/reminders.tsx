@@ -1,39 +1,31 @@
-import { dueReminderAt, MOST_PRE_DUE_DAYS, type Settings } from '@journal/core';
+import { type Settings } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { NumberGrid, TimeSheet } from '@/components/reminders';
-import { Banner, MenuGroup, MenuRow, Screen, Sheet, SwitchRow } from '@/components/ui';
-import { useLimits } from '@/hooks/usePlan';
+import { TimeSheet } from '@/components/reminders';
+import { Banner, MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
-import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
+import ExtraReminders from '@/screens/reminders/ExtraReminders';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';
+import { useNextReminder, useTimeInWords } from '@/screens/reminders/useReminderTimes';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { updateSettings } from '@/stores/settingsStore';
 import { sendTestReminder, useReminderStore } from '@/stores/surfaces/reminderStore';
 import { showToast } from '@/stores/toastStore';
 
-const PRE_DUE_CHOICES = Array.from({ length: MOST_PRE_DUE_DAYS + 1 }, (_, days) => days);
-
 export default function ReminderSettingsRoute(): ReactNode {
   const { t, day } = useI18n();
-  const { report, watch } = useRefusalHandler();
+  const { watch } = useRefusalHandler();
   const settings = useSettings();
-  const today = useToday();
-  const pro = useLimits().extraReminders;
-  const next = useReminderStore((state) => state.scheduled[0]?.fireAt);
+  const timeOf = useTimeInWords();
+  const next = useNextReminder();
   const worksWhileClosed = useReminderStore((state) => state.worksWhileClosed);
-  const [editing, setEditing] = useState<'quietStart' | 'quietEnd' | 'preDue' | null>(null);
+  const [editing, setEditing] = useState<'quietStart' | 'quietEnd' | null>(null);
 
   function handleChange(changes: Partial<Settings>): void {
     setEditing(null);
     watch(updateSettings(changes));
-  }
-
-  function ifPro(action: () => void): void {
-    if (pro) action();
-    else report({ code: 'needs-pro' });
   }
 
   async function handleTest(): Promise<void> {
@@ -44,8 +36,7 @@ export default function ReminderSettingsRoute(): ReactNode {
   const quietNote =
     settings.quietStart === settings.quietEnd
       ? t('reminders.quiet.off')
-      : t('reminders.quiet.note', { time: dueReminderAt(today, settings).time });
-  const preDue = settings.preDueReminderDays;
+      : t('reminders.quiet.note', { time: timeOf('due') });
 
   return (
     <Screen title={t('reminders.title')} onBack={() => goBack('/settings')}>
@@ -84,42 +75,9 @@ export default function ReminderSettingsRoute(): ReactNode {
         />
       </MenuGroup>
 
-      <MenuGroup title={t('reminders.extras.heading')}>
-        <MenuRow
-          icon="hourglass-outline"
-          tone="notice"
-          label={t('reminders.extras.before')}
-          value={
-            pro
-              ? preDue > 0
-                ? t('reminders.extras.daysBefore', { count: preDue })
-                : t('reminders.extras.off')
-              : undefined
-          }
-          pro={!pro}
-          onPress={() => ifPro(() => setEditing('preDue'))}
-        />
-        <SwitchRow
-          icon="repeat-outline"
-          tone="action"
-          label={t('reminders.extras.followUp')}
-          detail={t('reminders.extras.followUpDetail')}
-          pro={!pro}
-          on={pro && settings.followUp}
-          onChange={(followUp) => ifPro(() => handleChange({ followUp }))}
-        />
-        <SwitchRow
-          icon="flag-outline"
-          tone="accent"
-          label={t('reminders.extras.boost')}
-          detail={t('reminders.extras.boostDetail')}
-          pro={!pro}
-          on={pro && settings.importanceBoost}
-          onChange={(importanceBoost) => ifPro(() => handleChange({ importanceBoost }))}
-        />
-      </MenuGroup>
+      <ExtraReminders />
 
-      {(editing === 'quietStart' || editing === 'quietEnd') && (
+      {editing && (
         <TimeSheet
           title={t(editing === 'quietStart' ? 'reminders.quiet.startTitle' : 'reminders.quiet.endTitle')}
           time={settings[editing]}
@@ -127,19 +85,6 @@ export default function ReminderSettingsRoute(): ReactNode {
           onClose={() => setEditing(null)}
         />
       )}
-      <Sheet
-        visible={editing === 'preDue'}
-        title={t('reminders.extras.before')}
-        onClose={() => setEditing(null)}
-      >
-        <NumberGrid
-          label={t('reminders.extras.daysLabel')}
-          numbers={PRE_DUE_CHOICES}
-          value={preDue}
-          format={(days) => (days > 0 ? String(days) : t('reminders.extras.off'))}
-          onChange={(preDueReminderDays) => handleChange({ preDueReminderDays })}
-        />
-      </Sheet>
     </Screen>
   );
 }

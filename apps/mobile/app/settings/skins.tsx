@@ -7,6 +7,7 @@ import { Screen, Text } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
+import { useProGate } from '@/screens/paywall/useProGate';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { updateSettings } from '@/stores/settingsStore';
@@ -14,9 +15,10 @@ import { SKINS } from '@/theme/skins';
 
 export default function SkinSettingsRoute(): ReactNode {
   const { t } = useI18n();
-  const { report, watch } = useRefusalHandler();
+  const { watch } = useRefusalHandler();
   const chosen = useSkin();
   const pro = useLimits().skins;
+  const withPro = useProGate();
 
   return (
     <Screen title={t('ritual.picker.title')} onBack={() => goBack('/settings')}>
@@ -30,9 +32,7 @@ export default function SkinSettingsRoute(): ReactNode {
               skin={skin}
               selected={skin === chosen}
               locked={locked}
-              onSelect={() =>
-                locked ? report({ code: 'needs-pro' }) : watch(updateSettings({ skin: skin.id }))
-              }
+              onSelect={() => withPro(locked, () => watch(updateSettings({ skin: skin.id })))}
               onTry={() => router.push({ pathname: '/practice', params: { skin: skin.id } })}
             />
           );

@@ -1,4 +1,4 @@
-import type { Day } from '@journal/core';
+import type { Day, TimeOfDay } from '@journal/core';
 import { create } from 'zustand';
 
 import { clock } from '@/lib/services';
@@ -12,8 +12,12 @@ const MINUTE_MS = 60_000;
 
 export const useClockStore = create<ClockState>(() => ({ today: '', zone: '' }));
 
+/** Apart from the day, so that what follows the day is not rebuilt every minute. */
+export const useTimeStore = create<{ time: TimeOfDay }>(() => ({ time: '' }));
+
 export function refreshClock(): void {
-  const { day: today, zone } = clock.now();
+  const { day: today, time, zone } = clock.now();
+  useTimeStore.setState({ time });
   useClockStore.setState((state) => (state.today === today && state.zone === zone ? state : { today, zone }));
 }
 

@@ -17,22 +17,42 @@ export interface PlannedReminder {
 /** iOS silently keeps only 64. */
 const MOST_PENDING_REMINDERS = 60;
 const NEAR_DAYS = 7;
-const AFTERNOON: TimeOfDay = '14:00';
-const EVENING: TimeOfDay = '20:00';
+/** Days after its due day on which an unreviewed cycle is recalled. */
+export const MISSED_DAYS = [3, 10] as const;
+/** One more than the last recall, because quiet hours can push a reminder into the next morning. */
+const LOOK_BACK_DAYS = Math.max(...MISSED_DAYS) + 1;
+
+export type TimedKind = Exclude<ReminderKind, 'more' | 'test'>;
+
+const TIMES: Record<TimedKind, TimeOfDay> = {
+  due: MORNING,
+  important: '14:00',
+  'follow-up': '20:00',
+  missed: MORNING,
+  before: MORNING,
+};
 
 /** When reminders share an instant, the earliest kind here gives the words. */
-const KIND_ORDER: ReminderKind[] = ['due', 'important', 'follow-up', 'before'];
+const KIND_ORDER: ReminderKind[] = ['due', 'important', 'follow-up', 'missed', 'before'];
 
-type Candidate = [kind: PlannedReminder['kind'], at: WallTime, items: AgendaItem[]];
+/** When a reminder that is meant for `day` fires. Screens show this, so that they agree with the plan. */
+export function reminderTime(kind: TimedKind, day: Day, settings: Settings): WallTime {
+  return outsideQuietHours({ day, time: TIMES[kind] }, settings);
+}
+
+type Candidate = [kind: TimedKind, day: Day, items: AgendaItem[]];
 
 function candidatesFor(day: Day, items: AgendaItem[], settings: Settings, limits: PlanLimits): Candidate[] {
-  const candidates: Candidate[] = [['due', { day, time: MORNING }, items]];
+  const candidates: Candidate[] = [['due', day, items]];
   if (!limits.extraReminders) return candidates;
   const important = settings.importanceBoost ? items.filter((item) => item.importance === 'high') : [];
-  if (important.length > 0) candidates.push(['important', { day, time: AFTERNOON }, important]);
-  if (settings.followUp) candidates.push(['follow-up', { day, time: EVENING }, items]);
+  if (important.length > 0) candidates.push(['important', day, important]);
+  if (settings.followUp) candidates.push(['follow-up', day, items]);
   if (settings.preDueReminderDays > 0) {
-    candidates.push(['before', { day: addDays(day, -settings.preDueReminderDays), time: MORNING }, items]);
+    candidates.push(['before', addDays(day, -settings.preDueReminderDays), items]);
+  }
+  if (settings.missedReminder) {
+    for (const days of MISSED_DAYS) candidates.push(['missed', addDays(day, days), items]);
   }
   return candidates;
 }
@@ -44,7 +64,7 @@ function nearestDueDays(agenda: readonly AgendaItem[], from: Day): Map<Day, Agen
     if (item.dueDate < from) continue;
     const sameDay = byDay.get(item.dueDate);
     if (sameDay) sameDay.push(item);
-    else if (byDay.size > MOST_PENDING_REMINDERS + 2) break;
+    else if (byDay.size > MOST_PENDING_REMINDERS + LOOK_BACK_DAYS + 1) break;
     else byDay.set(item.dueDate, [item]);
   }
   return byDay;
@@ -58,10 +78,9 @@ function futureReminders(
 ): PlannedReminder[] {
   const byId = new Map<string, PlannedReminder>();
   const nowId = reminderId(now);
-  // From yesterday, because quiet hours can push its follow-up into this morning.
-  for (const [day, dueItems] of nearestDueDays(agenda, addDays(now.day, -1))) {
-    for (const [kind, at, items] of candidatesFor(day, dueItems, settings, limits)) {
-      const fireAt = outsideQuietHours(at, settings);
+  for (const [day, dueItems] of nearestDueDays(agenda, addDays(now.day, -LOOK_BACK_DAYS))) {
+    for (const [kind, on, items] of candidatesFor(day, dueItems, settings, limits)) {
+      const fireAt = reminderTime(kind, on, settings);
       const id = reminderId(fireAt);
       if (id <= nowId) continue;
       const cycleIds = items.map((item) => item.cycleId);

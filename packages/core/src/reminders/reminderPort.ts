@@ -1,7 +1,7 @@
 import type { WallTime } from './quietHours';
 
 /** `more` stands for the reminders that did not fit, and asks the user to open the app. */
-export type ReminderKind = 'due' | 'important' | 'follow-up' | 'before' | 'more' | 'test';
+export type ReminderKind = 'due' | 'important' | 'follow-up' | 'missed' | 'before' | 'more' | 'test';
 
 export type ReminderPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 

@@ -1,6 +1,6 @@
 import type { Day } from '../days';
 import { compareText, statusOf } from '../journal/cycles';
-import type { Cycle, CycleEntry, Decision } from '../journal/records';
+import type { Cycle, Decision } from '../journal/records';
 
 export const STATUS_FILTERS = ['all', 'due', 'scheduled', 'reviewed'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
@@ -15,20 +15,26 @@ export function newestDecisionsFirst(decisions: readonly Decision[]): Decision[]
   return [...decisions].sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id));
 }
 
-/** Each decision once, under the status of the cycle that most needs attention. Overdue counts as due. */
+/** A decision with the cycle that its row shows. A merge can leave it none. */
+export interface DecisionEntry {
+  decision: Decision;
+  cycle: Cycle | undefined;
+}
+
+/** A decision is under each status that one of its cycles has, with that cycle. Overdue counts as due. */
 export function groupByStatus(
   decisions: readonly Decision[],
   today: Day,
-): Record<StatusFilter, CycleEntry[]> {
-  const groups: Record<StatusFilter, CycleEntry[]> = { all: [], due: [], scheduled: [], reviewed: [] };
+): Record<StatusFilter, DecisionEntry[]> {
+  const groups: Record<StatusFilter, DecisionEntry[]> = { all: [], due: [], scheduled: [], reviewed: [] };
   for (const decision of decisions) {
-    const { cycles } = decision;
-    const cycle = cycles.length > 1 ? [...cycles].sort(byAttention)[0] : cycles[0];
-    if (!cycle) continue;
-    const entry = { decision, cycle };
-    const status = statusOf(cycle, today);
-    groups.all.push(entry);
-    groups[status === 'overdue' ? 'due' : status].push(entry);
+    const cycles = decision.cycles.length > 1 ? [...decision.cycles].sort(byAttention) : decision.cycles;
+    groups.all.push({ decision, cycle: cycles[0] });
+    for (const cycle of cycles) {
+      const status = statusOf(cycle, today);
+      const group = groups[status === 'overdue' ? 'due' : status];
+      if (group.at(-1)?.decision !== decision) group.push({ decision, cycle });
+    }
   }
   return groups;
 }

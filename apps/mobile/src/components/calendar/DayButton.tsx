@@ -15,10 +15,11 @@ interface DayButtonProps {
   marks: DayMarks | undefined;
   selected: boolean;
   isToday: boolean;
+  disabled: boolean;
   onSelect: (day: Day) => void;
 }
 
-function DayButton({ day, marks, selected, isToday, onSelect }: DayButtonProps): ReactNode {
+function DayButton({ day, marks, selected, isToday, disabled, onSelect }: DayButtonProps): ReactNode {
   const words = useI18n();
   const name = [
     words.day(day, 'weekday'),
@@ -32,7 +33,8 @@ function DayButton({ day, marks, selected, isToday, onSelect }: DayButtonProps):
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={() => onSelect(day)}
-      className="w-full"
+      disabled={disabled}
+      className={cn('w-full', disabled && 'opacity-35')}
       style={{ padding: 2 }}
     >
       <View

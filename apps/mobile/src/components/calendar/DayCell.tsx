@@ -16,6 +16,7 @@ export default function DayCell({ date }: { date?: { dateString: Day } }): React
       marks={grid.marks.get(day)}
       selected={day === grid.selected}
       isToday={day === grid.today}
+      disabled={grid.range !== undefined && (day < grid.range.first || day > grid.range.last)}
       onSelect={grid.onSelect}
     />
   );

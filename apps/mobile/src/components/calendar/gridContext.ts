@@ -2,9 +2,16 @@ import type { Day } from '@journal/core';
 import type { DayMarks } from '@journal/core/calendar';
 import { createContext } from 'react';
 
+export interface DayRange {
+  first: Day;
+  last: Day;
+}
+
 export interface GridState {
   today: Day;
-  selected: Day;
+  selected: Day | null;
+  /** Days outside it cannot be chosen. */
+  range?: DayRange;
   marks: ReadonlyMap<Day, DayMarks>;
   onSelect: (day: Day) => void;
 }

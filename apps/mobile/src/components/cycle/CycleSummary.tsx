@@ -1,4 +1,4 @@
-import { statusOf, type CycleEntry, type CycleStatus, type Day } from '@journal/core';
+import { statusOf, type Cycle, type CycleStatus, type Day, type DecisionEntry } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Row, type IconName } from '@/components/ui';
@@ -15,7 +15,7 @@ const STATUS_ICONS: Record<CycleStatus, IconName> = {
 const LETTER_ICONS = { sealed: 'mail', opened: 'mail-open-outline' } as const;
 
 interface CycleSummaryProps {
-  entry: CycleEntry;
+  entry: DecisionEntry;
   today: Day;
   onPress: () => void;
 }
@@ -24,11 +24,21 @@ export default function CycleSummary({ entry, today, onPress }: CycleSummaryProp
   const words = useI18n();
   const { t } = words;
   const { decision, cycle } = entry;
+  if (!cycle) {
+    return (
+      <Row
+        icon="calendar-outline"
+        title={decision.title}
+        status={t('decision.detail.noCycle')}
+        onPress={onPress}
+      />
+    );
+  }
   const status = statusOf(cycle, today);
   const letter = cycle.review ? undefined : cycle.letter?.state;
   const nextStep = letter && t(letter === 'sealed' ? 'today.row.letterHere' : 'today.row.continue');
 
-  function describe(): [lead: string, detail?: string] {
+  function describe(cycle: Cycle): [lead: string, detail?: string] {
     if (cycle.review) return [t('common.status.reviewed'), briefDay(cycle.review.reviewedOn, today, words)];
     const wait = waitInWords(cycle, today, words);
     if (status === 'due') return [nextStep ?? wait];
@@ -36,7 +46,7 @@ export default function CycleSummary({ entry, today, onPress }: CycleSummaryProp
     return [wait, briefDay(cycle.dueDate, today, words)];
   }
 
-  const [lead, detail] = describe();
+  const [lead, detail] = describe(cycle);
   const important = decision.importance === 'high' && t('today.row.important');
   return (
     <Row

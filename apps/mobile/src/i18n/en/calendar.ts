@@ -1,10 +1,12 @@
 export default {
   previous: 'Previous month',
   next: 'Next month',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  logForDay: 'Log a decision to review on this day',
   showToday: 'Show today',
   nothingDue: 'Nothing due',
   nextReviewDay: 'Next review day',
-  logDetail: 'Its review day will appear here',
   marks: {
     waiting_one: '{{count}} review due',
     waiting_other: '{{count}} reviews due',

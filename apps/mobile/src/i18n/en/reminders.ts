@@ -14,6 +14,11 @@ export default {
       title: 'Still here for you',
       body: 'Your review is waiting whenever you have a quiet moment.',
     },
+    missed: {
+      title: 'Whenever you are ready',
+      body_one: 'A decision is still waiting for you to look back on it.',
+      body_other: '{{count}} decisions are still waiting for you to look back on them.',
+    },
     before: {
       title: 'A review day is near',
       body: 'You will soon meet your past self.',
@@ -42,6 +47,7 @@ export default {
     'Android pauses apps that go unused for a few months, and their reminders with them. Turn off “Pause app activity if unused” for this app, so that a distant review day still reaches you.',
   next: 'Next reminder',
   at: '{{date}} at {{time}}',
+  nextDay: '{{time}} the next day',
   none: 'None scheduled',
   test: 'Send a test',
   testSent: 'Test reminder sent.',
@@ -65,8 +71,11 @@ export default {
     daysBefore_one: '{{count}} day before',
     daysBefore_other: '{{count}} days before',
     followUp: 'Evening follow-up',
-    followUpDetail: 'At 20:00, if you have not reviewed yet',
+    followUpDetail: 'At {{time}}, if you have not reviewed yet',
+    missed: 'Remind me again if I miss it',
+    missedDetail: 'At {{time}}, {{first}} and {{last}} days after the review day',
+    beforeDetail: 'At {{time}}',
     boost: 'Second reminder when important',
-    boostDetail: 'At 14:00, for high-importance decisions',
+    boostDetail: 'At {{time}}, for high-importance decisions',
   },
 };

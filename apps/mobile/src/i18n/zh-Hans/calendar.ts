@@ -4,10 +4,12 @@ import type { Translation } from '../translation';
 export default {
   previous: '上个月',
   next: '下个月',
+  previousYear: '上一年',
+  nextYear: '下一年',
+  logForDay: '记录一个在这天复盘的决定',
   showToday: '回到今天',
   nothingDue: '没有到期的复盘',
   nextReviewDay: '下一个复盘日',
-  logDetail: '它的复盘日会出现在这里',
   marks: {
     waiting: '{{count}} 项待复盘',
     sealed: '{{count}} 封待开启的信',

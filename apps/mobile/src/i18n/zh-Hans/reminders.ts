@@ -16,6 +16,10 @@ export default {
       title: '还在等你',
       body: '有空静下来时，复盘还在这里等你。',
     },
+    missed: {
+      title: '等你准备好',
+      body: '还有 {{count}} 个决定等着你回顾。',
+    },
     before: {
       title: '复盘日快到了',
       body: '你很快就要见到过去的自己了。',
@@ -42,6 +46,7 @@ export default {
     'Android 会暂停数月未使用的应用，提醒也会随之停止。请为本应用关闭“暂停闲置应用的活动”，让远期的复盘日仍能提醒你。',
   next: '下一次提醒',
   at: '{{date}} {{time}}',
+  nextDay: '次日 {{time}}',
   none: '暂无',
   test: '发送测试提醒',
   testSent: '测试提醒已发送。',
@@ -64,8 +69,11 @@ export default {
     off: '关闭',
     daysBefore: '提前 {{count}} 天',
     followUp: '当晚再提醒',
-    followUpDetail: '若尚未复盘，20:00 再提醒一次',
+    followUpDetail: '若尚未复盘，{{time}} 再提醒一次',
+    missed: '错过后再提醒',
+    missedDetail: '复盘日后第 {{first}} 天和第 {{last}} 天，{{time}} 提醒',
+    beforeDetail: '{{time}} 提醒',
     boost: '重要决定再提醒一次',
-    boostDetail: '非常重要的决定在 14:00 再提醒',
+    boostDetail: '非常重要的决定在 {{time}} 再提醒',
   },
 } satisfies Translation<typeof en>;

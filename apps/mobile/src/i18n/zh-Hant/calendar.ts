@@ -4,10 +4,12 @@ import type { Translation } from '../translation';
 export default {
   previous: '上個月',
   next: '下個月',
+  previousYear: '上一年',
+  nextYear: '下一年',
+  logForDay: '記錄一個在這天回顧的決定',
   showToday: '回到今天',
   nothingDue: '沒有到期的回顧',
   nextReviewDay: '下一個回顧日',
-  logDetail: '它的回顧日會出現在這裡',
   marks: {
     waiting: '{{count}} 項待回顧',
     sealed: '{{count}} 封待開啟的信',

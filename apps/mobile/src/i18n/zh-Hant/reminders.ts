@@ -16,6 +16,10 @@ export default {
       title: '還在等你',
       body: '有空靜下來時，回顧還在這裡等你。',
     },
+    missed: {
+      title: '等你準備好',
+      body: '還有 {{count}} 個決定等著你回顧。',
+    },
     before: {
       title: '回顧日快到了',
       body: '你很快就要見到過去的自己了。',
@@ -42,6 +46,7 @@ export default {
     'Android 會暫停數月未使用的應用程式，提醒也會隨之停止。請為本 App 關閉「暫停未使用應用程式的活動」，讓遠期的回顧日仍能提醒你。',
   next: '下一次提醒',
   at: '{{date}} {{time}}',
+  nextDay: '隔天 {{time}}',
   none: '暫無',
   test: '傳送測試提醒',
   testSent: '測試提醒已傳送。',
@@ -64,8 +69,11 @@ export default {
     off: '關閉',
     daysBefore: '提前 {{count}} 天',
     followUp: '當晚再提醒',
-    followUpDetail: '若尚未回顧，20:00 再提醒一次',
+    followUpDetail: '若尚未回顧，{{time}} 再提醒一次',
+    missed: '錯過後再提醒',
+    missedDetail: '回顧日後第 {{first}} 天和第 {{last}} 天，{{time}} 提醒',
+    beforeDetail: '{{time}} 提醒',
     boost: '重要決定再提醒一次',
-    boostDetail: '非常重要的決定在 14:00 再提醒',
+    boostDetail: '非常重要的決定在 {{time}} 再提醒',
   },
 } satisfies Translation<typeof en>;
