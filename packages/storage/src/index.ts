@@ -6,6 +6,7 @@ export * from './dueIndex';
 export * from './format';
 export * from './formats';
 export { recordKey, slotKey } from './keys';
+export * from './latestDaySlot';
 export * from './lockSlot';
 export * from './media';
 export * from './photoPickSlot';

@@ -81,7 +81,7 @@ const cycle = v.object({
   lengthDays: count,
   startDate: day,
   dueDate: day,
-  expectation: v.object({ outcome: text, confidence: rating }),
+  expectation: v.object({ outcome: text, confidence: rating, fresh: v.optional(v.literal(true)) }),
   reasoning: v.nullable(reasoning),
   revision,
   letter: v.nullable(letter),
@@ -126,7 +126,24 @@ export const isJournalRecord = guardOf<JournalRecord>(
 
 export const isDraft = guardOf<Draft>(
   v.variant('kind', [
-    v.object({ kind: v.literal('new'), decisionId: name, fields: decisionFields, cycleDays: text }),
+    v.object({
+      kind: v.literal('new'),
+      decisionId: name,
+      fields: decisionFields,
+      cycleDays: text,
+      follows: v.optional(v.object({ decisionId: name, noteId: name })),
+    }),
+    v.object({
+      kind: v.literal('note'),
+      decisionId: name,
+      fields: v.pick(note, ['kind', 'text', 'confidence']),
+      corrects: v.nullable(v.pick(note, ['id', 'revision'])),
+    }),
+    v.object({
+      kind: v.literal('prediction'),
+      decisionId: name,
+      fields: v.object({ outcome: text, confidence: rating }),
+    }),
     v.object({
       kind: v.literal('edit'),
       decisionId: name,
@@ -166,6 +183,7 @@ export const isSettings = guardOf<Settings>(
     preDueReminderDays: count,
     followUp: v.boolean(),
     importanceBoost: v.boolean(),
+    missedReminder: v.boolean(),
     calendarSync: v.boolean(),
     cloudSync: v.boolean(),
     skin: text,

@@ -1,4 +1,11 @@
-import { checkFields, checkReviewFields, isTombstone, mediaOf, type JournalRecord } from '@journal/core';
+import {
+  checkFields,
+  checkNoteFields,
+  checkReviewFields,
+  isTombstone,
+  mediaOf,
+  type JournalRecord,
+} from '@journal/core';
 import { isJournalRecord, storedForm, versionOf, type Format } from '@journal/storage';
 
 import { digest } from './digest';
@@ -84,6 +91,7 @@ export function isAcceptableRecord(value: unknown): value is JournalRecord {
   if (isTombstone(value)) return !('title' in value);
   return (
     !checkFields(value) &&
+    value.notes.every((note) => note.deleted || !checkNoteFields(note)) &&
     value.cycles.every(
       ({ letter, review }) =>
         (!review || !checkReviewFields(review)) &&

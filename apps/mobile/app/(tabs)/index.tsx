@@ -17,6 +17,7 @@ import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import CycleRow from '@/screens/cycle/CycleRow';
+import WrongClockNotice from '@/screens/cycle/WrongClockNotice';
 import DecisionDraftRow from '@/screens/decision/DecisionDraftRow';
 import ReminderNotices from '@/screens/reminders/ReminderNotices';
 import JournalNotices from '@/screens/shell/JournalNotices';
@@ -62,6 +63,7 @@ export default function TodayRoute(): ReactNode {
     <View className="gap-3 pb-3">
       <JournalNotices />
       {(!empty || denied) && <ReminderNotices />}
+      <WrongClockNotice decisions={decisions} />
       <DecisionDraftRow />
       {empty && complete && (
         <EmptyJournal skin={skin} onCreate={handleCreate} onPractice={() => router.push('/practice')} />

@@ -1,39 +1,53 @@
-import { BLANK_DECISION, sameFields, type Decision } from '@journal/core';
+import {
+  accept,
+  addDays,
+  checkCycleLength,
+  PLANS,
+  readCycleLength,
+  refuse,
+  type Decision,
+  type Result,
+} from '@journal/core';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
+import { briefDay } from '@/components/cycle';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
+import { InlineButton } from '@/components/form';
 import { TemplatePicker } from '@/components/templates';
 import { Button, Screen } from '@/components/ui';
-import { useDraft } from '@/hooks/useDraft';
 import { useLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useTemplates } from '@/hooks/useTemplates';
+import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
-import CycleSheet, { DEFAULT_CYCLE_DAYS } from '@/screens/cycle/CycleSheet';
+import CycleSheet from '@/screens/cycle/CycleSheet';
+import NewDecisionNotices from '@/screens/decision/NewDecisionNotices';
+import { useNewDecisionDraft } from '@/screens/decision/useNewDecisionDraft';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
-import { getDraft } from '@/stores/drafts/draftStore';
-import { blankDecisionDraft, saveNewDecision } from '@/stores/journal/decisionActions';
+import { saveNewDecision } from '@/stores/journal/decisionActions';
+import { linkCourseChange } from '@/stores/journal/noteActions';
 import { applyTemplate } from '@/stores/library/libraryActions';
 import { askForReminders, useReminderStore } from '@/stores/surfaces/reminderStore';
+import { showToast } from '@/stores/toastStore';
 
 export default function NewDecisionRoute(): ReactNode {
-  const { t } = useI18n();
+  const words = useI18n();
+  const { t } = words;
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
   const templates = useTemplates();
   const limits = useLimits();
+  const today = useToday();
   const { report } = useRefusalHandler();
-  const [blank] = useState(() => blankDecisionDraft(DEFAULT_CYCLE_DAYS));
-  const { draft, restored, unsaved, update, changeFields, discard } = useDraft({
-    waiting: getDraft('new'),
-    untouched: blank,
-    isUntouched: ({ fields }) => sameFields(BLANK_DECISION, fields),
-  });
+  const { draft, restored, unsaved, update, changeFields, discard } = useNewDecisionDraft();
   const form = useRef<DecisionFormHandle>(null);
-  const [picking, setPicking] = useState(false);
+  // The picker opens from the question, only to choose the day, and after "Next", to save.
+  const [picking, setPicking] = useState<'day' | 'save' | null>(null);
+  const length = readCycleLength(draft.cycleDays, today);
+  const reviewDay = checkCycleLength(length, PLANS.pro) ? null : addDays(today, length);
 
   function handleTemplate(id: string | null): void {
     const applied = applyTemplate(draft.fields, id);
@@ -41,14 +55,26 @@ export default function NewDecisionRoute(): ReactNode {
     else report(applied.refusal);
   }
 
-  function handleNext(): void {
-    if (!form.current?.validate()) return;
+  function handlePick(purpose: 'day' | 'save'): void {
+    if (purpose === 'save' && !form.current?.validate()) return;
     Keyboard.dismiss();
-    setPicking(true);
+    setPicking(purpose);
+  }
+
+  function checkLength(lengthDays: number): Promise<Result<null>> {
+    const refusal = checkCycleLength(lengthDays, limits);
+    return Promise.resolve(refusal ? refuse(refusal) : accept(null));
+  }
+
+  async function save(cycleDays: number): Promise<Result<Decision>> {
+    const saved = await saveNewDecision({ id: draft.decisionId, fields: draft.fields, cycleDays });
+    const linked = saved.ok && draft.follows && (await linkCourseChange(draft.follows, draft.decisionId));
+    if (linked && !linked.ok) showToast(t('notes.linkFailed'), 'problem');
+    return saved;
   }
 
   function handleSaved({ id }: Decision): void {
-    setPicking(false);
+    setPicking(null);
     if (useReminderStore.getState().permission === 'undetermined') void askForReminders();
     router.replace(`/decision/${id}`);
   }
@@ -58,6 +84,25 @@ export default function NewDecisionRoute(): ReactNode {
     router.push(`/cycle/${decision.cycles[0]?.id}/compose`);
   }
 
+  const picker = {
+    title: t('decision.picker.title'),
+    days: draft.cycleDays,
+    onDaysChange: (cycleDays: string) => update((held) => ({ ...held, cycleDays })),
+    onClose: () => setPicking(null),
+  };
+  const dayButton = (
+    <InlineButton
+      icon="flag-outline"
+      label={
+        reviewDay
+          ? t('decision.form.reviewOn', { date: briefDay(reviewDay, today, words) })
+          : t('decision.form.chooseDay')
+      }
+      onPress={() => handlePick('day')}
+      className="-my-2 ml-auto shrink"
+    />
+  );
+
   return (
     <Screen
       // A discarded draft starts the page afresh, focus included.
@@ -65,15 +110,13 @@ export default function NewDecisionRoute(): ReactNode {
       title={t('decision.form.newTitle')}
       keepsFocus={!restored}
       onBack={goBack}
-      footer={<Button label={t('decision.form.next')} onPress={handleNext} />}
+      footer={<Button label={t('decision.form.next')} onPress={() => handlePick('save')} />}
     >
       <DraftNotices restored={restored} unsaved={unsaved} onDiscard={discard} />
-      <TemplatePicker
-        templates={templates}
-        chosenId={draft.fields.templateId}
-        locked={!limits.templates}
-        onChoose={handleTemplate}
-        onNeedsPro={() => report({ code: 'needs-pro' })}
+      <NewDecisionNotices
+        id={draft.decisionId}
+        follows={draft.follows}
+        onUnlink={() => update((held) => ({ ...held, follows: undefined }))}
       />
       <DecisionForm
         ref={form}
@@ -81,18 +124,24 @@ export default function NewDecisionRoute(): ReactNode {
         fields={draft.fields}
         tags={tags}
         emotions={emotions}
+        today={today}
+        reviewDay={{ day: reviewDay, control: dayButton }}
+        templatePicker={
+          <TemplatePicker
+            templates={templates}
+            chosenId={draft.fields.templateId}
+            locked={!limits.templates}
+            onChoose={handleTemplate}
+            onNeedsPro={() => report({ code: 'needs-pro' })}
+          />
+        }
         onChange={changeFields}
       />
-      {picking && (
-        <CycleSheet
-          title={t('decision.picker.title')}
-          days={draft.cycleDays}
-          onDaysChange={(cycleDays) => update((held) => ({ ...held, cycleDays }))}
-          save={(cycleDays) => saveNewDecision({ id: draft.decisionId, fields: draft.fields, cycleDays })}
-          onSaved={handleSaved}
-          onSavedForLetter={handleSavedForLetter}
-          onClose={() => setPicking(false)}
-        />
+      {picking === 'day' && (
+        <CycleSheet {...picker} saveLabel={t('common.done')} save={checkLength} onSaved={picker.onClose} />
+      )}
+      {picking === 'save' && (
+        <CycleSheet {...picker} save={save} onSaved={handleSaved} onSavedForLetter={handleSavedForLetter} />
       )}
     </Screen>
   );

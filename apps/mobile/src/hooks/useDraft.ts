@@ -1,4 +1,4 @@
-import type { Draft } from '@journal/core';
+import { draftSubject, type Draft } from '@journal/core';
 import { useRef, useState } from 'react';
 
 import { dropDraft, saveDraft, useDraftStore } from '@/stores/drafts/draftStore';
@@ -25,11 +25,6 @@ export interface DraftHandle<Held extends FormDraft> {
 
 type FormDraft = Extract<Draft, { fields: object }>;
 
-function subjectOf(draft: FormDraft): string | undefined {
-  if (draft.kind === 'new') return undefined;
-  return draft.kind === 'edit' ? draft.decisionId : draft.cycleId;
-}
-
 /** A form's values, stored as they are typed. The form keeps its own copy, which outlasts the save that erases the draft. */
 export function useDraft<Held extends FormDraft>({
   waiting,
@@ -45,7 +40,9 @@ export function useDraft<Held extends FormDraft>({
   function hold(draft: Held | undefined): void {
     latest.current = draft;
     setTyped(draft);
-    void (draft && !isUntouched(draft) ? saveDraft(draft) : dropDraft(untouched.kind, subjectOf(untouched)));
+    void (draft && !isUntouched(draft)
+      ? saveDraft(draft)
+      : dropDraft(untouched.kind, draftSubject(untouched)));
   }
 
   const update: DraftHandle<Held>['update'] = (next) => hold(next(latest.current ?? untouched));

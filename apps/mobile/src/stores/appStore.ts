@@ -11,6 +11,7 @@ import { draftStorage } from './drafts/draftState';
 import { adoptDrafts } from './drafts/draftStore';
 import { loadDueDecisions } from './journal/dueIndex';
 import { holdTransactionsFor, loadJournal, repairJournal } from './journal/journalStore';
+import { watchLatestDay } from './latestDayStore';
 import { loadLibrary } from './library/libraryStore';
 import { loadLock, watchLock } from './lock/lockStore';
 import { loadSettings, refreshLanguage } from './settingsStore';
@@ -72,6 +73,7 @@ async function start(): Promise<void> {
   if (!storeDrafts) return useAppStore.setState({ phase: 'failed' });
   stops = [
     watchClock(),
+    watchLatestDay(),
     watchReminderTaps(),
     followJournal([reminderSurface, calendarSurface, widgetSurface]),
     watchLock(),

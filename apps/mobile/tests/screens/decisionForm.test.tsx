@@ -80,3 +80,31 @@ test('on Basic a Pro length leads to the Paywall', async () => {
   await press(/^365 days, Pro/, 'radio');
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
 });
+
+test('the length that led to buying Pro is the one chosen afterwards', async () => {
+  await reachPicker();
+  await press(/^365 days, Pro/, 'radio');
+  await press(/^Buy lifetime/);
+  expect(await screen.findByRole('radio', { name: /^365 days/, checked: true })).toBeOnTheScreen();
+});
+
+test('with notifications refused, the picker promises no reminder', async () => {
+  reminders.state = 'denied';
+  await reachPicker();
+  expect(screen.getByRole('radio', { name: /^30 days.*No reminder/ })).toBeOnTheScreen();
+});
+
+test('a full Basic journal and a tenth option are both told before saving', async () => {
+  await openApp('/decision/new', { decisions: Array.from({ length: 25 }, () => buildDecision()) });
+  expect(await screen.findByText(/^Basic holds 25 decisions/)).toBeOnTheScreen();
+  for (let row = 1; row < 10; row++) await press('Add an option');
+  expect(screen.getByText('A decision can have up to 10 options.')).toBeOnTheScreen();
+});
+
+test('Today leads back to a decision that was never saved', async () => {
+  await openApp('/decision/new', {});
+  await type('Title', 'Move to Lisbon');
+  await press('Back');
+  await press('Unfinished decision, Move to Lisbon');
+  expect(await screen.findByDisplayValue('Move to Lisbon')).toBeOnTheScreen();
+});

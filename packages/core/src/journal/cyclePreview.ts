@@ -1,11 +1,21 @@
 import { cycleEntries } from './cycles';
-import { addDays, type Day } from '../days';
+import { addDays, daysBetween, type Day } from '../days';
 import type { Cycle, Decision } from './records';
 
 /** A typed length as a number, and NaN for anything but a whole one. Takes `1,000` and full-width digits. */
 export function readDayCount(typed: string): number {
   const text = typed.normalize('NFKC').trim();
   return /^(\d+|\d{1,3}(,\d{3})+)$/.test(text) ? Number(text.replaceAll(',', '')) : NaN;
+}
+
+/** The picker holds a typed number of days or a picked date. A date stays the same when midnight passes. */
+export function pickedDay(choice: string): Day | null {
+  return /^\d{4}-\d\d-\d\d$/.test(choice) ? choice : null;
+}
+
+export function readCycleLength(choice: string, startDate: Day): number {
+  const day = pickedDay(choice);
+  return day ? daysBetween(startDate, day) : readDayCount(choice);
 }
 
 export interface CyclePreview {

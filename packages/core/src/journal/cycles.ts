@@ -1,13 +1,14 @@
 import { LIMITS, type PlanLimits } from '../billing/limits';
 import { addDays, type Day } from '../days';
 import type { RuleContext } from '../ports';
+import { checkLength, checkRating } from './fieldChecks';
 import { expectationOf, reasoningOf } from './keptFields';
 import {
   nextRevision,
   type Cycle,
   type CycleEntry,
   type Decision,
-  type DecisionFields,
+  type Expectation,
   type StoredCycle,
   type StoredDecision,
 } from './records';
@@ -47,10 +48,6 @@ export function dueQueue(decisions: readonly Decision[], today: Day): CycleEntry
   return cycleEntries(decisions, (cycle) => !cycle.review && cycle.dueDate <= today).sort(byUrgency);
 }
 
-export function isEditedSince(fields: DecisionFields, { expectation }: Cycle): boolean {
-  return fields.expectedOutcome !== expectation.outcome || fields.confidence !== expectation.confidence;
-}
-
 export function checkCycleLength(lengthDays: number, limits: PlanLimits): Refusal | null {
   if (!Number.isInteger(lengthDays) || lengthDays < 1 || lengthDays > LIMITS.cycleDays) {
     return { code: 'bad-cycle-length', field: 'cycleDays', limit: LIMITS.cycleDays };
@@ -65,26 +62,61 @@ export function canAddCycle(decision: Decision, limits: PlanLimits): boolean {
   return decision.cycles.length < limits.cyclesPerDecision;
 }
 
+/** What a later cycle expects. */
+export type Prediction = Pick<Expectation, 'outcome' | 'confidence'>;
+
+export const BLANK_PREDICTION: Prediction = { outcome: '', confidence: null };
+
+/** What was expected on the first day says nothing about a cycle that begins on another. */
+export function needsPrediction(decision: Decision, today: Day): boolean {
+  return today !== decision.createdOn;
+}
+
+/** The cycle keeps `prediction`, or on the decision's first day the decision's own expectation. */
 export function addCycle(
   decision: StoredDecision,
   lengthDays: number,
   context: RuleContext,
+  prediction: Prediction = BLANK_PREDICTION,
 ): Result<StoredDecision> {
   if (!canAddCycle(decision, context.limits)) return refuse({ code: 'needs-pro' });
-  const refusal = checkCycleLength(lengthDays, context.limits);
+  const outcome = prediction.outcome.trim();
+  const { confidence } = prediction;
+  const refusal =
+    checkCycleLength(lengthDays, context.limits) ??
+    checkLength('expectedOutcome', outcome) ??
+    checkRating('confidence', confidence);
   if (refusal) return refuse(refusal);
   const cycle: StoredCycle = {
     id: context.newId(),
     lengthDays,
     startDate: context.now.day,
     dueDate: addDays(context.now.day, lengthDays),
-    expectation: expectationOf(decision),
+    expectation: needsPrediction(decision, context.now.day)
+      ? { outcome, confidence, fresh: true }
+      : expectationOf(decision),
     reasoning: reasoningOf(decision),
     revision: {},
     letter: null,
     review: null,
   };
   return accept({ ...decision, cycles: [...decision.cycles, cycle] });
+}
+
+export function checkCanRemove(decision: Decision, cycle: Cycle): Refusal | null {
+  if (cycle.letter || cycle.review) return { code: 'cycle-in-use' };
+  return decision.cycles.length > 1 ? null : { code: 'only-cycle' };
+}
+
+export function removeCycle(decision: StoredDecision, cycleId: string): Result<StoredDecision> {
+  const cycle = decision.cycles.find(({ id }) => id === cycleId);
+  const refusal: Refusal | null = cycle ? checkCanRemove(decision, cycle) : { code: 'not-found' };
+  if (refusal) return refuse(refusal);
+  return accept({
+    ...decision,
+    cycles: decision.cycles.filter((each) => each !== cycle),
+    removedCycleIds: [...new Set([...decision.removedCycleIds, cycleId])].sort(),
+  });
 }
 
 export function canReschedule(cycle: Cycle, today: Day): boolean {

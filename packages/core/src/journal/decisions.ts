@@ -3,10 +3,11 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { addCycle } from './cycles';
 import { checkLength, checkRating } from './fieldChecks';
 import { DECISION_FIELDS, fieldsOf, TEXT_FIELDS } from './fields';
-import { differingFields, expectationOf, keptFields, reasoningOf } from './keptFields';
+import { editedFields, expectationOf, reasoningOf } from './keptFields';
 import { LIMITS, type PlanLimits } from '../billing/limits';
+import type { Day } from '../days';
 import type { RuleContext } from '../ports';
-import { nextRevision, type DecisionFields, type StoredDecision } from './records';
+import { nextRevision, type Cycle, type DecisionFields, type StoredDecision } from './records';
 import { accept, refuse, type Refusal, type Result } from '../result';
 import { isBlank } from '../text/text';
 
@@ -39,6 +40,10 @@ export function checkFields(fields: DecisionFields): Refusal | null {
   return checkRating('confidence', fields.confidence);
 }
 
+export function checkDecidedOn({ decidedOn }: DecisionFields, today: Day): Refusal | null {
+  return decidedOn !== null && decidedOn > today ? { code: 'decided-ahead', field: 'decidedOn' } : null;
+}
+
 export function checkDecisionCap(held: number, limits: PlanLimits): Refusal | null {
   return held < limits.decisions ? null : { code: 'decision-cap', limit: limits.decisions };
 }
@@ -56,7 +61,7 @@ export function createDecision(
   context: RuleContext,
 ): Result<StoredDecision> {
   const fields = tidyFields(input.fields);
-  const refusal = checkFields(fields);
+  const refusal = checkFields(fields) ?? checkDecidedOn(fields, context.now.day);
   if (refusal) return refuse(refusal);
   const { instant, day } = context.now;
   const created = addCycle(
@@ -80,25 +85,28 @@ export function createDecision(
   return overCap ? refuse(overCap) : created;
 }
 
+/** A slip can be corrected on the first day. After that, or once sealed, what the cycle kept is fixed. */
+export function followsEdits(cycle: Cycle, today: Day): boolean {
+  return cycle.startDate === today && !cycle.letter && !cycle.review;
+}
+
 export function editDecision(
   decision: StoredDecision,
   edited: DecisionFields,
   context: RuleContext,
 ): Result<StoredDecision> {
   const fields = tidyFields(edited);
-  const refusal = checkFields(fields);
+  // A day that another device gave can be ahead of this one's, and must not block an edit.
+  const redated = fields.decidedOn !== decision.decidedOn;
+  const refusal = checkFields(fields) ?? (redated ? checkDecidedOn(fields, context.now.day) : null);
   if (refusal) return refuse(refusal);
   if (sameFields(decision, edited)) return accept(decision);
 
-  // A slip can be mended on the first day. After that, or once sealed, what the cycle kept is fixed.
   const cycles = decision.cycles.map((cycle) =>
-    cycle.startDate === context.now.day &&
-    !cycle.letter &&
-    !cycle.review &&
-    differingFields(keptFields(decision, cycle), fields).length > 0
+    followsEdits(cycle, context.now.day) && editedFields({ ...decision, ...fields }, cycle).length > 0
       ? {
           ...cycle,
-          expectation: expectationOf(fields),
+          expectation: cycle.expectation.fresh ? cycle.expectation : expectationOf(fields),
           reasoning: reasoningOf(fields),
           revision: nextRevision(cycle.revision, context.deviceId),
         }

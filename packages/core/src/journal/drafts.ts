@@ -1,4 +1,6 @@
+import type { Prediction } from './cycles';
 import { fieldsOf } from './fields';
+import { sameNoteFields, type NoteFields, type NoteVersion } from './notes';
 import type {
   Decision,
   DecisionFields,
@@ -11,13 +13,20 @@ import type {
 } from './records';
 import type { Day } from '../days';
 
+/** The "I changed course" note that a new decision follows from. */
+export interface CourseChange {
+  decisionId: string;
+  noteId: string;
+}
+
 /** Its decision id is chosen before the first save, so a repeated save cannot make a second decision. */
 export interface NewDecisionDraft {
   kind: 'new';
   decisionId: string;
   fields: DecisionFields;
-  /** As typed, so that a mistyped custom length comes back as it was. */
+  /** As typed or picked, so that a mistyped custom length comes back as it was. */
   cycleDays: string;
+  follows?: CourseChange;
 }
 
 /** The decision as the form first showed it. A save must not replace what sync has brought since. */
@@ -73,22 +82,45 @@ export interface ReviewDraft {
   revealed: boolean;
 }
 
-export type Draft = NewDecisionDraft | EditDraft | LetterDraft | ReviewDraft;
+export interface NoteDraft {
+  kind: 'note';
+  decisionId: string;
+  fields: NoteFields;
+  /** Null for a new note. */
+  corrects: NoteVersion | null;
+}
+
+/** What is expected of a cycle that is being added. */
+export interface PredictionDraft {
+  kind: 'prediction';
+  decisionId: string;
+  fields: Prediction;
+}
+
+export type Draft = NewDecisionDraft | EditDraft | LetterDraft | ReviewDraft | NoteDraft | PredictionDraft;
 export type DraftKind = Draft['kind'];
 
-/** `subjectId` is the decision for an edit, and the cycle for a letter or review. There is one new decision. */
+/** The cycle, note or decision that a draft is for. There is only one new decision, so it has none. */
+export function draftSubject(draft: Draft): string {
+  if (draft.kind === 'new') return '';
+  if (draft.kind === 'note' && draft.corrects) return draft.corrects.id;
+  return 'cycleId' in draft ? draft.cycleId : draft.decisionId;
+}
+
 export function draftName(kind: DraftKind, subjectId = ''): string {
   return `${kind}:${subjectId}`;
 }
 
 export function nameOfDraft(draft: Draft): string {
-  if (draft.kind === 'new') return draftName('new');
-  return draftName(draft.kind, draft.kind === 'edit' ? draft.decisionId : draft.cycleId);
+  return draftName(draft.kind, draftSubject(draft));
 }
 
-/** True where the draft became a decision or a sealed letter, and only its erasing was cut short. */
+/** True where the draft became a decision, a note or a sealed letter, and only its erasing was cut short. */
 export function isSpent(draft: Draft, decision: Decision | undefined): boolean {
   if (!decision) return false;
   if (draft.kind === 'letter') return decision.cycles.some((cycle) => cycle.letter?.id === draft.letterId);
+  if (draft.kind === 'note') {
+    return decision.notes.some((note) => !note.deleted && sameNoteFields(note, draft.fields));
+  }
   return draft.kind === 'new';
 }

@@ -115,6 +115,8 @@ export interface Review extends ReviewFields {
 export interface Expectation {
   outcome: string;
   confidence: Rating;
+  /** Written for this cycle on a later day, and not copied. */
+  fresh?: true;
 }
 
 export interface Cycle<L extends Letter = Letter> {

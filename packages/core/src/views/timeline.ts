@@ -1,27 +1,50 @@
 import { daysBetween, type Day } from '../days';
 import { compareText } from '../journal/cycles';
-import type { Cycle, CycleEntry } from '../journal/records';
+import { notesOf } from '../journal/notes';
+import type { Cycle, Decision, Letter, Note } from '../journal/records';
 
-export interface TimelineStop {
-  kind: 'decided' | 'began' | 'sealed' | 'due' | 'opened' | 'reviewed' | 'today';
-  day: Day;
-  reached: boolean;
+export type TimelineEvent = { key: string; day: Day } & (
+  | { kind: 'cycle'; cycle: Cycle }
+  | { kind: 'letter'; cycle: Cycle; letter: Letter }
+  | { kind: 'note'; note: Note }
+  | { kind: 'decided' }
+);
+
+/** The day that the user gave, or else the day of writing. */
+export function dayOfDecision({ decidedOn, createdOn }: Decision): Day {
+  return decidedOn ?? createdOn;
 }
 
-/** A cycle's life in order of day. Today is a stop until the review is saved. */
-export function timelineOf({ decision, cycle }: CycleEntry, today: Day): TimelineStop[] {
-  const { startDate, dueDate, letter, review } = cycle;
-  const stops: TimelineStop[] = [];
-  const add = (kind: TimelineStop['kind'], day: Day, reached = true): number =>
-    stops.push({ kind, day, reached });
+/** How many days after deciding it was written down. 0 where it was not written late. */
+export function daysWrittenLate(decision: Decision): number {
+  return Math.max(daysBetween(dayOfDecision(decision), decision.createdOn), 0);
+}
 
-  add(startDate === decision.createdOn ? 'decided' : 'began', startDate);
-  if (letter) add('sealed', letter.sealedOn);
-  add('due', dueDate, Boolean(review) || dueDate <= today);
-  if (letter?.state === 'opened') add('opened', letter.openedOn);
-  if (review) add('reviewed', review.reviewedOn);
-  else add('today', today);
-  return stops.sort((a, b) => compareText(a.day, b.day));
+/** A decision's notes, letters and cycles, latest first. A cycle stands on its day of review, done or ahead. */
+export function timelineOf(decision: Decision): TimelineEvent[] {
+  const timed: [instant: string, event: TimelineEvent][] = [];
+  for (const cycle of decision.cycles) {
+    const { id, letter, review } = cycle;
+    if (letter) {
+      timed.push([
+        letter.sealedAt,
+        { kind: 'letter', key: `letter ${id}`, day: letter.sealedOn, cycle, letter },
+      ]);
+    }
+    timed.push([
+      review?.reviewedAt ?? '',
+      { kind: 'cycle', key: id, day: review?.reviewedOn ?? cycle.dueDate, cycle },
+    ]);
+  }
+  for (const note of notesOf(decision)) {
+    const key = note.id + JSON.stringify(note.revision);
+    timed.push([note.writtenAt, { kind: 'note', key, day: note.writtenOn, note }]);
+  }
+  const events = timed
+    .sort(([timeA, a], [timeB, b]) => compareText(a.day + timeA, b.day + timeB))
+    .map(([, event]) => event)
+    .reverse();
+  return [...events, { kind: 'decided', key: 'decided', day: dayOfDecision(decision) }];
 }
 
 /** How much of the wait is over, from 0 to 1. */

@@ -40,7 +40,11 @@ export function termsOf({ revision, dueDate, lengthDays, startDate, expectation,
     dueDate,
     lengthDays,
     startDate,
-    expectation: { outcome: expectation.outcome, confidence: expectation.confidence },
+    expectation: {
+      outcome: expectation.outcome,
+      confidence: expectation.confidence,
+      ...(expectation.fresh && { fresh: true }),
+    },
     reasoning: reasoning && reasoningOf(reasoning),
   };
 }

@@ -58,10 +58,13 @@ function branchesOf(family: StoredCycle[]): CycleBranch[] {
   const lettered = family.filter((cycle): cycle is Lettered => cycle.letter !== null);
   const letters = groups(lettered, ({ letter }) => letterKey(letter)).map(([key, copies]): CycleBranch => {
     const [first] = copies.sort(byOpening);
+    // Copies differ in these only where a cycle made under a wrong clock was counted again.
+    const [latest = termsOf(first)] = copies.map(termsOf).sort(byPrecedence);
+    const [sealedOn = first.letter.sealedOn] = copies.map(({ letter }) => letter.sealedOn).sort();
     const [answer = ''] = copies.flatMap(({ review }) => (review ? reviewKey(review) : [])).sort();
-    const review = reviews.get(answer)?.review ?? null;
+    const { review, terms } = reviews.get(answer) ?? { review: null, terms: latest };
     reviews.delete(answer);
-    return { key, terms: termsOf(first), letter: first.letter, review };
+    return { key, terms, letter: { ...first.letter, sealedOn }, review };
   });
   return [...letters, ...reviews.values()];
 }

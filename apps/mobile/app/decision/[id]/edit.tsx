@@ -3,6 +3,7 @@ import {
   canReschedule,
   editBasisOf,
   fieldsOf,
+  followsEdits,
   sameFields,
   type Decision,
   type EditDraft,
@@ -22,6 +23,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
+import { useFoldedExpectation } from '@/screens/decision/useFoldedExpectation';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { getDraft } from '@/stores/drafts/draftStore';
@@ -39,11 +41,13 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
     untouched: { kind: 'edit', decisionId: id, fields: fieldsOf(decision), basis: editBasisOf(decision) },
     isUntouched: ({ fields }) => sameFields(decision, fields),
   });
+  const { folded, unfold } = useFoldedExpectation(decision);
   const form = useRef<DecisionFormHandle>(null);
   const [busy, run] = useBusy();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [newDays, setNewDays] = useState<string | null>(null);
   const movable = decision.cycles.filter((cycle) => canReschedule(cycle, today)).sort(byAttention)[0];
+  const asked = decision.cycles.find((cycle) => followsEdits(cycle, today) && !cycle.expectation.fresh);
   const picking = movable !== undefined && newDays !== null;
 
   const leave = (): void => goBack(`/decision/${id}`);
@@ -102,7 +106,11 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
         fields={draft.fields}
         tags={tags}
         emotions={emotions}
-        expectationNote={t('decision.form.pastKept')}
+        today={today}
+        writtenOn={decision.createdOn}
+        reviewDay={{ day: asked?.dueDate ?? null }}
+        expectationNote={asked ? undefined : t('decision.form.pastKept')}
+        onUnfold={folded ? unfold : undefined}
         onChange={changeFields}
       />
       {picking && (

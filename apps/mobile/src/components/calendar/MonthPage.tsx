@@ -29,7 +29,16 @@ export default function MonthPage({ month, children, onTurn, ...grid }: MonthPag
 
   function turner(months: number, icon: IconName, label: string): ReactNode {
     const atEnd = grid.range && month === monthOf(months < 0 ? grid.range.first : grid.range.last);
-    return <IconButton repeats icon={icon} size={20} label={label} disabled={atEnd} onPress={() => onTurn(months)} />;
+    return (
+      <IconButton
+        repeats
+        icon={icon}
+        size={20}
+        label={label}
+        disabled={atEnd}
+        onPress={() => onTurn(months)}
+      />
+    );
   }
 
   return (

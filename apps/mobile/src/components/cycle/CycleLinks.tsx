@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui';
+import { InlineButton } from '@/components/form';
+import type { Action, IconName } from '@/components/ui';
 
 interface CycleLinksProps {
   /** `false` stands for one that does not apply. */
-  links: (ButtonProps | false)[];
+  links: ((Action & { icon: IconName }) | false)[];
 }
 
 /** The lesser things to do with a cycle. */
@@ -13,9 +14,9 @@ export default function CycleLinks({ links }: CycleLinksProps): ReactNode {
   const shown = links.filter((link) => link !== false);
   if (shown.length === 0) return null;
   return (
-    <View className="-mb-2 flex-row flex-wrap justify-center border-t border-line pt-2">
+    <View className="-my-2 flex-row flex-wrap gap-x-5">
       {shown.map((link) => (
-        <Button key={link.label} variant="quiet" size="small" {...link} className="max-w-full grow" />
+        <InlineButton key={link.label} {...link} />
       ))}
     </View>
   );

@@ -1,54 +1,65 @@
-import { checkCycleLength, LIMITS, PLANS, readDayCount, type PlanLimits, type Refusal } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import {
+  checkCycleLength,
+  LIMITS,
+  PLANS,
+  readCycleLength,
+  type Day,
+  type PlanLimits,
+  type Refusal,
+} from '@journal/core';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ErrorText, TextField } from '@/components/ui';
+import { ErrorText } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 
+import CustomLength from './CustomLength';
 import LengthTile, { type LengthPreview } from './LengthTile';
 
 const PRESETS = PLANS.pro.cyclePresets;
 
-interface CyclePickerProps {
-  /** The length as typed. */
+export interface LengthChoice {
+  /** A number of days as typed, or a picked date. */
   days: string;
+  /** Kept apart from the number, or typing 300 would jump to the 30-day tile on the way. */
+  custom: boolean;
+}
+
+interface CyclePickerProps {
+  choice: LengthChoice;
+  startDate: Day;
+  today: Day;
   limits: PlanLimits;
   /** Why the last save turned this length down. */
   refusal: Refusal | null;
   previewOf: (lengthDays: number) => LengthPreview;
-  onChange: (days: string) => void;
-  onNeedsPro: () => void;
+  /** `locked` is a choice that Basic does not have. */
+  onChange: (choice: LengthChoice, locked: boolean) => void;
 }
 
 export default function CyclePicker({
-  days,
+  choice,
+  startDate,
+  today,
   limits,
   refusal,
   previewOf,
   onChange,
-  onNeedsPro,
 }: CyclePickerProps): ReactNode {
   const words = useI18n();
   const { t } = words;
-  // Kept apart from the number, or typing 300 would jump to the 30-day tile on the way.
-  const [choseCustom, setChoseCustom] = useState(false);
-  const length = readDayCount(days);
-  const custom = choseCustom || !PRESETS.includes(length);
+  const { days } = choice;
+  const length = readCycleLength(days, startDate);
+  const custom = choice.custom || !PRESETS.some((preset) => String(preset) === days);
   const malformed = checkCycleLength(length, PLANS.pro);
   const problem = refusal ?? (days === '' ? null : malformed);
   const error = problem && words.refusal(problem);
+  const customPreview = custom && !malformed ? previewOf(length) : null;
 
-  function handleChoose(preset: number | null): void {
+  function handleChoose(next: LengthChoice, locked: boolean): void {
     haptic('tick');
-    setChoseCustom(preset === null);
-    if (preset !== null) onChange(String(preset));
-    else if (!custom) onChange('');
-  }
-
-  function handleType(typed: string): void {
-    setChoseCustom(true);
-    onChange(typed);
+    onChange(next, locked);
   }
 
   return (
@@ -66,27 +77,28 @@ export default function CyclePicker({
               pro={pro}
               compact={custom}
               disabled={preview.passed}
-              onPress={pro ? onNeedsPro : () => handleChoose(preset)}
+              onPress={() => handleChoose({ days: String(preset), custom: false }, pro)}
             />
           );
         })}
         <LengthTile
           label={t('decision.picker.custom')}
-          preview={custom && !malformed ? previewOf(length) : null}
+          length={customPreview ? t('common.days', { count: length }) : undefined}
+          preview={customPreview}
           hint={t('decision.picker.customRange', { limit: LIMITS.cycleDays.toLocaleString('en') })}
           selected={custom}
           pro={!limits.customCycles}
-          onPress={limits.customCycles ? () => handleChoose(null) : onNeedsPro}
+          onPress={() => handleChoose({ days: custom ? days : '', custom: true }, !limits.customCycles)}
         />
       </View>
       {custom ? (
-        <TextField
-          label={t('decision.picker.customField')}
-          inputMode="numeric"
-          autoFocus={choseCustom}
-          value={days}
+        <CustomLength
+          choice={days}
+          dueDate={customPreview?.dueDate ?? null}
+          startDate={startDate}
+          today={today}
           error={error}
-          onChangeText={handleType}
+          onChange={(typed) => onChange({ days: typed, custom: true }, false)}
         />
       ) : (
         <ErrorText message={error} />

@@ -7,11 +7,14 @@ import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 export interface LengthPreview extends CyclePreview {
-  reminder: WallTime;
+  /** Null where notifications are off. */
+  reminder: WallTime | null;
 }
 
 interface LengthTileProps {
   label: string;
+  /** For a tile whose label is not its length. */
+  length?: string;
   preview: LengthPreview | null;
   /** Shown while there is no preview. */
   hint?: string;
@@ -26,6 +29,7 @@ interface LengthTileProps {
 
 export default function LengthTile({
   label,
+  length,
   preview,
   hint,
   selected,
@@ -35,15 +39,18 @@ export default function LengthTile({
 }: LengthTileProps): ReactNode {
   const { t, day } = useI18n();
 
-  function describe({ dueDate, passed, otherReviews, reminder }: LengthPreview): string {
+  function reminderInWords({ dueDate, reminder }: LengthPreview): string {
+    if (!reminder) return t('decision.picker.noReminder');
+    return reminder.day === dueDate
+      ? t('decision.picker.reminder', { time: reminder.time })
+      : t('decision.picker.reminderOn', { date: day(reminder.day, 'short'), time: reminder.time });
+  }
+
+  function describe(shown: LengthPreview): string {
+    const { passed, otherReviews } = shown;
     if (passed) return t('decision.picker.passed');
-    const reminded =
-      reminder.day === dueDate
-        ? t('decision.picker.reminder', { time: reminder.time })
-        : t('decision.picker.reminderOn', { date: day(reminder.day, 'short'), time: reminder.time });
-    const others =
-      otherReviews > 0 ? t('decision.picker.others', { count: otherReviews }) : t('decision.picker.noOthers');
-    return `${reminded} · ${others}`;
+    const others = otherReviews > 0 && t('decision.picker.others', { count: otherReviews });
+    return [length, reminderInWords(shown), others].filter(Boolean).join(' · ');
   }
 
   const date = preview && day(preview.dueDate, 'weekday');

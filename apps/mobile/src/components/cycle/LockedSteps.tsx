@@ -4,10 +4,13 @@ import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
+import { cn } from '@/theme';
 
 interface LockedStepsProps {
   cycle: Cycle;
   today: Day;
+  /** Shares a line with the hint. */
+  children: ReactNode;
   onOpenLetter: () => void;
   onStartReview: () => void;
 }
@@ -16,6 +19,7 @@ interface LockedStepsProps {
 export default function LockedSteps({
   cycle,
   today,
+  children,
   onOpenLetter,
   onStartReview,
 }: LockedStepsProps): ReactNode {
@@ -25,7 +29,7 @@ export default function LockedSteps({
   const hint = refusal ? words.refusal(refusal) : undefined;
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <View className="flex-row flex-wrap gap-2">
         {hasSealedLetter(cycle) && (
           <Button
@@ -34,7 +38,7 @@ export default function LockedSteps({
             disabled={letterLocked}
             accessibilityHint={letterLocked ? hint : undefined}
             onPress={onOpenLetter}
-            className="max-w-full grow px-3"
+            className="min-h-12 max-w-full grow px-3 py-2"
           />
         )}
         <Button
@@ -43,14 +47,19 @@ export default function LockedSteps({
           disabled={refusal !== null}
           accessibilityHint={hint}
           onPress={onStartReview}
-          className="max-w-full grow px-3"
+          className="min-h-12 max-w-full grow px-3 py-2"
         />
       </View>
-      {hint !== undefined && (
-        <Text variant="meta" className="text-center">
-          {hint}
-        </Text>
-      )}
+      <View
+        className={cn('flex-row flex-wrap items-center gap-x-3', hint ? 'justify-between' : 'justify-center')}
+      >
+        {hint !== undefined && (
+          <Text variant="meta" className="shrink">
+            {hint}
+          </Text>
+        )}
+        {children}
+      </View>
     </View>
   );
 }

@@ -1,7 +1,6 @@
-export { default as AddCycleButton } from './AddCycleButton';
 export { default as CycleLinks } from './CycleLinks';
-export { default as CyclePicker } from './CyclePicker';
+export { default as CyclePicker, type LengthChoice } from './CyclePicker';
 export { default as CycleSummary } from './CycleSummary';
-export { briefDay, STATUS_TONES } from './cycleWords';
+export { briefDay, STATUS_TONES, waitInWords } from './cycleWords';
 export { default as LockedSteps } from './LockedSteps';
-export { default as Timeline } from './Timeline';
+export { default as WaitCard } from './WaitCard';

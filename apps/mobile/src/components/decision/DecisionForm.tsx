@@ -1,26 +1,31 @@
 import {
   checkFields,
-  countCharacters,
-  isBlank,
-  LIMITS,
+  FIELD_NAMES,
   tidyFields,
+  type Day,
   type DecisionFields,
+  type FieldName,
   type Label,
 } from '@journal/core';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, View, type HostInstance } from 'react-native';
+import { Fragment, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { View, type HostInstance } from 'react-native';
 
 import { LongField } from '@/components/form';
-import { MenuGroup, RatingScale, Section, SwitchRow, Text, TextField } from '@/components/ui';
+import { MenuGroup, Section, SwitchRow, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
+import { showField } from '@/lib/device/showField';
 
+import ConfidenceScale from './ConfidenceScale';
+import DecidedOnField from './DecidedOnField';
+import FoldedExpectation from './FoldedExpectation';
 import LabelPicker from './LabelPicker';
 import OptionRows from './OptionRows';
+import TitleField from './TitleField';
 
-const COUNTER_FROM = 100;
+type Place = 'title' | 'underTitle' | 'thinking' | 'expecting' | 'labels' | 'last';
 
 export interface DecisionFormHandle {
-  /** False where a field is at fault. It then takes the focus, which scrolls to it. */
+  /** False where a field is at fault. It then takes the focus, and its error comes into view. */
   validate(): boolean;
 }
 
@@ -28,10 +33,18 @@ interface DecisionFormProps {
   fields: DecisionFields;
   tags: Label[];
   emotions: Label[];
+  today: Day;
+  /** The day on which the decision was first saved. */
+  writtenOn?: Day;
   /** For a new decision: starts in the title, and says that nothing else is needed. */
   fresh?: boolean;
+  templatePicker?: ReactNode;
+  /** The day that the expectation is about, and the control beside its heading. */
+  reviewDay?: { day: Day | null; control?: ReactNode };
   /** Shown under the confidence scale. */
   expectationNote?: string;
+  /** Given while the expectation and the confidence are folded. */
+  onUnfold?: () => void;
   onChange: (changes: Partial<DecisionFields>) => void;
   ref: Ref<DecisionFormHandle>;
 }
@@ -40,13 +53,17 @@ export default function DecisionForm({
   fields,
   tags,
   emotions,
+  today,
+  writtenOn = today,
   fresh = false,
+  templatePicker,
+  reviewDay,
   expectationNote,
+  onUnfold,
   onChange,
   ref,
 }: DecisionFormProps): ReactNode {
-  const words = useI18n();
-  const { t } = words;
+  const { t, day } = useI18n();
   const inputs = useRef<Record<string, HostInstance | null>>({});
   const [tried, setTried] = useState(false);
 
@@ -55,101 +72,113 @@ export default function DecisionForm({
       setTried(true);
       const refusal = checkFields(tidyFields(fields));
       const input = inputs.current[refusal?.field ?? ''];
-      // Focusing the field that already has the focus would not scroll back to it.
-      input?.blur();
-      input?.focus();
+      if (input) showField(input);
       return !refusal;
     },
   }));
 
-  function longField(name: 'context' | 'rationale' | 'expectedOutcome'): ReactNode {
+  function longField(name: 'context' | 'rationale' | 'expectedOutcome', hint?: string | null): ReactNode {
     return (
       <LongField
         ref={(input) => void (inputs.current[name] = input)}
         label={t(`common.fields.${name}`)}
-        placeholder={t(`decision.form.${name}Hint`)}
+        placeholder={hint ?? t(`decision.form.${name}Hint`)}
         value={fields[name]}
         onChangeText={(text) => onChange({ [name]: text })}
       />
     );
   }
 
-  // An over-long title is refused and never cut, so an input method is never disturbed.
-  const titleLength = countCharacters(fields.title.trim());
-  const titleRefusal = tried || !isBlank(fields.title) ? checkFields(tidyFields(fields)) : null;
+  function labelPicker(name: 'tagIds' | 'emotionIds', title: string, labels: Label[]): ReactNode {
+    return (
+      <LabelPicker
+        name={title}
+        labels={labels}
+        ids={fields[name]}
+        onChange={(ids) => onChange({ [name]: ids })}
+      />
+    );
+  }
+
+  const question = reviewDay?.day && t('decision.form.expectedBy', { date: day(reviewDay.day) });
+  const controls: Record<FieldName, [Place, ReactNode]> = {
+    title: [
+      'title',
+      <TitleField
+        ref={(input) => void (inputs.current.title = input)}
+        title={fields.title}
+        fresh={fresh}
+        required={tried}
+        onChange={(title) => onChange({ title })}
+      />,
+    ],
+    decidedOn: [
+      'underTitle',
+      <DecidedOnField
+        decidedOn={fields.decidedOn}
+        writtenOn={writtenOn}
+        today={today}
+        onChange={(decidedOn) => onChange({ decidedOn })}
+      />,
+    ],
+    templateId: ['underTitle', templatePicker],
+    context: ['thinking', longField('context')],
+    options: [
+      'thinking',
+      <OptionRows
+        options={fields.options}
+        chosenOption={fields.chosenOption}
+        faultyRef={(input) => void (inputs.current.options = input)}
+        onChange={onChange}
+      />,
+    ],
+    // It is ticked in the options' own rows.
+    chosenOption: ['thinking', null],
+    rationale: ['thinking', longField('rationale')],
+    expectedOutcome: ['expecting', longField('expectedOutcome', question)],
+    confidence: [
+      'expecting',
+      <ConfidenceScale value={fields.confidence} onChange={(confidence) => onChange({ confidence })} />,
+    ],
+    tagIds: ['labels', labelPicker('tagIds', t('common.fields.tags'), tags)],
+    emotionIds: ['labels', labelPicker('emotionIds', t('common.fields.emotions'), emotions)],
+    importance: [
+      'last',
+      <MenuGroup>
+        <SwitchRow
+          icon="flag-outline"
+          tone="accent"
+          label={t('decision.form.important')}
+          on={fields.importance === 'high'}
+          onChange={(high) => onChange({ importance: high ? 'high' : 'normal' })}
+        />
+      </MenuGroup>,
+    ],
+  };
+  const at = (place: Place): ReactNode[] =>
+    FIELD_NAMES.filter((name) => controls[name][0] === place).map((name) => (
+      <Fragment key={name}>{controls[name][1]}</Fragment>
+    ));
 
   return (
     <>
-      <View className="gap-2">
-        <TextField
-          ref={(input) => void (inputs.current.title = input)}
-          label={t('common.fields.title')}
-          placeholder={t('decision.form.titleHint')}
-          note={titleLength >= COUNTER_FROM ? `${titleLength}/${LIMITS.titleCharacters}` : undefined}
-          autoFocus={fresh}
-          multiline
-          // A browser does not know `submitBehavior`: Return adds no line only with both of these.
-          blurOnSubmit
-          onSubmitEditing={Keyboard.dismiss}
-          returnKeyType="done"
-          value={fields.title}
-          error={titleRefusal?.field === 'title' ? words.refusal(titleRefusal) : null}
-          onChangeText={(title) => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
-          className="min-h-14 text-lg font-semibold"
-        />
-        {fresh && <Text variant="caption">{t('decision.form.onlyTitle')}</Text>}
+      <View className="-mb-3">
+        {at('title')}
+        <View className="flex-row flex-wrap justify-between gap-x-4">{at('underTitle').reverse()}</View>
       </View>
-
       <Section title={t('decision.form.thinking')}>
-        <View className="gap-4">
-          {longField('context')}
-          <OptionRows
-            options={fields.options}
-            chosenOption={fields.chosenOption}
-            faultyRef={(input) => void (inputs.current.options = input)}
-            onChange={onChange}
-          />
-          {longField('rationale')}
-        </View>
+        <View className="gap-4">{at('thinking')}</View>
       </Section>
-
-      <Section title={t('decision.form.expecting')}>
+      <Section title={t('decision.form.expecting')} trailing={reviewDay?.control}>
         <View className="gap-4">
-          {longField('expectedOutcome')}
-          <RatingScale
-            name={t('common.fields.confidence')}
-            ends={[t('decision.form.unsure'), t('decision.form.sure')]}
-            value={fields.confidence}
-            onChange={(confidence) => onChange({ confidence })}
-          />
+          {onUnfold ? <FoldedExpectation onUnfold={onUnfold} /> : at('expecting')}
           {expectationNote !== undefined && <Text variant="caption">{expectationNote}</Text>}
-          <MenuGroup>
-            <SwitchRow
-              icon="flag-outline"
-              tone="accent"
-              label={t('decision.form.important')}
-              detail={t('decision.form.importantDetail')}
-              on={fields.importance === 'high'}
-              onChange={(high) => onChange({ importance: high ? 'high' : 'normal' })}
-            />
-          </MenuGroup>
         </View>
       </Section>
-
-      <Section title={t('decision.form.feeling')}>
-        <LabelPicker
-          name={t('common.fields.tags')}
-          labels={tags}
-          ids={fields.tagIds}
-          onChange={(tagIds) => onChange({ tagIds })}
-        />
-        <LabelPicker
-          name={t('common.fields.emotions')}
-          labels={emotions}
-          ids={fields.emotionIds}
-          onChange={(emotionIds) => onChange({ emotionIds })}
-        />
-      </Section>
+      <View className="gap-3">
+        {at('labels')}
+        {at('last')}
+      </View>
     </>
   );
 }

@@ -1,75 +1,103 @@
-import type { DecisionFields, Label } from '@journal/core';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  DECISION_FIELDS,
+  fieldsWith,
+  isExpectationField,
+  type FieldWith,
+  type KeptFields,
+  type Label,
+} from '@journal/core';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { Fragment, type ReactNode } from 'react';
 
 import { RatingDots } from '@/components/rating';
-import { Badge, Icon, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 import Passage from './Passage';
 
+type KeptName = FieldWith<'kept'>;
+
 interface FieldsViewProps {
-  fields: DecisionFields;
+  fields: KeptFields;
   emotions: Label[];
+  /** Shows just these, and says so where one is empty. */
+  only?: KeptName[];
+  hideExpectation?: boolean;
 }
 
-export function hasDetails(fields: DecisionFields): boolean {
-  const { context, options, rationale, expectedOutcome, emotionIds, confidence } = fields;
-  return (
-    confidence !== null ||
-    [context, options, rationale, expectedOutcome, emotionIds].some((part) => part.length > 0)
-  );
+const isEmpty = (fields: KeptFields, name: KeptName): boolean =>
+  isEqual(fields[name], DECISION_FIELDS[name].blank);
+
+export function hasDetails(fields: KeptFields): boolean {
+  return fieldsWith('kept').some((name) => !isEmpty(fields, name));
 }
 
-/** What was written under the title, for the inside of a card. */
-export default function FieldsView({ fields, emotions }: FieldsViewProps): ReactNode {
+/** What was chosen and why, for the inside of a card. The heading shows the fields that a cycle does not keep. */
+export default function FieldsView({
+  fields,
+  emotions,
+  only,
+  hideExpectation = false,
+}: FieldsViewProps): ReactNode {
   const { t } = useI18n();
-  const felt = emotions.filter(({ id }) => fields.emotionIds.includes(id));
+  const chosen = fields.options[fields.chosenOption ?? -1];
+  const others = fields.options.filter((_, row) => row !== fields.chosenOption);
+  const felt = emotions.filter(({ id }) => fields.emotionIds.includes(id)).map(({ label }) => label);
 
-  return (
-    <>
-      <Passage label={t('common.fields.context')} text={fields.context} />
-      {fields.options.length > 0 && (
-        <View className="gap-1">
-          <Text variant="label" className="text-muted">
-            {t('common.fields.options')}
-          </Text>
-          {fields.options.map((option, row) => {
-            const chosen = row === fields.chosenOption;
-            return (
-              <View key={row} accessible className="flex-row gap-2 py-0.5">
-                <View className="pt-0.5">
-                  <Icon
-                    name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-                    color={chosen ? 'action' : 'line-strong'}
-                  />
-                </View>
-                <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-                  <Text variant={chosen ? 'strong' : 'body'} className="shrink">
-                    {option}
-                  </Text>
-                  {chosen && <Badge tone="action" label={t('decision.detail.chosen')} />}
-                </View>
-              </View>
-            );
-          })}
-        </View>
-      )}
-      <Passage label={t('common.fields.rationale')} text={fields.rationale} />
-      <Passage label={t('common.fields.expectedOutcome')} text={fields.expectedOutcome} />
-      <RatingDots inline label={t('common.fields.confidence')} value={fields.confidence} />
-      {felt.length > 0 && (
-        <View className="gap-2">
-          <Text variant="label" className="text-muted">
-            {t('common.fields.emotions')}
-          </Text>
-          <View className="flex-row flex-wrap gap-2">
-            {felt.map(({ id, label }) => (
-              <Badge key={id} label={label} />
-            ))}
-          </View>
-        </View>
-      )}
-    </>
-  );
+  // In the order in which they are read.
+  const views: Record<KeptName, { label: string; draw: (label: string) => ReactNode }> = {
+    chosenOption: {
+      label: t('decision.detail.chosen'),
+      draw: (label) => <Passage label={label} text={chosen} variant="strong" />,
+    },
+    rationale: {
+      label: t('common.fields.rationale'),
+      draw: (label) => <Passage label={label} text={fields.rationale} />,
+    },
+    options: {
+      label: t(chosen ? 'decision.detail.alsoConsidered' : 'common.fields.options'),
+      draw: (label) => (
+        <Passage
+          label={label}
+          text={others.map((option) => (others.length > 1 ? `•  ${option}` : option)).join('\n')}
+        />
+      ),
+    },
+    context: {
+      label: t('common.fields.context'),
+      draw: (label) => <Passage label={label} text={fields.context} />,
+    },
+    emotionIds: {
+      label: t('common.fields.emotions'),
+      draw: (label) => <Passage inline label={label} text={felt.join(t('formats.comma'))} />,
+    },
+    expectedOutcome: {
+      label: t('common.fields.expectedOutcome'),
+      draw: (label) => <Passage label={label} text={fields.expectedOutcome} />,
+    },
+    confidence: {
+      label: t('common.fields.confidence'),
+      draw: (label) => <RatingDots inline label={label} value={fields.confidence} />,
+    },
+  };
+
+  function isShown(name: KeptName): boolean {
+    if (hideExpectation && isExpectationField(name)) return false;
+    // The chosen option is one of the options, so its words may be what changed.
+    return (
+      !only || only.includes(name) || (name === 'chosenOption' && Boolean(chosen) && only.includes('options'))
+    );
+  }
+
+  return (Object.keys(views) as KeptName[]).filter(isShown).map((name) => {
+    const { label, draw } = views[name];
+    return (
+      <Fragment key={name}>
+        {only && isEmpty(fields, name) ? (
+          <Passage inline label={label} text={t('decision.cycle.blankThen')} />
+        ) : (
+          draw(label)
+        )}
+      </Fragment>
+    );
+  });
 }

@@ -2,7 +2,8 @@ import { checkLength, LIMITS, type DecisionFields } from '@journal/core';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { Button, IconButton, Text, TextField } from '@/components/ui';
+import { LineField } from '@/components/form';
+import { Button, IconButton, Text } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -64,7 +65,7 @@ export default function OptionRows({
               className="-ml-2 mt-0.5"
             />
             <View className="flex-1">
-              <TextField
+              <LineField
                 ref={row === refusals.findIndex(Boolean) ? faultyRef : undefined}
                 hideLabel
                 label={t('decision.form.option', { number })}
@@ -90,7 +91,7 @@ export default function OptionRows({
           </View>
         );
       })}
-      {rows.length < LIMITS.options && (
+      {rows.length < LIMITS.options ? (
         <Button
           ref={addButton}
           variant="quiet"
@@ -100,6 +101,10 @@ export default function OptionRows({
           onPress={handleAdd}
           className="-mb-2 max-w-full gap-4 self-start pl-1"
         />
+      ) : (
+        <Text variant="caption" aria-live="polite">
+          {words.refusal({ code: 'too-many-options', limit: LIMITS.options })}
+        </Text>
       )}
     </View>
   );

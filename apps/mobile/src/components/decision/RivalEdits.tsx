@@ -12,9 +12,10 @@ interface RivalEditsProps {
   edits: RivalEdit[];
   tags: Label[];
   emotions: Label[];
+  hideExpectation: boolean;
 }
 
-export default function RivalEdits({ edits, tags, emotions }: RivalEditsProps): ReactNode {
+export default function RivalEdits({ edits, tags, emotions, hideExpectation }: RivalEditsProps): ReactNode {
   const { t } = useI18n();
   if (edits.length === 0) return null;
   return (
@@ -25,7 +26,7 @@ export default function RivalEdits({ edits, tags, emotions }: RivalEditsProps): 
           <DecisionHeading minor title={fields.title}>
             <DecisionBadges fields={fields} tags={tags} />
           </DecisionHeading>
-          <FieldsView fields={fields} emotions={emotions} />
+          <FieldsView fields={fields} emotions={emotions} hideExpectation={hideExpectation} />
         </Card>
       ))}
     </Section>

@@ -17,8 +17,13 @@ export default function SavedReview({ review, emotions }: SavedReviewProps): Rea
   const { t } = useI18n();
   const { muted } = usePalette();
   return (
-    <View className="gap-4 border-t border-line pt-4">
+    <View className="gap-3">
       <Passage label={t('common.fields.actualOutcome')} text={review.actualOutcome} />
+      <Passage
+        label={t('decision.cycle.asExpected')}
+        text={review.asExpected && t(`review.soundness.${review.asExpected}`)}
+        inline
+      />
       <Passage label={t('common.fields.lesson')} text={review.lesson} />
       <RatingDots inline label={t('common.fields.satisfaction')} value={review.satisfaction} />
       <RatingDots inline label={t('common.fields.regret')} value={review.regret} color={muted} />
@@ -29,10 +34,12 @@ export default function SavedReview({ review, emotions }: SavedReviewProps): Rea
         color={muted}
       />
       <Passage
+        inline
         label={t('decision.cycle.sound')}
         text={review.soundness && t(`review.soundness.${review.soundness}`)}
       />
       <Passage
+        inline
         label={t('decision.cycle.feltAfter')}
         text={emotions.find(({ id }) => id === review.emotionId)?.label}
       />

@@ -1,10 +1,16 @@
+export { default as ConfidenceScale } from './ConfidenceScale';
 export { default as DecisionBadges } from './DecisionBadges';
 export { default as DecisionForm, type DecisionFormHandle } from './DecisionForm';
 export { default as DecisionHeading } from './DecisionHeading';
 export { default as DraftNotices } from './DraftNotices';
 export { default as FieldsView, hasDetails } from './FieldsView';
-export { default as PastExpectation } from './PastExpectation';
+export { default as FoldedExpectation } from './FoldedExpectation';
+export { default as KeptByCycle } from './KeptByCycle';
+export { default as Passage } from './Passage';
 export { default as PillStrip } from './PillStrip';
+export { default as PredictionFields } from './PredictionFields';
 export { default as RivalEdits } from './RivalEdits';
 export { default as SavedReview } from './SavedReview';
 export { default as SearchBox } from './SearchBox';
+export { default as TimelineHeading } from './TimelineHeading';
+export { default as TimelineItem } from './TimelineItem';

@@ -2,7 +2,8 @@ import type { Template } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { ChoiceTile, Icon, IconDisc, MenuGroup, MenuRow, Sheet, Text } from '@/components/ui';
+import { InlineButton } from '@/components/form';
+import { ChoiceTile, Icon, IconDisc, Sheet, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 import { templateLook } from './templateLook';
@@ -40,15 +41,13 @@ export default function TemplatePicker({
 
   return (
     <>
-      <MenuGroup>
-        <MenuRow
-          {...templateLook(chosen)}
-          label={label}
-          value={chosen?.name}
-          pro={locked}
-          onPress={handleOpen}
-        />
-      </MenuGroup>
+      <InlineButton
+        icon={templateLook(chosen).icon}
+        label={chosen?.name ?? label}
+        aria-label={chosen ? `${label}, ${chosen.name}` : label}
+        pro={locked}
+        onPress={handleOpen}
+      />
       <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
         <Text variant="meta">{t('templates.picker.note')}</Text>
         <View role="radiogroup" aria-label={label} className="gap-2">

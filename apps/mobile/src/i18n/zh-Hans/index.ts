@@ -1,3 +1,4 @@
+import backup from './backup';
 import calendar from './calendar';
 import common from './common';
 import compose from './compose';
@@ -10,6 +11,7 @@ import letterBox from './letterBox';
 import library from './library';
 import lock from './lock';
 import mirror from './mirror';
+import notes from './notes';
 import onboarding from './onboarding';
 import paywall from './paywall';
 import refusals from './refusals';
@@ -28,6 +30,7 @@ import voice from './voice';
 import widgets from './widgets';
 
 export default {
+  backup,
   calendar,
   common,
   compose,
@@ -40,6 +43,7 @@ export default {
   library,
   lock,
   mirror,
+  notes,
   onboarding,
   paywall,
   refusals,

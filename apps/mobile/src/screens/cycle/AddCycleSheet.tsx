@@ -1,42 +1,15 @@
-import type { Decision } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { useI18n } from '@/i18n/useI18n';
-import { addDecisionCycle } from '@/stores/journal/decisionActions';
+import { useDecision } from '@/hooks/useJournal';
 
-import CycleSheet, { DEFAULT_CYCLE_DAYS } from './CycleSheet';
+import NewCycleSheet from './NewCycleSheet';
 
-interface AddCycleSheetProps {
+interface AddCycleSheetProps extends Omit<ComponentProps<typeof NewCycleSheet>, 'decision'> {
   decisionId: string;
   visible: boolean;
-  onClose: () => void;
-  /** Called in place of `onClose`, so the caller hides the sheet or leaves. */
-  onAdded: (cycleId: string) => void;
 }
 
-export default function AddCycleSheet({
-  decisionId,
-  visible,
-  onClose,
-  onAdded,
-}: AddCycleSheetProps): ReactNode {
-  const { t } = useI18n();
-  const [days, setDays] = useState(DEFAULT_CYCLE_DAYS);
-  if (!visible) return null;
-
-  function handleSaved({ cycles }: Decision): void {
-    const added = cycles.at(-1);
-    if (added) onAdded(added.id);
-  }
-
-  return (
-    <CycleSheet
-      title={t('decision.picker.addTitle')}
-      days={days}
-      onDaysChange={setDays}
-      save={(lengthDays) => addDecisionCycle(decisionId, lengthDays)}
-      onSaved={handleSaved}
-      onClose={onClose}
-    />
-  );
+export default function AddCycleSheet({ decisionId, visible, ...sheet }: AddCycleSheetProps): ReactNode {
+  const decision = useDecision(decisionId);
+  return visible && decision && <NewCycleSheet decision={decision} {...sheet} />;
 }

@@ -1,24 +1,32 @@
 import {
+  addDays,
+  checkCycleLength,
   dueReminderAt,
+  PLANS,
   previewCycle,
-  readDayCount,
+  readCycleLength,
   type Cycle,
+  type Day,
   type Refusal,
   type Result,
 } from '@journal/core';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { CyclePicker } from '@/components/cycle';
+import { CyclePicker, type LengthChoice } from '@/components/cycle';
 import { Sheet, Text, type ButtonProps } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
+import { useDoubtfulDate } from '@/hooks/useDoubtfulDate';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLimits } from '@/hooks/usePlan';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
-import { refreshClock } from '@/stores/clockStore';
+import { refreshClock, useClockStore } from '@/stores/clockStore';
+import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
+import DateCheckSheet from './DateCheckSheet';
+import { useProGate } from '../paywall/useProGate';
 import { leadsToPaywall } from '../shell/navigation';
 import { useRefusalHandler } from '../shell/useRefusalHandler';
 
@@ -28,8 +36,12 @@ interface CycleSheetProps<Saved> {
   title: string;
   /** The cycle whose length is being changed. Without it, the days count from today. */
   changing?: Cycle;
+  /** A number of days as typed, or a picked date. */
   days: string;
   onDaysChange: (days: string) => void;
+  /** Drawn under the picker, about the day that is chosen. */
+  question?: (dueDate: Day | null) => ReactNode;
+  saveLabel?: string;
   save: (lengthDays: number) => Promise<Result<Saved>>;
   onSaved: (saved: Saved) => void;
   /** Adds "Seal a letter?", which saves too and then calls this in place of `onSaved`. */
@@ -43,6 +55,8 @@ export default function CycleSheet<Saved>({
   changing,
   days,
   onDaysChange,
+  question,
+  saveLabel,
   save,
   onSaved,
   onSavedForLetter,
@@ -55,17 +69,26 @@ export default function CycleSheet<Saved>({
   const limits = useLimits();
   const settings = useSettings();
   const today = useToday();
+  const doubtfulDate = useDoubtfulDate();
+  const withPro = useProGate();
+  const silenced = useReminderStore(
+    ({ permission }) => permission === 'denied' || permission === 'unavailable',
+  );
+  const [custom, setCustom] = useState(false);
   const [busy, run] = useBusy();
   const [forLetter, setForLetter] = useState(false);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
 
   useEffect(refreshClock, []);
+  if (doubtfulDate && !changing) return <DateCheckSheet onClose={onClose} />;
 
   function handleSave(then: (saved: Saved) => void): void {
     run(async () => {
       setForLetter(then !== onSaved);
       setRefusal(null);
-      const saved = await save(readDayCount(days));
+      // A picked date must not slip by a day if midnight has just passed.
+      refreshClock();
+      const saved = await save(readCycleLength(days, changing?.startDate ?? useClockStore.getState().today));
       haptic(saved.ok ? 'success' : 'warning');
       if (saved.ok) then(saved.value);
       else if (leadsToPaywall(saved.refusal)) report(saved.refusal);
@@ -73,13 +96,16 @@ export default function CycleSheet<Saved>({
     });
   }
 
-  function handleChange(typed: string): void {
-    setRefusal(null);
-    onDaysChange(typed);
+  function handleChange(choice: LengthChoice, locked: boolean): void {
+    withPro(locked, () => {
+      setRefusal(null);
+      setCustom(choice.custom);
+      onDaysChange(choice.days);
+    });
   }
 
   const saveButton: ButtonProps = {
-    label: t('common.save'),
+    label: saveLabel ?? t('common.save'),
     busy: busy && !forLetter,
     onPress: () => handleSave(onSaved),
   };
@@ -90,6 +116,8 @@ export default function CycleSheet<Saved>({
     onPress: () => handleSave(onSavedForLetter),
   };
   const aboutLength = refusal?.field === 'cycleDays';
+  const startDate = changing?.startDate ?? today;
+  const length = readCycleLength(days, startDate);
 
   return (
     <Sheet
@@ -100,22 +128,25 @@ export default function CycleSheet<Saved>({
       error={refusal && !aboutLength ? words.refusal(refusal) : null}
       onClose={onClose}
     >
-      {changing && changing.startDate !== today && (
+      {changing && (
         <Text variant="meta">
-          {t('decision.picker.countedFrom', { date: words.day(changing.startDate) })}
+          {t('decision.picker.changes', { days: changing.lengthDays, date: words.day(changing.dueDate) })}
+          {startDate !== today && `\n${t('decision.picker.countedFrom', { date: words.day(startDate) })}`}
         </Text>
       )}
       <CyclePicker
-        days={days}
+        choice={{ days, custom }}
+        startDate={startDate}
+        today={today}
         limits={limits}
         refusal={aboutLength ? refusal : null}
         previewOf={(lengthDays) => {
           const preview = previewCycle(lengthDays, decisions, today, changing);
-          return { ...preview, reminder: dueReminderAt(preview.dueDate, settings) };
+          return { ...preview, reminder: silenced ? null : dueReminderAt(preview.dueDate, settings) };
         }}
         onChange={handleChange}
-        onNeedsPro={() => report({ code: 'needs-pro' })}
       />
+      {question?.(checkCycleLength(length, PLANS.pro) ? null : addDays(startDate, length))}
     </Sheet>
   );
 }

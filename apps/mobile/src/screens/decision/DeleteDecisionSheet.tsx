@@ -1,34 +1,46 @@
-import { hasSealedLetter, isEmptyLetter, type Cycle, type Decision, type Refusal } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import { hasSealedLetter, notesOf, type Cycle, type Decision } from '@journal/core';
+import type { ReactNode } from 'react';
 
-import { Banner, Sheet, Text } from '@/components/ui';
-import { useBusy } from '@/hooks/useBusy';
+import { Banner, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
-import { getDraft } from '@/stores/drafts/draftStore';
+import { useDraftStore } from '@/stores/drafts/draftStore';
 import { deleteDecision } from '@/stores/journal/decisionActions';
 import { showToast } from '@/stores/toastStore';
 
+import { holdsLetterDraft } from '../cycle/holdsLetterDraft';
+import ActionSheet from '../shell/ActionSheet';
+
+function cyclesWhere(holds: (cycle: Cycle) => boolean): (decision: Decision) => number {
+  return ({ cycles }) => cycles.filter(holds).length;
+}
+
 const LOSSES = [
-  { name: 'sealed', icon: 'mail', tone: 'accent', holds: hasSealedLetter },
+  { name: 'sealed', icon: 'mail', tone: 'accent', countIn: cyclesWhere(hasSealedLetter) },
   {
     name: 'opened',
     icon: 'mail-open-outline',
     tone: 'neutral',
-    holds: (cycle: Cycle) => cycle.letter?.state === 'opened',
+    countIn: cyclesWhere(({ letter }) => letter?.state === 'opened'),
   },
-  { name: 'drafts', icon: 'document-text-outline', tone: 'neutral', holds: hasLetterDraft },
+  {
+    name: 'drafts',
+    icon: 'document-text-outline',
+    tone: 'neutral',
+    countIn: cyclesWhere(({ id }) => holdsLetterDraft(useDraftStore.getState(), id)),
+  },
   {
     name: 'reviews',
     icon: 'checkmark-circle-outline',
     tone: 'neutral',
-    holds: (cycle: Cycle) => cycle.review !== null,
+    countIn: cyclesWhere(({ review }) => review !== null),
+  },
+  {
+    name: 'notes',
+    icon: 'chatbox-outline',
+    tone: 'neutral',
+    countIn: (decision: Decision) => notesOf(decision).length,
   },
 ] as const;
-
-function hasLetterDraft(cycle: Cycle): boolean {
-  const draft = getDraft('letter', cycle.id);
-  return draft !== undefined && !isEmptyLetter(draft.content);
-}
 
 interface DeleteDecisionSheetProps {
   decision: Decision;
@@ -42,41 +54,31 @@ export default function DeleteDecisionSheet({
   onDeleted,
   onClose,
 }: DeleteDecisionSheetProps): ReactNode {
-  const words = useI18n();
-  const { t } = words;
-  const [busy, run] = useBusy();
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const { t } = useI18n();
 
-  async function handleDelete(): Promise<void> {
-    const deleted = await deleteDecision(decision.id);
-    if (!deleted.ok) return setRefusal(deleted.refusal);
+  function handleDeleted(): void {
     showToast(t('decision.remove.done'));
     onDeleted();
   }
 
   return (
-    <Sheet
-      visible
+    <ActionSheet
       title={t('decision.remove.title')}
-      primary={{
-        label: t('decision.remove.confirm'),
-        variant: 'danger',
-        busy,
-        onPress: () => run(handleDelete),
-      }}
-      secondary={{ label: t('common.cancel'), onPress: onClose }}
-      error={refusal && words.refusal(refusal)}
+      confirm={t('decision.remove.confirm')}
+      danger
+      action={() => deleteDecision(decision.id)}
+      onDone={handleDeleted}
       onClose={onClose}
     >
       <Text>{t('decision.remove.body', { title: decision.title })}</Text>
-      {LOSSES.map(({ name, icon, tone, holds }) => {
-        const count = decision.cycles.filter(holds).length;
+      {LOSSES.map(({ name, icon, tone, countIn }) => {
+        const count = countIn(decision);
         return (
           count > 0 && (
             <Banner key={name} icon={icon} tone={tone} message={t(`decision.remove.${name}`, { count })} />
           )
         );
       })}
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -6,7 +6,9 @@ import {
   createDecision,
   editBasisOf,
   isTombstone,
+  recountCycles,
   refuse,
+  removeCycle,
   rescheduleCycle,
   withoutUnansweredPrompts,
   type Decision,
@@ -14,6 +16,7 @@ import {
   type EditBasis,
   type NewDecision,
   type NewDecisionDraft,
+  type Prediction,
   type Result,
 } from '@journal/core';
 import { editFrom } from '@journal/sync/concurrentEdits';
@@ -67,8 +70,27 @@ export async function saveDecisionEdit(
 }
 
 /** The new cycle is the last of the decision's. */
-export function addDecisionCycle(id: string, lengthDays: number): Promise<Result<Decision>> {
-  return changeDecision(id, (decision, context) => addCycle(decision, lengthDays, context));
+export async function addDecisionCycle(
+  id: string,
+  lengthDays: number,
+  prediction?: Prediction,
+): Promise<Result<Decision>> {
+  const saved = await changeDecision(id, (decision, context) =>
+    addCycle(decision, lengthDays, context, prediction),
+  );
+  if (saved.ok) await dropDraft('prediction', id);
+  return saved;
+}
+
+/** Its drafts go with it. */
+export async function removeDecisionCycle(id: string, cycleId: string): Promise<Result<Decision>> {
+  const saved = await changeDecision(id, (decision) => removeCycle(decision, cycleId));
+  if (saved.ok) await Promise.all([dropDraft('review', cycleId), dropDraft('letter', cycleId)]);
+  return saved;
+}
+
+export function countCyclesFromToday(id: string): Promise<Result<Decision>> {
+  return changeDecision(id, recountCycles);
 }
 
 export function changeCycleLength(cycleId: string, lengthDays: number): Promise<Result<Decision>> {

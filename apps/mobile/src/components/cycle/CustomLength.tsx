@@ -1,0 +1,65 @@
+import { addDays, LIMITS, pickedDay, readCycleLength, type Day } from '@journal/core';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { DayPicker } from '@/components/calendar';
+import { InlineButton } from '@/components/form';
+import { ErrorText, TextField } from '@/components/ui';
+import { useI18n } from '@/i18n/useI18n';
+
+interface CustomLengthProps {
+  /** A typed number of days, or a picked date. */
+  choice: string;
+  dueDate: Day | null;
+  startDate: Day;
+  today: Day;
+  error: string | null;
+  onChange: (choice: string) => void;
+}
+
+export default function CustomLength({
+  choice,
+  dueDate,
+  startDate,
+  today,
+  error,
+  onChange,
+}: CustomLengthProps): ReactNode {
+  const { t } = useI18n();
+  const [asDate, setAsDate] = useState(pickedDay(choice) !== null);
+
+  function handleSwitch(): void {
+    Keyboard.dismiss();
+    setAsDate(!asDate);
+  }
+
+  return (
+    <View className="gap-1">
+      {asDate ? (
+        <>
+          <DayPicker
+            today={today}
+            selected={dueDate}
+            range={{ first: addDays(today, 1), last: addDays(startDate, LIMITS.cycleDays) }}
+            onSelect={onChange}
+          />
+          <ErrorText message={error} />
+        </>
+      ) : (
+        <TextField
+          label={t('decision.picker.customField')}
+          inputMode="numeric"
+          autoFocus={choice === ''}
+          value={pickedDay(choice) ? String(readCycleLength(choice, startDate)) : choice}
+          error={error}
+          onChangeText={onChange}
+        />
+      )}
+      <InlineButton
+        icon={asDate ? 'keypad-outline' : 'calendar-outline'}
+        label={t(asDate ? 'decision.picker.typeDays' : 'decision.picker.pickDate')}
+        onPress={handleSwitch}
+      />
+    </View>
+  );
+}

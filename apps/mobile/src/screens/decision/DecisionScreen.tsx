@@ -1,0 +1,117 @@
+import { byAttention, canAddCycle, type Decision, type Note } from '@journal/core';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LockedSteps } from '@/components/cycle';
+import { RivalEdits } from '@/components/decision';
+import { InlineButton } from '@/components/form';
+import { Banner, Button, IconButton, Screen, Section } from '@/components/ui';
+import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
+import { useToday } from '@/hooks/useToday';
+import { useI18n } from '@/i18n/useI18n';
+import { showToast } from '@/stores/toastStore';
+
+import DecisionSummary from './DecisionSummary';
+import DecisionTimeline from './DecisionTimeline';
+import { useFoldedExpectation } from './useFoldedExpectation';
+import NewCycleSheet from '../cycle/NewCycleSheet';
+import WrongClockNotice from '../cycle/WrongClockNotice';
+import NoteFlow from '../notes/NoteFlow';
+import { useProGate } from '../paywall/useProGate';
+import HibernationNotice from '../reminders/HibernationNotice';
+import { goBack } from '../shell/navigation';
+
+/** Buttons that need more of the window than this, as with large text, scroll with the page. */
+const FOOTER_SHARE = 0.25;
+
+interface DecisionScreenProps {
+  decision: Decision;
+  onDelete: () => void;
+}
+
+/** What was chosen and why, then everything since. What can be done next stays in view below. */
+export default function DecisionScreen({ decision, onDelete }: DecisionScreenProps): ReactNode {
+  const { t } = useI18n();
+  const today = useToday();
+  const tags = useLabels('tag');
+  const emotions = useLabels('emotion');
+  const full = !canAddCycle(decision, useLimits());
+  const withPro = useProGate();
+  const { folded } = useFoldedExpectation(decision);
+  const { height } = useWindowDimensions();
+  const [stepsHeight, setStepsHeight] = useState(0);
+  const [adding, setAdding] = useState(false);
+  const [addedId, setAddedId] = useState<string>();
+  const [writing, setWriting] = useState<{ note?: Note } | null>(null);
+  const alone = useMemo(() => [decision], [decision]);
+  const [leading] = decision.cycles.filter(({ review }) => !review).sort(byAttention);
+
+  const handleEdit = (): void => router.push(`/decision/${decision.id}/edit`);
+
+  function handleAdded(cycleId: string): void {
+    setAdding(false);
+    setAddedId(cycleId);
+    showToast(t('decision.detail.cycleAdded'));
+  }
+
+  const tools = (
+    <>
+      <IconButton icon="create-outline" label={t('common.edit')} onPress={handleEdit} />
+      <IconButton icon="trash-outline" size={22} label={t('common.delete')} onPress={onDelete} />
+    </>
+  );
+  const addNote = { icon: 'chatbox-outline', label: t('notes.add'), onPress: () => setWriting({}) } as const;
+  const steps = (
+    <View onLayout={({ nativeEvent }) => setStepsHeight(nativeEvent.layout.height)}>
+      {leading ? (
+        <LockedSteps
+          cycle={leading}
+          today={today}
+          onOpenLetter={() => router.push(`/cycle/${leading.id}/ritual`)}
+          onStartReview={() => router.push(`/cycle/${leading.id}/review`)}
+        >
+          <InlineButton {...addNote} />
+        </LockedSteps>
+      ) : (
+        <Button variant="tinted" {...addNote} />
+      )}
+    </View>
+  );
+  const tall = stepsHeight > height * FOOTER_SHARE;
+  const addCycle = (
+    <InlineButton
+      icon="add"
+      label={t('decision.detail.addCycle')}
+      pro={full}
+      onPress={() => withPro(full, () => setAdding(true))}
+      className="-my-2 ml-auto shrink"
+    />
+  );
+
+  return (
+    <Screen title={t('decision.detail.title')} onBack={goBack} trailing={tools} footer={!tall && steps}>
+      <WrongClockNotice decisions={alone} />
+      <DecisionSummary decision={decision} onEdit={handleEdit} />
+      {tall && steps}
+      <Section title={t('decision.detail.timeline')} trailing={addCycle}>
+        {decision.cycles.length === 0 && (
+          <Banner icon="calendar-outline" message={t('decision.detail.noCycleDetail')} />
+        )}
+        <HibernationNotice decision={decision} />
+        <DecisionTimeline
+          decision={decision}
+          leading={leading}
+          addedId={addedId}
+          hideExpectation={folded}
+          writingNote={writing !== null}
+          onCorrectNote={(note) => setWriting({ note })}
+        />
+      </Section>
+      <RivalEdits edits={decision.rivalEdits} tags={tags} emotions={emotions} hideExpectation={folded} />
+      {adding && <NewCycleSheet decision={decision} onClose={() => setAdding(false)} onAdded={handleAdded} />}
+      {writing && <NoteFlow decision={decision} note={writing.note} onClose={() => setWriting(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { notesOf } from '@journal/core';
+import { buildDecision } from '@journal/core/testing';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { refreshClock } from '@/stores/clockStore';
+import { getDraft } from '@/stores/drafts/draftStore';
+
+import { decisions, launch, quit } from '../support/app';
+import { clock, disk, reminders } from '../support/fakeServices';
+import { openApp } from '../support/openApp';
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const openDetail = (story, pro = false) =>
+  openApp('/decision/lisbon', { pro, decisions: [buildDecision({ id: 'lisbon', ...story })] });
+
+function moveTo(day) {
+  clock.set(day, '00:01');
+  return act(async () => refreshClock());
+}
+
+test('a note outlasts a closed sheet and a full disk, and deleting it erases its words', async () => {
+  await openDetail({});
+  await press('Add a note');
+  await type('Note', 'ZEBRA crossing');
+  await press('Close');
+  await press('Add a note');
+  disk.failWritesAfter(0);
+  await press('Save note');
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  disk.heal();
+  await press('Save note');
+  expect(await screen.findByText('ZEBRA crossing')).toBeOnTheScreen();
+  expect(getDraft('note', 'lisbon')).toBeUndefined();
+
+  await moveTo('2027-01-07');
+  expect(screen.queryByRole('button', { name: /^Correct the note/ })).toBeNull();
+  await press('Delete the note of 6 Jan');
+  await press('Delete note');
+  await waitFor(() => expect(notesOf(decisions()[0])).toEqual([]));
+  await waitFor(() => expect(disk.dump()).not.toContain('ZEBRA'));
+});
+
+test('a due review keeps the expectation folded in Detail and Edit, and unfolding counts as seen', async () => {
+  await openDetail({ on: '2026-12-07', expectedOutcome: 'A flat', confidence: 5 });
+  await press('Edit');
+  expect(screen.queryByDisplayValue('A flat')).toBeNull();
+  await press('Back');
+  expect(screen.queryByText('A flat')).toBeNull();
+  expect(screen.queryByLabelText(/^Confidence/)).toBeNull();
+
+  await press(/^Show your expectation/);
+  expect(screen.getByText('A flat')).toBeOnTheScreen();
+  await press('Start review');
+  await screen.findByLabelText('Actual outcome');
+  expect(screen.queryByRole('button', { name: 'Show what you expected' })).toBeNull();
+});
+
+test('a cycle added by mistake is removed with its reminder, and the last one stays', async () => {
+  await openDetail({}, true);
+  await press('Add cycle');
+  await press(/^90 days/, 'radio');
+  await press('Save');
+  await screen.findByText('90-day cycle');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove cycle' })[0]);
+  await press('Remove it');
+  await waitFor(() => expect(screen.queryByText('90-day cycle')).toBeNull());
+  expect(screen.queryByRole('button', { name: 'Remove cycle' })).toBeNull();
+  await waitFor(async () => expect((await reminders.pendingIds()).join()).not.toContain('2027-04'));
+});
+
+test('a decision with no cycle is listed, and Basic can give it one', async () => {
+  await openApp('/decisions', { decisions: [{ ...buildDecision(), cycles: [] }] });
+  await press('Move to Lisbon, No review day');
+  await press('Add cycle');
+  await press('Save');
+  expect(await screen.findByText('Opens on 5 Feb 2027')).toBeOnTheScreen();
+});
+
+test('a day picked in Calendar stays that day when the form is saved after midnight', async () => {
+  await openApp('/calendar', { pro: true });
+  await press(/20 Jan 2027/);
+  await press('Log a decision to review on this day');
+  await type('Title', 'Move to Lisbon');
+  await moveTo('2027-01-07');
+  await press('Next');
+  await press('Save');
+  expect(await screen.findByText('Opens on 20 Jan 2027')).toBeOnTheScreen();
+});
+
+test('Today offers to count a cycle from 2030 again, and its letter stays sealed', async () => {
+  await openApp('/', { decisions: [buildDecision({ on: '2030-01-06', letter: { text: 'Hello' } })] });
+  await press('Count from today');
+  await press('Yes, count from today');
+  await press(/^Move to Lisbon, 30 days left, 5 Feb/);
+  expect(await screen.findByRole('button', { name: 'Open letter' })).toBeDisabled();
+});
+
+test('a date earlier than one already seen is questioned once before a cycle is made', async () => {
+  clock.set('2028-06-01');
+  await launch({});
+  await quit();
+  clock.set('2027-06-01');
+  await openApp('/decision/new');
+  await type('Title', 'Move to Lisbon');
+  await press('Next');
+  expect(screen.getByText('Is today 1 Jun 2027?')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  await press('The date is right');
+  await press('Save');
+  expect(await screen.findByText('Opens on 1 Jul 2027')).toBeOnTheScreen();
+});
