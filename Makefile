@@ -10,7 +10,7 @@ INSTALLED := node_modules/.installed
 BUNDLED := app src assets index.ts *.config.js ../../packages/*/src ../../pnpm-lock.yaml
 PORT := 8081
 
-.PHONY: help setup dev test lint types unit web e2e build bundles phone phone-calls native icons screenshots bench import-preview ios android ios-release android-release format
+.PHONY: help setup dev test lint types unit web e2e build bundles phone phone-calls native icons screenshots bench import-preview ios android ios-release android-release privacy-page format
 
 help: ## List the commands
 	@grep -E '^[a-z0-9-]+:.*## ' Makefile | sed -E 's/:.*## /\t/' | expand -t 18
@@ -87,6 +87,9 @@ ios: setup ## Build and run on iOS (needs Xcode)
 
 android: setup ## Build and run on Android (needs the Android SDK)
 	$(APP) expo run:android
+
+privacy-page: setup ## Write the privacy policy page into apps/mobile/dist-release
+	$(APP) node --experimental-strip-types --no-warnings scripts/release/writePrivacyPage.js
 
 ios-release: setup ## Archive for the App Store, and open the archive in Xcode's Organizer
 	$(APP) expo prebuild --platform ios --no-install --clean

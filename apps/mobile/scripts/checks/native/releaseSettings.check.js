@@ -1,11 +1,11 @@
 const assert = require('node:assert/strict');
-const { spawnSync } = require('node:child_process');
-const { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } = require('node:fs');
+const { execFileSync, spawnSync } = require('node:child_process');
+const { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 const { test } = require('node:test');
 
-const { APP, read, xcodeTarget } = require('../project');
+const { APP, find, read, xcodeTarget } = require('../project');
 
 const LINKS =
   'EXPO_PUBLIC_TERMS_URL=https://example.com/terms\nEXPO_PUBLIC_PRIVACY_URL=https://example.com/privacy\n';
@@ -55,4 +55,22 @@ test("Xcode's script stops an archive without the links, reads them from .env al
     return spawnSync('/bin/sh', ['-c', script], { env: { SRCROOT, ACTION: action } }).status;
   }
   assert.deepEqual([build('install', null), build('install', LINKS), build('build', null)], [1, 0, 0]);
+});
+
+test("the privacy policy page holds the app's own text in every language", (t) => {
+  const folder = appFolder(t, null);
+  execFileSync(process.execPath, [
+    '--experimental-strip-types',
+    '--no-warnings',
+    join(APP, 'scripts/release/writePrivacyPage.js'),
+    folder,
+  ]);
+  const page = readFileSync(join(folder, 'privacy.html'), 'utf8');
+  const catalogues = find('src/i18n/*/privacy.ts');
+  assert.equal(catalogues.length, 3);
+  for (const path of catalogues) {
+    const texts = [...read(path).matchAll(/text: '(.+)'/g)].map((match) => match[1]);
+    assert.ok(texts.length > 0);
+    for (const text of texts) assert.ok(page.includes(text), text);
+  }
 });

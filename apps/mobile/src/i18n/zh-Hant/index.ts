@@ -14,6 +14,7 @@ import mirror from './mirror';
 import notes from './notes';
 import onboarding from './onboarding';
 import paywall from './paywall';
+import privacy from './privacy';
 import refusals from './refusals';
 import reminders from './reminders';
 import reports from './reports';
@@ -46,6 +47,7 @@ export default {
   notes,
   onboarding,
   paywall,
+  privacy,
   refusals,
   reminders,
   reports,
