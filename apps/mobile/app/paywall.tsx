@@ -1,5 +1,5 @@
-import type { PurchaseKind } from '@journal/core';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { subscriptionNotice, type PurchaseKind } from '@journal/core';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
@@ -9,26 +9,40 @@ import {
   PlanComparison,
   ProFeatureList,
   PurchaseTerms,
+  SubscriptionStatus,
 } from '@/components/paywall';
 import { Banner, Button, Screen, Text } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useI18n } from '@/i18n/useI18n';
-import { BILLING_LINKS, openLink } from '@/lib/billing/billingLinks';
+import { BILLING_LINKS } from '@/lib/billing/billingLinks';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
+import { openWebPage } from '@/screens/paywall/openWebPage';
 import { useOffers } from '@/screens/paywall/useOffers';
 import { goBack } from '@/screens/shell/navigation';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import { buyPro, restorePurchases, sellsForTest } from '@/stores/billing/purchaseActions';
-import { showToast } from '@/stores/toastStore';
+import { useClockStore } from '@/stores/clockStore';
 
 /** Choices that need more of the window than this would cover the page, so they scroll with it. */
 const FOOTER_SHARE = 0.4;
+
+const { terms, privacy, manage } = BILLING_LINKS;
+// Only a build that is not for a store lacks the addresses. It still has the privacy text.
+const LEGAL_LINKS = [
+  ...(terms ? [{ name: 'terms' as const, onPress: () => openWebPage(terms) }] : []),
+  {
+    name: 'privacy' as const,
+    onPress: () => (privacy ? openWebPage(privacy) : router.push('/settings/privacy')),
+  },
+];
 
 export default function PaywallRoute(): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
-  const { pro, source } = useEntitlementStore((state) => state.entitlement);
+  const entitlement = useEntitlementStore((state) => state.entitlement);
+  const { pro, source } = entitlement;
+  const notice = subscriptionNotice(entitlement, useClockStore());
   const [offers, retryOffers] = useOffers();
   const { height } = useWindowDimensions();
   const [choicesHeight, setChoicesHeight] = useState(0);
@@ -44,10 +58,6 @@ export default function PaywallRoute(): ReactNode {
       // The user may have closed the Paywall while the store was slow.
       if (!staysOpen && navigation.isFocused()) goBack();
     });
-  }
-
-  function handleOpen(url: string): void {
-    openLink(url).catch(() => showToast(t('paywall.linkFailed'), 'problem'));
   }
 
   const choices = source !== 'lifetime' && (
@@ -92,10 +102,17 @@ export default function PaywallRoute(): ReactNode {
   return (
     <Screen closes title={t('paywall.title')} onBack={goBack} footer={!tall && choices}>
       <PaywallHero pro={pro} reason={reason} />
+      {notice && (
+        <SubscriptionStatus notice={notice} onManage={manage ? () => openWebPage(manage) : undefined} />
+      )}
       {tall && choices}
       <PlanComparison />
       <ProFeatureList />
-      <PurchaseTerms source={source} links={BILLING_LINKS} onOpen={handleOpen} />
+      <PurchaseTerms
+        showsRenewal={source !== 'lifetime'}
+        warnsOfUpgrade={notice?.kind === 'renewing'}
+        links={LEGAL_LINKS}
+      />
     </Screen>
   );
 }

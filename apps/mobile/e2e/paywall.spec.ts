@@ -23,7 +23,7 @@ test('the Paywall says which limit was met, and closes without a purchase', asyn
   await expect(journal.text('Basic holds 25 decisions. Pro has no limit.')).toBeVisible();
 
   await journal.button('Restore purchases').click();
-  await expect(journal.text('No earlier purchase was found.')).toBeVisible();
+  await expect(journal.text('No active purchase was found.')).toBeVisible();
 
   await journal.button('Close').click();
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();

@@ -174,6 +174,19 @@ describe('the end of Pro', () => {
     expect(await source()).toBe('subscription');
   });
 
+  test('a subscription is still known after lifetime is bought, and its end is remembered', async () => {
+    const subscription = () => useEntitlementStore.getState().entitlement.subscription;
+    await launchHolding('subscription');
+    await buyPro('lifetime');
+    expect(subscription()).toBe('renewing');
+
+    fakeStore.account = [];
+    expect(await restorePurchases()).toBe('nothing-to-restore');
+    await restart();
+    await answered();
+    expect(subscription()).toBe('ended');
+  });
+
   test("data restored on another person's phone does not bring Pro along", async () => {
     await launchHolding('lifetime');
     deviceSecrets.clear();

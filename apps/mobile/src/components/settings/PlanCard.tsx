@@ -16,7 +16,11 @@ export default function PlanCard({ source, limits, decisionCount, onPress }: Pla
   const { t } = useI18n();
   const basic = source === 'none';
   const title = t(basic ? 'settings.plan.get' : 'paywall.held');
-  const status = t(`settings.plan.${source}`, { used: decisionCount, limit: limits.decisions });
+  const overLimit = decisionCount > limits.decisions;
+  const status = t(overLimit ? 'paywall.overLimit' : `settings.plan.${source}`, {
+    used: decisionCount,
+    limit: limits.decisions,
+  });
 
   return (
     <Touchable

@@ -68,6 +68,18 @@ export default {
   renewal:
     'A subscription is charged to your store account, and renews automatically for the same period and price. To stop it, cancel in your store account at least 24 hours before the period ends.',
   upgrade: 'Buying lifetime does not cancel a subscription. Cancel it in your store account.',
+  overLimit: 'Basic · {{used}} decisions, all kept. A new one needs Pro',
+  subscription: {
+    renewing: 'Your subscription renews until you cancel it. Your store account shows the next date.',
+    ending: 'Your subscription will not renew. You keep Pro until the period that you paid for ends.',
+    ended: 'Your subscription is no longer active. Every decision and letter is still yours.',
+    unneeded: 'You own lifetime Pro, and a subscription is still renewing. Cancel it in your store account.',
+    dated: {
+      renewing: 'Your subscription renews on {{date}}.',
+      ending: 'Your subscription ends on {{date}} and will not renew.',
+      ended: 'Your subscription ended on {{date}}. Every decision and letter is still yours.',
+    },
+  },
   links: {
     manage: 'Manage subscription',
     terms: 'Terms of use',
@@ -83,7 +95,7 @@ export default {
     pending: 'The purchase is waiting for approval.',
     cancelled: 'Purchase cancelled. Nothing has changed.',
     refused: 'The store declined the purchase. Nothing has changed.',
-    'nothing-to-restore': 'No earlier purchase was found.',
+    'nothing-to-restore': 'No active purchase was found.',
     unreachable: 'The store did not answer. Check your connection and try again.',
   },
 };

@@ -71,6 +71,18 @@ export default {
   renewal:
     '订阅费用从你的商店账户扣除，并按相同的周期和价格自动续期。如需停止，请在当前周期结束至少 24 小时前，到商店账户中取消。',
   upgrade: '购买终身版不会取消订阅，请到商店账户中取消。',
+  overLimit: '基础版 · {{used}} 个决定都已保留，新建需要 Pro',
+  subscription: {
+    renewing: '你的订阅会自动续期，直到你取消。下次续期日期可在商店账户中查看。',
+    ending: '你的订阅不会再续期。在已付费的周期结束前，你仍可使用 Pro。',
+    ended: '你的订阅已失效。所有决定和信件依然属于你。',
+    unneeded: '你已拥有终身版，但还有一项订阅在自动续期。请到商店账户中取消。',
+    dated: {
+      renewing: '你的订阅将于 {{date}}续期。',
+      ending: '你的订阅将于 {{date}}到期，不会再续期。',
+      ended: '你的订阅已于 {{date}}到期。所有决定和信件依然属于你。',
+    },
+  },
   links: {
     manage: '管理订阅',
     terms: '使用条款',
@@ -86,7 +98,7 @@ export default {
     pending: '购买正在等待批准。',
     cancelled: '已取消购买，一切照旧。',
     refused: '商店未通过这次购买，一切照旧。',
-    'nothing-to-restore': '没有找到购买记录。',
+    'nothing-to-restore': '没有找到仍然有效的购买。',
     unreachable: '商店没有响应，请检查网络后重试。',
   },
 } satisfies Translation<typeof en>;

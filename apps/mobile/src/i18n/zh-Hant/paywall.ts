@@ -71,6 +71,18 @@ export default {
   renewal:
     '訂閱費用會向你的商店帳號收取，並依相同的週期與價格自動續訂。如要停止，請在目前週期結束至少 24 小時前，到商店帳號中取消。',
   upgrade: '購買終身版不會取消訂閱，請到商店帳號中取消。',
+  overLimit: '基本版 · {{used}} 個決定都已保留，新增需要 Pro',
+  subscription: {
+    renewing: '你的訂閱會自動續訂，直到你取消。下次續訂日期可在商店帳號中查看。',
+    ending: '你的訂閱不會再續訂。在已付費的週期結束前，你仍可使用 Pro。',
+    ended: '你的訂閱已失效。所有決定和信件依然屬於你。',
+    unneeded: '你已擁有終身版，但還有一項訂閱在自動續訂。請到商店帳號中取消。',
+    dated: {
+      renewing: '你的訂閱將於 {{date}}續訂。',
+      ending: '你的訂閱將於 {{date}}到期，不會再續訂。',
+      ended: '你的訂閱已於 {{date}}到期。所有決定和信件依然屬於你。',
+    },
+  },
   links: {
     manage: '管理訂閱',
     terms: '使用條款',
@@ -86,7 +98,7 @@ export default {
     pending: '購買正在等待核准。',
     cancelled: '已取消購買，一切照舊。',
     refused: '商店未通過這次購買，一切照舊。',
-    'nothing-to-restore': '找不到購買記錄。',
+    'nothing-to-restore': '找不到仍然有效的購買項目。',
     unreachable: '商店沒有回應，請檢查網路後再試一次。',
   },
 } satisfies Translation<typeof en>;

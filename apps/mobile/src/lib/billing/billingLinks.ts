@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
-/** The publisher sets the first two when building. A browser has no store to manage a subscription in. */
+/** The first two come from .env, and a store build fails without them. A browser has no store to manage a subscription in. */
 export const BILLING_LINKS = {
   terms: process.env.EXPO_PUBLIC_TERMS_URL,
   privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,

@@ -7,7 +7,7 @@ export interface StoreProduct {
   period?: string;
 }
 
-export interface StoreSale {
+export interface PurchaseResult {
   /** `owned` is Play's answer where the account bought it before. */
   status: 'sold' | 'owned' | 'pending' | 'cancelled' | 'refused';
   purchases: StorePurchase[];
@@ -18,7 +18,7 @@ export interface NativeStore {
   /** Empty where this device cannot buy. */
   products(oneTimeId: string, subscriptionId: string): Promise<StoreProduct[]>;
   /** Shows the store's sheet for a product that `products` has listed. */
-  purchase(productId: string): Promise<StoreSale>;
+  purchase(productId: string): Promise<PurchaseResult>;
   purchases(): Promise<StorePurchase[]>;
   acknowledge(token: string): Promise<void>;
   /** iOS only. It asks the user to sign in. */

@@ -10,34 +10,31 @@ import {
   type Offer,
   type StorePurchase,
 } from '@journal/core';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 
 import type { NativeStore } from './nativeStore';
 
-const ANSWER_MS = 15_000;
-const SIGN_IN_MS = 120_000;
-
-function within<T>(ms: number, answer: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The store did not answer in time')), ms);
-    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const STORE_TIMEOUT_MS = 15_000;
+const SIGN_IN_TIMEOUT_MS = 120_000;
 
 /** The App Store or Google Play. */
 export function createPlatformBilling(store: NativeStore, clock: Clock): Billing {
-  function receive(purchases: StorePurchase[]): Entitlement {
-    // Play refunds what is not acknowledged in three days. One that fails here is listed again next time.
+  function acknowledgeAndRead(purchases: StorePurchase[]): Entitlement {
+    // Play refunds what is not acknowledged in three days. A purchase whose acknowledgement fails is listed again next time.
     for (const { token } of purchases.filter(needsAcknowledging))
       store.acknowledge(token).catch(() => undefined);
     return entitlementFrom(purchases, clock.now().instant);
   }
 
   async function entitlement(): Promise<Entitlement> {
-    return receive(await within(ANSWER_MS, store.purchases()));
+    return acknowledgeAndRead(await withTimeout(() => store.purchases(), STORE_TIMEOUT_MS));
   }
 
   async function offers(): Promise<Offer[]> {
-    const products = await within(ANSWER_MS, store.products(PRODUCT_IDS.lifetime, PRODUCT_IDS.subscription));
+    const products = await withTimeout(
+      () => store.products(PRODUCT_IDS.lifetime, PRODUCT_IDS.subscription),
+      STORE_TIMEOUT_MS,
+    );
     return PURCHASE_KINDS.flatMap((kind) =>
       products
         .filter(({ id }) => id === PRODUCT_IDS[kind])
@@ -54,12 +51,12 @@ export function createPlatformBilling(store: NativeStore, clock: Clock): Billing
       // No time limit: the user is in the store's own sheet.
       const { status, purchases } = await store.purchase(PRODUCT_IDS[kind]);
       if (status !== 'sold' && status !== 'owned') return { status };
-      const held = status === 'sold' ? receive(purchases) : await entitlement();
+      const held = status === 'sold' ? acknowledgeAndRead(purchases) : await entitlement();
       const paid = held.source === kind || held.source === 'lifetime';
       return paid ? { status: 'purchased', entitlement: held } : { status: 'pending' };
     },
     async restore() {
-      if (store.sync) await within(SIGN_IN_MS, store.sync());
+      await withTimeout(async () => store.sync?.(), SIGN_IN_TIMEOUT_MS);
       return entitlement();
     },
     onChange(listener) {

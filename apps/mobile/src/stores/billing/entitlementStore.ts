@@ -1,4 +1,4 @@
-import { isSameStanding, NO_ENTITLEMENT, PLANS, type Entitlement, type PlanLimits } from '@journal/core';
+import { isSameEntitlement, NO_ENTITLEMENT, PLANS, type Entitlement, type PlanLimits } from '@journal/core';
 import { ENTITLEMENT_SLOT, openSlot } from '@journal/storage';
 import { create } from 'zustand';
 
@@ -25,13 +25,13 @@ export async function loadEntitlement(): Promise<void> {
   useEntitlementStore.setState({ entitlement: await slot.read() });
 }
 
-/** The store's word holds even where the disk is full: it is asked again at the next start. */
+/** The store's answer applies even where the disk is full: the store is asked again at the next start. */
 export async function adoptEntitlement(entitlement: Entitlement): Promise<void> {
   await slot
-    .update((stored) => (isSameStanding(stored, entitlement) ? stored : entitlement))
+    .update((stored) => (isSameEntitlement(stored, entitlement) ? stored : entitlement))
     .catch(() => undefined);
   // Most checks only confirm, and a change here has every reminder and widget planned again.
   useEntitlementStore.setState((state) =>
-    isSameStanding(state.entitlement, entitlement) ? state : { entitlement },
+    isSameEntitlement(state.entitlement, entitlement) ? state : { entitlement },
   );
 }

@@ -1,8 +1,14 @@
-import type { Entitlement, Offer, PurchaseKind, PurchaseOutcome } from '@journal/core';
+import {
+  withEndedSubscription,
+  type Entitlement,
+  type Offer,
+  type PurchaseKind,
+  type PurchaseOutcome,
+} from '@journal/core';
 
 import { appPresence, billing, network } from '@/lib/services';
 
-import { adoptEntitlement } from './entitlementStore';
+import { adoptEntitlement, useEntitlementStore } from './entitlementStore';
 
 /** `unreachable` is no answer from the store, which changes nothing. */
 export type PurchaseEnd = PurchaseOutcome['status'] | 'restored' | 'nothing-to-restore' | 'unreachable';
@@ -12,10 +18,12 @@ export type PurchaseEnd = PurchaseOutcome['status'] | 'restored' | 'nothing-to-r
 let lastAsked = 0;
 let lastAdopted = 0;
 
+const held = (): Entitlement => useEntitlementStore.getState().entitlement;
+
 async function adoptInOrder(entitlement: Entitlement, asked: number): Promise<void> {
   if (asked < lastAdopted) return;
   lastAdopted = asked;
-  await adoptEntitlement(entitlement);
+  await adoptEntitlement(withEndedSubscription(entitlement, held()));
 }
 
 /** Silence changes nothing: the last answer stays in force until the next check. */
@@ -36,7 +44,10 @@ export function fetchOffers(): Promise<Offer[] | null> {
 
 export async function buyPro(kind: PurchaseKind): Promise<PurchaseEnd> {
   const outcome = await billing.buy(kind).catch(() => null);
-  if (outcome?.status === 'purchased') await adoptInOrder(outcome.entitlement, ++lastAsked);
+  if (outcome?.status === 'purchased') {
+    // A sale reports only what was sold, and buying lifetime leaves a subscription running.
+    await adoptInOrder({ subscription: held().subscription, ...outcome.entitlement }, ++lastAsked);
+  }
   return outcome?.status ?? 'unreachable';
 }
 
