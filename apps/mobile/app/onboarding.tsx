@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +38,12 @@ export default function OnboardingRoute(): ReactNode {
           <Text variant="caption" className="text-center">
             {t('onboarding.note')}
           </Text>
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('backup.restore')}
+            onPress={() => router.push('/settings/backup')}
+          />
         </View>
       </ScrollView>
     </View>

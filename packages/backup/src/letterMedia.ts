@@ -8,6 +8,9 @@ import {
   type MediaFile,
 } from '@journal/core';
 import type { LocalJournal } from '@journal/sync/merge';
+import { chunk } from 'es-toolkit/array/chunk';
+
+import { readRecords } from './readRecords';
 
 /** A letter's photos and voice note. It tells what a sealed letter holds, so it never reaches a screen. */
 export interface LetterMedia {
@@ -29,6 +32,9 @@ export function letterMediaOf(record: Decision | JournalRecord | null): LetterMe
   });
 }
 
+const READ_BATCH = 50;
+const MEMORY_BATCH = 1000;
+
 const sealedMedia = new WeakMap<Decision, LetterMedia[]>();
 
 /** Memory does not know what a sealed letter holds, so such a record is read, once for each version. */
@@ -36,14 +42,21 @@ export async function listLetterMedia(
   local: LocalJournal,
   pace: () => Promise<void>,
 ): Promise<LetterMedia[]> {
-  const letters: LetterMedia[] = [];
-  for (const decision of local.view().decisions) {
-    if (decision.cycles.some(hasSealedLetter) && !sealedMedia.has(decision)) {
-      // One record that cannot be read must not keep every other letter out of a backup.
-      const record = await local.transact((transaction) => transaction.read(decision.id)).catch(() => null);
-      if (record) sealedMedia.set(decision, letterMediaOf(record));
+  const { decisions } = local.view();
+  const unknown = decisions.filter((one) => one.cycles.some(hasSealedLetter) && !sealedMedia.has(one));
+  for (const batch of chunk(unknown, READ_BATCH)) {
+    for (const record of await readRecords(
+      local,
+      batch.map(({ id }) => id),
+    )) {
+      const decision = batch.find(({ id }) => id === record.id);
+      if (decision) sealedMedia.set(decision, letterMediaOf(record));
     }
-    letters.push(...(sealedMedia.get(decision) ?? letterMediaOf(decision)));
+    await pace();
+  }
+  const letters: LetterMedia[] = [];
+  for (const batch of chunk(decisions, MEMORY_BATCH)) {
+    letters.push(...batch.flatMap((decision) => sealedMedia.get(decision) ?? letterMediaOf(decision)));
     await pace();
   }
   return letters;

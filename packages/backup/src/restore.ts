@@ -1,4 +1,5 @@
 import { absorbLibrary, absorbRecords, type LocalJournal } from '@journal/sync/merge';
+import { partition } from 'es-toolkit/array/partition';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { Change } from './changes';
@@ -33,7 +34,7 @@ async function restoreMedia({ local, inspection, stage }: Restore, { id, lacking
   }
 }
 
-/** After a failure or Cancel: takes back the files of decisions whose records were not stored. */
+/** After a failure: takes back the files of decisions whose records were not stored. */
 function removeUnclaimedMedia(local: LocalJournal, changes: Change[]): Promise<void> {
   return local.transact(async () => {
     for (const { id, lacking } of changes) {
@@ -56,37 +57,36 @@ export async function restoreBackup(restore: Restore, job: Job = {}): Promise<vo
   const bytesOf = (change: Change): number => bytesOfChange(inspection, change);
   const totalBytes = sumBy(batches, ({ changes }) => sumBy(changes, bytesOf)) || 1;
   let doneBytes = 0;
+  let unstored = 0;
 
   async function restoreBatch(offset: number, changes: Change[]): Promise<void> {
-    for (const change of changes) {
-      await checkpoint(doneBytes / totalBytes);
-      await restoreMedia(restore, change);
-      doneBytes += bytesOf(change);
-    }
-    const ids = new Set(changes.filter(({ kind }) => kind !== 'media').map(({ id }) => id));
     const records = decodeRecords(await payloadAt(inspection, offset)).filter((record) => record !== null);
-    await checkpoint(doneBytes / totalBytes);
-    const { failed } = await absorbRecords(
-      local,
-      records.filter(({ id }) => ids.has(id)),
-    );
-    if (failed.length > 0) throw new Error('A record could not be stored');
+    const [withMedia, withoutMedia] = partition(changes, ({ lacking }) => lacking.length > 0);
+    // A decision with media goes alone, so that a kill leaves at most one folder without its record.
+    for (const group of [withoutMedia, ...withMedia.map((change) => [change])]) {
+      await checkpoint(doneBytes / totalBytes);
+      for (const change of group) await restoreMedia(restore, change);
+      const ids = new Set(group.filter(({ kind }) => kind !== 'media').map(({ id }) => id));
+      const { failed } = await absorbRecords(
+        local,
+        records.filter(({ id }) => ids.has(id)),
+      );
+      if (failed.length > 0) await removeUnclaimedMedia(local, group);
+      unstored += failed.length;
+      doneBytes += sumBy(group, bytesOf);
+    }
   }
 
   await local.inBulk(async () => {
     // The library goes first, so that no decision arrives before its tags.
     if (inspection.library) await absorbLibrary(local, inspection.library);
-    let failure: unknown;
     for (const { offset, changes } of batches) {
-      try {
-        await restoreBatch(offset, changes);
-      } catch (error) {
+      await restoreBatch(offset, changes).catch(async (error: unknown) => {
         await removeUnclaimedMedia(local, changes).catch(() => undefined);
-        if (error instanceof BackupError) throw error;
-        // A record that can never be stored here, such as one of a newer release, must not keep the rest out.
-        failure = error;
-      }
+        throw error;
+      });
     }
-    if (failure) throw failure;
   });
+  // A record that can never be stored here, such as one over a newer release's, did not keep the rest out.
+  if (unstored > 0) throw new Error('A record could not be stored');
 }

@@ -12,6 +12,7 @@ import { encodeLine, encodeLines, encodeMedia, mediaPath, SUMMARY_FORMAT } from 
 import { createCheckpoint, type Job } from './job';
 import { letterMediaOf, listLetterMedia, type LetterMedia } from './letterMedia';
 import type { Cipher, WriteBytes } from './ports';
+import { readRecords } from './readRecords';
 
 export interface SaveReport {
   /** Records that this device could not read, and that the file therefore lacks. */
@@ -34,13 +35,6 @@ export async function estimateBackup(local: LocalJournal, job: Job = {}): Promis
   const checkpoint = createCheckpoint(job);
   const letters = await listLetterMedia(local, () => checkpoint(0));
   return local.view().decisions.length * TYPICAL_RECORD_BYTES + mediaBytes(letters);
-}
-
-async function readRecords(local: LocalJournal, ids: string[]): Promise<JournalRecord[]> {
-  const records = await local.transact((transaction) =>
-    Promise.all(ids.map((id) => transaction.read(id).catch(() => null))),
-  );
-  return records.filter((record) => record !== null);
 }
 
 async function writeRecords(writer: ChunkWriter, records: JournalRecord[]): Promise<void> {

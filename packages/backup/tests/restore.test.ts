@@ -1,5 +1,6 @@
 import { EMPTY_LIBRARY } from '@journal/core';
 import { buildDecision, contextOn, generateJournal } from '@journal/core/testing';
+import { recordKey } from '@journal/storage';
 
 import { act, on } from '../../sync/tests/support/actions';
 import { saveBackup } from '../src';
@@ -112,6 +113,20 @@ test('a photo that was missing when saving is reported then, and is not damage l
   expect(await restore(fresh, await save(old))).toMatchObject({ changesAnything: false });
 });
 
+test('a record that is damaged here, with no spare copy, is healed', async () => {
+  const device = await deviceWith(sampleRecords());
+  const file = await save(device);
+  const before = recordsOf(device);
+  await device.idle();
+  device.disk.values.set(recordKey('words'), '{"format":');
+  device.disk.folders.delete('words');
+  await device.start();
+  expect(device.holds('words')).toBe(false);
+
+  await restore(device, file);
+  expect(recordsOf(await device.start())).toEqual(before);
+});
+
 test('a full disk or a kill at any write leaves whole letters, and restoring again finishes', async () => {
   const [plain, words, ...rest] = sampleRecords();
   const old = await deviceWith([act(plain, 'edit', on('old'), 'Edited'), deleted('words'), ...rest]);
@@ -164,4 +179,14 @@ test('saving reports progress that only rises, up to the whole', async () => {
   await save(await deviceWith(sampleRecords()), { onProgress: (share) => shares.push(share) });
   expect(shares).toEqual([...shares].sort((a, b) => a - b));
   expect(shares.at(-1)).toBe(1);
+});
+
+test('a record that cannot be read is reported, and keeps no other out of the backup', async () => {
+  const device = await deviceWith([...generateJournal(250, '2027-01-06'), ...sampleRecords()]);
+  await device.idle();
+  device.disk.values.set(recordKey('words'), '{"format":');
+  device.disk.folders.delete('words');
+  const { now } = contextOn('2027-01-06');
+  const report = await saveBackup({ local: device, cipher: webCipher, write: async () => undefined, now });
+  expect(report).toEqual({ unreadRecords: 1, incompleteLetters: 0 });
 });

@@ -27,6 +27,7 @@ const PAGES = {
   emotions: { icon: 'heart-outline', tone: 'accent', name: 'settings.emotions' },
   calendar: { icon: 'calendar-outline', tone: 'accent', name: 'systemCalendar.title' },
   data: { icon: 'swap-vertical-outline', tone: 'action', name: 'data.title' },
+  backup: { icon: 'archive-outline', tone: 'action', name: 'backup.title' },
   sync: { icon: 'cloud-outline', tone: 'info', name: 'settings.sync' },
   lock: { icon: 'lock-closed-outline', tone: 'notice', name: 'lock.title' },
 } as const;
@@ -72,6 +73,7 @@ export default function SettingsRoute(): ReactNode {
       <MenuGroup title={t('settings.journal')}>
         {linkTo('calendar')}
         {linkTo('data')}
+        {linkTo('backup')}
         {linkTo('sync')}
         {linkTo('lock')}
       </MenuGroup>

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { afterPaint, appPresence, disk, sweepSharedFiles } from '@/lib/services';
 
+import { watchBackups } from './backup/backupStore';
 import { loadEntitlement } from './billing/entitlementStore';
 import { watchBilling } from './billing/purchaseActions';
 import { refreshClock, watchClock } from './clockStore';
@@ -79,6 +80,7 @@ async function start(): Promise<void> {
     watchLock(),
     watchBilling(),
     watchSync(),
+    watchBackups(),
     appPresence.onChange((presence) => presence === 'active' && handleForeground()),
     watchStorage(),
   ];

@@ -1,0 +1,52 @@
+import type { RestorePreview } from '@journal/backup';
+import type { ReactNode } from 'react';
+
+import { MenuGroup, MenuRow, Text } from '@/components/ui';
+import { useI18n } from '@/i18n/useI18n';
+
+interface RestoreCountsProps {
+  preview: RestorePreview;
+  done: boolean;
+}
+
+const LINES = [
+  { name: 'newDecisions', icon: 'add-circle-outline', tone: 'action' },
+  { name: 'updatedDecisions', icon: 'create-outline', tone: 'info' },
+  { name: 'sealedLetters', icon: 'mail-outline', tone: 'accent' },
+  { name: 'repairedLetters', icon: 'images-outline', tone: 'info' },
+  { name: 'libraryItems', icon: 'pricetags-outline', tone: 'info' },
+  { name: 'deletedDecisions', icon: 'trash-outline', tone: 'notice' },
+] as const;
+
+export default function RestoreCounts({ preview, done }: RestoreCountsProps): ReactNode {
+  const { t, day } = useI18n();
+  const { madeOn, destroyedLetters, damage } = preview;
+  const lines = LINES.filter(({ name }) => preview[name] > 0);
+  const destroys = destroyedLetters > 0 && !done;
+
+  return (
+    <>
+      {madeOn && <Text variant="meta">{t('backup.preview.from', { date: day(madeOn) })}</Text>}
+      {lines.length === 0 ? (
+        <Text>{t(damage ? 'backup.preview.nothingLeft' : 'backup.preview.nothing')}</Text>
+      ) : (
+        <MenuGroup footnote={preview.sealedLetters > 0 ? t('backup.preview.sealedNote') : undefined}>
+          {lines.map(({ name, ...look }) => (
+            <MenuRow
+              key={name}
+              {...look}
+              label={t(`backup.preview.${name}`, { count: preview[name] })}
+              detail={
+                name === 'deletedDecisions' && !done
+                  ? t(destroys ? 'backup.preview.destroys' : 'backup.preview.deletedThere', {
+                      count: destroyedLetters,
+                    })
+                  : undefined
+              }
+            />
+          ))}
+        </MenuGroup>
+      )}
+    </>
+  );
+}

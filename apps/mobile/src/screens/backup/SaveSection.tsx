@@ -1,0 +1,62 @@
+import { isCopied } from '@journal/backup/coverage';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { JobProgress, SaveOutcome } from '@/components/backup';
+import { Banner, Button, Card, ErrorText, IconDisc, Text } from '@/components/ui';
+import { useI18n } from '@/i18n/useI18n';
+import { backupFiles } from '@/lib/services';
+import type { BackupResult } from '@/stores/backup/backupJob';
+import { useBackupStore } from '@/stores/backup/backupStore';
+import { makeBackup, type BackupDestination, type SavedBackup } from '@/stores/backup/saveActions';
+
+import { refusalMessage } from './refusalMessage';
+import { useBackupJob } from './useBackupJob';
+import { useCopies } from './useCopies';
+
+export default function SaveSection(): ReactNode {
+  const { t, day } = useI18n();
+  const { history, leftOut } = useBackupStore();
+  const copies = useCopies();
+  const { progress, start, cancel } = useBackupJob();
+  const [result, setResult] = useState<BackupResult<SavedBackup> | null>(null);
+  const uncopied = leftOut?.filter((sealedAt) => !isCopied(sealedAt, copies)).length ?? 0;
+  const busy = progress !== null;
+
+  function handleSave(destination: BackupDestination): void {
+    start(async (job) => {
+      setResult(null);
+      setResult(await makeBackup(destination, job));
+    });
+  }
+
+  return (
+    <View className="gap-3">
+      <Card className="gap-4">
+        <View className="flex-row items-center gap-3">
+          <IconDisc icon="archive-outline" tone="action" />
+          <View className="flex-1">
+            <Text variant="strong">{t('backup.heading')}</Text>
+            <Text variant="meta">
+              {history?.madeOn ? t('backup.last', { date: day(history.madeOn) }) : t('backup.none')}
+            </Text>
+          </View>
+        </View>
+        <Text variant="meta">{t('backup.anyone')}</Text>
+        <Button label={t('backup.save')} busy={busy} onPress={() => handleSave('share')} />
+        {busy && <JobProgress label={t('backup.saving')} share={progress} onCancel={cancel} />}
+        {!busy && backupFiles.pickFolder && (
+          <Button
+            variant="secondary"
+            icon="folder-outline"
+            label={t('backup.saveToFolder')}
+            onPress={() => handleSave('folder')}
+          />
+        )}
+        <ErrorText message={result && !result.ok ? refusalMessage(result.refusal) : null} />
+      </Card>
+      {result?.ok && <SaveOutcome saved={result.value} />}
+      {uncopied > 0 && <Banner icon="images-outline" message={t('backup.leftOut', { count: uncopied })} />}
+    </View>
+  );
+}

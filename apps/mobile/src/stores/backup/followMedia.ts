@@ -1,0 +1,34 @@
+import { updateBackupFolder } from '@journal/backup/systemBackup';
+import { createQueue } from '@journal/storage';
+import { debounce } from 'es-toolkit/function/debounce';
+
+import { appPresence, systemBackupFolder } from '@/lib/services';
+
+import { useBackupStore } from './backupStore';
+import { useJournalStore } from '../journal/journalStore';
+import { localJournal } from '../sync/syncJournal';
+
+const DELAY_MS = 2000;
+
+const enqueue = createQueue();
+
+/** One that fails is tried again at the next change or start. */
+export function refreshBackupFolder(): Promise<void> {
+  return enqueue(async () => {
+    if (!systemBackupFolder) return;
+    useBackupStore.setState({ leftOut: await updateBackupFolder(localJournal(), systemBackupFolder) });
+  }).catch(() => undefined);
+}
+
+/** Keeps the folder that Android backs up in step with the journal, until `signal` ends it. */
+export function followMedia(signal: AbortSignal): void {
+  if (signal.aborted) return;
+  const refreshSoon = debounce(() => void refreshBackupFolder(), DELAY_MS, { signal });
+  const stops = [
+    useJournalStore.subscribe((now, before) => now.decisions !== before.decisions && refreshSoon()),
+    // Android backs an app up only after it has left the screen. Sync may have brought media since the last change.
+    appPresence.onChange((presence) => presence === 'background' && void refreshBackupFolder()),
+  ];
+  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+  refreshSoon();
+}

@@ -1,0 +1,58 @@
+import {
+  inspectBackup,
+  previewRestore,
+  restoreBackup,
+  type ByteSource,
+  type Inspection,
+  type Job,
+  type RestoreOptions,
+  type RestorePreview,
+} from '@journal/backup';
+import { lastSealedAt } from '@journal/backup/coverage';
+import { accept, refuse } from '@journal/core';
+
+import { backupFiles, cipher } from '@/lib/services';
+
+import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
+import { updateHistory, useBackupStore } from './backupStore';
+import { useLibraryStore } from '../library/libraryStore';
+import { localJournal } from '../sync/syncJournal';
+
+/** Reads the whole file and writes nothing to the journal. The file must stay open until the restore has ended. */
+export function checkBackup(source: ByteSource, job: Job = {}): Promise<BackupResult<Inspection>> {
+  return runBackupJob('read-failed', async () => {
+    const inspection = await inspectBackup({ local: localJournal(), cipher, source }, job);
+    // The restore may have been stopped after its last write.
+    if (!previewOf(inspection).changesAnything && useBackupStore.getState().history?.restoring) {
+      await updateHistory({ restoring: false });
+    }
+    return accept(inspection);
+  });
+}
+
+export function previewOf(inspection: Inspection, options: RestoreOptions = {}): RestorePreview {
+  return previewRestore(inspection, useLibraryStore.getState().library, options);
+}
+
+export function runRestore(
+  inspection: Inspection,
+  options: RestoreOptions = {},
+  job: Job = {},
+): Promise<BackupResult<RestorePreview>> {
+  return runBackupJob('restore-failed', async () => {
+    const local = localJournal();
+    const preview = previewOf(inspection, options);
+    if (!preview.changesAnything) return accept(preview);
+    const noSpace = await checkSpace(preview.bytes);
+    if (noSpace) return refuse(noSpace);
+
+    const hadLetters = lastSealedAt(local.view().decisions) !== null;
+    await updateHistory({ restoring: true });
+    await restoreBackup({ local, inspection, stage: backupFiles.stage, ...options }, job);
+    // Only where every letter came from this file is the file known to hold them all.
+    const covered = !hadLetters &&
+      !preview.damage && { madeOn: preview.madeOn, fileUntil: lastSealedAt(local.view().decisions) };
+    await updateHistory({ restoring: false, ...covered });
+    return accept(preview);
+  });
+}

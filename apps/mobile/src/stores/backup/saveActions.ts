@@ -1,0 +1,50 @@
+import { estimateBackup, saveBackup, type Job, type SaveReport } from '@journal/backup';
+import { lastSealedAt } from '@journal/backup/coverage';
+import { accept, refuse } from '@journal/core';
+
+import { t } from '@/i18n';
+import { backupFiles, cipher, clock } from '@/lib/services';
+
+import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
+import { updateHistory } from './backupStore';
+import { useJournalStore } from '../journal/journalStore';
+import { confirmOwner } from '../lock/lockStore';
+import { localJournal } from '../sync/syncJournal';
+
+export type BackupDestination = 'share' | 'folder';
+
+export interface SavedBackup extends SaveReport {
+  name: string;
+  destination: BackupDestination;
+}
+
+/** A file that is shared may never be kept, so only a `folder` backup can be called saved. */
+export function makeBackup(
+  destination: BackupDestination,
+  job: Job = {},
+): Promise<BackupResult<SavedBackup>> {
+  return runBackupJob('save-failed', async () => {
+    const local = localJournal();
+    const { decisions, deletedIds, library } = local.view();
+    const items = [...library.tags, ...library.emotions, ...library.templates];
+    if (decisions.length + deletedIds.size + items.length === 0) return refuse({ code: 'nothing-to-save' });
+    const owner = await confirmOwner(t('backup.lockReason'));
+    if (owner !== 'passed') return refuse({ code: owner === 'cancelled' ? 'cancelled' : 'not-owner' });
+
+    // A folder may be on a card or a drive, whose free space the system does not tell.
+    const noSpace = destination === 'share' && (await checkSpace(await estimateBackup(local, job)));
+    if (noSpace) return refuse(noSpace);
+    const writeBackup = destination === 'share' ? backupFiles.share : await backupFiles.pickFolder?.();
+    if (!writeBackup) return refuse({ code: 'cancelled' });
+
+    const now = clock.now();
+    const name = `decision-journal-${now.day}.djbackup`;
+    let report!: SaveReport;
+    await writeBackup(name, async (write) => {
+      report = await saveBackup({ local, cipher, write, now }, job);
+    });
+    await updateHistory({ madeOn: now.day, fileUntil: lastSealedAt(decisions) });
+    const unreadRecords = report.unreadRecords + useJournalStore.getState().faults.length;
+    return accept({ ...report, unreadRecords, name, destination });
+  });
+}
