@@ -9,7 +9,9 @@ import {
 } from '@journal/core';
 import * as v from 'valibot';
 
-import type { Guard } from './format';
+import { guardOf } from './guard';
+
+export { guardOf };
 
 const text = v.string();
 const texts = v.array(text);
@@ -116,13 +118,8 @@ const decision = v.object({
 
 const libraryItem = { id: name, name: text, revision, deleted: v.boolean() };
 
-export function guardOf<T>(schema: v.GenericSchema<T>): Guard<T> {
-  return (value): value is T => v.is(schema, value);
-}
-
-export const isJournalRecord = guardOf<JournalRecord>(
-  v.union([decision, v.strictObject({ id: name, deletedAt: text })]),
-);
+export const journalRecord = v.union([decision, v.strictObject({ id: name, deletedAt: text })]);
+export const isJournalRecord = guardOf<JournalRecord>(journalRecord);
 
 export const isDraft = guardOf<Draft>(
   v.variant('kind', [
