@@ -5,6 +5,7 @@ import { privateFiles } from '@/lib/files/privateFiles';
 import { File, Paths, storage } from '../support/fakeFileSystem';
 
 jest.mock('expo-file-system', () => require('../support/fakeFileSystem'));
+jest.mock('expo-file-system/legacy', () => require('../support/fakeFileSystem'));
 
 // Every other test trusts the disk in memory, so it must keep the same promises as a phone's.
 

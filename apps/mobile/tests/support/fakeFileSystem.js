@@ -69,4 +69,6 @@ class Directory extends Entry {
       .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
 }
 
-module.exports = { Directory, File, Paths, storage };
+const readDirectoryAsync = async (uri) => fs.readdirSync(uri.replace('file://', ''));
+
+module.exports = { Directory, File, Paths, readDirectoryAsync, storage };

@@ -1,13 +1,23 @@
 import type { PrivateFiles } from '@journal/storage';
+import { once } from 'es-toolkit/function/once';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
-const ROOT = 'journal';
+// Making a File or Directory, and each of its properties, is a native call that holds up JavaScript.
+
 const PARTIAL_SUFFIX = '.partial';
 
-const fileAt = (folder: string, name: string): File => new File(Paths.document, ROOT, folder, name);
+const rootUri = once(() => new Directory(Paths.document, 'journal').uri.replace(/\/$/, ''));
+const fileAt = (folder: string, name: string): File => new File(rootUri(), folder, name);
 
-function namesIn(directory: Directory): string[] {
-  return directory.exists ? directory.list().map((entry) => entry.name) : [];
+/** `Directory.list` makes an object for each entry, which for ten years of folders is 30,000 native calls. */
+async function namesIn(uri: string): Promise<string[]> {
+  try {
+    return await readDirectoryAsync(uri);
+  } catch (error) {
+    if (new Directory(uri).exists) throw error;
+    return [];
+  }
 }
 
 async function ifPresent<T>(
@@ -28,11 +38,12 @@ async function remove(folder: string, name: string): Promise<void> {
  * listed, so that deleting a decision removes it too.
  */
 async function place(folder: string, name: string, fill: (partial: File) => Promise<void>): Promise<void> {
-  new Directory(Paths.document, ROOT, folder).create({ intermediates: true, idempotent: true });
+  new Directory(rootUri(), folder).create({ intermediates: true, idempotent: true });
   const partialName = name + PARTIAL_SUFFIX;
   try {
-    await fill(fileAt(folder, partialName));
-    await fileAt(folder, partialName).move(fileAt(folder, name), { overwrite: true });
+    const partial = fileAt(folder, partialName);
+    await fill(partial);
+    await partial.move(fileAt(folder, name), { overwrite: true });
   } catch (error) {
     await remove(folder, partialName);
     throw error;
@@ -40,8 +51,8 @@ async function place(folder: string, name: string, fill: (partial: File) => Prom
 }
 
 export const privateFiles: PrivateFiles = {
-  folders: async () => namesIn(new Directory(Paths.document, ROOT)),
-  names: async (folder) => namesIn(new Directory(Paths.document, ROOT, folder)),
+  folders: async () => namesIn(rootUri()),
+  names: async (folder) => namesIn(`${rootUri()}/${folder}`),
   size: (folder, name) => ifPresent(folder, name, (file) => file.size),
   readText: (folder, name) => ifPresent(folder, name, (file) => file.text()),
   readBytes: (folder, name) => ifPresent(folder, name, (file) => file.bytes()),
