@@ -17,12 +17,15 @@ import { useCalendarRevokedToast } from '@/screens/calendar/useCalendarRevokedTo
 import LockGate from '@/screens/lock/LockGate';
 import LockOfferSheet from '@/screens/lock/LockOfferSheet';
 import { useReminderTap } from '@/screens/reminders/useReminderTap';
+import { waitingExcept } from '@/screens/shell/screenLayouts';
 import { startApp, stopApp, useAppStore } from '@/stores/appStore';
 import { isCovered, useLockStore } from '@/stores/lock/lockStore';
 import { dismissToast, useToastStore } from '@/stores/toastStore';
 import { usePalette, useScheme } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
+
+const screenLayout = waitingExcept('(tabs)');
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return <Trouble kind="crashed" onRetry={() => void retry()} />;
@@ -35,7 +38,7 @@ function Routes(): ReactNode {
   // No native modal presentation: it would draw above the toast and the app lock.
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="cycle/[id]/share" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="insights/report/[period]/share" options={{ animation: 'slide_from_bottom' }} />
@@ -57,20 +60,24 @@ export default function RootLayout(): ReactNode {
   const phase = useAppStore((state) => state.phase);
 
   useEffect(() => {
-    void startApp().then(SplashScreen.hideAsync);
+    void startApp();
     return stopApp;
   }, []);
+
+  useEffect(() => {
+    if (phase !== 'loading') void SplashScreen.hideAsync();
+  }, [phase]);
 
   return (
     <AppFrame>
       <StatusBar style="auto" />
-      {phase === 'ready' && (
+      {(phase === 'today' || phase === 'ready') && (
         <LockGate>
           <OverlayHost>
             <Routes />
-            <LockOfferSheet />
+            {phase === 'ready' && <LockOfferSheet />}
           </OverlayHost>
-          <Arrivals />
+          {phase === 'ready' && <Arrivals />}
         </LockGate>
       )}
       {phase === 'failed' && <Trouble kind="loadFailed" onRetry={() => void startApp()} />}

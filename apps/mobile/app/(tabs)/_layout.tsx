@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 
 import { TabBar, type TabItem } from '@/components/shell';
 import { useI18n } from '@/i18n/useI18n';
+import { waitingExcept } from '@/screens/shell/screenLayouts';
 import { useSettingsStore } from '@/stores/settingsStore';
+
+const screenLayout = waitingExcept('index');
 
 export default function TabsLayout(): ReactNode {
   const { t } = useI18n();
@@ -31,6 +34,7 @@ export default function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenLayout={screenLayout}
       tabBar={({ state, navigateToTab }) => (
         <TabBar
           tabs={tabs}

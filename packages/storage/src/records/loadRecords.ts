@@ -37,8 +37,16 @@ async function readGoodRows(
   const readSingly = (some: string[]): Promise<(readonly [string, string | null])[]> =>
     Promise.all(some.map(async (key) => [key, await keyValue.getItem(key).catch(() => null)] as const));
 
-  for (const some of chunk(keys, CHUNK_SIZE)) {
-    for (const [key, text] of await keyValue.multiGet(some).catch(() => readSingly(some))) {
+  const read = (some: string[] = []): ReturnType<KeyValueStore['multiGet']> =>
+    some.length > 0 ? keyValue.multiGet(some).catch(() => readSingly(some)) : Promise.resolve([]);
+
+  const chunks = chunk(keys, CHUNK_SIZE);
+  let reading = read(chunks[0]);
+  for (let next = 1; next <= chunks.length; next++) {
+    const rows = await reading;
+    // The database reads the next chunk on its own thread while this one is parsed.
+    reading = read(chunks[next]);
+    for (const [key, text] of rows) {
       const decoded = decode(RECORD_FORMAT, text ?? '');
       if (decoded.state === 'ok' && decoded.value.id === idOfRecordKey(key)) keep(decoded);
     }
