@@ -29,6 +29,8 @@ export type RefusalCode =
   | 'not-due'
   | 'letter-first'
   | 'not-found'
+  | 'unreadable'
+  | 'stored-by-newer'
   | 'storage-failed';
 
 /** Why an action did nothing. Screens put it into words. */

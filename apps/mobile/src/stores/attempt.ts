@@ -1,5 +1,10 @@
-import { accept, refuse, type Result } from '@journal/core';
-import { RecordTooLargeError } from '@journal/storage';
+import { accept, refuse, type RefusalCode, type Result } from '@journal/core';
+import { RecordTooLargeError, UnreadableError } from '@journal/storage';
+
+function codeOf(error: unknown): RefusalCode {
+  if (error instanceof UnreadableError) return error.fault === 'newer' ? 'stored-by-newer' : 'unreadable';
+  return error instanceof RecordTooLargeError ? 'record-too-large' : 'storage-failed';
+}
 
 /** Runs a task that touches storage, and turns its failure into a refusal that a screen can word. */
 export async function attempt<T, Code extends string>(
@@ -8,7 +13,7 @@ export async function attempt<T, Code extends string>(
   try {
     return await task();
   } catch (error) {
-    return refuse({ code: error instanceof RecordTooLargeError ? 'record-too-large' : 'storage-failed' });
+    return refuse({ code: codeOf(error) });
   }
 }
 

@@ -163,6 +163,13 @@ describe('a record that cannot be read', () => {
     expect([state().restoredCount, await openOnTheDay()]).toEqual([1, 'ZEBRA']);
     expect(await disk.files.readText('lisbon', 'damaged-1.txt')).toBe(damaged);
   });
+
+  test('and has no spare is not blamed on free space', async () => {
+    await launch({ decisions: [plain] });
+    damageRecord('lisbon');
+    await writeLetterText(cycleId, 'ZEBRA');
+    expect((await sealDraft(cycleId)).refusal.code).toBe('unreadable');
+  });
 });
 
 describe('a record past the size limit', () => {

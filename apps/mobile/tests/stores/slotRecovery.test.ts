@@ -35,16 +35,16 @@ test('a slot that cannot be read gives way to its spare', async () => {
 });
 
 test.each([
-  ['newer', () => disk.values.set(KEY, '{"format":99}')],
-  ['unreadable', () => fail('read', /settings/)],
-])('settings that are %s are told of, and never written over', async (cause, spoil) => {
+  ['newer', 'stored-by-newer', () => disk.values.set(KEY, '{"format":99}')],
+  ['unreadable', 'unreadable', () => fail('read', /settings/)],
+])('settings that are %s are told of, and never written over', async (cause, code, spoil) => {
   await relaunch(spoil);
   const bytes = disk.values.get(KEY);
   expect([useAppStore.getState().slotFaults, settings().onboarded]).toEqual([
     [{ name: 'settings', cause }],
     true,
   ]);
-  expect((await updateSettings({ followUp: false })).ok).toBe(false);
+  expect((await updateSettings({ followUp: false })).refusal.code).toBe(code);
   await auditJournal();
   expect(disk.values.get(KEY)).toBe(bytes);
 });

@@ -28,6 +28,9 @@ export default {
   'not-due': 'Opens on {{date}}',
   'letter-first': 'Open your letter first.',
   'not-found': 'This decision is no longer in your journal.',
+  unreadable:
+    'Could not save, because what is stored could not be read. Nothing was changed. Restart the app and try again.',
+  'stored-by-newer': 'A newer version of the app stored this. Update the app to change it.',
   'storage-failed':
     'Could not save. Your device may be out of space. Nothing was lost; free some space and try again.',
 };

@@ -30,5 +30,7 @@ export default {
   'not-due': '{{date}}开启',
   'letter-first': '请先开启你的信。',
   'not-found': '这个决定已不在你的日记中。',
+  unreadable: '已存储的内容无法读取，因此未能保存。没有任何内容被更改，请重新打开应用后再试。',
+  'stored-by-newer': '这些内容由更新的版本保存，更新应用后才能修改。',
   'storage-failed': '保存失败，设备空间可能不足。内容没有丢失，请腾出空间后重试。',
 } satisfies Translation<typeof en>;

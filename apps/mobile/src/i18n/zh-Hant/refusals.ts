@@ -30,5 +30,7 @@ export default {
   'not-due': '{{date}}開啟',
   'letter-first': '請先開啟你的信。',
   'not-found': '這個決定已不在你的日記中。',
+  unreadable: '已儲存的內容無法讀取，因此未能儲存。沒有任何內容被更改，請重新開啟 App 後再試。',
+  'stored-by-newer': '這些內容由較新的版本儲存，更新 App 後才能修改。',
   'storage-failed': '儲存失敗，裝置空間可能不足。內容沒有遺失，請騰出空間後再試一次。',
 } satisfies Translation<typeof en>;
