@@ -91,7 +91,10 @@ export function recordsPart({ local, backlog }: Pass, name: string, inMemory: An
     load: () =>
       local.transact(async (transaction) => {
         const held = [...ids].filter((id) => local.holds(id));
-        const read = await Promise.all(held.map((id) => transaction.read(id).catch(() => null)));
+        // One unreadable record fails the batch, and must not keep its neighbours back.
+        const read = await transaction
+          .readMany(held)
+          .catch(() => Promise.all(held.map((id) => transaction.read(id).catch(() => null))));
         if (read.includes(null)) backlog.unreadable = true;
         return read.filter((record) => record !== null);
       }),

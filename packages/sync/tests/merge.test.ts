@@ -1,5 +1,15 @@
-import { conceal, EMPTY_LIBRARY, isTombstone, nextRevision } from '@journal/core';
-import { buildDecision } from '@journal/core/testing';
+import {
+  BLANK_PRESET,
+  conceal,
+  editCount,
+  EMPTY_LIBRARY,
+  eraseTemplate,
+  isTombstone,
+  livingItems,
+  nextRevision,
+  putTemplate,
+} from '@journal/core';
+import { buildDecision, unwrap } from '@journal/core/testing';
 import { isJournalRecord } from '@journal/storage';
 import * as fc from 'fast-check';
 
@@ -140,4 +150,63 @@ test('libraries gain each other’s items; a rename holds, and a delete wins ove
 
   expect(mergeLibraries(a, b).tags).toEqual([renamed('x'), deleted, tag('z')]);
   expect(mergeLibraries(b, a)).toEqual(mergeLibraries(a, b));
+});
+
+describe('two edits of one template', () => {
+  const edit = (library, device, context) =>
+    unwrap(
+      putTemplate(
+        library,
+        { id: 't', name: 'Move', presetFields: { ...BLANK_PRESET, context } },
+        [],
+        on(device),
+      ),
+    );
+  const texts = ({ templates }) =>
+    livingItems(templates).map(({ name, presetFields }) => `${name}: ${presetFields.context}`);
+  const first = edit(EMPTY_LIBRARY, 'a', 'First');
+  const [a, b] = [edit(first, 'a', 'Here'), edit(first, 'b', 'There')];
+  const merged = mergeLibraries(a, b);
+
+  test('both stay, alike on both devices, and a repeat adds nothing', () => {
+    expect(texts(merged)).toEqual(['Move: There', 'Move (2): Here']);
+    for (const again of [mergeLibraries(b, a), ...[first, a, b].map((old) => mergeLibraries(merged, old))])
+      expect(again).toEqual(merged);
+  });
+
+  test('do not bring back a copy that was deleted', () => {
+    const tidied = eraseTemplate(merged, merged.templates[1].id, on('b'));
+    expect(texts(mergeLibraries(tidied, a))).toEqual(['Move: There']);
+  });
+
+  test('make no copy where they say the same', () => {
+    expect(texts(mergeLibraries(a, edit(first, 'b', 'Here')))).toEqual(['Move: Here']);
+  });
+});
+
+describe('a decision that is edited every day for ten years', () => {
+  const versions = [base];
+  beforeAll(() => {
+    for (let day = 1; day <= 3650; day++)
+      versions.push(
+        act(versions.at(-1), 'edit', on(String(day).padStart(10, 'e'), '2027-01-07'), `Day ${day}`),
+      );
+  });
+
+  test('has a revision of about a kilobyte, that still counts every edit', () => {
+    const { revision } = versions.at(-1);
+    expect(JSON.stringify(revision).length).toBeLessThan(1100);
+    expect(editCount(revision)).toBe(3651);
+  });
+
+  test('replaces a recent version, and keeps an edit that was made from any version', () => {
+    expect(merge(versions.at(-1), versions.at(-50)).rivalEdits).toEqual([]);
+    for (const from of [0, 1, 60, 3600, 3601, 3649]) {
+      const { title, rivalEdits } = merge(versions.at(-1), act(versions[from], 'edit', on('b'), 'Elsewhere'));
+      expect([title, ...rivalEdits.map(({ fields }) => fields.title)].sort()).toEqual([
+        'Day 3650',
+        'Elsewhere',
+      ]);
+    }
+  });
 });

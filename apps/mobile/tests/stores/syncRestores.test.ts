@@ -188,4 +188,15 @@ describe('a record that is damaged here', () => {
       },
     ]);
   });
+
+  test('with no spare is healed from the cloud', async () => {
+    await launchSyncing([sealed]);
+    await quit();
+    damage();
+    disk.folders.delete('lisbon');
+    await launch();
+    await syncNow();
+    expect([status(), decisions().length]).toEqual(['synced', 1]);
+    expect(disk.values.get(recordKey('lisbon'))).toContain('PRIVATE');
+  });
 });

@@ -104,3 +104,27 @@ test('a record of a newer release on this device is not blamed on free space', a
   await syncNow();
   expect(status()).toBe('unreadable');
 });
+
+test('two edits of a record that they take past the size limit both stay, and sync goes on', async () => {
+  const long = (word) => `${word}${'决'.repeat(9990)}`;
+  const fieldsBy = (who) => ({
+    ...fieldsOf(plain),
+    ...Object.fromEntries(
+      ['context', 'rationale', 'expectedOutcome'].map((name) => [name, long(who + name[0])]),
+    ),
+    options: Array.from({ length: 10 }, (_, row) => long(who + row)),
+  });
+  const large = buildDecision({ id: 'lisbon', on: '2027-01-01', ...fieldsBy('A') });
+  await launchSyncing([large]);
+  const tablet = await new TestDevice('tablet').start();
+  await tablet.save(
+    unwrap(editDecision(large, fieldsBy('B'), { ...contextOn('2027-01-06'), deviceId: 'b' })),
+  );
+  unwrap(await saveDecisionEdit('lisbon', fieldsBy('C')));
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+  await syncNow();
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+
+  expect([status(), decisions()[0].rivalEdits.length]).toEqual(['synced', 1]);
+  expect(tablet.view().decisions).toEqual(decisions());
+});

@@ -30,8 +30,9 @@ export type KeptFields = Pick<DecisionFields, FieldWith<'kept'>>;
 export type Reasoning = Omit<KeptFields, 'expectedOutcome' | 'confidence'>;
 
 /**
- * The edits that led to a value, so that merging can tell a later edit from a concurrent one without a clock. Each entry
- * counts one unbroken run by one device: `{ phone: 2, 'tablet@2': 1 }` is two edits there, then one here.
+ * The edits that led to a value, so that merging can tell a later edit from a concurrent one without a clock. A key
+ * is an edit's id and the number of edits before it: `{ a: 1, 'b@1': 1 }`. Format 1 counted runs of edits under a
+ * device's id, so a count can be above one.
  */
 export type Revision = Record<string, number>;
 
@@ -195,11 +196,20 @@ export function editCount(revision: Revision): number {
   return Object.values(revision).reduce((sum, count) => sum + count, 0);
 }
 
-/** With one count for each device, an edit to a conflict's winner would look like a descendant of both versions. */
-export function nextRevision(revision: Revision, deviceId: string): Revision {
-  const edits = editCount(revision);
-  const runFrom = (start: number): string => (start === 0 ? deviceId : `${deviceId}@${start}`);
-  const ongoing = Object.entries(revision).find(([run, count]) => run === runFrom(edits - count));
-  const [run, count] = ongoing ?? [runFrom(edits), 0];
-  return { ...revision, [run]: count + 1 };
+/** The key under which a long revision sums its oldest edits. */
+export const EARLIER_EDITS = 'earlier';
+const EDITS_KEPT = 50;
+
+export const editsBefore = (key: string): number => Number(key.split('@')[1] ?? 0);
+
+/** `editId` must be new: a device's own id comes back with a restored backup, and would then name two edits. */
+export function nextRevision(revision: Revision, editId: string, count = 1): Revision {
+  const before = editCount(revision);
+  const edits = Object.entries({ ...revision, [before === 0 ? editId : `${editId}@${before}`]: count });
+  if (edits.length <= EDITS_KEPT) return Object.fromEntries(edits);
+  const latest = Object.fromEntries(
+    edits.sort(([a], [b]) => editsBefore(a) - editsBefore(b)).slice(-EDITS_KEPT),
+  );
+  delete latest[EARLIER_EDITS];
+  return { [EARLIER_EDITS]: before + count - editCount(latest), ...latest };
 }

@@ -1,5 +1,6 @@
 import {
   compareText,
+  editsBefore,
   fieldsOf,
   reasoningOf,
   reviewFieldsOf,
@@ -17,12 +18,10 @@ import {
 /** What a letter or review was written against. */
 export type Terms = Omit<StoredCycle, 'id' | 'letter' | 'review'>;
 
-const startOf = (run: string): number => Number(run.split('@')[1] ?? 0);
-
 export function canonicalRevision(revision: Revision): Revision {
   const runs = Object.entries(revision);
   if (runs.length < 2) return revision;
-  return Object.fromEntries(runs.sort(([a], [b]) => startOf(a) - startOf(b) || compareText(a, b)));
+  return Object.fromEntries(runs.sort(([a], [b]) => editsBefore(a) - editsBefore(b) || compareText(a, b)));
 }
 
 /** The time comes first, so that between two histories of one length the later edit wins. */

@@ -2,6 +2,7 @@ import {
   accept,
   editCount,
   editDecision,
+  nextRevision,
   sameAnswers,
   sameFields,
   recordReview,
@@ -21,8 +22,7 @@ import { familyOf, mergeCycles } from './cycles';
 import { mergeDecisions } from './records';
 
 // A form can stay open, or its draft can wait, while sync changes what it was begun from. Saving it then ends
-// as it would have had it been saved offline: both texts are kept. Its edits count as a run of their own, so
-// that the merge sees them as concurrent with what arrived.
+// as it would have had it been saved offline: both texts are kept.
 
 /** What was typed here becomes the decision's text, and what arrived since its rival edit. */
 export function editFrom(
@@ -35,8 +35,9 @@ export function editFrom(
   if (sameFields(basis.fields, fields)) return accept(decision);
   const edited = editDecision(decision, fields, context);
   if (!edited.ok || edited.value === decision) return edited;
-  const lead = Math.max(editCount(decision.revision) - editCount(basis.revision), 0) + 1;
-  const revision = { ...basis.revision, [context.newId()]: lead };
+  // Counted as more edits than arrived, so that it wins.
+  const count = Math.max(editCount(decision.revision) - editCount(basis.revision), 0) + 1;
+  const revision = nextRevision(basis.revision, context.deviceId, count);
   return accept(mergeDecisions(decision, { ...edited.value, revision }));
 }
 
@@ -64,7 +65,7 @@ export function reviewFrom(
     (review) => review && sameAnswers(review, fields),
   );
   if (nothingNew) return accept(decision);
-  const own = recordReview({ ...cycle, review: basis }, fields, { ...context, deviceId: context.newId() });
+  const own = recordReview({ ...cycle, review: basis }, fields, context);
   return own.ok
     ? accept({ ...decision, cycles: mergeCycles([...decision.cycles, own.value], decision.removedCycleIds) })
     : own;

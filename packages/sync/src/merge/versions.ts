@@ -1,14 +1,17 @@
-import { compareText, editCount, type Revision } from '@journal/core';
+import { compareText, EARLIER_EDITS, editCount, editsBefore, type Revision } from '@journal/core';
 
 interface Version {
   revision: Revision;
 }
 
+/** Where that cannot be shown, as for a version older than the edits that `newer` still lists, both are kept. */
 function isAncestor(older: Revision, newer: Revision): boolean {
-  return (
-    editCount(older) < editCount(newer) &&
-    Object.entries(older).every(([run, count]) => count <= (newer[run] ?? 0))
-  );
+  const total = editCount(older);
+  if (total >= editCount(newer)) return false;
+  const edits = Object.entries(older);
+  const isInNewer = ([key, count]: [string, number]): boolean => count <= (newer[key] ?? 0);
+  if (!(EARLIER_EDITS in newer)) return edits.every(isInNewer);
+  return edits.filter(([key, count]) => editsBefore(key) + count === total).some(isInNewer);
 }
 
 /** The longer history first. The text settles a tie, so that every device picks alike. */
