@@ -1,7 +1,6 @@
 import { editDecision, keptFields, nextRevision } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
-import { listOf, openValue, RECORD_FORMAT } from '@journal/storage';
-import { omit } from 'es-toolkit/object/omit';
+import { listOf, RECORD_FORMAT } from '@journal/storage';
 import * as fc from 'fast-check';
 
 import { idsWithContentIn, pack, partOf } from '../src/cloudFormat';
@@ -11,20 +10,10 @@ import { MemoryCloud, TestDevice } from '../src/testing';
 import DIGESTS from './fixtures/format-1/digests.json';
 import MERGES from './fixtures/format-1/merges.json';
 import { act, ACTIONS, on } from './support/actions';
+import { inFormat1, upgrade } from './support/journals';
 
 // The fixtures were made by release 1.0.0's own code. Never regenerate or edit them.
 
-const upgrade = (record) => openValue(RECORD_FORMAT, 1, record).value;
-
-/** The record as release 1.0.0 would hold it. */
-const inFormat1 = (decision) => ({
-  ...omit(decision, ['decidedOn', 'notes', 'removedCycleIds', 'atUpgrade']),
-  rivalEdits: decision.rivalEdits.map((edit) => ({ ...edit, fields: omit(edit.fields, ['decidedOn']) })),
-  cycles: decision.cycles.map((cycle) => ({
-    ...omit(cycle, ['reasoning']),
-    review: cycle.review && omit(cycle.review, ['asExpected', 'interim']),
-  })),
-});
 const mergeInFormat1 = (a, b) => inFormat1(merge(upgrade(a), upgrade(b)));
 
 function withKeysReversed(value) {

@@ -1,4 +1,6 @@
 import { buildDecision } from '@journal/core/testing';
+import { openValue, RECORD_FORMAT } from '@journal/storage';
+import { omit } from 'es-toolkit/object/omit';
 
 import { partOf } from '../../src/cloudFormat';
 
@@ -20,3 +22,15 @@ export async function sealWithPhotos(device, id, text, count = 1) {
   for (const { file } of photos) await device.files.writeText(id, file, 'pixels');
   await device.save(buildDecision({ id, letter: { text, photos } }));
 }
+
+export const upgrade = (record) => openValue(RECORD_FORMAT, 1, record).value;
+
+/** The record as release 1.0.0 would hold it. */
+export const inFormat1 = (decision) => ({
+  ...omit(decision, ['decidedOn', 'notes', 'removedCycleIds', 'atUpgrade']),
+  rivalEdits: decision.rivalEdits.map((edit) => ({ ...edit, fields: omit(edit.fields, ['decidedOn']) })),
+  cycles: decision.cycles.map((cycle) => ({
+    ...omit(cycle, ['reasoning']),
+    review: cycle.review && omit(cycle.review, ['asExpected', 'interim']),
+  })),
+});
