@@ -78,7 +78,7 @@ test.each([
 ])(
   'any text comes back equal from .%s',
   (extension, write) =>
-    await fc.assert(
+    fc.assert(
       fc.asyncProperty(journal, async (decisions) => {
         const reading = await readOk(`a.${extension}`, write(decisions));
         expect(reading.decisions).toEqual(decisions.map(sixFields));
@@ -180,7 +180,7 @@ test('image pages lose no text, split no emoji and never end on a heading', () =
   }
 });
 
-test('a PDF is parted between decisions once its photos pass 12 MB', async () => {
+test('a PDF is parted between decisions once its photos pass 12 MB', () => {
   const heavy = [
     { kind: 'title', text: 'A' },
     { kind: 'photo', photo: { bytes: 5_000_000 } },
