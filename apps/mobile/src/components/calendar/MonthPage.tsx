@@ -3,17 +3,21 @@ import { firstDayOf, monthOf, type Month } from '@journal/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { deferred } from '@/components/shell/deferred';
 import { Card, IconButton, Text, type IconName } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { weekStart } from '@/lib/device/weekStart';
 
-import { MonthGrid } from './firstUse';
 import { GridContext, type GridState } from './gridContext';
+
+const MonthGrid = deferred(async () => (await import('./MonthGrid')).default);
 
 const A_SUNDAY = '2023-01-01';
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** Under this width, seven full-size days fit only if the card reaches into the gutter. */
 const ROOMY_WIDTH = 360;
+/** Five weeks, so that the page does not jump when the grid's code arrives. */
+const GRID_ROOM = { minHeight: 240 };
 
 interface MonthPageProps extends GridState {
   month: Month;
@@ -71,7 +75,9 @@ export default function MonthPage({ month, children, onTurn, ...grid }: MonthPag
         ))}
       </View>
       <GridContext value={grid}>
-        <MonthGrid month={month} weekStart={firstWeekday} />
+        <View style={GRID_ROOM}>
+          <MonthGrid month={month} weekStart={firstWeekday} />
+        </View>
       </GridContext>
       {children}
     </Card>
