@@ -10,7 +10,7 @@ const STORES = { ios: 'platformBilling', android: 'platformBilling', web: 'testB
 for (const [platform, store] of Object.entries(STORES)) {
   test(`the ${platform} release holds ${store} and no other store`, () => {
     const stores = bundledSources(platform).flatMap(
-      (path) => /mobile\/src\/lib\/(\w+Billing)\.ts$/.exec(path)?.[1] ?? [],
+      (path) => /mobile\/src\/lib\/billing\/(\w+Billing)\.ts$/.exec(path)?.[1] ?? [],
     );
     assert.deepEqual(stores, [store]);
   });
