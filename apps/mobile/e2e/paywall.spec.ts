@@ -87,3 +87,20 @@ test('in large text on a small screen, the choices do not cover what Pro offers'
   await page.addStyleTag({ content: 'html { font-size: 200% }' });
   await expect(journal.text('Room for every decision')).toBeInViewport({ ratio: 1 });
 });
+
+test('the privacy text is reached from Settings and from the Paywall, offline too', async ({
+  journal,
+  page,
+  context,
+}) => {
+  await journal.open('/settings', {});
+  await journal.button('Privacy').waitFor();
+  await context.setOffline(true);
+  await journal.button('Privacy').click();
+  await expect(page.getByRole('heading', { name: 'Cloud sync' })).toBeVisible();
+
+  await context.setOffline(false);
+  await page.goto('/paywall');
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  await expect(page.getByRole('heading', { name: 'Your journal stays with you' })).toBeVisible();
+});

@@ -30,6 +30,7 @@ const PAGES = {
   backup: { icon: 'archive-outline', tone: 'action', name: 'backup.title' },
   sync: { icon: 'cloud-outline', tone: 'info', name: 'settings.sync' },
   lock: { icon: 'lock-closed-outline', tone: 'notice', name: 'lock.title' },
+  privacy: { icon: 'shield-checkmark-outline', tone: 'info', name: 'privacy.title' },
 } as const;
 
 export default function SettingsRoute(): ReactNode {
@@ -88,6 +89,7 @@ export default function SettingsRoute(): ReactNode {
           value={restoring ? t('paywall.loading') : undefined}
           onPress={() => run(() => restorePurchases().then(announcePurchaseEnd))}
         />
+        {linkTo('privacy')}
         <MenuRow
           icon="information-circle-outline"
           label={t('settings.version')}
