@@ -153,3 +153,26 @@ test('the decision screens have no serious accessibility fault', async ({ journa
   await journal.textbox('Title').waitFor();
   await expectAccessible(page);
 });
+
+test('at 320 px a pasted title shows its error, and long options and links wrap', async ({
+  journal,
+  page,
+}) => {
+  const link = `https://example.com/${'path'.repeat(30)}`;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await journal.open('/decision/new', {});
+  await journal.textbox('Title').fill('A very long title. '.repeat(11));
+  await journal.textbox('Option 1').fill(link);
+  expect(await journal.textbox('Option 1').evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+  await journal.textbox('Expected outcome').fill(link);
+  await journal.button('Next').click();
+  await expect(journal.text(/up to 120 characters/)).toBeInViewport({ ratio: 1 });
+
+  await fillTitleAndGoOn(journal);
+  await journal.button('Save').click();
+  await expect(journal.text('Opens on 5 Feb 2027')).toBeInViewport();
+  for (const text of await journal.text(link).all()) {
+    const { x, width } = await text.boundingBox();
+    expect(x + width).toBeLessThanOrEqual(304);
+  }
+});

@@ -1,4 +1,4 @@
-import { previewCycle, readCycleLength, readDayCount, waitedShare } from '../src';
+import { countReviewsByDay, previewCycle, readCycleLength, readDayCount, waitedShare } from '../src';
 import { buildDecision } from '../src/testing';
 
 test.each([
@@ -20,17 +20,17 @@ test.each([
 test('a preview counts the other reviews on its day, and never the cycle being changed', () => {
   const decisions = [buildDecision(), buildDecision()];
   const [cycle] = decisions[0].cycles;
-  expect(previewCycle(30, decisions, '2027-01-06')).toEqual({
+  expect(previewCycle(30, countReviewsByDay(decisions), '2027-01-06')).toEqual({
     dueDate: '2027-02-05',
     passed: false,
     otherReviews: 2,
   });
-  expect(previewCycle(30, decisions, '2027-01-20', cycle)).toEqual({
+  expect(previewCycle(30, countReviewsByDay(decisions), '2027-01-20', cycle)).toEqual({
     dueDate: '2027-02-05',
     passed: false,
     otherReviews: 1,
   });
-  expect(previewCycle(14, decisions, '2027-01-20', cycle).passed).toBe(true);
+  expect(previewCycle(14, countReviewsByDay(decisions), '2027-01-20', cycle).passed).toBe(true);
 });
 
 test('14 September is 251 days, and stays 14 September after midnight', () => {

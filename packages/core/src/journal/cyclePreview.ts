@@ -1,4 +1,3 @@
-import { cycleEntries } from './cycles';
 import { addDays, daysBetween, type Day } from '../days';
 import type { Cycle, Decision } from './records';
 
@@ -25,17 +24,24 @@ export interface CyclePreview {
   otherReviews: number;
 }
 
+/** How many unreviewed cycles fall on each day. */
+export function countReviewsByDay(decisions: readonly Decision[]): ReadonlyMap<Day, number> {
+  const counts = new Map<Day, number>();
+  for (const { cycles } of decisions) {
+    for (const { dueDate, review } of cycles)
+      if (!review) counts.set(dueDate, (counts.get(dueDate) ?? 0) + 1);
+  }
+  return counts;
+}
+
 /** What a length would mean for a new cycle, or for the one that is `changing`. */
 export function previewCycle(
   lengthDays: number,
-  decisions: readonly Decision[],
+  reviewsByDay: ReadonlyMap<Day, number>,
   today: Day,
   changing?: Cycle,
 ): CyclePreview {
   const dueDate = addDays(changing?.startDate ?? today, lengthDays);
-  const others = cycleEntries(
-    decisions,
-    (cycle) => cycle.dueDate === dueDate && !cycle.review && cycle.id !== changing?.id,
-  );
-  return { dueDate, passed: dueDate <= today, otherReviews: others.length };
+  const itself = changing?.dueDate === dueDate ? 1 : 0;
+  return { dueDate, passed: dueDate <= today, otherReviews: (reviewsByDay.get(dueDate) ?? 0) - itself };
 }

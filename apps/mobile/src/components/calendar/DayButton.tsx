@@ -16,10 +16,20 @@ interface DayButtonProps {
   selected: boolean;
   isToday: boolean;
   disabled: boolean;
+  /** Leaves room for marks under the number. */
+  markable: boolean;
   onSelect: (day: Day) => void;
 }
 
-function DayButton({ day, marks, selected, isToday, disabled, onSelect }: DayButtonProps): ReactNode {
+function DayButton({
+  day,
+  marks,
+  selected,
+  isToday,
+  disabled,
+  markable,
+  onSelect,
+}: DayButtonProps): ReactNode {
   const words = useI18n();
   const name = [
     words.day(day, 'weekday'),
@@ -55,7 +65,7 @@ function DayButton({ day, marks, selected, isToday, disabled, onSelect }: DayBut
         >
           {Number(day.slice(-2))}
         </Text>
-        <View className="flex-row items-center" style={{ height: 12, gap: 1 }}>
+        <View className="flex-row items-center" style={{ height: markable ? 12 : 0, gap: 1 }}>
           {marks && marks.waiting > marks.sealed && <DayMark kind="waiting" inverted={selected} />}
           {marks && marks.sealed > 0 && <DayMark kind="sealed" inverted={selected} />}
           {marks && marks.reviewed > 0 && <DayMark kind="reviewed" inverted={selected} />}

@@ -17,6 +17,7 @@ export default function DayCell({ date }: { date?: { dateString: Day } }): React
       selected={day === grid.selected}
       isToday={day === grid.today}
       disabled={grid.range !== undefined && (day < grid.range.first || day > grid.range.last)}
+      markable={!grid.range}
       onSelect={grid.onSelect}
     />
   );

@@ -10,31 +10,42 @@ import type { Skin } from '@/theme/skins';
 
 import { STATUS_TONES, waitInWords } from './cycleWords';
 
+/** In per cent, so that a wait that has just begun still shows. */
+const SHORTEST_BAR = 2;
+
 interface WaitCardProps {
   cycle: Cycle;
   today: Day;
   skin: Skin;
+  /** Under the bar. */
+  children?: ReactNode;
 }
 
 /** How far an unreviewed cycle has come, beside its envelope. */
-export default function WaitCard({ cycle, today, skin }: WaitCardProps): ReactNode {
+export default function WaitCard({ cycle, today, skin, children }: WaitCardProps): ReactNode {
   const words = useI18n();
-  const color = usePalette()[TONES[STATUS_TONES[statusOf(cycle, today)]].color];
+  const backgroundColor = usePalette()[TONES[STATUS_TONES[statusOf(cycle, today)]].color];
+  const waited = Math.max(waitedShare(cycle, today) * 100, SHORTEST_BAR);
+
   return (
-    <Card accessible className="flex-row items-center gap-4 p-3">
-      {cycle.letter?.state === 'sealed' && <Envelope skin={skin} width={84} />}
-      <View className="flex-1 gap-1">
-        <Text variant="strong">{waitInWords(cycle, today, words)}</Text>
-        <View className="h-1 overflow-hidden rounded-full bg-line">
-          <View
-            className="h-1 rounded-full"
-            style={{ width: `${Math.max(waitedShare(cycle, today) * 100, 2)}%`, backgroundColor: color }}
-          />
+    <Card>
+      <View accessible className="flex-row flex-wrap items-center justify-center gap-4">
+        {cycle.letter?.state === 'sealed' && (
+          <View className="-rotate-3">
+            <Envelope skin={skin} width={96} />
+          </View>
+        )}
+        <View className="grow basis-[8rem] gap-1.5">
+          <Text variant="subheading">{waitInWords(cycle, today, words)}</Text>
+          <View className="h-1 overflow-hidden rounded-full bg-line">
+            <View className="h-1 rounded-full" style={{ width: `${waited}%`, backgroundColor }} />
+          </View>
+          <Text variant="meta" className="tabular-nums">
+            {words.day(cycle.dueDate, 'weekday')}
+          </Text>
         </View>
-        <Text variant="caption" className="tabular-nums">
-          {words.day(cycle.dueDate, 'weekday')}
-        </Text>
       </View>
+      {children}
     </Card>
   );
 }

@@ -17,6 +17,7 @@ import { showField } from '@/lib/device/showField';
 
 import ConfidenceScale from './ConfidenceScale';
 import DecidedOnField from './DecidedOnField';
+import { expectationQuestion } from './expectationQuestion';
 import FoldedExpectation from './FoldedExpectation';
 import LabelPicker from './LabelPicker';
 import OptionRows from './OptionRows';
@@ -63,7 +64,8 @@ export default function DecisionForm({
   onChange,
   ref,
 }: DecisionFormProps): ReactNode {
-  const { t, day } = useI18n();
+  const words = useI18n();
+  const { t } = words;
   const inputs = useRef<Record<string, HostInstance | null>>({});
   const [tried, setTried] = useState(false);
 
@@ -77,7 +79,7 @@ export default function DecisionForm({
     },
   }));
 
-  function longField(name: 'context' | 'rationale' | 'expectedOutcome', hint?: string | null): ReactNode {
+  function longField(name: 'context' | 'rationale' | 'expectedOutcome', hint?: string): ReactNode {
     return (
       <LongField
         ref={(input) => void (inputs.current[name] = input)}
@@ -100,7 +102,7 @@ export default function DecisionForm({
     );
   }
 
-  const question = reviewDay?.day && t('decision.form.expectedBy', { date: day(reviewDay.day) });
+  const question = expectationQuestion(reviewDay?.day, words);
   const controls: Record<FieldName, [Place, ReactNode]> = {
     title: [
       'title',

@@ -8,13 +8,28 @@ import {
 } from '@journal/core';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
 import { useI18n } from '@/i18n/useI18n';
+import { cn } from '@/theme';
 
 import Passage from './Passage';
 
 type KeptName = FieldWith<'kept'>;
+
+const GROUPS = ['choice', 'expectation', 'background'] as const;
+
+/** Where each field is read, in order. */
+const GROUP_OF: Record<KeptName, (typeof GROUPS)[number]> = {
+  chosenOption: 'choice',
+  rationale: 'choice',
+  expectedOutcome: 'expectation',
+  confidence: 'expectation',
+  options: 'background',
+  context: 'background',
+  emotionIds: 'background',
+};
 
 interface FieldsViewProps {
   fields: KeptFields;
@@ -22,6 +37,8 @@ interface FieldsViewProps {
   /** Shows just these, and says so where one is empty. */
   only?: KeptName[];
   hideExpectation?: boolean;
+  /** Stands in for the expectation while it is hidden. */
+  cover?: ReactNode;
 }
 
 const isEmpty = (fields: KeptFields, name: KeptName): boolean =>
@@ -37,67 +54,62 @@ export default function FieldsView({
   emotions,
   only,
   hideExpectation = false,
+  cover,
 }: FieldsViewProps): ReactNode {
   const { t } = useI18n();
   const chosen = fields.options[fields.chosenOption ?? -1];
   const others = fields.options.filter((_, row) => row !== fields.chosenOption);
   const felt = emotions.filter(({ id }) => fields.emotionIds.includes(id)).map(({ label }) => label);
 
-  // In the order in which they are read.
-  const views: Record<KeptName, { label: string; draw: (label: string) => ReactNode }> = {
-    chosenOption: {
-      label: t('decision.detail.chosen'),
-      draw: (label) => <Passage label={label} text={chosen} variant="strong" />,
-    },
-    rationale: {
-      label: t('common.fields.rationale'),
-      draw: (label) => <Passage label={label} text={fields.rationale} />,
-    },
-    options: {
-      label: t(chosen ? 'decision.detail.alsoConsidered' : 'common.fields.options'),
-      draw: (label) => (
-        <Passage
-          label={label}
-          text={others.map((option) => (others.length > 1 ? `•  ${option}` : option)).join('\n')}
-        />
-      ),
-    },
-    context: {
-      label: t('common.fields.context'),
-      draw: (label) => <Passage label={label} text={fields.context} />,
-    },
-    emotionIds: {
-      label: t('common.fields.emotions'),
-      draw: (label) => <Passage inline label={label} text={felt.join(t('formats.comma'))} />,
-    },
-    expectedOutcome: {
-      label: t('common.fields.expectedOutcome'),
-      draw: (label) => <Passage label={label} text={fields.expectedOutcome} />,
-    },
-    confidence: {
-      label: t('common.fields.confidence'),
-      draw: (label) => <RatingDots inline label={label} value={fields.confidence} />,
-    },
+  const contents: Record<KeptName, [label: string, value: string | number | null | undefined]> = {
+    chosenOption: [t('decision.detail.chosen'), chosen],
+    rationale: [t('common.fields.rationale'), fields.rationale],
+    expectedOutcome: [t('common.fields.expectedOutcome'), fields.expectedOutcome],
+    confidence: [t('common.fields.confidence'), fields.confidence],
+    options: [
+      t(chosen ? 'decision.detail.alsoConsidered' : 'common.fields.options'),
+      others.map((option) => (others.length > 1 ? `•  ${option}` : option)).join('\n'),
+    ],
+    context: [t('common.fields.context'), fields.context],
+    emotionIds: [t('common.fields.emotions'), felt.join(t('formats.comma'))],
   };
 
   function isShown(name: KeptName): boolean {
     if (hideExpectation && isExpectationField(name)) return false;
+    const filled = Boolean(contents[name][1]);
+    if (!only) return filled;
     // The chosen option is one of the options, so its words may be what changed.
+    if (name === 'chosenOption' && filled && only.includes('options')) return true;
+    return only.includes(name) && (filled || isEmpty(fields, name));
+  }
+
+  function draw(name: KeptName): ReactNode {
+    const [label, value] = contents[name];
+    if (!value) return <Passage inline label={label} text={t('decision.cycle.blankThen')} />;
+    if (typeof value === 'number') return <RatingDots inline label={label} value={value} />;
     return (
-      !only || only.includes(name) || (name === 'chosenOption' && Boolean(chosen) && only.includes('options'))
+      <Passage
+        label={label}
+        text={value}
+        inline={name === 'emotionIds'}
+        variant={name === 'chosenOption' ? 'subheading' : 'body'}
+      />
     );
   }
 
-  return (Object.keys(views) as KeptName[]).filter(isShown).map((name) => {
-    const { label, draw } = views[name];
-    return (
-      <Fragment key={name}>
-        {only && isEmpty(fields, name) ? (
-          <Passage inline label={label} text={t('decision.cycle.blankThen')} />
-        ) : (
-          draw(label)
-        )}
-      </Fragment>
-    );
-  });
+  const shown = (Object.keys(GROUP_OF) as KeptName[]).filter(isShown);
+  return GROUPS.map((group) => ({
+    group,
+    names: shown.filter((name) => GROUP_OF[name] === group),
+    standIn: group === 'expectation' && hideExpectation && cover,
+  }))
+    .filter(({ names, standIn }) => names.length > 0 || standIn)
+    .map(({ group, names, standIn }, place) => (
+      <View key={group} className={cn('gap-3', place > 0 && !only && 'mt-1 border-t border-line pt-4')}>
+        {standIn}
+        {names.map((name) => (
+          <Fragment key={name}>{draw(name)}</Fragment>
+        ))}
+      </View>
+    ));
 }

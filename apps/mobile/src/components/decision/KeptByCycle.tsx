@@ -13,10 +13,17 @@ interface KeptByCycleProps {
   entry: CycleEntry;
   emotions: Label[];
   hideExpectation: boolean;
+  /** The review, which follows the prediction. */
+  children?: ReactNode;
 }
 
 /** Whatever a cycle keeps that its decision does not say: its own prediction, and the fields edited since. */
-export default function KeptByCycle({ entry, emotions, hideExpectation }: KeptByCycleProps): ReactNode {
+export default function KeptByCycle({
+  entry,
+  emotions,
+  hideExpectation,
+  children,
+}: KeptByCycleProps): ReactNode {
   const { t } = useI18n();
   const { decision, cycle } = entry;
   const { fresh, outcome, confidence } = cycle.expectation;
@@ -32,6 +39,7 @@ export default function KeptByCycle({ entry, emotions, hideExpectation }: KeptBy
           <RatingDots inline label={t('common.fields.confidence')} value={confidence} />
         </>
       )}
+      {children}
       {edited.length > 0 && (
         <View className="gap-3 border-l-2 border-line pl-3">
           <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -29,7 +29,7 @@ export default function LabelPicker({ name, labels, ids, onChange }: LabelPicker
       onPress={(id) => onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])}
     />
   );
-  const toggle = t(spread ? 'decision.detail.less' : 'decision.detail.more');
+  const toggle = t(spread ? 'decision.detail.less' : 'decision.form.allLabels');
 
   return (
     <View>

@@ -7,6 +7,7 @@ import { Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 import ConfidenceScale from './ConfidenceScale';
+import { expectationQuestion } from './expectationQuestion';
 
 interface PredictionFieldsProps {
   prediction: Prediction;
@@ -23,17 +24,14 @@ export default function PredictionFields({
   earlierWords,
   onChange,
 }: PredictionFieldsProps): ReactNode {
-  const { t, day } = useI18n();
+  const words = useI18n();
+  const { t } = words;
   return (
     <>
       <View className="gap-2">
         <LongField
           label={t('common.fields.expectedOutcome')}
-          placeholder={
-            dueDate
-              ? t('decision.form.expectedBy', { date: day(dueDate) })
-              : t('decision.form.expectedOutcomeHint')
-          }
+          placeholder={expectationQuestion(dueDate, words)}
           value={prediction.outcome}
           onChangeText={(outcome) => onChange({ outcome })}
         />

@@ -39,7 +39,7 @@ export default function RatingDots({
       )}
     >
       <Text
-        variant={inline ? 'label' : 'caption'}
+        variant={inline ? 'meta' : 'caption'}
         className="shrink"
         style={{ color: labelColor ?? palette.muted }}
       >

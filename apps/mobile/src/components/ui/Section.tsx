@@ -13,7 +13,7 @@ interface SectionProps {
 export default function Section({ title, trailing, children }: SectionProps): ReactNode {
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="subheading" level={2} className="shrink">
           {title}
         </Text>

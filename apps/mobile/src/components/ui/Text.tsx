@@ -30,7 +30,8 @@ export default function Text({ variant = 'body', level, className, ref, ...props
       maxFontSizeMultiplier={2}
       {...heading}
       {...props}
-      className={cn(VARIANTS[variant], className)}
+      // In a browser's row, a long link or tag would otherwise refuse to wrap.
+      className={cn(VARIANTS[variant], 'web:min-w-0', className)}
     />
   );
 }

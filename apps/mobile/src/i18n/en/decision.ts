@@ -16,6 +16,7 @@ export default {
     capReached:
       'Basic holds {{limit}} decisions, and yours are full. To save this one, get Pro or delete another. What you type is kept.',
     seePro: 'See Pro',
+    allLabels: 'Show all',
     thinking: 'Your thinking',
     expecting: 'Looking ahead',
     contextHint: 'What is going on, and why now?',

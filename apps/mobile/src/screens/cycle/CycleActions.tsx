@@ -16,7 +16,7 @@ import { hrefOfCycle } from '../shell/navigation';
 
 interface CycleActionsProps {
   entry: CycleEntry;
-  /** The page's own "Open letter" and "Start review" are for this cycle. */
+  /** It comes next, so its letter and its review have their buttons elsewhere on the page. */
   leads: boolean;
 }
 
@@ -33,15 +33,6 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
 
   return (
     <>
-      {!checkCanCompose(cycle, today) && (
-        <Button
-          variant="tinted"
-          size="small"
-          icon="mail-outline"
-          label={t(begunLetter ? 'decision.cycle.continueLetter' : 'decision.cycle.writeLetter')}
-          onPress={go('compose')}
-        />
-      )}
       {!leads && !cycle.review && cycle.dueDate <= today && (
         <Button
           variant="tinted"
@@ -52,6 +43,12 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
       )}
       <CycleLinks
         links={[
+          !leads &&
+            !checkCanCompose(cycle, today) && {
+              icon: 'mail-outline',
+              label: t(begunLetter ? 'decision.cycle.continueLetter' : 'decision.cycle.writeLetter'),
+              onPress: go('compose'),
+            },
           canReschedule(cycle, today) && {
             icon: 'calendar-outline',
             label: t('decision.cycle.changeDay'),

@@ -1,11 +1,10 @@
 import { statusOf, type CycleEntry } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { briefDay, STATUS_TONES, WaitCard } from '@/components/cycle';
+import { briefDay, STATUS_TONES } from '@/components/cycle';
 import { KeptByCycle, SavedReview, TimelineHeading, TimelineItem } from '@/components/decision';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
-import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -20,28 +19,27 @@ interface CycleItemProps {
   hideExpectation: boolean;
 }
 
-/** A cycle in the timeline: its wait, or its review. Folded, it is a heading and the start of the outcome. */
+/** A cycle in the timeline: with its review. Folded, it is a heading and the start of the outcome. */
 export default function CycleItem({ entry, leads, startsOpen, hideExpectation }: CycleItemProps): ReactNode {
   const words = useI18n();
   const { t } = words;
   const { cycle } = entry;
   const { review } = cycle;
   const today = useToday();
-  const skin = useSkin();
   const emotions = useLabels('emotion');
   const [toggled, setToggled] = useState<boolean>();
   const open = toggled ?? startsOpen;
   const status = statusOf(cycle, today);
   const state = review?.interim ? t('decision.cycle.interim') : t(`common.status.${status}`);
-  const date = (review || !open) && briefDay(review?.reviewedOn ?? cycle.dueDate, today, words);
-  const kept = <KeptByCycle entry={entry} emotions={emotions} hideExpectation={hideExpectation} />;
+  const date = briefDay(review?.reviewedOn ?? cycle.dueDate, today, words);
+  const kept = { entry, emotions, hideExpectation };
 
   return (
     <TimelineItem icon={review ? 'checkmark' : 'flag'} tone={STATUS_TONES[status]}>
       <Touchable aria-expanded={open} onPress={() => setToggled(!open)} className="-my-2 py-2">
         <TimelineHeading
           title={t('decision.cycle.name', { days: cycle.lengthDays })}
-          when={[status !== 'due' || !open ? state : null, date].filter(Boolean).join(' · ')}
+          when={`${state} · ${date}`}
         >
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="hint" />
         </TimelineHeading>
@@ -53,19 +51,15 @@ export default function CycleItem({ entry, leads, startsOpen, hideExpectation }:
       </Touchable>
       {open && review && (
         <Card>
-          {kept}
-          <SavedReview review={review} emotions={emotions} />
+          <KeptByCycle {...kept}>
+            <SavedReview review={review} emotions={emotions} />
+          </KeptByCycle>
           <Text variant="caption">
             {t('decision.cycle.span', { from: words.day(cycle.startDate), to: words.day(cycle.dueDate) })}
           </Text>
         </Card>
       )}
-      {open && !review && (
-        <>
-          <WaitCard cycle={cycle} today={today} skin={skin} />
-          {kept}
-        </>
-      )}
+      {open && !review && <KeptByCycle {...kept} />}
       {open && <CycleActions entry={entry} leads={leads} />}
     </TimelineItem>
   );

@@ -1,6 +1,7 @@
 import {
   addDays,
   checkCycleLength,
+  countReviewsByDay,
   dueReminderAt,
   PLANS,
   previewCycle,
@@ -10,7 +11,7 @@ import {
   type Refusal,
   type Result,
 } from '@journal/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { CyclePicker, type LengthChoice } from '@/components/cycle';
 import { Sheet, Text, type ButtonProps } from '@/components/ui';
@@ -66,6 +67,7 @@ export default function CycleSheet<Saved>({
   const { t } = words;
   const { report } = useRefusalHandler();
   const decisions = useDecisions();
+  const reviewsByDay = useMemo(() => countReviewsByDay(decisions), [decisions]);
   const limits = useLimits();
   const settings = useSettings();
   const today = useToday();
@@ -141,7 +143,7 @@ export default function CycleSheet<Saved>({
         limits={limits}
         refusal={aboutLength ? refusal : null}
         previewOf={(lengthDays) => {
-          const preview = previewCycle(lengthDays, decisions, today, changing);
+          const preview = previewCycle(lengthDays, reviewsByDay, today, changing);
           return { ...preview, reminder: silenced ? null : dueReminderAt(preview.dueDate, settings) };
         }}
         onChange={handleChange}

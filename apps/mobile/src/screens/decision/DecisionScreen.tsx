@@ -17,6 +17,7 @@ import DecisionSummary from './DecisionSummary';
 import DecisionTimeline from './DecisionTimeline';
 import { useFoldedExpectation } from './useFoldedExpectation';
 import NewCycleSheet from '../cycle/NewCycleSheet';
+import NextCycleCard from '../cycle/NextCycleCard';
 import WrongClockNotice from '../cycle/WrongClockNotice';
 import NoteFlow from '../notes/NoteFlow';
 import { useProGate } from '../paywall/useProGate';
@@ -93,8 +94,10 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
   return (
     <Screen title={t('decision.detail.title')} onBack={goBack} trailing={tools} footer={!tall && steps}>
       <WrongClockNotice decisions={alone} />
-      <DecisionSummary decision={decision} onEdit={handleEdit} />
-      {tall && steps}
+      <DecisionSummary decision={decision} onEdit={handleEdit}>
+        {leading && <NextCycleCard cycle={leading} />}
+        {tall && steps}
+      </DecisionSummary>
       <Section title={t('decision.detail.timeline')} trailing={addCycle}>
         {decision.cycles.length === 0 && (
           <Banner icon="calendar-outline" message={t('decision.detail.noCycleDetail')} />

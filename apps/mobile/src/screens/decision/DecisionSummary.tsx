@@ -20,11 +20,13 @@ import { useFoldedExpectation } from './useFoldedExpectation';
 
 interface DecisionSummaryProps {
   decision: Decision;
+  /** Between the title and the rest. */
+  children: ReactNode;
   onEdit: () => void;
 }
 
 /** The title, then what was chosen and why. */
-export default function DecisionSummary({ decision, onEdit }: DecisionSummaryProps): ReactNode {
+export default function DecisionSummary({ decision, children, onEdit }: DecisionSummaryProps): ReactNode {
   const { t, day } = useI18n();
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
@@ -35,7 +37,7 @@ export default function DecisionSummary({ decision, onEdit }: DecisionSummaryPro
   const decided = t('decision.form.decidedOn', { date: day(dayOfDecision(decision)) });
 
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       <DecisionHeading title={decision.title}>
         <Text variant="meta">
           {late > 0 ? `${decided} · ${t('decision.detail.writtenLater', { count: late })}` : decided}
@@ -50,9 +52,14 @@ export default function DecisionSummary({ decision, onEdit }: DecisionSummaryPro
         )}
         <DecisionBadges fields={decision} tags={tags} />
       </DecisionHeading>
+      {children}
       <Card>
-        <FieldsView fields={decision} emotions={emotions} hideExpectation={folded} />
-        {folded && <FoldedExpectation onUnfold={unfold} />}
+        <FieldsView
+          fields={decision}
+          emotions={emotions}
+          hideExpectation={folded}
+          cover={<FoldedExpectation onUnfold={unfold} />}
+        />
         {!hasDetails(decision) && (
           <View className="-mb-3">
             <Text variant="meta">{t('decision.detail.onlyTitle')}</Text>
