@@ -4,3 +4,6 @@ delete Array.fromAsync;
 delete Intl.Segmenter;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
+delete Intl.ListFormat;
+delete Intl.DisplayNames;
+delete Intl.DurationFormat;

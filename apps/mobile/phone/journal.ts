@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS, isTombstone, mediaOf, type Settings, type StoredDecision } from '@journal/core';
 import { decode, RECORD_FORMAT, recordKey, RecordStore } from '@journal/storage';
 import { MemoryDisk, slotRow } from '@journal/storage/testing';
+import { mergeRecords } from '@journal/sync/merge';
 
 import type { Phone } from './phone';
 import { soundOf } from '../tests/support/native/audioRecorder';
@@ -32,7 +33,7 @@ export async function install(
   };
 
   const disk = new MemoryDisk();
-  const records = new RecordStore(disk);
+  const records = new RecordStore(disk, mergeRecords);
   await records.load(() => undefined);
   await records.transact((transaction) => transaction.writeMany(decisions));
   await records.idle();

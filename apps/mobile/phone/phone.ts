@@ -5,7 +5,7 @@ import type { Script } from 'node:vm';
 import { epochMsAt, PRODUCT_IDS } from '@journal/core';
 
 import { releaseBundle } from './runtime/bundle';
-import { RunningApp } from './runtime/runningApp';
+import { RunningApp, type Launch } from './runtime/runningApp';
 import { isControl, isDisabled, nameOf, reachable, textsOn } from './ui/controls';
 import type { Point } from './ui/gestures';
 import { layoutFaults } from './ui/layoutFaults';
@@ -61,11 +61,18 @@ export class Phone {
   }
 
   /** Starts a process, whose bundle runs at the next wait. */
-  start({ path, tapped }: { path?: string; tapped?: NotificationRequest } = {}): RunningApp {
+  start({ path, ...cause }: { path?: string } & Pick<Launch, 'tapped' | 'task'> = {}): RunningApp {
     this.kill();
     const url = path ? `${appConfig.scheme}://${path}` : null;
     const onFault = (fault: unknown): void => void this.faults.push(fault);
-    const launch = { bundle: this.bundle, appConfig, startedAt: this.timeWhileClosed, url, tapped, onFault };
+    const launch = {
+      bundle: this.bundle,
+      appConfig,
+      startedAt: this.timeWhileClosed,
+      url,
+      onFault,
+      ...cause,
+    };
     this.running = new RunningApp(this.device, launch);
     return this.running;
   }

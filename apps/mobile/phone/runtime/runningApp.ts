@@ -30,7 +30,14 @@ export interface Launch {
   startedAt: number;
   url: string | null;
   tapped?: NotificationRequest;
+  /** Android starts the app with no screen to run a task, such as drawing a widget. */
+  task?: { name: string; data: object };
   onFault(fault: unknown): void;
+}
+
+interface AppRegistry {
+  runApplication(name: string, parameters: object): void;
+  startHeadlessTask(id: number, name: string, data: object): void;
 }
 
 const AUDIO_TICK_MS = 50;
@@ -91,8 +98,10 @@ export class RunningApp implements Host {
 
   private runBundle(): void {
     this.launch.bundle.runInContext(this.realm);
-    const registry = this.realm.RN$AppRegistry as { runApplication(name: string, parameters: object): void };
-    registry.runApplication('main', { rootTag: ROOT_TAG, initialProps: {}, fabric: true });
+    const registry = this.realm.RN$AppRegistry as AppRegistry;
+    const { task } = this.launch;
+    if (task) registry.startHeadlessTask(1, task.name, task.data);
+    else registry.runApplication('main', { rootTag: ROOT_TAG, initialProps: {}, fabric: true });
   }
 
   now(): number {

@@ -1,4 +1,5 @@
 import { isControl, nameOf, reachable } from './controls';
+import { ignoredClasses } from './ignoredClasses';
 import { ancestors, contentSize, frameOnScreen, isModal, isScrollView, scrollAxis, type View } from './view';
 import type { Screen } from '../../tests/support/native/device';
 
@@ -40,8 +41,7 @@ function faultOf(control: View, { width, height, top, bottom }: Screen): string 
   return canBeSeen(control, 'y', [top, height - bottom]) ? null : 'lies under a system bar';
 }
 
-/** The controls that a finger could not reach, even by scrolling. */
-export function layoutFaults(root: View, screen: Screen): string[] {
+function unreachableControls(root: View, screen: Screen): string[] {
   return reachable(root)
     .filter(isControl)
     .flatMap((control) => {
@@ -52,3 +52,9 @@ export function layoutFaults(root: View, screen: Screen): string[] {
       return [`"${nameOf(control)}" ${fault} (${place} on ${screen.width}×${screen.height})`];
     });
 }
+
+/** The controls that a finger could not reach even by scrolling, and the classes that had no effect. */
+export const layoutFaults = (root: View, screen: Screen): string[] => [
+  ...unreachableControls(root, screen),
+  ...ignoredClasses(root),
+];

@@ -26,9 +26,12 @@ export interface NamedFile {
   bytes: Uint8Array;
 }
 
-export interface SystemCalendar {
-  fields: Fields;
-  events: Fields[];
+export interface CalendarEvent extends Fields {
+  day: string;
+}
+
+export interface SystemCalendar extends Fields {
+  events: CalendarEvent[];
 }
 
 /** All that a phone keeps while the app is closed, and what its owner will do when the system asks. */
@@ -44,7 +47,7 @@ export class Device {
   readonly permissions = new Map<Permission, 'granted' | 'denied'>();
   readonly notifications = new Map<string, NotificationRequest>();
   readonly channels = new Map<string, Fields>();
-  readonly calendars = new Set<SystemCalendar>();
+  readonly calendars: SystemCalendar[] = [];
   readonly widgets = new Map<string, unknown>();
   readonly liveActivities = new Set<{ props: unknown }>();
   readonly purchases: StorePurchase[] = [];

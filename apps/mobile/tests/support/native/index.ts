@@ -1,5 +1,6 @@
 import { asyncStorage } from './asyncStorage';
 import { billing } from './billing';
+import { calendar } from './calendar';
 import { cloud } from './cloud';
 import { crypto } from './crypto';
 import type { Host, StandIns } from './device';
@@ -13,7 +14,16 @@ import { widgets } from './widgets';
 export const deviceModules = (host: Host): StandIns =>
   Object.assign(
     {},
-    ...[asyncStorage, billing, cloud, crypto, fileSystem, imageManipulator, pickers, sharing, widgets].map(
-      (create) => create(host),
-    ),
+    ...[
+      asyncStorage,
+      billing,
+      calendar,
+      cloud,
+      crypto,
+      fileSystem,
+      imageManipulator,
+      pickers,
+      sharing,
+      widgets,
+    ].map((create) => create(host)),
   );

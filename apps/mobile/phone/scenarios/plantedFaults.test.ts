@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+
+import { install } from '../journal';
+import { onBothPhones } from '../onBothPhones';
+import type { Phone } from '../phone';
+import { bundleSource, compile } from '../runtime/bundle';
+
+// Each test breaks the bundle in a way that a browser would not show, to prove that the checks see it.
+
+function plant(phone: Phone, sound: string | RegExp, broken: string): void {
+  const source = bundleSource(phone.device.platform);
+  const planted = source.replaceAll(sound, broken);
+  assert.ok(planted !== source, `The bundle no longer holds ${sound}`);
+  phone.bundle = compile(planted);
+}
+
+onBothPhones('a class that exists only in a browser leaves controls out of reach', async (phone) => {
+  plant(phone, 'className:"flex-1 bg-page"', 'className:"web:flex-1 bg-page"');
+  await install(phone);
+  await phone.launch('/decision/new');
+  assert.throws(() => phone.checkLayout(), /"Title" (has no size|is cut off)/);
+});
+
+onBothPhones("a class on a library's component does nothing", async (phone) => {
+  plant(phone, /,viewBox:(?=["`])/g, ',className:"mt-8",viewBox:');
+  await phone.launch();
+  assert.throws(() => phone.checkLayout(), /"mt-8" do nothing on a phone/);
+});
+
+onBothPhones('a native method with no stand-in fails, though the app catches the error', async (phone) => {
+  plant(phone, '.getValueWithKeyAsync(', '.getValueWithKeySync(');
+  await assert.rejects(phone.launch(), /ExpoSecureStore.getValueWithKeySync has no stand-in/);
+});
