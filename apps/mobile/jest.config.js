@@ -18,6 +18,8 @@ const UNCOMPILED = [
   'standard-navigation',
   'uniwind',
   'marked',
+  'fast-png',
+  'iobuffer',
   '@shopify/flash-list',
 ];
 

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import {
   BLANK_LETTER,
   draftMedia,
+  isNeverSealed,
   withoutPhoto,
   withPhoto,
   withPhotoMoved,
@@ -47,4 +48,16 @@ test('whatever is done to a draft, it holds each file that it was given exactly 
     ),
     { seed: 18 },
   );
+});
+
+test.each([
+  ['on the eve', '2027-02-04', null, false],
+  ['from its day on', '2027-02-05', null, true],
+  ['beside a sealed letter, early', '2027-02-04', { state: 'sealed' }, false],
+  ['beside a sealed letter, on the day', '2027-02-05', { state: 'sealed' }, false],
+  ['beside an opened letter', '2027-02-05', { state: 'opened' }, true],
+])('a draft can be read as never sealed %s', (_, today, letter, readable) => {
+  const cycle = { dueDate: '2027-02-05', letter, review: null };
+  expect(isNeverSealed(withPhoto(blank, photo('a')), cycle, today)).toBe(readable);
+  expect(isNeverSealed(blank, cycle, today)).toBe(false);
 });

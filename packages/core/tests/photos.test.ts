@@ -5,6 +5,7 @@ import { backdropFor, storedLongSide } from '../src';
 test.each([
   ['a 48 MP photo', 8064, 6048, 2048],
   ['a 16:9 photo', 2268, 4032, 2048],
+  ['a 2:1 photo', 2560, 1280, 2048],
   ['a small picture', 640, 480, 640],
   ['a long screenshot', 1080, 9000, 9000],
   ['a long screenshot from a sharper screen', 1440, 12_000, 9000],

@@ -12,7 +12,14 @@ export function livedInJournal(language: Language = 'en') {
   const [ready, overdue, sealed, unwritten, reviewed] = decisions.map((decision) => decision.cycles[0]?.id);
   return {
     decisions,
-    cycleFor: { ritual: ready, review: overdue, share: sealed, compose: unwritten, letter: reviewed },
+    cycleFor: {
+      ritual: ready,
+      review: overdue,
+      share: sealed,
+      compose: unwritten,
+      draft: sealed,
+      letter: reviewed,
+    },
   };
 }
 

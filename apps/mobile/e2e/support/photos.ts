@@ -44,3 +44,46 @@ export async function choosePhotos(journal, files) {
   await journal.button('Add photo').click();
   await (await chooser).setFiles(files);
 }
+
+/** Lines of words, on a transparent ground unless one is given. */
+export async function paintLettering(page, options) {
+  const picture = {
+    width: 600,
+    height: 400,
+    ink: '#111',
+    ground: 'transparent',
+    type: 'image/png',
+    ...options,
+  };
+  const base64 = await page.evaluate(({ width, height, ink, ground, type }) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
+    const pen = canvas.getContext('2d');
+    pen.fillStyle = ground;
+    pen.fillRect(0, 0, width, height);
+    Object.assign(pen, { fillStyle: ink, font: 'bold 44px sans-serif' });
+    for (let line = 1; line * 70 < height; line++)
+      pen.fillText(`${line}. We said we would try it for a year`, 24, line * 70);
+    return canvas.toDataURL(type).split(',')[1];
+  }, picture);
+  return {
+    name: `lettering.${picture.type.split('/')[1]}`,
+    mimeType: picture.type,
+    buffer: Buffer.from(base64, 'base64'),
+  };
+}
+
+/** The shares of a picture's pixels that are clearly dark, and clearly light. */
+export function inkIn(page, uri) {
+  return page.evaluate(async (address) => {
+    const image = await createImageBitmap(await (await fetch(address)).blob());
+    const pen = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    pen.drawImage(image, 0, 0);
+    const { data } = pen.getImageData(0, 0, image.width, image.height);
+    const shares = { dark: 0, light: 0 };
+    for (let green = 1; green < data.length; green += 4) {
+      if (data[green] < 60) shares.dark += 4 / data.length;
+      if (data[green] > 200) shares.light += 4 / data.length;
+    }
+    return shares;
+  }, uri);
+}

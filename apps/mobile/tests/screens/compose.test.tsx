@@ -1,34 +1,22 @@
 import { BLANK_LETTER } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import { openDraftStorage } from '@journal/storage';
-import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
-import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 
-import { getDraft } from '@/stores/drafts/draftStore';
+import { placeCaret } from '@/lib/device/caret';
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 
-import { seedSlot } from '../support/app';
-import { disk } from '../support/fakeServices';
+import { appPresence, clock, disk } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
-jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(),
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: async () => {},
+  disableAppSwitcherProtectionAsync: async () => {},
 }));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: { uri: 'file:///cache/' } },
-  File: class {
-    static deleted = [];
-    constructor(uri) {
-      this.delete = () => this.constructor.deleted.push(uri);
-    }
-  },
-}));
+jest.mock('@/lib/device/caret');
 
 const decision = buildDecision();
 const cycleId = decision.cycles[0].id;
@@ -36,35 +24,6 @@ const draft = () => getDraft('letter', cycleId)?.content;
 const openCompose = (data = {}) => openApp(`/cycle/${cycleId}/compose`, { decisions: [decision], ...data });
 const box = () => screen.getByLabelText('Your letter');
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-const picked = (...names) => ({
-  canceled: false,
-  assets: names.map((name) => ({ uri: Paths.cache.uri + name })),
-});
-
-let held;
-beforeEach(() => {
-  jest.clearAllMocks();
-  File.deleted = [];
-  held = { now: 0, most: 0 };
-  getPendingResultAsync.mockResolvedValue(null);
-  ImageManipulator.manipulate.mockImplementation((source) => {
-    const hold = () => {
-      held.most = Math.max(held.most, ++held.now);
-      return () => held.now--;
-    };
-    const saveAsync = async () => {
-      disk.temporary.set(`${source}.jpg`, new Uint8Array(8));
-      return { uri: `${source}.jpg`, width: 2048, height: 1536 };
-    };
-    return {
-      release: hold(),
-      renderAsync: async () => {
-        if (source.endsWith('.pdf')) throw new Error('Could not load the image');
-        return { saveAsync, release: hold() };
-      },
-    };
-  });
-});
 
 describe('text', () => {
   test('pinyin may pass the limit while it is spelt, and is trimmed once chosen', async () => {
@@ -83,6 +42,49 @@ describe('text', () => {
     expect(draft().text).toBe(`${written}里斯`);
     await fireEvent(box(), 'blur');
     expect(box()).toHaveDisplayValue(`${written}里斯`);
+  });
+
+  test.each([
+    ['Cangjie', ['人', '人弓', '人弓火'], '你'],
+    ['strokes', ['丿', '丿丨', '丿丨丿', '丿丨丿乛'], '你'],
+  ])('%s may finish the 200th character', async (_, spellings, character) => {
+    const written = '字'.repeat(199);
+    await openCompose();
+    await fireEvent.changeText(box(), written);
+    for (const spelt of [...spellings, character]) {
+      await fireEvent.changeText(box(), written + spelt);
+      expect(box()).toHaveDisplayValue(written + spelt);
+    }
+    expect(draft().text).toBe(written + character);
+    expect(screen.queryByText(/did not fit/)).toBeNull();
+  });
+
+  test('what does not fit is counted, and the caret stays after what did', async () => {
+    const ending = 'z'.repeat(195);
+    await openCompose();
+    await fireEvent.changeText(box(), ending);
+    await fireEvent(box(), 'selectionChange', { nativeEvent: { selection: { start: 0, end: 0 } } });
+    await fireEvent.changeText(box(), `Dear future me${ending}`);
+    expect(box()).toHaveDisplayValue(`Dear ${ending}`);
+    expect(screen.getByText(/^9 characters did not fit/)).toBeOnTheScreen();
+    expect(placeCaret).toHaveBeenLastCalledWith(expect.anything(), 5);
+
+    await fireEvent.changeText(box(), `Dear f${ending}`);
+    expect(screen.getByText(/^10 characters did not fit/)).toBeOnTheScreen();
+    await fireEvent.changeText(box(), `Dear${ending}`);
+    expect(screen.queryByText(/did not fit/)).toBeNull();
+  });
+
+  test("a prompt comes from the decision's tag, stays while it is answered and is never stored", async () => {
+    await openCompose({ decisions: [{ ...decision, tagIds: ['my-own', 'health'] }] });
+    await press('Need a prompt?');
+    expect(box()).toHaveProp('placeholder', 'How does your body feel today?');
+    await press('Another prompt');
+    await fireEvent.changeText(box(), 'Of the quiet.');
+
+    expect(screen.getByText('What are you afraid of?')).toBeOnTheScreen();
+    expect(draft().text).toBe('Of the quiet.');
+    expect(disk.dump()).not.toContain('afraid');
   });
 
   test('a draft written under Pro is kept whole on Basic, and must be shortened to seal', async () => {
@@ -121,47 +123,41 @@ test.each([
   expect(screen.queryByLabelText('Your letter')).toBeNull();
 });
 
-describe('photos', () => {
-  test("are re-encoded one at a time, a bad file is reported, and the picker's copies are deleted", async () => {
-    const choice = picked('a.heic', 'b.pdf', 'c.png');
-    launchImageLibraryAsync.mockResolvedValue(choice);
-    await openCompose({ pro: true });
-    await press('Add photo');
+test('the preview cannot be captured, and the confirmation says what is going in', async () => {
+  await openCompose();
+  await fireEvent.changeText(box(), '搬去里斯本👨‍👩‍👧‍👦');
+  expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
+  await press('Preview');
+  expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
+  await press('Keep writing');
+  expect(allowScreenCaptureAsync).toHaveBeenCalledTimes(1);
 
-    expect(await screen.findByText('2 of 9 added')).toBeOnTheScreen();
-    expect(screen.getByText(/could not be read as a photo/)).toBeOnTheScreen();
-    expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 9 }));
-    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(choice.assets[0].uri, {
-      maxWidth: 2048,
-      maxHeight: 2048,
-    });
-    expect(File.deleted).toEqual(choice.assets.map(({ uri }) => uri));
-    // One context and its one image.
-    expect(held).toEqual({ now: 0, most: 2 });
-  });
+  await press('Seal');
+  expect(screen.getByText('6 characters')).toBeOnTheScreen();
+});
 
-  test("on a full disk leave the draft whole, and a file outside the app's cache is never deleted", async () => {
-    launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///camera/a' }] });
-    await openCompose();
-    await fireEvent.changeText(box(), 'Still here');
-    disk.failWritesAfter(0);
-    await press('Add photo');
+test('on the eve Compose warns, and after midnight it leads to the draft, dated when it was written', async () => {
+  clock.set('2027-02-04', '23:58', 'UTC');
+  await openCompose();
+  expect(screen.getByText(/seal this letter before midnight/)).toBeOnTheScreen();
+  await fireEvent.changeText(box(), 'Half a wo');
 
-    expect(await screen.findByText(/may be out of space/)).toBeOnTheScreen();
-    expect(draft()).toEqual({ ...BLANK_LETTER, text: 'Still here' });
-    expect(File.deleted).toEqual([]);
-  });
+  clock.set('2027-02-05', '00:00', 'UTC');
+  await act(async () => appPresence.become('active'));
+  expect(screen.getByText('Your draft is kept')).toBeOnTheScreen();
+  await press('Read your draft');
+  expect(await screen.findByText('Half a wo')).toBeOnTheScreen();
+  expect(screen.getByText('4 Feb 2027')).toBeOnTheScreen();
+});
 
-  test('chosen while the system had closed the app arrive in their letter', async () => {
-    getPendingResultAsync.mockResolvedValue(picked('a.heic'));
-    seedSlot('photo-pick', cycleId);
-    await openCompose();
-    await waitFor(() => expect(draft()?.photos).toHaveLength(1));
-  });
+test('a letter that was never sealed is reached from Detail after its review', async () => {
+  const reviewed = buildDecision({ on: '2026-06-01', review: {} });
+  const content = { ...BLANK_LETTER, text: 'Never sent' };
+  const ids = { decisionId: reviewed.id, cycleId: reviewed.cycles[0].id, letterId: 'letter' };
+  await openApp(`/decision/${reviewed.id}`, { decisions: [reviewed] });
+  await act(() => saveDraft({ kind: 'letter', ...ids, content, writtenOn: '2026-06-20' }));
+  await press('Read your draft');
 
-  test('chosen for another letter are left for it', async () => {
-    seedSlot('photo-pick', 'another-cycle');
-    await openCompose();
-    expect(getPendingResultAsync).not.toHaveBeenCalled();
-  });
+  expect(await screen.findByText('Never sent')).toBeOnTheScreen();
+  expect(screen.getByText('20 Jun 2026')).toBeOnTheScreen();
 });

@@ -1,19 +1,21 @@
 import { buildDecision } from '@journal/core/testing';
+import * as Haptics from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getDraft } from '@/stores/drafts/draftStore';
 
+import { quit } from '../support/app';
 import { audio, resetAudio } from '../support/fakeAudio';
-import { appPresence, disk } from '../support/fakeServices';
+import { appPresence, disk, wakeLocks } from '../support/fakeServices';
 import { touch } from '../support/finger';
 import { openApp } from '../support/openApp';
+import { secondsIn } from '../support/soundFile';
 
-jest.mock('expo-file-system', () => ({
-  File: function File(uri) {
-    const { files } = require('../support/fakeAudio').audio;
-    return { exists: files.has(uri), delete: () => files.delete(uri) };
-  },
+jest.mock('expo-file-system', () => require('../support/fakeCache'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
 }));
 
 const decision = buildDecision();
@@ -21,6 +23,7 @@ const cycleId = decision.cycles[0].id;
 
 const button = (name) => screen.getByRole('button', { name });
 const hold = () => touch(button('Hold to record'));
+const stop = () => fireEvent(button('Stop recording'), 'accessibilityTap');
 const note = () => getDraft('letter', cycleId)?.content.voice ?? null;
 const keeps = (seconds) => waitFor(() => expect(note()?.seconds).toBe(seconds));
 const compose = (pro = false) => openApp(`/cycle/${cycleId}/compose`, { decisions: [decision], pro });
@@ -31,10 +34,38 @@ async function speak(seconds, timer) {
   await screen.findByText(timer);
 }
 
+async function recordHandsFree(seconds, timer) {
+  await fireEvent(button('Hold to record'), 'accessibilityTap');
+  await speak(seconds, timer);
+}
+
+async function recordTake(seconds, timer) {
+  await recordHandsFree(seconds, timer);
+  await stop();
+  await keeps(seconds);
+  await expectNothingLeftBehind();
+}
+
+const microphoneIsOn = () => audio.recorders.some(({ released }) => !released);
+
+async function pause(how = () => fireEvent.press(button('Pause recording'))) {
+  await act(async () => how());
+  await screen.findByText('Paused');
+  await waitFor(() => expect(microphoneIsOn()).toBe(false));
+}
+
+async function resume(seconds, timer) {
+  await fireEvent.press(button('Resume recording'));
+  await waitFor(() => expect(audio.recorders.at(-1).state).toBe('recording'));
+  await speak(seconds, timer);
+}
+
 async function expectNothingLeftBehind() {
   await waitFor(() => expect(screen.queryByRole('timer')).toBeNull());
   expect(audio.recorders.filter((recorder) => !recorder.released)).toEqual([]);
   expect(audio.mode.allowsRecording).toBeFalsy();
+  expect([audio.active, wakeLocks.size]).toEqual([false, 0]);
+  expect(getDraft('letter', cycleId)?.unfinishedTake).toBeUndefined();
   expect(disk.temporary.size).toBe(0);
 }
 
@@ -47,6 +78,7 @@ test('a hold records mono AAC with its waveform', async () => {
   await compose();
   const finger = await hold();
   await speak(10, '0:10');
+  expect([audio.active, wakeLocks.size]).toEqual([true, 1]);
   await finger.lift();
 
   await keeps(10);
@@ -69,6 +101,10 @@ test.each([
   audio.pass(5);
 
   await keeps(limit);
+  expect(
+    await screen.findByText(`You reached the limit of ${limit / 60}:00. Your take is kept.`),
+  ).toBeOnTheScreen();
+  expect(Haptics.notificationAsync).toHaveBeenLastCalledWith('success');
   await expectNothingLeftBehind();
 });
 
@@ -122,6 +158,8 @@ test('a screen reader records without holding, and a discarded take leaves the n
   await fireEvent.press(button('Discard recording'));
   await expectNothingLeftBehind();
   expect(note().seconds).toBe(4);
+  await fireEvent.press(button('Bring it back'));
+  await keeps(9);
 });
 
 test.each([0.1, 0.9])('a take of %f s is deleted, with a message', async (seconds) => {
@@ -178,4 +216,121 @@ test('a busy microphone gets a message, and the next hold works', async () => {
   await speak(2, '0:02');
   await finger.lift();
   await keeps(2);
+});
+
+describe('a hands-free take', () => {
+  const storedSeconds = async () => secondsIn(await disk.files.readBytes(decision.id, note().file));
+
+  test.each([
+    ['the user', undefined],
+    ['a call', () => audio.pauseForSystem()],
+    ['leaving the app', () => appPresence.become('background')],
+  ])('that %s pauses waits for the user, and becomes one file', async (_, how) => {
+    await compose();
+    await recordHandsFree(40, '0:40');
+    await pause(how);
+    await act(async () => {
+      appPresence.become('active');
+      audio.resumeAfterSystem();
+      audio.pass(100);
+    });
+    expect([microphoneIsOn(), audio.active, wakeLocks.size]).toEqual([false, false, 0]);
+
+    await resume(5, '0:45');
+    await stop();
+    await keeps(45);
+    expect(await storedSeconds()).toBe(45);
+    await expectNothingLeftBehind();
+  });
+
+  test('counts its parts together against the limit', async () => {
+    await compose();
+    await recordHandsFree(40, '0:40');
+    await pause();
+    await resume(19.5, '0:59');
+    audio.pass(30);
+
+    await screen.findByText(/You reached the limit/);
+    expect(await storedSeconds()).toBe(60);
+  });
+
+  test('keeps what came before if it is resumed while a call still has the microphone', async () => {
+    await compose();
+    await recordHandsFree(40, '0:40');
+    await pause(() => audio.pauseForSystem());
+    audio.prepare = () => Promise.reject(new Error('Failed to configure audio session'));
+    await fireEvent.press(button('Resume recording'));
+
+    await keeps(40);
+    expect(await screen.findByText(/cut short/)).toBeOnTheScreen();
+  });
+
+  test('keeps each of its parts if they cannot be joined', async () => {
+    await compose();
+    await recordHandsFree(40, '0:40');
+    await pause();
+    disk.temporary.set(audio.recorders[0].uri, Uint8Array.of(1, 2, 3));
+    await resume(5, '0:45');
+    await stop();
+
+    expect(await screen.findByText(/could not be joined/)).toBeOnTheScreen();
+    expect(note().seconds).toBe(40);
+    expect(screen.getByText('Earlier take, 0:05')).toBeOnTheScreen();
+  });
+});
+
+test('a good take can be had back after two slips of the finger', async () => {
+  await compose();
+  await recordTake(42, '0:42');
+  await recordTake(2, '0:02');
+  await recordTake(1, '0:01');
+
+  await fireEvent.press(button('Listen'));
+  await fireEvent.press(button('Bring it back: 0:42'));
+  await keeps(42);
+  expect(screen.getByText('2 earlier takes')).toBeOnTheScreen();
+});
+
+describe('after a kill during a take', () => {
+  /** Unmounting would end the take in good order, so the disk is put back as it was at the kill. */
+  async function killAndReturn() {
+    await act(() => disk.files.folders());
+    const copy = (map) =>
+      [...map].map(([key, value]) => [key, value instanceof Map ? new Map(value) : value]);
+    const kept = [disk.values, disk.temporary, disk.folders].map((map) => [map, copy(map)]);
+    await screen.unmount();
+    await waitFor(() => expect(getDraft('letter', cycleId).unfinishedTake).toBeUndefined());
+    await quit();
+    for (const [map, entries] of kept) {
+      map.clear();
+      for (const entry of entries) map.set(...entry);
+    }
+    await openApp(`/cycle/${cycleId}/compose`);
+  }
+
+  test('it is said to be lost, and the earlier take stays', async () => {
+    await compose();
+    await recordTake(7, '0:07');
+    await recordHandsFree(20, '0:20');
+    await killAndReturn();
+
+    expect(await screen.findByText(/that take was lost/)).toBeOnTheScreen();
+    expect(note().seconds).toBe(7);
+    await expectNothingLeftBehind();
+  });
+
+  test.each([
+    ['while it was paused', async () => {}, /closed during your take. It is kept/],
+    ['after it was resumed', () => resume(5, '0:25'), /kept up to its last pause/],
+  ])('%s, what can be played is kept', async (_, goOn, message) => {
+    await compose();
+    await recordHandsFree(20, '0:20');
+    await pause();
+    await goOn();
+    await killAndReturn();
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(note().seconds).toBe(20);
+    await expectNothingLeftBehind();
+  });
 });

@@ -4,6 +4,8 @@
  */
 const { Platform } = require('react-native');
 
+const { soundFile } = require('./soundFile');
+
 const audio = {};
 
 function resetAudio() {
@@ -14,6 +16,8 @@ function resetAudio() {
     prepare: async () => {},
     decibels: -20,
     mode: {},
+    /** An inactive session lets other apps' music play, and ignores `play()`. */
+    active: true,
     /** Where recorders put their temporary files. */
     files: new Map(),
     recorders: [],
@@ -84,6 +88,8 @@ class AudioRecorder extends SharedObject {
   async stop() {
     this.use();
     const hasError = Platform.OS === 'android' && this.seconds < 0.3;
+    // The index is written last, so only now can the file be played.
+    if (!hasError) audio.files.set(this.uri, soundFile(this.seconds));
     Object.assign(this, { state: 'idle', seconds: 0 });
     this.emit({ isFinished: true, hasError, url: hasError ? null : this.uri });
   }
@@ -100,7 +106,7 @@ class AudioRecorder extends SharedObject {
 
   pass(seconds) {
     if (this.state !== 'recording') return;
-    this.seconds += seconds;
+    this.seconds = Math.min(this.limit, this.seconds + seconds);
     if (this.seconds >= this.limit) void this.stop();
   }
 
@@ -145,7 +151,7 @@ class AudioPlayer extends SharedObject {
 
   play() {
     this.use();
-    this.report({ playing: true });
+    if (audio.active) this.report({ playing: true });
   }
 
   pause() {
@@ -191,6 +197,9 @@ const expoAudio = {
   async setAudioModeAsync(mode) {
     if (mode.allowsRecording && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
     audio.mode = mode;
+  },
+  async setIsAudioActiveAsync(active) {
+    audio.active = active;
   },
 };
 

@@ -1,5 +1,5 @@
 import type { LetterDraft } from './drafts';
-import { checkCanCompose, isEmptyLetter, mediaOf } from './letters';
+import { hasSealedLetter, isEmptyLetter, mediaOf } from './letters';
 import type { Cycle, LetterContent, MediaFile, Photo, StoredDecision, VoiceNote } from './records';
 import type { Day } from '../days';
 
@@ -67,7 +67,11 @@ export function isSealedIn({ cycles }: StoredDecision, content: LetterContent): 
   );
 }
 
-/** True for a letter that was written but can no longer be sealed. It stays readable. */
+/**
+ * True for a draft whose day came before it was sealed, and which can now be read. Beside a letter that another
+ * device sealed it waits for that to be opened, because a restored draft may hold the same words.
+ */
 export function isNeverSealed(draft: LetterDraft | undefined, cycle: Cycle, today: Day): boolean {
-  return draft !== undefined && !isEmptyLetter(draft.content) && checkCanCompose(cycle, today) !== null;
+  if (!draft || isEmptyLetter(draft.content) || hasSealedLetter(cycle)) return false;
+  return cycle.dueDate <= today || cycle.review !== null;
 }

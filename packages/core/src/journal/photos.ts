@@ -5,6 +5,8 @@ export const BACKDROP_COLORS: Record<Backdrop, string> = { light: '#ffffff', dar
 
 /** From 0 to 255. Ink that is lighter than this reads better on the dark backdrop. */
 const LIGHT_INK = 170;
+/** Of the long side to the short. */
+const ORDINARY_RATIO = 2;
 
 /**
  * The long side that a picture is stored with. An ordinary photo gets the usual edge. A tall or wide one keeps its
@@ -15,7 +17,7 @@ export function storedLongSide(width: number, height: number): number {
   if (!(width > 0 && height > 0)) return LIMITS.photoEdgePixels;
   const long = Math.max(width, height);
   const ratio = long / Math.min(width, height);
-  const wanted = Math.max(LIMITS.photoEdgePixels, LIMITS.photoShortSidePixels * ratio);
+  const wanted = ratio > ORDINARY_RATIO ? LIMITS.photoShortSidePixels * ratio : LIMITS.photoEdgePixels;
   const drawable = Math.min(LIMITS.photoLongestEdgePixels, Math.sqrt(LIMITS.photoAreaPixels * ratio));
   return Math.round(Math.min(long, wanted, drawable));
 }

@@ -26,17 +26,19 @@ export default function PhotoSheet({
 }: PhotoSheetProps): ReactNode {
   const { t } = useI18n();
   const number = photos.findIndex((photo) => photo.file === file) + 1;
+  const photo = photos[number - 1];
+  if (!photo) return null;
   const missing = <EmptyState icon="image-outline" message={t('letterBox.paper.photoMissing')} />;
 
   return (
     <Sheet
-      visible={number > 0}
+      visible
       title={t('letterBox.paper.photo', { number, total: photos.length })}
       error={error}
       onClose={onClose}
       primary={{ label: t('common.done'), onPress: onClose }}
     >
-      <StoredPhoto decisionId={decisionId} file={file} fit="contain" missing={missing}>
+      <StoredPhoto decisionId={decisionId} photo={photo} fit="contain" missing={missing}>
         {(picture) => <View className="h-72 overflow-hidden rounded-card bg-sunken">{picture}</View>}
       </StoredPhoto>
       {photos.length > 1 && (

@@ -1,3 +1,4 @@
+import type { Photo } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +9,7 @@ import type { Paper } from '@/theme/skins';
 
 interface PhotoThumbnailProps {
   decisionId: string;
-  file: string;
+  photo: Photo;
   number: number;
   total: number;
   paper: Paper;
@@ -18,7 +19,7 @@ interface PhotoThumbnailProps {
 
 export default function PhotoThumbnail({
   decisionId,
-  file,
+  photo,
   number,
   total,
   paper,
@@ -42,7 +43,7 @@ export default function PhotoThumbnail({
         className="flex-1 rounded-[2px] bg-white p-1"
         style={{ boxShadow: '0 1px 4px rgba(30, 20, 8, 0.3)' }}
       >
-        <StoredPhoto decisionId={decisionId} file={file} fit="cover" missing={missing} />
+        <StoredPhoto decisionId={decisionId} photo={photo} fit="cover" missing={missing} />
       </Touchable>
       <Touchable
         aria-label={t('compose.photos.remove', { number })}

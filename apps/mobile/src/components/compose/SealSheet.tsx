@@ -1,4 +1,4 @@
-import type { Day } from '@journal/core';
+import type { Day, LetterContent } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +7,14 @@ import { Sheet, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
+import LetterInventory from './LetterInventory';
+
 interface SealSheetProps {
-  visible: boolean;
   skin: Skin;
   dueDate: Day;
+  content: LetterContent;
+  /** How far an import of photos has come, while there is one. */
+  adding: string | null;
   busy: boolean;
   error: string | null;
   onSeal: () => void;
@@ -18,31 +22,30 @@ interface SealSheetProps {
 }
 
 export default function SealSheet({
-  visible,
   skin,
   dueDate,
+  content,
+  adding,
   busy,
   error,
   onSeal,
   onClose,
 }: SealSheetProps): ReactNode {
   const { t, day } = useI18n();
-  const handleClose = (): void => {
-    if (!busy) onClose();
-  };
 
   return (
     <Sheet
-      visible={visible}
+      visible
       title={t('compose.confirm.title')}
       error={error}
-      onClose={handleClose}
+      onClose={onClose}
       primary={{ label: t('compose.confirm.seal'), busy, onPress: onSeal }}
-      secondary={{ label: t('compose.confirm.notYet'), onPress: handleClose }}
+      secondary={{ label: t('compose.confirm.notYet'), onPress: onClose }}
     >
       <View className="items-center py-2">
         <Envelope skin={skin} width={168} />
       </View>
+      <LetterInventory content={content} adding={adding} />
       <Text className="text-center">{t('compose.confirm.promise', { date: day(dueDate, 'weekday') })}</Text>
     </Sheet>
   );

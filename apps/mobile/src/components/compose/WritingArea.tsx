@@ -2,8 +2,8 @@ import { countCharacters } from '@journal/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { LETTER_TYPE } from '@/components/letter';
-import { caretColors, Icon, Text, Touchable } from '@/components/ui';
+import { LETTER_TYPE, PaperAction } from '@/components/letter';
+import { caretColors, Text } from '@/components/ui';
 import { useLetterFont } from '@/hooks/useLetterFont';
 import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
@@ -12,24 +12,25 @@ import type { Paper } from '@/theme/skins';
 
 import { useLimitedText } from './useLimitedText';
 
-const PROMPTS = ['greeting', 'wrong', 'afraid', 'givingUp', 'today', 'kind'] as const;
-
 interface WritingAreaProps {
   text: string;
   limit: number;
+  /** Offered one at a time, on request. They are hints, and never become the letter's words. */
+  prompts: readonly string[];
   paper: Paper;
   onChange: (text: string) => void;
+  onOverflow: (characters: number) => void;
 }
 
-/** A prompt is only ever the blank page's placeholder, so it uses no characters. */
-export default function WritingArea({ text, limit, paper, onChange }: WritingAreaProps): ReactNode {
+export default function WritingArea({ prompts, paper, ...limited }: WritingAreaProps): ReactNode {
   const { t } = useI18n();
-  const { ref, ...input } = useLimitedText(text, limit, onChange);
-  const [turn, setTurn] = useState(0);
-  const promptAt = (index: number): string =>
-    t(`compose.prompts.${PROMPTS[index % PROMPTS.length] ?? 'greeting'}`);
+  const { text, limit } = limited;
+  const { ref, ...input } = useLimitedText(limited);
+  const [turn, setTurn] = useState(-1);
+  const prompt = prompts[turn];
+  const greeting = t('compose.greeting');
   // With the greeting counted in, a Chinese interface never changes font under half-spelt pinyin.
-  const fontFamily = useLetterFont(promptAt(0) + text);
+  const fontFamily = useLetterFont(greeting + text);
   const count = countCharacters(text);
   const full = count >= limit;
 
@@ -38,8 +39,9 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
   }, [full, limit, t]);
 
   function handleNextPrompt(): void {
-    setTurn(turn + 1);
-    announce(promptAt(turn + 1));
+    const next = (turn + 1) % prompts.length;
+    setTurn(next);
+    announce(prompts[next] ?? '');
   }
 
   return (
@@ -50,7 +52,7 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
         multiline
         scrollEnabled={false}
         aria-label={t('compose.yourLetter')}
-        placeholder={promptAt(turn)}
+        placeholder={prompt ?? greeting}
         placeholderTextColor={paper.faded}
         {...caretColors(paper.accent)}
         maxFontSizeMultiplier={2}
@@ -61,14 +63,21 @@ export default function WritingArea({ text, limit, paper, onChange }: WritingAre
         )}
         style={{ color: paper.ink, fontFamily }}
       />
+      {/* The first keystroke hides the placeholder, while its question is still being answered. */}
+      {prompt !== undefined && text !== '' && (
+        <Text variant="meta" className="pt-3" style={{ color: paper.faded }}>
+          {prompt}
+        </Text>
+      )}
       <View className="-mb-3 min-h-11 flex-row flex-wrap content-center items-center gap-x-3">
-        {text === '' && (
-          <Touchable onPress={handleNextPrompt} className="min-h-11 max-w-full flex-row items-center gap-1.5">
-            <Icon name="bulb-outline" size={16} tint={paper.accent} />
-            <Text variant="label" className="shrink font-medium" style={{ color: paper.accent }}>
-              {t(turn === 0 ? 'compose.prompt' : 'compose.anotherPrompt')}
-            </Text>
-          </Touchable>
+        {(text === '' || prompt !== undefined) && (
+          <PaperAction
+            icon="bulb-outline"
+            label={t(prompt === undefined ? 'compose.prompt' : 'compose.anotherPrompt')}
+            paper={paper}
+            repeats
+            onPress={handleNextPrompt}
+          />
         )}
         <Text
           variant="meta"

@@ -11,7 +11,8 @@ import SerifText from './SerifText';
 const HOURGLASS = 'M59 14h10M59 30h10M60.5 14c0 6 7 10 7 16M67.5 14c0 6-7 10-7 16';
 
 interface DatelineProps {
-  day: Day;
+  /** Left blank where it is not known. */
+  day?: Day;
   paper: Paper;
 }
 
@@ -21,7 +22,7 @@ export default function Dateline({ day, paper }: DatelineProps): ReactNode {
   return (
     <View className="flex-row items-center justify-between gap-3">
       <SerifText color={paper.faded} className="shrink text-[0.9375rem] tracking-wide">
-        {words.day(day)}
+        {day ? words.day(day) : ''}
       </SerifText>
       <View aria-hidden className="-mr-1 -rotate-6 opacity-60">
         <Svg width={86} height={44} viewBox="0 0 86 44">

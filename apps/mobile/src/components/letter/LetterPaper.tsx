@@ -1,4 +1,4 @@
-import { isBlank, type Day, type LetterContent } from '@journal/core';
+import { isBlank, type Day, type LetterContent, type Photo, type VoiceNote } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
 import Dateline from './Dateline';
+import PaperAction from './PaperAction';
 import PaperSheet from './PaperSheet';
 import PhotoPrint from './PhotoPrint';
 import PhotoViewer from './PhotoViewer';
@@ -16,8 +17,14 @@ interface LetterPaperProps {
   decisionId: string;
   content: LetterContent;
   paper: Paper;
-  sealedOn: Day;
+  sealedOn?: Day;
   dueDate: Day;
+  /** Ways to take its parts out of the app. Only an opened letter has them. */
+  keeping?: {
+    onCopyText(): void;
+    onSharePhoto(photo: Photo): void;
+    onShareVoice(voice: VoiceNote): void;
+  };
 }
 
 /** The whole letter on one sheet: the preview before sealing, and the letter once it is opened. */
@@ -27,15 +34,17 @@ export default function LetterPaper({
   paper,
   sealedOn,
   dueDate,
+  keeping,
 }: LetterPaperProps): ReactNode {
   const { t, day } = useI18n();
   const [enlarged, setEnlarged] = useState<number | null>(null);
   const { text, photos, voice } = content;
+  const written = !isBlank(text);
 
   return (
     <PaperSheet paper={paper}>
       <Dateline day={sealedOn} paper={paper} />
-      {!isBlank(text) && (
+      {written && (
         <SerifText color={paper.ink} className={LETTER_TYPE}>
           {text.trimEnd()}
         </SerifText>
@@ -62,12 +71,33 @@ export default function LetterPaper({
           {t('letterBox.paper.addressed', { date: day(dueDate) })}
         </SerifText>
       </View>
+      {keeping && (written || voice) && (
+        <View className="-my-3 flex-row flex-wrap justify-center gap-x-6">
+          {written && (
+            <PaperAction
+              icon="copy-outline"
+              label={t('compose.reading.copy')}
+              paper={paper}
+              onPress={keeping.onCopyText}
+            />
+          )}
+          {voice && (
+            <PaperAction
+              icon="share-outline"
+              label={t('compose.reading.shareVoice')}
+              paper={paper}
+              onPress={() => keeping.onShareVoice(voice)}
+            />
+          )}
+        </View>
+      )}
       {enlarged !== null && (
         <PhotoViewer
           decisionId={decisionId}
           photos={photos}
           index={enlarged}
           onShow={setEnlarged}
+          onShare={keeping?.onSharePhoto}
           onClose={() => setEnlarged(null)}
         />
       )}

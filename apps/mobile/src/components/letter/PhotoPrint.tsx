@@ -6,12 +6,17 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
+import { isLong } from './photoShape';
 import StoredPhoto from './StoredPhoto';
 
+/** A print's border is white in every skin. */
+const CAPTION_INK = '#57534e';
 const TILTS = ['-1.4deg', '1.1deg', '-0.6deg', '1.5deg'];
 const LIFT = '0 1px 2px rgba(30, 20, 8, 0.2), 0 6px 14px -4px rgba(30, 20, 8, 0.3)';
-/** Past these, a panorama or a long screenshot sits whole inside a wider border. */
-const SHAPES = { tallest: 0.45, widest: 4 };
+/** Past this, a panorama sits whole inside a wider border. */
+const WIDEST = 4;
+/** The shape in which a long screenshot shows its top. */
+const OPENING = 0.75;
 
 interface PhotoPrintProps {
   decisionId: string;
@@ -22,7 +27,7 @@ interface PhotoPrintProps {
   onPress: () => void;
 }
 
-/** A photo, uncropped, laid on the letter like a print. */
+/** A photo laid on the letter like a print. Only a long screenshot is cropped, and says so. */
 export default function PhotoPrint({
   decisionId,
   photo,
@@ -32,7 +37,8 @@ export default function PhotoPrint({
   onPress,
 }: PhotoPrintProps): ReactNode {
   const { t } = useI18n();
-  const aspectRatio = Math.min(Math.max(photo.width / photo.height, SHAPES.tallest), SHAPES.widest);
+  const long = isLong(photo);
+  const aspectRatio = long ? OPENING : Math.min(photo.width / photo.height, WIDEST);
 
   const missing = (
     <View className="items-center gap-2 border border-dashed px-4 py-6" style={{ borderColor: paper.faded }}>
@@ -44,11 +50,9 @@ export default function PhotoPrint({
   );
 
   return (
-    <StoredPhoto decisionId={decisionId} file={photo.file} fit="contain" missing={missing}>
+    <StoredPhoto decisionId={decisionId} photo={photo} fit={long ? 'cover' : 'contain'} missing={missing}>
       {(picture) => (
-        <Touchable
-          aria-label={label}
-          onPress={onPress}
+        <View
           className="self-center rounded-[2px] bg-white p-2"
           style={{
             width: `${Math.min(100, Math.round(aspectRatio * 108))}%`,
@@ -57,7 +61,13 @@ export default function PhotoPrint({
           }}
         >
           <View style={{ aspectRatio }}>{picture}</View>
-        </Touchable>
+          {long && (
+            <Text variant="caption" className="pt-2 text-center" style={{ color: CAPTION_INK }}>
+              {t('compose.reading.seeAll')}
+            </Text>
+          )}
+          <Touchable aria-label={label} onPress={onPress} className="absolute inset-0 active:bg-black/20" />
+        </View>
       )}
     </StoredPhoto>
   );

@@ -15,6 +15,8 @@ interface PhotoViewerProps {
   photos: readonly Photo[];
   index: number;
   onShow: (index: number) => void;
+  /** Left out for a draft. */
+  onShare?: (photo: Photo) => void;
   onClose: () => void;
 }
 
@@ -23,6 +25,7 @@ export default function PhotoViewer({
   photos,
   index,
   onShow,
+  onShare,
   onClose,
 }: PhotoViewerProps): ReactNode {
   const { t } = useI18n();
@@ -40,11 +43,19 @@ export default function PhotoViewer({
     <Overlay label={title} onClose={onClose}>
       <StatusBar style="light" />
       <View className="flex-1 bg-black" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-        <View className="items-end p-2">
+        <View className="flex-row justify-end gap-1 p-2">
+          {onShare && (
+            <IconButton
+              icon="share-outline"
+              tint="white"
+              label={t('compose.reading.sharePhoto')}
+              onPress={() => onShare(photo)}
+            />
+          )}
           <IconButton icon="close" tint="white" label={t('common.close')} onPress={onClose} />
         </View>
-        <Zoomable key={photo.file} onSwipe={handleStep}>
-          <StoredPhoto sharp decisionId={decisionId} file={photo.file} fit="contain" missing={missing} />
+        <Zoomable key={photo.file} picture={photo} label={title} onSwipe={handleStep}>
+          <StoredPhoto sharp decisionId={decisionId} photo={photo} fit="contain" missing={missing} />
         </Zoomable>
         <View className="min-h-15 flex-row items-center justify-center gap-4 p-2">
           {photos.length > 1 && (

@@ -1,11 +1,14 @@
+import { backdropColorOf, type Photo } from '@journal/core';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 
 import { useMediaUri } from '@/hooks/useMediaUri';
 
+import { isLong } from './photoShape';
+
 interface StoredPhotoProps {
   decisionId: string;
-  file: string;
+  photo: Photo;
   fit: 'contain' | 'cover';
   /** Keeps every pixel, for zooming in. */
   sharp?: boolean;
@@ -18,13 +21,13 @@ interface StoredPhotoProps {
 /** Fills its parent. Nothing is cached: a copy would outlive the seal. */
 export default function StoredPhoto({
   decisionId,
-  file,
+  photo,
   fit,
   sharp = false,
   missing,
   children,
 }: StoredPhotoProps): ReactNode {
-  const uri = useMediaUri(decisionId, file);
+  const uri = useMediaUri(decisionId, photo.file);
   const [brokenUri, setBrokenUri] = useState<string>();
   if (uri === null || (uri !== undefined && uri === brokenUri)) return missing;
 
@@ -34,10 +37,11 @@ export default function StoredPhoto({
       source={{ uri }}
       cachePolicy="none"
       contentFit={fit}
+      contentPosition={fit === 'cover' && isLong(photo) ? 'top' : 'center'}
       allowDownscaling={!sharp}
       transition={180}
       onError={() => setBrokenUri(uri)}
-      style={{ width: '100%', height: '100%' }}
+      style={{ width: '100%', height: '100%', backgroundColor: backdropColorOf(photo) }}
     />
   );
   return children ? children(picture) : picture;

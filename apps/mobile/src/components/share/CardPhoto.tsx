@@ -1,4 +1,4 @@
-import type { Photo } from '@journal/core';
+import { backdropColorOf, type Photo } from '@journal/core';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,7 +48,7 @@ export default function CardPhoto({
             loading="eager"
             onDisplay={() => onSettled(photo.file)}
             onError={() => setBroken(true)}
-            style={{ width: '100%', height: '100%' }}
+            style={{ width: '100%', height: '100%', backgroundColor: backdropColorOf(photo) }}
           />
         )}
       </View>

@@ -15,11 +15,12 @@ interface LiveTakeProps {
   paper: Paper;
   progress: TakeProgress;
   limitSeconds: number;
+  paused: boolean;
   hint: string;
 }
 
 /** The voice as it comes in from the right, over a timer that counts down once the limit is near. */
-export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTakeProps): ReactNode {
+export default function LiveTake({ paper, progress, limitSeconds, paused, hint }: LiveTakeProps): ReactNode {
   const { t } = useI18n();
   const { seconds, levels } = progress;
   const left = closingSeconds(seconds, limitSeconds);
@@ -33,6 +34,13 @@ export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTa
     if (closing) cue();
   }, [closing]);
 
+  useEffect(() => {
+    if (paused) announce(t('voice.paused'));
+  }, [paused, t]);
+
+  const running = closing ? t('voice.secondsLeft', { count: left }) : hint;
+  const stressed = closing || paused;
+
   return (
     <View className="flex-1" style={{ gap: 2 }}>
       <Waveform
@@ -40,7 +48,7 @@ export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTa
         levelsFor={(bars) =>
           Array.from({ length: bars }, (_, bar) => levels[levels.length - bars + bar] ?? 0)
         }
-        isHeard={(bar, bars) => bar >= bars - levels.length}
+        isHeard={(bar, bars) => !paused && bar >= bars - levels.length}
         paper={paper}
       />
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -49,10 +57,10 @@ export default function LiveTake({ paper, progress, limitSeconds, hint }: LiveTa
         </Text>
         <Text
           variant="caption"
-          className={closing ? 'shrink font-bold' : 'shrink'}
-          style={{ color: closing ? paper.accent : paper.faded, fontVariant: ['tabular-nums'] }}
+          className={stressed ? 'shrink font-bold' : 'shrink'}
+          style={{ color: stressed ? paper.accent : paper.faded, fontVariant: ['tabular-nums'] }}
         >
-          {closing ? t('voice.secondsLeft', { count: left }) : hint}
+          {paused ? t('voice.paused') : running}
         </Text>
       </View>
     </View>

@@ -30,13 +30,13 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
   const sliding = useRef(false);
   const { phase, progress } = recording;
   const held = phase === 'held';
-  const locked = phase === 'locked';
-  const level = (held || locked) && !reduced ? (progress?.levels.at(-1) ?? 0) / LOUDEST : 0;
+  const locked = phase === 'locked' || phase === 'paused';
+  const level = (held || phase === 'locked') && !reduced ? (progress?.levels.at(-1) ?? 0) / LOUDEST : 0;
 
   function begin(): void {
     sliding.current = phase === 'idle';
     haptic('medium');
-    if (locked) recording.stop();
+    if (locked) recording.end('stop');
     else recording.start('held');
   }
 
@@ -53,12 +53,12 @@ export default function RecordButton({ paper, recording }: RecordButtonProps): R
       return;
     }
     haptic('light');
-    endSlide(dy <= -LOCK_DISTANCE ? recording.lock : recording.cancel);
+    endSlide(dy <= -LOCK_DISTANCE ? recording.lock : () => recording.end('cancel'));
   }
 
   function toggle(): void {
     if (phase === 'idle') recording.start('locked');
-    else recording.stop();
+    else recording.end('stop');
   }
 
   return (

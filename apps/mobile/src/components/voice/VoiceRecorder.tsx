@@ -1,13 +1,10 @@
-import { minutesAndSeconds } from '@journal/core';
+import { minutesAndSeconds, type UnfinishedTake } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { useStopWhenAway } from '@/hooks/useStopWhenAway';
 import { useI18n } from '@/i18n/useI18n';
-import type { NoTake, VoiceTake } from '@/lib/audio/voiceTake';
-import { announce } from '@/lib/device/assistive';
-import { haptic } from '@/lib/device/haptics';
+import type { NoTake, Recorded } from '@/lib/audio/voiceTake';
 import type { Paper } from '@/theme/skins';
 
 import LiveTake from './LiveTake';
@@ -15,52 +12,38 @@ import RecordButton from './RecordButton';
 import { useVoiceRecording } from './useVoiceRecording';
 import VoiceStrip from './VoiceStrip';
 
+/** In points, so that large text leaves the waveform its room. */
+const TARGET = { width: 44, height: 44 };
+
 interface VoiceRecorderProps {
   paper: Paper;
   limitSeconds: number;
   hasNote: boolean;
   /** May be called after the screen has closed: leaving keeps what was said. */
-  onTake(take: VoiceTake): Promise<void>;
-  onProblem(message: string): void;
+  onOutcome(outcome: Recorded | NoTake): Promise<void>;
+  onUnfinished(take: UnfinishedTake): void;
   /** True from the press until the take is stored or dropped. */
   onRecordingChange(recording: boolean): void;
 }
 
-export default function VoiceRecorder({
-  paper,
-  limitSeconds,
-  hasNote,
-  onTake,
-  onProblem,
-  onRecordingChange,
-}: VoiceRecorderProps): ReactNode {
-  const { t, refusal } = useI18n();
-  const recording = useVoiceRecording({ limitSeconds, onOutcome, onRecordingChange });
+export default function VoiceRecorder({ paper, hasNote, ...options }: VoiceRecorderProps): ReactNode {
+  const { t } = useI18n();
+  const recording = useVoiceRecording(options);
   const { phase, progress } = recording;
-  const locked = phase === 'locked';
-  useStopWhenAway(recording.stop);
-
-  async function onOutcome(outcome: VoiceTake | NoTake): Promise<void> {
-    if (outcome === 'cancelled') announce(t('voice.cancelled'));
-    else if (outcome === 'tooShort') onProblem(refusal({ code: 'voice-too-short' }));
-    else if (typeof outcome === 'string') onProblem(t(`voice.${outcome}`));
-    else {
-      haptic('light');
-      announce(t('voice.recorded', { count: outcome.seconds }));
-      await onTake(outcome).catch(() => onProblem(refusal({ code: 'storage-failed' })));
-    }
-  }
+  const length = minutesAndSeconds(options.limitSeconds);
+  const paused = phase === 'paused';
+  const handsFree = paused || phase === 'locked';
 
   return (
     <VoiceStrip paper={paper}>
-      {locked ? (
+      {handsFree ? (
         <IconButton
           icon="trash-outline"
           size={22}
           tint={paper.faded}
           label={t('voice.discard')}
-          onPress={recording.cancel}
-          style={{ width: 44, height: 44 }}
+          onPress={() => recording.end('discard')}
+          style={[TARGET, { marginRight: -6 }]}
         />
       ) : (
         <View style={{ width: 4 }} />
@@ -69,10 +52,9 @@ export default function VoiceRecorder({
         <LiveTake
           paper={paper}
           progress={progress}
-          limitSeconds={limitSeconds}
-          hint={t(phase === 'held' ? 'voice.slideToCancel' : 'voice.upTo', {
-            length: minutesAndSeconds(limitSeconds),
-          })}
+          limitSeconds={options.limitSeconds}
+          paused={paused}
+          hint={t(phase === 'held' ? 'voice.slideToCancel' : 'voice.upTo', { length })}
         />
       ) : (
         <View className="flex-1 select-none">
@@ -80,9 +62,19 @@ export default function VoiceRecorder({
             {t(hasNote ? 'voice.again' : 'voice.invitation')}
           </Text>
           <Text variant="caption" style={{ color: paper.faded }}>
-            {t(hasNote ? 'voice.replaces' : 'voice.how', { length: minutesAndSeconds(limitSeconds) })}
+            {t(hasNote ? 'voice.replaces' : 'voice.how', { length })}
           </Text>
         </View>
+      )}
+      {handsFree && (
+        <IconButton
+          icon={paused ? 'mic' : 'pause'}
+          size={20}
+          tint={paper.accent}
+          label={t(paused ? 'voice.resumeRecording' : 'voice.pauseRecording')}
+          onPress={paused ? recording.resume : recording.pause}
+          style={[TARGET, { marginRight: -2, borderWidth: 1, borderColor: paper.accent }]}
+        />
       )}
       <RecordButton paper={paper} recording={recording} />
     </VoiceStrip>

@@ -1,18 +1,23 @@
-import { useEffect, useRef, useState } from 'react';
+import type { UnfinishedTake } from '@journal/core';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useStopWhenAway } from '@/hooks/useStopWhenAway';
 import {
   beginTake,
+  type ActiveTake,
   type NoTake,
-  type TakeInHand,
+  type Recorded,
+  type TakeEnd,
   type TakeProgress,
-  type VoiceTake,
 } from '@/lib/audio/voiceTake';
 
-export type RecordingPhase = 'idle' | 'held' | 'locked' | 'saving';
+/** `locked` records without the finger, and only a locked take can be `paused`. */
+export type RecordingPhase = 'idle' | 'held' | 'locked' | 'paused' | 'saving';
 
 interface RecordingOptions {
   limitSeconds: number;
-  onOutcome(outcome: VoiceTake | NoTake): Promise<void>;
+  onOutcome(outcome: Recorded | NoTake): Promise<void>;
+  onUnfinished(take: UnfinishedTake): void;
   onRecordingChange(recording: boolean): void;
 }
 
@@ -25,8 +30,9 @@ export interface VoiceRecording {
   lock(): void;
   /** The finger lifts, which ends a held take and not a locked one. */
   release(): void;
-  stop(): void;
-  cancel(): void;
+  pause(): void;
+  resume(): void;
+  end(how: TakeEnd): void;
 }
 
 /** A take outlives its component: where the screen closes, the outcome is still handed over. */
@@ -34,7 +40,7 @@ export function useVoiceRecording(options: RecordingOptions): VoiceRecording {
   const [phase, setPhase] = useState<RecordingPhase>('idle');
   const [progress, setProgress] = useState<TakeProgress | null>(null);
   // Touches can follow each other faster than renders.
-  const now = useRef<{ phase: RecordingPhase; take?: TakeInHand }>({ phase: 'idle' });
+  const now = useRef<{ phase: RecordingPhase; take?: ActiveTake }>({ phase: 'idle' });
   const latest = useRef(options);
   useEffect(() => {
     latest.current = options;
@@ -45,11 +51,41 @@ export function useVoiceRecording(options: RecordingOptions): VoiceRecording {
     setPhase(next);
   }
 
+  function end(how: TakeEnd): void {
+    if (!now.current.take) return;
+    now.current.take.end(how);
+    enter('saving');
+  }
+
+  function release(): void {
+    if (now.current.phase === 'held') end('stop');
+  }
+
+  function pause(): void {
+    if (now.current.phase !== 'locked') return;
+    now.current.take?.pause();
+    enter('paused');
+  }
+
+  function resume(): void {
+    if (now.current.phase !== 'paused') return;
+    now.current.take?.resume();
+    enter('locked');
+  }
+
+  /** A call or leaving the app ends a held take, and pauses a locked one until the user resumes it. */
+  function interrupt(): void {
+    release();
+    pause();
+  }
+
   async function run(grip: 'held' | 'locked'): Promise<void> {
     const take = beginTake({
       limitSeconds: options.limitSeconds,
       held: grip === 'held',
       onProgress: setProgress,
+      onInterrupted: interrupt,
+      onUnfinished: options.onUnfinished,
     });
     now.current.take = take;
     enter(grip);
@@ -66,19 +102,18 @@ export function useVoiceRecording(options: RecordingOptions): VoiceRecording {
     }
   }
 
-  function end(how: 'stop' | 'cancel'): void {
-    if (!now.current.take) return;
-    now.current.take[how]();
-    enter('saving');
-  }
+  useStopWhenAway(interrupt);
+  const onUnmount = useEffectEvent(() => end('stop'));
+  useEffect(() => () => onUnmount(), []);
 
   return {
     phase,
     progress,
     start: (grip) => now.current.phase === 'idle' && void run(grip),
     lock: () => now.current.phase === 'held' && enter('locked'),
-    release: () => now.current.phase === 'held' && end('stop'),
-    stop: () => end('stop'),
-    cancel: () => end('cancel'),
+    release,
+    pause,
+    resume,
+    end,
   };
 }

@@ -1,19 +1,31 @@
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import {
   getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   type RecordingStatus,
 } from 'expo-audio';
 
-import { setAudioUse } from './audioSession';
-import { createRecorder, discardRecording } from './recorderDevice';
+import { createRecorder } from './recorderDevice';
+import { discardTemporary } from '../files/temporaryFiles';
 
 const SILENCE_DECIBELS = -160;
 /** iOS may never report the end of a recording that a call interrupted. */
 const END_REPORT_MS = 2000;
 
-export interface Recording {
-  /** `running` turns false at the limit and during a call. A stopped recorder says 0 seconds. */
-  read(): { running: boolean; seconds: number; decibels: number };
+export interface MicrophoneReading {
+  /** False at the limit and during a call. */
+  running: boolean;
+  seconds: number;
+  decibels: number;
+}
+
+/** One recorder, writing one file. */
+export interface FileRecording {
+  /** Null in a browser, which makes the file at the end. */
+  uri: string | null;
+  read(): MicrophoneReading;
+  pause(): void;
+  resume(): void;
   /** Gives the temporary file, or null where the device failed to write it. Call it once. */
   finish(): Promise<string | null>;
 }
@@ -25,11 +37,13 @@ export async function microphoneAccess(): Promise<'granted' | 'asked' | 'refused
 }
 
 /**
- * Each take has a recorder of its own. The library's hook releases its recorder when the screen unmounts,
- * which on Android destroys the take before it can be stopped.
+ * Needs an audio session that allows recording. The library's hook is not used, because it releases its recorder
+ * when the screen unmounts, which on Android destroys the take before it can be stopped.
  */
-export async function startRecording(limitSeconds: number): Promise<Recording> {
+export async function recordFile(limitSeconds: number): Promise<FileRecording> {
   const recorder = createRecorder();
+  let longest = 0;
+  let paused = false;
   let report: RecordingStatus | undefined;
   const reported = new Promise<void>((resolve) => {
     recorder.addListener('recordingStatusUpdate', (status) => {
@@ -39,43 +53,47 @@ export async function startRecording(limitSeconds: number): Promise<Recording> {
     });
   });
 
-  async function close(keepsFile: boolean): Promise<void> {
+  function close(keepsFile: boolean): void {
     const { uri } = recorder;
     recorder.removeAllListeners('recordingStatusUpdate');
     recorder.release();
-    if (uri && !keepsFile) discardRecording(uri);
-    // The take is whole by now, and playing sets the mode again.
-    await setAudioUse('play').catch(() => undefined);
+    if (uri && !keepsFile) discardTemporary(uri);
   }
 
   async function stop(): Promise<string | null> {
-    if (recorder.getStatus().canRecord) await recorder.stop();
+    // A browser's paused recorder says that it cannot record, like a stopped one.
+    if (paused || recorder.getStatus().canRecord) await recorder.stop();
     await reported;
     return report && !report.hasError ? report.url : null;
   }
 
   try {
-    await setAudioUse('record');
     await recorder.prepareToRecordAsync();
     recorder.record({ forDuration: limitSeconds });
   } catch (error) {
-    await close(false);
+    close(false);
     throw error;
   }
 
   return {
+    uri: recorder.uri,
     read() {
       const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
-      return { running: isRecording && !report, seconds: durationMillis / 1000, decibels: metering };
+      // A stopped recorder says 0 seconds.
+      longest = Math.max(longest, durationMillis / 1000);
+      return { running: isRecording && !report, seconds: longest, decibels: metering };
+    },
+    pause() {
+      paused = recorder.getStatus().isRecording;
+      if (paused) recorder.pause();
+    },
+    resume() {
+      recorder.record();
+      paused = false;
     },
     async finish() {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const unreported = new Promise<string | null>((resolve) => {
-        timer = setTimeout(() => resolve(recorder.uri), END_REPORT_MS);
-      });
-      const uri = await Promise.race([stop().catch(() => null), unreported]);
-      clearTimeout(timer);
-      await close(uri !== null);
+      const uri = await withTimeout(() => stop().catch(() => null), END_REPORT_MS).catch(() => recorder.uri);
+      close(uri !== null);
       return uri;
     },
   };

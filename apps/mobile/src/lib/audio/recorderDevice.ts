@@ -1,5 +1,4 @@
 import { AudioModule, RecordingPresets, type AudioRecorder } from 'expo-audio';
-import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 export const RECORDING_EXTENSION: string = 'm4a';
@@ -15,9 +14,4 @@ export function createRecorder(): AudioRecorder {
     isMeteringEnabled: true,
     ...(Platform.OS === 'ios' ? ios : android),
   });
-}
-
-export function discardRecording(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
 }

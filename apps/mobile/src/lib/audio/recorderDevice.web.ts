@@ -8,7 +8,3 @@ export const RECORDING_EXTENSION: string = 'webm';
 export function createRecorder(): AudioRecorder {
   return new AudioRecorderWeb({ bitRate: 64_000, isMeteringEnabled: true });
 }
-
-export function discardRecording(uri: string): void {
-  URL.revokeObjectURL(uri);
-}

@@ -1,6 +1,6 @@
 import { createAudioPlayer, type AudioStatus } from 'expo-audio';
 
-import { claimAudio, setAudioUse } from './audioSession';
+import { claimAudio } from './audioSession';
 
 const PROGRESS_MS = 100;
 
@@ -18,22 +18,22 @@ interface PlaybackListener {
 export function playFile(uri: string, fromSeconds: number, listener: PlaybackListener): () => void {
   const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_MS });
   const subscription = player.addListener('playbackStatusUpdate', follow);
-  const letGo = claimAudio(() => end('stopped'));
+  const claim = claimAudio(() => end('stopped'));
   let stage: 'loading' | 'starting' | 'sounding' | 'over' = 'loading';
 
   function end(how: PlaybackEnd): void {
     if (stage === 'over') return;
     stage = 'over';
-    letGo();
     subscription.remove();
     player.pause();
     player.remove();
     player.release();
+    claim.release();
     listener.onEnd(how);
   }
 
   async function start(): Promise<void> {
-    await setAudioUse('play');
+    await claim.activate('play');
     if (stage === 'starting' && fromSeconds > 0) await player.seekTo(fromSeconds, 0, 0);
     if (stage === 'starting') player.play();
   }

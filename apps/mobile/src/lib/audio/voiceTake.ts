@@ -1,32 +1,39 @@
-import { keptSeconds, levelOfDecibels, waveformOf } from '@journal/core';
+import { levelOfDecibels, LIMITS, waveformOf, type UnfinishedTake } from '@journal/core';
 
 import { claimAudio } from './audioSession';
-import { microphoneAccess, startRecording, type Recording } from './microphone';
-import { discardRecording, RECORDING_EXTENSION } from './recorderDevice';
+import { microphoneAccess } from './microphone';
+import { takesOf, type VoiceTake } from './recordedTake';
+import { createTakeRecorder } from './takeRecorder';
+import { discardTemporary } from '../files/temporaryFiles';
 
 const SAMPLE_MS = 80;
+/** A recorder that stops by itself this close to the limit has reached it. */
+const NEAR_LIMIT_SECONDS = 1;
 
-/** `uri` is a temporary file, which the receiver stores. */
-export interface VoiceTake {
-  uri: string;
-  extension: string;
-  seconds: number;
-  waveform: number[];
-}
+/** `discard` still hands the take over, to be set aside. `cancel` deletes it. */
+export type TakeEnd = 'stop' | 'discard' | 'cancel';
 
 /** Why there is no take. `allowed`: the press went to the permission prompt, and the next one records. */
 export type NoTake = 'refused' | 'allowed' | 'tooShort' | 'failed' | 'cancelled';
+
+export interface Recorded {
+  /** One, unless the parts between its pauses could not be joined. */
+  takes: VoiceTake[];
+  /** `broken`: the recorder failed, and this is what came before. */
+  end: 'stop' | 'discard' | 'limit' | 'broken';
+}
 
 export interface TakeProgress {
   seconds: number;
   levels: readonly number[];
 }
 
-export interface TakeInHand {
+export interface ActiveTake {
   /** Settles once, however the take ends, and never rejects. */
-  outcome: Promise<VoiceTake | NoTake>;
-  stop(): void;
-  cancel(): void;
+  outcome: Promise<Recorded | NoTake>;
+  pause(): void;
+  resume(): void;
+  end(how: TakeEnd): void;
 }
 
 interface TakeOptions {
@@ -34,59 +41,91 @@ interface TakeOptions {
   /** A finger is on the button. A permission prompt would take its release away, so that press only asks. */
   held: boolean;
   onProgress(progress: TakeProgress): void;
+  /** A call or another sound has taken the microphone. The take is paused until it is resumed or ended. */
+  onInterrupted(): void;
+  /** What to look for if the app is killed. */
+  onUnfinished(take: UnfinishedTake): void;
 }
 
-/** One attempt at a voice note, from the permission to the file. It can be ended at any moment. */
-export function beginTake({ limitSeconds, held, onProgress }: TakeOptions): TakeInHand {
-  let ending: 'stop' | 'cancel' | undefined;
+/** One attempt at a voice note, from the permission to the file. It can be paused or ended at any moment. */
+export function beginTake(options: TakeOptions): ActiveTake {
+  const { limitSeconds, held, onProgress, onInterrupted, onUnfinished } = options;
+  let heard: TakeProgress = { seconds: 0, levels: [] };
+  let ending: Recorded['end'] | 'cancel' | undefined;
+  let paused = false;
   let wake = (): void => undefined;
+  const recorder = createTakeRecorder(limitSeconds, (files) =>
+    onUnfinished({ files, limitSeconds, waveform: waveformOf(heard.levels) }),
+  );
 
-  function end(how: 'stop' | 'cancel'): void {
-    ending ??= how;
+  /** Until the next command, or for `ms` at most. */
+  function sleep(ms?: number): Promise<void> {
+    return new Promise((resolve) => {
+      wake = resolve;
+      if (ms) setTimeout(resolve, ms);
+    });
+  }
+
+  function setPaused(next: boolean): void {
+    paused = next;
     wake();
   }
 
-  async function listen(recording: Recording): Promise<TakeProgress> {
-    let heard: TakeProgress = { seconds: 0, levels: [] };
+  function interrupt(): void {
+    setPaused(true);
+    onInterrupted();
+  }
+
+  async function listen(): Promise<void> {
     for (;;) {
-      const { running, seconds, decibels } = recording.read();
-      heard = {
-        seconds: Math.max(heard.seconds, seconds),
-        levels: running ? [...heard.levels, levelOfDecibels(decibels)] : heard.levels,
-      };
-      if (ending || !running) return heard;
+      const { running, seconds, decibels } = recorder.read();
+      heard = { seconds, levels: running ? [...heard.levels, levelOfDecibels(decibels)] : heard.levels };
       onProgress(heard);
-      await new Promise<void>((resolve) => {
-        wake = resolve;
-        setTimeout(resolve, SAMPLE_MS);
-      });
+      if (seconds > limitSeconds - NEAR_LIMIT_SECONDS && (!running || paused)) ending ??= 'limit';
+      else if (!running && !paused && !ending) interrupt();
+      if (ending || paused) return;
+      await sleep(SAMPLE_MS);
     }
   }
 
-  async function record(): Promise<VoiceTake | NoTake> {
+  /** Audio is claimed only while the microphone is on, so the screen may sleep during a pause. */
+  async function recordUntilPause(): Promise<void> {
+    const claim = claimAudio(interrupt);
+    try {
+      await claim.activate('record');
+      await recorder.record();
+      await listen();
+      await recorder.pause();
+      // A part that the device failed to write no longer counts.
+      if (recorder.read().seconds < heard.seconds - LIMITS.shortestVoiceSeconds) ending = 'broken';
+    } finally {
+      claim.release();
+    }
+  }
+
+  async function run(): Promise<Recorded | NoTake> {
     const access = await microphoneAccess();
     if (access === 'refused') return 'refused';
-    if (access === 'asked' && (held || ending)) return 'allowed';
-    if (ending) return ending === 'cancel' ? 'cancelled' : 'tooShort';
+    if (access === 'asked' && (held || ending || paused)) return 'allowed';
 
-    const recording = await startRecording(limitSeconds);
-    const heard = await listen(recording);
-    const uri = await recording.finish();
-    const seconds = keptSeconds(heard.seconds, limitSeconds);
-    if (uri && seconds !== null && ending !== 'cancel') {
-      return { uri, extension: RECORDING_EXTENSION, seconds, waveform: waveformOf(heard.levels) };
+    while (!ending) {
+      if (paused) await sleep();
+      else await recordUntilPause().catch(() => (ending ??= 'broken'));
     }
-    if (uri) discardRecording(uri);
-    if (ending === 'cancel') return 'cancelled';
-    return seconds === null && ending ? 'tooShort' : 'failed';
+    const takes = takesOf(await recorder.finish(), heard.levels, limitSeconds);
+    if (ending !== 'cancel' && takes.length > 0) return { takes, end: ending };
+    for (const { uri } of takes) discardTemporary(uri);
+    if (ending === 'cancel' || ending === 'discard') return 'cancelled';
+    return ending === 'stop' && heard.seconds < LIMITS.shortestVoiceSeconds ? 'tooShort' : 'failed';
   }
 
-  const letGo = claimAudio(() => end('stop'));
   return {
-    outcome: record()
-      .catch(() => 'failed' as const)
-      .finally(letGo),
-    stop: () => end('stop'),
-    cancel: () => end('cancel'),
+    outcome: run().catch(() => 'failed' as const),
+    pause: () => setPaused(true),
+    resume: () => setPaused(false),
+    end(how) {
+      ending ??= how;
+      wake();
+    },
   };
 }

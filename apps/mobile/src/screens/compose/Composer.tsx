@@ -1,6 +1,7 @@
 import {
   BLANK_LETTER,
   checkLetterContent,
+  daysBetween,
   isEmptyLetter,
   type CycleEntry,
   type LetterContent,
@@ -9,20 +10,25 @@ import {
 import { useState, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { SealSheet } from '@/components/compose';
-import { Dateline, LetterPaper, PaperSheet } from '@/components/letter';
-import { Button, ErrorText, Screen, Text } from '@/components/ui';
-import { useBusy } from '@/hooks/useBusy';
+import { Dateline, PaperSheet } from '@/components/letter';
+import { Banner, Screen, Text } from '@/components/ui';
 import { useLimits } from '@/hooks/usePlan';
 import { useSkin } from '@/hooks/useSkin';
+import { useStepBack } from '@/hooks/useStepBack';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
-import { getDraft, useDraftStore } from '@/stores/drafts/draftStore';
+import { getDraft } from '@/stores/drafts/draftStore';
+import { clearPhotoRefusal, getPhotoImport } from '@/stores/drafts/photoImportStore';
 import { useScheme } from '@/theme';
 
+import ComposeFooter from './ComposeFooter';
+import type { ComposeProblem, ReportProblem } from './composeProblem';
 import DraftPhotos from './DraftPhotos';
+import DraftPreview from './DraftPreview';
+import DraftSealSheet from './DraftSealSheet';
 import DraftText from './DraftText';
 import DraftVoice from './DraftVoice';
+import { useLetterRefusal } from './useLetterRefusal';
 import { usePhotoImport } from './usePhotoImport';
 import { goBack } from '../shell/navigation';
 
@@ -30,75 +36,64 @@ interface ComposerProps extends CycleEntry {
   onSeal: () => Promise<Result<unknown>>;
 }
 
-export default function Composer({ decision, cycle, onSeal }: ComposerProps): ReactNode {
-  const { t, day, refusal } = useI18n();
+export default function Composer({ onSeal, ...entry }: ComposerProps): ReactNode {
+  const { decision, cycle } = entry;
+  const { t, day } = useI18n();
+  const refusal = useLetterRefusal();
   const today = useToday();
   const limits = useLimits();
-  const skin = useSkin();
-  const paper = skin.paper[useScheme()];
-  const unsaved = useDraftStore((state) => state.unsaved);
-  const [problem, setProblem] = useState<string | null>(null);
-  const [preview, setPreview] = useState<LetterContent | null>(null);
+  const paper = useSkin().paper[useScheme()];
+  const [problem, setProblem] = useState<ComposeProblem | null>(null);
+  const [previewing, setPreviewing] = useState(false);
   const [confirming, setConfirming] = useState(false);
   const [recording, setRecording] = useState(false);
-  const [sealing, runSeal] = useBusy();
-  const importing = usePhotoImport(cycle.id, setProblem);
 
-  const gathering = recording || importing.progress !== null;
-  const written = (): LetterContent => getDraft('letter', cycle.id)?.content ?? BLANK_LETTER;
+  useStepBack(previewing, () => setPreviewing(false));
+
+  const report: ReportProblem = (message, remedy) => {
+    setProblem(message === null ? null : { message, remedy });
+    // A photo that was left out stays mentioned until the rest of its pick is in.
+    if (!getPhotoImport(cycle.id).progress) clearPhotoRefusal(cycle.id);
+  };
   const handleOutcome = (outcome: Result<unknown>): void =>
-    setProblem(outcome.ok ? null : refusal(outcome.refusal));
+    report(outcome.ok ? null : refusal(outcome.refusal));
+  const importing = usePhotoImport(cycle.id, report);
+  const written = (): LetterContent => getDraft('letter', cycle.id)?.content ?? BLANK_LETTER;
 
   function handlePreview(): void {
-    const empty = isEmptyLetter(written());
-    setProblem(empty ? refusal({ code: 'letter-empty' }) : null);
-    setPreview(empty || preview ? null : written());
+    const empty = isEmptyLetter(written()) && importing.adding === null;
+    report(empty ? refusal({ code: 'letter-empty' }) : null);
+    setPreviewing(!empty && !previewing);
   }
 
   function handleAskToSeal(): void {
     Keyboard.dismiss();
-    const refused = checkLetterContent(written(), limits);
-    setProblem(refused && refusal(refused));
+    const checked = checkLetterContent(written(), limits);
+    const refused = checked?.code === 'letter-empty' && importing.adding !== null ? null : checked;
+    report(refused && refusal(refused));
     setConfirming(!refused);
   }
-
-  const footer = (
-    <>
-      <ErrorText message={confirming ? null : (problem ?? (unsaved ? t('common.draftUnsaved') : null))} />
-      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        <Button
-          variant="secondary"
-          label={t(preview ? 'compose.keepWriting' : 'compose.preview')}
-          disabled={gathering}
-          onPress={handlePreview}
-          className="max-w-full grow"
-        />
-        <Button
-          label={t('compose.seal')}
-          disabled={gathering}
-          onPress={handleAskToSeal}
-          className="max-w-full grow-[4]"
-        />
-      </View>
-    </>
-  );
 
   return (
     <Screen
       // Each side starts at its top.
-      key={preview ? 'preview' : 'writing'}
-      title={t(preview ? 'compose.preview' : 'compose.title')}
-      onBack={() => (preview ? setPreview(null) : goBack(`/decision/${decision.id}`))}
-      footer={footer}
-    >
-      {preview ? (
-        <LetterPaper
-          decisionId={decision.id}
-          content={preview}
-          paper={paper}
-          sealedOn={today}
-          dueDate={cycle.dueDate}
+      key={previewing ? 'preview' : 'writing'}
+      title={t(previewing ? 'compose.preview' : 'compose.title')}
+      onBack={() => (previewing ? setPreviewing(false) : goBack(`/decision/${decision.id}`))}
+      footer={
+        <ComposeFooter
+          problem={
+            confirming ? null : (problem ?? (importing.leftOut ? { message: importing.leftOut } : null))
+          }
+          previewing={previewing}
+          disabled={recording}
+          onPreview={handlePreview}
+          onSeal={handleAskToSeal}
         />
+      }
+    >
+      {previewing ? (
+        <DraftPreview {...entry} datedOn={today} />
       ) : (
         <View className="grow gap-3">
           <View className="-mt-2">
@@ -107,36 +102,32 @@ export default function Composer({ decision, cycle, onSeal }: ComposerProps): Re
             </Text>
             <Text variant="meta">{t('common.opensOn', { date: day(cycle.dueDate) })}</Text>
           </View>
+          {daysBetween(today, cycle.dueDate) === 1 && (
+            <Banner icon="moon-outline" message={t('compose.lastDay')} />
+          )}
           <PaperSheet paper={paper} className="mb-3 grow">
             <Dateline day={today} paper={paper} />
-            <DraftText cycleId={cycle.id} paper={paper} onEdit={() => setProblem(null)} />
+            <DraftText {...entry} paper={paper} onProblem={report} />
           </PaperSheet>
-          <DraftPhotos
-            decision={decision}
-            cycle={cycle}
-            paper={paper}
-            importing={importing}
-            onOutcome={handleOutcome}
-          />
+          <DraftPhotos {...entry} paper={paper} importing={importing} onOutcome={handleOutcome} />
           <DraftVoice
-            decision={decision}
-            cycle={cycle}
+            {...entry}
             paper={paper}
             onOutcome={handleOutcome}
-            onProblem={setProblem}
+            onProblem={report}
             onRecordingChange={setRecording}
           />
         </View>
       )}
-      <SealSheet
-        visible={confirming}
-        skin={skin}
-        dueDate={cycle.dueDate}
-        busy={sealing}
-        error={problem}
-        onSeal={() => runSeal(() => onSeal().then(handleOutcome))}
-        onClose={() => setConfirming(false)}
-      />
+      {confirming && (
+        <DraftSealSheet
+          cycle={cycle}
+          importing={importing}
+          problem={problem?.message ?? null}
+          onSeal={onSeal}
+          onClose={() => setConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,22 +1,25 @@
 import type { CycleEntry, Result } from '@journal/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Sheet, Text } from '@/components/ui';
-import { VoicePlayer, VoiceRecorder, type VoiceTake } from '@/components/voice';
+import { EarlierTakes, NoteLine } from '@/components/compose';
+import { IconButton } from '@/components/ui';
+import { VoicePlayer, VoiceRecorder } from '@/components/voice';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useLimits } from '@/hooks/usePlan';
 import { useI18n } from '@/i18n/useI18n';
-import { discardRecording } from '@/lib/audio/recorderDevice';
-import { removeDraftVoice, setDraftVoice } from '@/stores/drafts/letterDraftActions';
+import { announce } from '@/lib/device/assistive';
+import { removeDraftVoice, restoreEarlierTake } from '@/stores/drafts/letterDraftActions';
 import type { Paper } from '@/theme/skins';
 
-import { useLetterDraft } from './useLetterDraft';
+import type { ReportProblem } from './composeProblem';
+import { useLetterDraft, useSetAside } from './useLetterDraft';
+import { useTakeOutcomes } from './useTakeOutcomes';
 
 interface DraftVoiceProps extends CycleEntry {
   paper: Paper;
   onOutcome: (outcome: Result<void>) => void;
-  onProblem: (message: string) => void;
+  onProblem: ReportProblem;
   onRecordingChange: (recording: boolean) => void;
 }
 
@@ -31,19 +34,20 @@ export default function DraftVoice({
   const { t } = useI18n();
   const { voiceSeconds } = useLimits();
   const note = useLetterDraft(cycle.id, 'voice');
-  const [removing, setRemoving] = useState(false);
+  const earlier = useSetAside(cycle.id, 'earlierTakes') ?? [];
+  const takes = useTakeOutcomes(cycle.id, onProblem, onRecordingChange);
   const recorder = useFocusOnRemoval(note ? 1 : 0);
 
-  async function handleTake(take: VoiceTake): Promise<void> {
-    const stored = await setDraftVoice(cycle.id, take);
-    if (!stored.ok) discardRecording(take.uri);
-    if (!stored.ok && stored.refusal.code === 'storage-failed') onProblem(t('compose.voice.notStored'));
-    else onOutcome(stored);
+  async function change(changing: Promise<Result<void>>, done: string): Promise<void> {
+    takes.clearNotice();
+    const changed = await changing;
+    onOutcome(changed);
+    if (changed.ok) announce(done);
   }
 
-  function handleRemove(): void {
-    setRemoving(false);
-    void removeDraftVoice(cycle.id).then(onOutcome);
+  function handleRecordingChange(recording: boolean): void {
+    if (recording) takes.clearNotice();
+    onRecordingChange(recording);
   }
 
   return (
@@ -57,29 +61,27 @@ export default function DraftVoice({
             icon="trash-outline"
             size={22}
             label={t('compose.voice.remove')}
-            onPress={() => setRemoving(true)}
+            onPress={() => void change(removeDraftVoice(cycle.id), t('compose.voice.removed'))}
           />
         </View>
       )}
+      {takes.notice !== null && <NoteLine icon="checkmark-circle-outline" message={takes.notice} />}
+      <EarlierTakes
+        decisionId={decision.id}
+        takes={earlier}
+        paper={paper}
+        onRestore={(file) => void change(restoreEarlierTake(cycle.id, file), t('compose.voice.restored'))}
+      />
       <View ref={recorder}>
         <VoiceRecorder
           paper={paper}
           limitSeconds={voiceSeconds}
           hasNote={note !== null}
-          onTake={handleTake}
-          onProblem={onProblem}
-          onRecordingChange={onRecordingChange}
+          onOutcome={takes.onOutcome}
+          onUnfinished={takes.onUnfinished}
+          onRecordingChange={handleRecordingChange}
         />
       </View>
-      <Sheet
-        visible={removing}
-        title={t('compose.voice.removeTitle')}
-        onClose={() => setRemoving(false)}
-        primary={{ label: t('common.delete'), variant: 'danger', onPress: handleRemove }}
-        secondary={{ label: t('compose.voice.keep'), onPress: () => setRemoving(false) }}
-      >
-        <Text>{t('compose.voice.removeDetail')}</Text>
-      </Sheet>
     </>
   );
 }

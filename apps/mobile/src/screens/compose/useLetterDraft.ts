@@ -1,4 +1,4 @@
-import { BLANK_LETTER, type LetterContent } from '@journal/core';
+import { BLANK_LETTER, type LetterContent, type LetterDraft } from '@journal/core';
 
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
@@ -8,4 +8,12 @@ export function useLetterDraft<Part extends keyof LetterContent>(
   part: Part,
 ): LetterContent[Part] {
   return useDraftStore((state) => (selectDraft(state, 'letter', cycleId)?.content ?? BLANK_LETTER)[part]);
+}
+
+/** What has left the letter, and can still be brought back. */
+export function useSetAside<Part extends 'removedPhotos' | 'earlierTakes'>(
+  cycleId: string,
+  part: Part,
+): LetterDraft[Part] | undefined {
+  return useDraftStore((state) => selectDraft(state, 'letter', cycleId)?.[part]);
 }

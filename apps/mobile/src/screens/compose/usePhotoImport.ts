@@ -1,69 +1,79 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { refuse, type Result } from '@journal/core';
+import { useEffect, useEffectEvent } from 'react';
 
-import type { PhotoProgress } from '@/components/compose';
 import { useBusy } from '@/hooks/useBusy';
 import { useLimits } from '@/hooks/usePlan';
 import { useI18n } from '@/i18n/useI18n';
-import { discardPhoto } from '@/lib/photos/photoCache';
-import { interruptedPick, pickPhotos, reencodePhoto } from '@/lib/photos/photos';
+import { discardTemporary } from '@/lib/files/temporaryFiles';
+import { interruptedPick, pickPhotos, takePhoto } from '@/lib/photos/photoPicker';
+import type { PickedPhoto } from '@/lib/photos/photoPort';
+import { reencodePhoto } from '@/lib/photos/reencodePhoto';
 import { getDraft } from '@/stores/drafts/draftStore';
 import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
+import {
+  getPhotoImport,
+  importPhotos,
+  selectPhotoImport,
+  usePhotoImportStore,
+  type PhotoRefusalCode,
+} from '@/stores/drafts/photoImportStore';
 import { notePickerOpenedFor, wasPickerOpenedFor } from '@/stores/drafts/photoPickActions';
 
+import type { ReportProblem } from './composeProblem';
+import { useLetterRefusal } from './useLetterRefusal';
+
 export interface PhotoImport {
-  /** Null unless photos are being stored. */
-  progress: PhotoProgress | null;
+  /** "Adding 2 of 9…", or null while no photo is being added. */
+  adding: string | null;
+  /** Why a photo of the latest pick was left out. */
+  leftOut: string | null;
   pick(): void;
+  take(): void;
 }
 
-/** Takes photos from the picker into a letter's draft, one at a time. `onProblem` gets null to clear. */
-export function usePhotoImport(cycleId: string, onProblem: (message: string | null) => void): PhotoImport {
-  const { t, refusal } = useI18n();
+/** Takes photos from the picker or the camera into a letter's draft. */
+export function usePhotoImport(cycleId: string, onProblem: ReportProblem): PhotoImport {
+  const { t } = useI18n();
+  const wordsFor = useLetterRefusal();
   const { letterPhotos } = useLimits();
-  const [progress, setProgress] = useState<PhotoProgress | null>(null);
+  const { progress, refusal } = usePhotoImportStore((state) => selectPhotoImport(state, cycleId));
   const [, run] = useBusy();
 
   const freePlaces = (): number => letterPhotos - (getDraft('letter', cycleId)?.content.photos.length ?? 0);
-  const atLimit = refusal({ code: 'too-many-photos', limit: letterPhotos });
+  const atLimit = { code: 'too-many-photos', limit: letterPhotos } as const;
 
-  async function store(original: string): Promise<string | null> {
-    if (freePlaces() <= 0) return atLimit;
-    const photo = await reencodePhoto(original);
-    if (!photo.ok) {
-      const { code } = photo.refusal;
-      return code === 'not-a-photo' ? t('compose.photos.notAPhoto') : refusal({ code });
-    }
+  async function add(picked: PickedPhoto): Promise<Result<void, PhotoRefusalCode>> {
+    const photo = freePlaces() > 0 ? await reencodePhoto(picked) : refuse(atLimit);
+    discardTemporary(picked.uri);
+    if (!photo.ok) return photo;
     const added = await addDraftPhoto(cycleId, photo.value);
-    if (added.ok) return null;
-    discardPhoto(photo.value.uri);
-    return refusal(added.refusal);
+    if (!added.ok) discardTemporary(photo.value.uri);
+    return added;
   }
 
-  async function receive(picking: Promise<string[]>): Promise<void> {
-    const originals = await picking.catch(() => {
-      onProblem(t('compose.photos.pickFailed'));
-      return [];
-    });
-    for (const [index, original] of originals.entries()) {
-      setProgress({ number: index + 1, total: originals.length });
-      const problem = await store(original);
-      // The picker's copy still has its location tags.
-      discardPhoto(original);
-      if (problem) onProblem(problem);
-    }
-    setProgress(null);
+  async function receive(choosing: Promise<PickedPhoto[] | 'refused'>, failure: string): Promise<void> {
+    const picked = await choosing.catch(() => null);
+    if (picked === null) onProblem(failure);
+    else if (picked === 'refused') onProblem(t('compose.photos.cameraRefused'), 'settings');
+    else await importPhotos(cycleId, picked, add);
   }
 
-  const resume = useEffectEvent(() => run(() => receive(interruptedPick())));
+  function open(choose: () => Promise<PickedPhoto[] | 'refused'>, failure: string): void {
+    if (getPhotoImport(cycleId).progress) return;
+    if (freePlaces() <= 0) return onProblem(wordsFor(atLimit));
+    onProblem(null);
+    run(() => receive(notePickerOpenedFor(cycleId).then(choose), failure));
+  }
+
+  const resume = useEffectEvent(() => run(() => receive(interruptedPick(), t('compose.photos.pickFailed'))));
   useEffect(() => {
     void wasPickerOpenedFor(cycleId).then((opened) => opened && resume());
   }, [cycleId]);
 
-  function pick(): void {
-    if (freePlaces() <= 0) return onProblem(atLimit);
-    onProblem(null);
-    run(() => receive(notePickerOpenedFor(cycleId).then(() => pickPhotos(freePlaces()))));
-  }
-
-  return { progress, pick };
+  return {
+    adding: progress && t('compose.photos.adding', { ...progress }),
+    leftOut: refusal && wordsFor(refusal),
+    pick: () => open(() => pickPhotos(freePlaces()), t('compose.photos.pickFailed')),
+    take: () => open(takePhoto, t('compose.photos.cameraFailed')),
+  };
 }

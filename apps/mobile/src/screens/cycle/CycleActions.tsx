@@ -12,6 +12,7 @@ import { changeCycleLength } from '@/stores/journal/decisionActions';
 import CycleSheet from './CycleSheet';
 import { holdsLetterDraft } from './holdsLetterDraft';
 import RemoveCycleSheet from './RemoveCycleSheet';
+import { useNeverSealed } from '../compose/useNeverSealed';
 import { hrefOfCycle } from '../shell/navigation';
 
 interface CycleActionsProps {
@@ -25,10 +26,11 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
   const { decision, cycle } = entry;
   const today = useToday();
   const begunLetter = useDraftStore((state) => holdsLetterDraft(state, cycle.id));
+  const neverSealed = useNeverSealed(cycle);
   const [newDays, setNewDays] = useState<string | null>(null);
   const [removing, setRemoving] = useState(false);
 
-  const go = (page: 'compose' | 'review?to=correct' | 'share') => () =>
+  const go = (page: 'compose' | 'draft' | 'review?to=correct' | 'share') => () =>
     router.push(`/cycle/${cycle.id}/${page}`);
 
   return (
@@ -58,6 +60,11 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
             icon: 'remove-circle-outline',
             label: t('decision.cycle.remove'),
             onPress: () => setRemoving(true),
+          },
+          neverSealed && {
+            icon: 'document-text-outline',
+            label: t('compose.unsealed.read'),
+            onPress: go('draft'),
           },
           cycle.review !== null && {
             icon: 'pencil-outline',

@@ -1,4 +1,4 @@
-import type { CycleEntry, Day, LetterContent } from '@journal/core';
+import type { CycleEntry, Letter, LetterDraft } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { LetterPaper } from '@/components/letter';
@@ -9,10 +9,12 @@ import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
+import OpenedLetter from '../letter/OpenedLetter';
+
 interface ReadableLetters {
-  opened?: { content: LetterContent; sealedOn: Day };
+  opened?: Extract<Letter, { state: 'opened' }>;
   /** A draft that was never sealed. */
-  unsealed?: LetterContent;
+  unsealed?: LetterDraft;
 }
 
 interface ReviewLetterProps extends ReadableLetters {
@@ -46,11 +48,11 @@ export default function ReviewLetter({
         onPress={onRead}
       />
       <Sheet visible={reading} title={t('review.letter.title')} onClose={onClose}>
-        {opened && <LetterPaper {...stationery} content={opened.content} sealedOn={opened.sealedOn} />}
+        {opened && <OpenedLetter {...stationery} letter={opened} />}
         {unsealed && (
           <>
             <Text variant="meta">{t('review.letter.unsealed')}</Text>
-            <LetterPaper {...stationery} content={unsealed} sealedOn={cycle.startDate} />
+            <LetterPaper {...stationery} content={unsealed.content} sealedOn={unsealed.writtenOn} />
           </>
         )}
       </Sheet>

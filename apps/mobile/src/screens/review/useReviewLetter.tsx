@@ -20,9 +20,9 @@ export function useReviewLetter(entry: CycleEntry): WaysToLetter {
   const { t } = useI18n();
   const [reading, setReading] = useState(false);
   const { id, letter } = entry.cycle;
-  const drafted = useDraftStore((state) => selectDraft(state, 'letter', id)?.content);
+  const drafted = useDraftStore((state) => selectDraft(state, 'letter', id));
   const opened = letter?.state === 'opened' ? letter : undefined;
-  const unsealed = drafted && !isEmptyLetter(drafted) ? drafted : undefined;
+  const unsealed = drafted && !isEmptyLetter(drafted.content) ? drafted : undefined;
   if (!opened && !unsealed) return {};
 
   function handleRead(): void {

@@ -1,7 +1,6 @@
 import { checkCanOpen, checkCanReview, daysBetween } from '@journal/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
-import { LetterPaper } from '@/components/letter';
 import { Ritual } from '@/components/motion';
 import { NotYet, StageButton } from '@/components/ritual';
 import { Text } from '@/components/ui';
@@ -12,6 +11,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
+import OpenedLetter from '../letter/OpenedLetter';
 import RefusedScreen from '../shell/RefusedScreen';
 
 interface RitualScreenProps {
@@ -80,11 +80,10 @@ export default function RitualScreen({
       unseal={handleUnseal}
       letter={
         letter.state === 'opened' && (
-          <LetterPaper
+          <OpenedLetter
             decisionId={decision.id}
-            content={letter.content}
+            letter={letter}
             paper={skin.paper[scheme]}
-            sealedOn={letter.sealedOn}
             dueDate={cycle.dueDate}
           />
         )

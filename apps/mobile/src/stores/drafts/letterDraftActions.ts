@@ -1,27 +1,35 @@
 import {
   accept,
   BLANK_LETTER,
-  mediaOf,
+  draftMedia,
   refuse,
-  type LetterContent,
+  withContent,
+  withEarlierTake,
+  withoutPhoto,
+  withPhoto,
+  withPhotoMoved,
+  withPhotoRestored,
+  withVoice,
   type LetterDraft,
   type MediaFile,
   type Photo,
   type Result,
+  type UnfinishedTake,
   type VoiceNote,
 } from '@journal/core';
 import { createQueue, storeMedia } from '@journal/storage';
 
 import { disk, newId } from '@/lib/services';
 
+import { dropDraft, getDraft, looseMedia, saveDraft, sweepLooseMedia } from './draftStore';
 import { attempt } from '../attempt';
-import { getDraft, looseMedia, saveDraft, sweepLooseMedia } from './draftStore';
+import { useClockStore } from '../clockStore';
 import { cycleById } from '../journal/journalStore';
 
-type LetterMedia = Pick<LetterContent, 'photos' | 'voice'>;
+type Change = (draft: LetterDraft) => LetterDraft;
 /** A picker's or recorder's file, before it is stored. */
 type Temporary<Media> = Omit<Media, keyof MediaFile> & { uri: string };
-type StoreFile = (extension: string, uri: string) => Promise<MediaFile>;
+type TemporaryTake = Temporary<VoiceNote> & { extension: string };
 
 /** Changes to a draft's media, and its seal, take turns. */
 export const inLetterOrder = createQueue();
@@ -36,82 +44,113 @@ function draftFor(cycleId: string): Result<LetterDraft> {
   return accept({ kind: 'letter', decisionId, cycleId, letterId: newId(), content: BLANK_LETTER });
 }
 
-async function amend(cycleId: string, changes: Partial<LetterContent>): Promise<Result<void>> {
+async function amend(cycleId: string, change: Change): Promise<Result<void>> {
   const draft = draftFor(cycleId);
-  return draft.ok ? saveDraft({ ...draft.value, content: { ...draft.value.content, ...changes } }) : draft;
+  if (!draft.ok) return draft;
+  const changed = change(draft.value);
+  const rewritten = changed.content !== draft.value.content;
+  return saveDraft(rewritten ? { ...changed, writtenOn: useClockStore.getState().today } : changed);
 }
 
-/**
- * The change stays in memory even where the draft cannot be written, like typed text, and the draft is marked
- * unsaved. A file goes only once neither memory nor the stored draft has it.
- */
-function changeMedia(
+/** The change stays in memory even where the draft cannot be written, like typed text, and is marked unsaved. */
+async function amendMedia(cycleId: string, change: Change): Promise<Result<void>> {
+  const written = await amend(cycleId, change);
+  return !written.ok && written.refusal.code === 'storage-failed' ? accept(undefined) : written;
+}
+
+function rearrange(cycleId: string, change: Change): Promise<Result<void>> {
+  return inLetterOrder(() => amendMedia(cycleId, change));
+}
+
+/** The file is noted first, so that it is swept away if it never reaches the draft. */
+function addMedia(
   cycleId: string,
-  change: (content: LetterContent, store: StoreFile) => Partial<LetterMedia> | Promise<Partial<LetterMedia>>,
+  { uri, extension }: { uri: string; extension: string },
+  place: (draft: LetterDraft, stored: MediaFile) => LetterDraft,
 ): Promise<Result<void>> {
   return inLetterOrder(async () => {
     const draft = draftFor(cycleId);
     if (!draft.ok) return draft;
-    const { decisionId, content } = draft.value;
-    const store: StoreFile = async (extension, uri) => {
-      const file = `${newId()}.${extension}`;
+    const { decisionId } = draft.value;
+    const file = `${newId()}.${extension}`;
+    const added = await attempt(async () => {
       await looseMedia.note([{ decisionId, cycleId, file }]);
-      return storeMedia(disk.files, decisionId, file, uri);
-    };
-
-    const changed = await attempt(async (): Promise<Result<void>> => {
-      const changes = await change(content, store);
-      const kept = mediaOf({ ...content, ...changes });
-      const dropped = mediaOf(content).filter((media) => !kept.includes(media));
-      await looseMedia.note(dropped.map(({ file }) => ({ decisionId, cycleId, file })));
-      const written = await amend(cycleId, changes);
-      return !written.ok && written.refusal.code === 'storage-failed' ? accept(undefined) : written;
+      const stored = await storeMedia(disk.files, decisionId, file, uri);
+      return amendMedia(cycleId, (latest) => place(latest, stored));
     });
     await sweepLooseMedia();
-    return changed;
+    return added;
   });
 }
 
 export function writeLetterText(cycleId: string, text: string): Promise<Result<void>> {
-  return amend(cycleId, { text });
+  return amend(cycleId, (draft) => withContent(draft, { text }));
 }
 
-export function addDraftPhoto(
-  cycleId: string,
-  { uri, width, height }: Temporary<Photo>,
-): Promise<Result<void>> {
-  return changeMedia(cycleId, async (content, store) => {
-    const stored = await store('jpg', uri);
-    return { photos: [...content.photos, { ...stored, width, height }] };
-  });
+export function addDraftPhoto(cycleId: string, { uri, ...photo }: Temporary<Photo>): Promise<Result<void>> {
+  return addMedia(cycleId, { uri, extension: photo.backdrop ? 'png' : 'jpg' }, (draft, stored) =>
+    withPhoto(draft, { ...stored, ...photo }),
+  );
 }
 
 export function removeDraftPhoto(cycleId: string, file: string): Promise<Result<void>> {
-  return changeMedia(cycleId, (content) => ({
-    photos: content.photos.filter((photo) => photo.file !== file),
+  return rearrange(cycleId, (draft) => withoutPhoto(draft, file));
+}
+
+export function restoreDraftPhoto(cycleId: string): Promise<Result<void>> {
+  return rearrange(cycleId, withPhotoRestored);
+}
+
+export function moveDraftPhoto(cycleId: string, file: string, step: number): Promise<Result<void>> {
+  return rearrange(cycleId, (draft) => withPhotoMoved(draft, file, step));
+}
+
+function addTake(
+  cycleId: string,
+  { seconds, waveform, ...temporary }: TemporaryTake,
+  place: (draft: LetterDraft, take: VoiceNote) => LetterDraft,
+): Promise<Result<void>> {
+  return addMedia(cycleId, temporary, (draft, stored) => ({
+    ...place(draft, { ...stored, seconds, waveform }),
+    unfinishedTake: undefined,
   }));
 }
 
-/** A `step` of -1 is one place earlier. */
-export function moveDraftPhoto(cycleId: string, file: string, step: number): Promise<Result<void>> {
-  return changeMedia(cycleId, (content) => {
-    const photos = [...content.photos];
-    const from = photos.findIndex((photo) => photo.file === file);
-    if (photos[from] && photos[from + step]) photos.splice(from + step, 0, ...photos.splice(from, 1));
-    return { photos };
-  });
+export function setDraftVoice(cycleId: string, take: TemporaryTake): Promise<Result<void>> {
+  return addTake(cycleId, take, withVoice);
 }
 
-export function setDraftVoice(
-  cycleId: string,
-  { uri, extension, seconds, waveform }: Temporary<VoiceNote> & { extension: string },
-): Promise<Result<void>> {
-  return changeMedia(cycleId, async (_, store) => {
-    const stored = await store(extension, uri);
-    return { voice: { ...stored, seconds, waveform } };
-  });
+/** Keeps a take out of the letter, where it can still be brought back. */
+export function setTakeAside(cycleId: string, take: TemporaryTake): Promise<Result<void>> {
+  return addTake(cycleId, take, withEarlierTake);
 }
 
 export function removeDraftVoice(cycleId: string): Promise<Result<void>> {
-  return changeMedia(cycleId, () => ({ voice: null }));
+  return rearrange(cycleId, (draft) => withVoice(draft, null));
+}
+
+export function restoreEarlierTake(cycleId: string, file: string): Promise<Result<void>> {
+  return rearrange(cycleId, (draft) => {
+    const take = draft.earlierTakes?.find((earlier) => earlier.file === file);
+    return take ? withVoice(draft, take) : draft;
+  });
+}
+
+/** Erases the draft with all its files. */
+export function discardLetterDraft(cycleId: string): Promise<void> {
+  return inLetterOrder(async () => {
+    const draft = getDraft('letter', cycleId);
+    if (!draft) return;
+    await looseMedia.note(
+      draftMedia(draft).map(({ file }) => ({ decisionId: draft.decisionId, cycleId, file })),
+    );
+    await dropDraft('letter', cycleId);
+    await sweepLooseMedia();
+  });
+}
+
+/** Undefined once the take has ended. */
+export async function noteUnfinishedTake(cycleId: string, take: UnfinishedTake | undefined): Promise<void> {
+  if (take === getDraft('letter', cycleId)?.unfinishedTake) return;
+  await amend(cycleId, (draft) => ({ ...draft, unfinishedTake: take }));
 }

@@ -27,6 +27,7 @@ import { changeCycle, changeDecision, applyToStore, transact, useJournalStore } 
 import { ruleContext } from './ruleContext';
 import { currentLimits } from '../billing/entitlementStore';
 import { dropDraft, dropObsoleteDrafts, getDraft } from '../drafts/draftStore';
+import { discardLetterDraft } from '../drafts/letterDraftActions';
 import { templateById } from '../library/libraryActions';
 
 export function blankDecisionDraft(cycleDays: string): NewDecisionDraft {
@@ -85,7 +86,7 @@ export async function addDecisionCycle(
 /** Its drafts go with it. */
 export async function removeDecisionCycle(id: string, cycleId: string): Promise<Result<Decision>> {
   const saved = await changeDecision(id, (decision) => removeCycle(decision, cycleId));
-  if (saved.ok) await Promise.all([dropDraft('review', cycleId), dropDraft('letter', cycleId)]);
+  if (saved.ok) await Promise.all([dropDraft('review', cycleId), discardLetterDraft(cycleId)]);
   return saved;
 }
 

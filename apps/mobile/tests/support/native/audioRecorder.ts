@@ -5,6 +5,7 @@ import type { Fields } from './device';
 import { pathOf } from './memoryFiles';
 import { assertGranted } from './permissions';
 import { SharedObject } from './sharedObject';
+import { secondsIn, soundFile } from '../soundFile';
 
 export interface RecorderOptions {
   extension: string;
@@ -15,13 +16,15 @@ export interface RecorderOptions {
 /** Android's recorder fails to stop before it has any sound. */
 const SHORTEST_ANDROID_TAKE_SECONDS = 0.3;
 
-/** A recording holds its length and then noise. Until it is stopped it has no length, as an MP4 has no index. */
-export const soundOf = (seconds: number): Uint8Array =>
-  new Uint8Array(Buffer.concat([Buffer.from(`sound ${seconds.toFixed(1)} `), randomBytes(2000)]));
+/** A true MP4 around noise. A recorder's file becomes one only when it is stopped, which writes its index. */
+export const soundOf = (seconds: number): Uint8Array => soundFile(seconds, randomBytes(2000));
 
 export function secondsOf(sound: Uint8Array): number | null {
-  const seconds = /^sound ([\d.]+) /.exec(Buffer.from(sound).toString('latin1'))?.[1];
-  return seconds === undefined ? null : Number(seconds);
+  try {
+    return secondsIn(sound);
+  } catch {
+    return null;
+  }
 }
 
 /** expo-audio's recorder. Once stopped it says 0 seconds, and the end comes as a later event. */

@@ -1,3 +1,5 @@
+import { encode } from 'fast-png';
+
 import type { Fields, Host, StandIns } from './device';
 import { pathOf } from './memoryFiles';
 import { pictureOf, sizeOfPicture, type PictureSize } from './pictureBytes';
@@ -14,6 +16,12 @@ const scaled = ({ width, height }: PictureSize, scale: number): PictureSize => (
   height: Math.round(height * scale),
 });
 
+/** The app reads the pixels of a small PNG, so that one is real: dark ink on a transparent ground. */
+const LARGEST_REAL_PNG = 64;
+function transparentPng({ width, height }: PictureSize): Uint8Array {
+  return encode({ width, height, data: new Uint8Array(width * height * 4).fill(255, 3, 4) });
+}
+
 /** expo-image-manipulator. It follows sizes only, and a file that is no picture fails at `renderAsync`. */
 export function imageManipulator({ device: { files } }: Host): StandIns {
   class Image extends SharedObject {
@@ -28,7 +36,12 @@ export function imageManipulator({ device: { files } }: Host): StandIns {
     async saveAsync({ format = 'jpeg' }: { format?: 'jpeg' | 'png' } = {}): Promise<Fields> {
       this.assertAlive();
       const extension = format === 'png' ? '.png' : '.jpg';
-      const uri = files.writeTemporary('ImageManipulator', extension, pictureOf(this, format));
+      const real = format === 'png' && Math.max(this.width, this.height) <= LARGEST_REAL_PNG;
+      const uri = files.writeTemporary(
+        'ImageManipulator',
+        extension,
+        real ? transparentPng(this) : pictureOf(this, format),
+      );
       return { uri, width: this.width, height: this.height };
     }
   }

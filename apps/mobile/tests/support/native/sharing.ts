@@ -22,6 +22,7 @@ export function sharing(host: Host): StandIns {
       },
     },
     ExpoClipboard: {
+      isPasteButtonAvailable: true,
       async setStringAsync(text: string) {
         device.clipboard = text;
         return true;

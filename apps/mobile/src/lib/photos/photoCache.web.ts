@@ -1,3 +1,0 @@
-export function discardPhoto(uri: string): void {
-  URL.revokeObjectURL(uri);
-}

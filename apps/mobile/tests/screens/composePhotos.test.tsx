@@ -1,0 +1,220 @@
+import { BLANK_LETTER } from '@journal/core';
+import { buildDecision } from '@journal/core/testing';
+import { ImageManipulator } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { encode } from 'fast-png';
+
+import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
+
+import { decisions, seedSlot } from '../support/app';
+import { disk } from '../support/fakeServices';
+import { openApp } from '../support/openApp';
+
+jest.mock('expo-image-picker', () => ({
+  CameraType: { front: 'front' },
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('expo-file-system', () => require('../support/fakeCache'));
+
+const decision = buildDecision();
+const cycleId = decision.cycles[0].id;
+const COMPOSE = `/cycle/${cycleId}/compose`;
+const draft = () => getDraft('letter', cycleId)?.content;
+const openCompose = (data = {}) => openApp(COMPOSE, { decisions: [decision], ...data });
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const storedFiles = () =>
+  [...disk.folders.get(decision.id).keys()].filter((name) => /\.(jpg|png)$/.test(name));
+
+const OPAQUE = [90, 90, 90, 255, 200, 90, 90, 255];
+/** What each of the picker's copies shows: its size, and two pixels that stand for all. */
+const pictures = new Map();
+
+function picked(...photos) {
+  const assets = photos.map(({ name, width = 8064, height = 6048, pixels = OPAQUE }) => {
+    const uri = `file:///cache/ImagePicker/${name}`;
+    disk.temporary.set(uri, new Uint8Array(8));
+    if (!name.endsWith('.pdf')) pictures.set(uri, { width, height, pixels });
+    return { uri, width, height, mimeType: `image/${name.split('.')[1]}` };
+  });
+  return { canceled: false, assets };
+}
+const named = (...names) => picked(...names.map((name) => ({ name })));
+
+let bitmaps;
+let decoding;
+beforeEach(() => {
+  jest.clearAllMocks();
+  bitmaps = { now: 0, most: 0, saved: 0 };
+  decoding = async () => {};
+  getPendingResultAsync.mockResolvedValue(null);
+  ImageManipulator.manipulate.mockImplementation((source, { maxWidth, maxHeight }) => ({
+    release() {},
+    async renderAsync() {
+      await decoding(source);
+      const { width, height, pixels } = pictures.get(source) ?? source;
+      if (!pixels) throw new Error('Could not load the image');
+      const scale = Math.min(1, maxWidth / width, maxHeight / height);
+      const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+      const fullSize = Number(typeof source === 'string');
+      bitmaps.most = Math.max(bitmaps.most, (bitmaps.now += fullSize));
+      async function saveAsync({ format }) {
+        const uri = `file:///cache/ImageManipulator/${++bitmaps.saved}.${format}`;
+        disk.temporary.set(uri, encode({ width: 2, height: 1, data: Uint8Array.from(pixels) }));
+        return { uri, ...size };
+      }
+      return { ...size, pixels, saveAsync, release: () => (bitmaps.now -= fullSize) };
+    },
+  }));
+});
+
+test("photos are re-encoded one at a time, a bad file is reported, and the picker's copies are deleted", async () => {
+  const long = { name: 'c.png', width: 1080, height: 9000 };
+  launchImageLibraryAsync.mockResolvedValue(picked({ name: 'a.heic' }, { name: 'b.pdf' }, long));
+  await openCompose({ pro: true });
+  await press('Add photo');
+
+  expect(await screen.findByText('2 of 9 added')).toBeOnTheScreen();
+  expect(screen.getByText(/could not be read as a photo/)).toBeOnTheScreen();
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 9 }));
+  expect(draft().photos).toMatchObject([
+    { file: expect.stringMatching(/\.jpg$/), width: 2048, height: 1536 },
+    { file: expect.stringMatching(/\.jpg$/), width: 1080, height: 9000 },
+  ]);
+  expect(disk.temporary.size).toBe(0);
+  expect(bitmaps).toMatchObject({ now: 0, most: 1 });
+});
+
+test('a picture with transparency keeps it, and lies on a backdrop that its lettering stands out from', async () => {
+  launchImageLibraryAsync.mockResolvedValue(
+    picked(
+      { name: 'dark.webp', pixels: [10, 10, 10, 255, 0, 0, 0, 0] },
+      { name: 'white.heic', pixels: [255, 255, 255, 255, 0, 0, 0, 0] },
+    ),
+  );
+  await openCompose({ pro: true });
+  await press('Add photo');
+  await screen.findByText('2 of 9 added');
+
+  expect(draft().photos.map(({ file, backdrop }) => [file.slice(-3), backdrop])).toEqual([
+    ['png', 'light'],
+    ['png', 'dark'],
+  ]);
+});
+
+test("a full disk leaves the draft whole, and a file outside the app's cache is never deleted", async () => {
+  const own = 'file:///camera/a';
+  disk.temporary.set(own, new Uint8Array(8));
+  pictures.set(own, { width: 4, height: 3, pixels: OPAQUE });
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: own, width: 4, height: 3 }] });
+  await openCompose();
+  await fireEvent.changeText(screen.getByLabelText('Your letter'), 'Still here');
+  disk.failWritesAfter(0);
+  await press('Add photo');
+
+  expect(await screen.findByText(/may be out of space/)).toBeOnTheScreen();
+  expect(draft()).toEqual({ ...BLANK_LETTER, text: 'Still here' });
+  expect([...disk.temporary.keys()]).toEqual([own]);
+});
+
+test('photos chosen while the system had closed the app arrive in their letter', async () => {
+  getPendingResultAsync.mockResolvedValue(named('a.heic'));
+  seedSlot('photo-pick', cycleId);
+  await openCompose();
+  await waitFor(() => expect(draft()?.photos).toHaveLength(1));
+});
+
+test('photos chosen for another letter are left for it', async () => {
+  seedSlot('photo-pick', 'another-cycle');
+  await openCompose();
+  expect(getPendingResultAsync).not.toHaveBeenCalled();
+});
+
+describe('sealing while nine photos are being added', () => {
+  /** Leaves Compose at the fifth photo, returns and confirms the seal. Gives the way to let the rest through. */
+  async function sealAtTheFifth(lastName) {
+    let letThrough;
+    const held = new Promise((resolve) => (letThrough = resolve));
+    decoding = async (source) => String(source).endsWith('5.jpeg') && held;
+    launchImageLibraryAsync.mockResolvedValue(named(...[...'12345678'].map((n) => `${n}.jpeg`), lastName));
+    await openCompose({ pro: true });
+    await press('Add photo');
+    await screen.findByText('Adding 5 of 9…');
+    await act(async () => router.replace('/settings/lock'));
+    await act(async () => router.replace(COMPOSE));
+
+    await press('Seal');
+    expect(screen.getByText('Adding 5 of 9…')).toBeOnTheScreen();
+    await press('Seal it');
+    return () => act(async () => letThrough());
+  }
+
+  test('waits for all of them, and clears what an earlier kill left in the cache', async () => {
+    disk.temporary.set('file:///cache/ImagePicker/left.jpg', new Uint8Array(8));
+    await (
+      await sealAtTheFifth('9.jpeg')
+    )();
+    await screen.findByText('Your letter is sealed');
+    expect([storedFiles().length, draft(), disk.temporary.size]).toEqual([9, undefined, 0]);
+  });
+
+  test('asks again if one of them is left out', async () => {
+    await (
+      await sealAtTheFifth('9.pdf')
+    )();
+    expect(await screen.findByText('8 photos')).toBeOnTheScreen();
+    expect(screen.getByText(/could not be read as a photo/)).toBeOnTheScreen();
+    expect(decisions()[0].cycles[0].letter).toBeNull();
+
+    await press('Seal it');
+    await screen.findByText('Your letter is sealed');
+  });
+
+  test('can be called off', async () => {
+    const letThrough = await sealAtTheFifth('9.jpeg');
+    await press('Not yet');
+    await letThrough();
+    await screen.findByText('9 of 9 added');
+    expect(decisions()[0].cycles[0].letter).toBeNull();
+  });
+});
+
+test.each([
+  ['refused', false, /camera is turned off/],
+  ['missing', true, /No photo could be taken/],
+])('a camera that is %s gets a message', async (_, granted, message) => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted });
+  launchCameraAsync.mockRejectedValue(new Error('Failed to resolve activity to handle the intent'));
+  await openCompose();
+  await press('Take a photo');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.queryAllByRole('button', { name: 'Open settings' })).toHaveLength(granted ? 0 : 1);
+});
+
+test("after a lapse, four photos are kept and Basic's limit is named", async () => {
+  const photos = [...'abcd'].map((name) => ({ file: `${name}.jpg`, bytes: 1, width: 4, height: 3 }));
+  const content = { ...BLANK_LETTER, photos };
+  await openCompose();
+  await act(() =>
+    saveDraft({ kind: 'letter', decisionId: decision.id, cycleId, letterId: 'letter', content }),
+  );
+  expect(screen.getByText('4 kept here. On Basic, 1 can be sealed')).toBeOnTheScreen();
+
+  await press('Seal');
+  expect(screen.getByText('On Basic, a letter holds 1 photo.')).toBeOnTheScreen();
+  expect(draft().photos).toHaveLength(4);
+});
