@@ -14,6 +14,8 @@ interface Restore extends RestoreOptions {
   local: LocalJournal;
   inspection: Inspection;
   stage: StageFile;
+  /** Waits for the spare copies of what has been stored, which would otherwise pile up in memory. */
+  idle(): Promise<void>;
 }
 
 async function payloadAt({ reader }: Inspection, offset: number): Promise<Uint8Array> {
@@ -85,6 +87,7 @@ export async function restoreBackup(restore: Restore, job: Job = {}): Promise<vo
         await removeUnclaimedMedia(local, changes).catch(() => undefined);
         throw error;
       });
+      await restore.idle();
     }
   });
   // A record that can never be stored here, such as one over a newer release's, did not keep the rest out.

@@ -1,5 +1,4 @@
-import { compareText, type Instant } from '@journal/core';
-import { missingMedia } from '@journal/storage';
+import { compareText, type Instant, type MediaFile } from '@journal/core';
 import { createPacer, type LocalJournal } from '@journal/sync/merge';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
@@ -13,6 +12,16 @@ export const QUOTA_BYTES = 25 * 1024 * 1024;
 const MARGIN_BYTES = 3 * 1024 * 1024;
 /** The archive's headers and padding for one file. */
 const FILE_OVERHEAD_BYTES = 2048;
+
+/** The cloud backup leaves this file behind, so a phone without it may have its media in the copies alone. */
+const RECOVERED_MARK = ['_backup', 'media-recovered'] as const;
+
+export interface FolderState {
+  /** When each letter was sealed whose media is not in the folder. */
+  leftOut: Instant[];
+  /** False while a file that fits could not be copied, such as one that sync has yet to bring. */
+  complete: boolean;
+}
 
 export interface BackupFolder {
   /** The size of the records' database. */
@@ -46,50 +55,61 @@ export function chooseLetters(letters: LetterMedia[], recordBytes: number): Lett
   });
 }
 
-/** On a phone restored from the cloud, the copies are all that there is. */
-async function recoverMedia(local: LocalJournal, folder: BackupFolder, names: string[]): Promise<void> {
-  for (const name of names) {
-    const [id = '', file = ''] = name.split('~');
-    const isDeleted = (): boolean => local.view().deletedIds.has(id);
-    if (isDeleted() || (await local.files.size(id, file)) !== null) continue;
-    const uri = await folder.copyOut(name);
-    await local.transact(async () => isDeleted() || local.files.adopt(id, file, uri));
-  }
+/** Copies a file back into the journal, unless it is there already or its decision has been deleted. */
+async function recoverFile(local: LocalJournal, folder: BackupFolder, name: string): Promise<void> {
+  const [id = '', file = ''] = name.split('~');
+  const isDeleted = (): boolean => local.view().deletedIds.has(id);
+  if (isDeleted() || (await local.files.size(id, file)) !== null) return;
+  const uri = await folder.copyOut(name);
+  await local.transact(async () => isDeleted() || local.files.adopt(id, file, uri));
+}
+
+/** False where the journal lacks the file, or the disk is full. */
+async function addFile(
+  local: LocalJournal,
+  folder: BackupFolder,
+  id: string,
+  media: MediaFile,
+): Promise<boolean> {
+  // A file of another size would spend more than was counted for it.
+  const uri =
+    (await local.files.size(id, media.file)) === media.bytes && (await local.files.uri(id, media.file));
+  if (!uri) return false;
+  return folder.add(copyName(id, media.file), uri).then(
+    () => true,
+    () => false,
+  );
 }
 
 /**
- * Brings back what only the folder has, then fills it anew. It removes before it adds, so it is within the quota
- * wherever it stops. Gives the time of sealing of each letter whose media is left out.
+ * Fills the folder with the letters that fit. It removes before it adds, so it is within the quota wherever it
+ * stops. With nothing to change, it touches no media file.
  */
-export async function updateBackupFolder(local: LocalJournal, folder: BackupFolder): Promise<Instant[]> {
+export async function updateBackupFolder(local: LocalJournal, folder: BackupFolder): Promise<FolderState> {
   const pace = createPacer();
   const held = new Set(await folder.names());
-  await recoverMedia(local, folder, [...held]);
+  if ((await local.files.size(...RECOVERED_MARK)) === null) {
+    for (const name of held) await recoverFile(local, folder, name);
+    await local.files.writeText(...RECOVERED_MARK, '');
+  }
 
   const letters = await listLetterMedia(local, pace);
   const chosen = chooseLetters(letters, await folder.recordBytes());
+  await pace();
   const wanted = new Set(chosen.flatMap(copyNames));
-  for (const name of held) {
-    if (wanted.has(name)) continue;
+  for (const name of [...held].filter((one) => !wanted.has(one))) {
+    await recoverFile(local, folder, name);
     await folder.remove(name);
     held.delete(name);
   }
 
   for (const { decisionId, files } of chosen) {
-    const uncopied = files.filter(({ file }) => !held.has(copyName(decisionId, file)));
-    // A file of another size would spend more than was counted for it.
-    const unusable = await missingMedia(local.files, decisionId, uncopied);
-    for (const { file } of uncopied.filter((media) => !unusable.includes(media))) {
-      const uri = await local.files.uri(decisionId, file);
-      const name = copyName(decisionId, file);
-      // On a full disk the letter is counted as left out.
-      if (uri)
-        await folder.add(name, uri).then(
-          () => held.add(name),
-          () => undefined,
-        );
+    for (const media of files) {
+      const name = copyName(decisionId, media.file);
+      if (!held.has(name) && (await addFile(local, folder, decisionId, media))) held.add(name);
     }
     await pace();
   }
-  return letters.filter((letter) => copyNames(letter).some((name) => !held.has(name))).map((l) => l.sealedAt);
+  const leftOut = letters.filter((letter) => copyNames(letter).some((name) => !held.has(name)));
+  return { leftOut: leftOut.map(({ sealedAt }) => sealedAt), complete: held.size === wanted.size };
 }

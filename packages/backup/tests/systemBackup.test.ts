@@ -45,7 +45,7 @@ test('sealed letters go first, furthest due day first, and a smaller letter fill
     withPhoto('small', 1, { on: '2026-01-01', opened: true }),
   ]);
   const folder = new MemoryBackupFolder(device.disk);
-  expect(await updateBackupFolder(device, folder)).toHaveLength(2);
+  expect((await updateBackupFolder(device, folder)).leftOut).toHaveLength(2);
   expect(copiedIds(folder)).toEqual(['far', 'later', 'small']);
 });
 
@@ -94,5 +94,26 @@ test('a letter that cannot be copied is counted as left out', async () => {
   const device = await deviceWith(sampleRecords());
   const folder = new MemoryBackupFolder(device.disk);
   folder.add = () => Promise.reject(new Error('No space left on device'));
-  expect(await updateBackupFolder(device, folder)).toHaveLength(2);
+  expect((await updateBackupFolder(device, folder)).leftOut).toHaveLength(2);
+});
+
+test('with nothing to change, no media file is touched', async () => {
+  const device = await deviceWith(sampleRecords());
+  const folder = new MemoryBackupFolder(device.disk);
+  await updateBackupFolder(device, folder);
+  await device.start();
+  const touched = [];
+  device.disk.before = ({ target }) => void touched.push(target);
+  expect(await updateBackupFolder(device, folder)).toEqual({ leftOut: [], complete: true });
+  expect(touched.filter((target) => /\.(jpg|m4a)$/.test(target))).toEqual([]);
+});
+
+test('a copy is never dropped while it is the only one', async () => {
+  const device = await deviceWith(sampleRecords());
+  const folder = new MemoryBackupFolder(device.disk);
+  await updateBackupFolder(device, folder);
+  await device.files.remove('full', 'a.jpg');
+  folder.databaseBytes = 24 * MB;
+  await updateBackupFolder(device, folder);
+  expect([incompleteIds(device), copiedIds(folder)]).toEqual([[], []]);
 });

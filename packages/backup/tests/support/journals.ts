@@ -74,7 +74,7 @@ export function inspect(local, file) {
 export async function restore(local, file, options = {}, job = {}) {
   const inspection = await inspect(local, file);
   const preview = previewRestore(inspection, local.library, options);
-  await restoreBackup({ local, inspection, stage: stager(local), ...options }, job);
+  await restoreBackup({ local, inspection, stage: stager(local), idle: () => local.idle(), ...options }, job);
   await local.idle();
   return preview;
 }

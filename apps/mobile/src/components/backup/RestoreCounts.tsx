@@ -9,13 +9,14 @@ interface RestoreCountsProps {
   done: boolean;
 }
 
+// Deletes come first, so that they cannot be scrolled out of sight.
 const LINES = [
+  { name: 'deletedDecisions', icon: 'trash-outline', tone: 'notice' },
   { name: 'newDecisions', icon: 'add-circle-outline', tone: 'action' },
   { name: 'updatedDecisions', icon: 'create-outline', tone: 'info' },
   { name: 'sealedLetters', icon: 'mail-outline', tone: 'accent' },
   { name: 'repairedLetters', icon: 'images-outline', tone: 'info' },
   { name: 'libraryItems', icon: 'pricetags-outline', tone: 'info' },
-  { name: 'deletedDecisions', icon: 'trash-outline', tone: 'notice' },
 ] as const;
 
 export default function RestoreCounts({ preview, done }: RestoreCountsProps): ReactNode {

@@ -1,6 +1,7 @@
 import type { BackupFolder } from '@journal/backup/systemBackup';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 // plugins/withJournalStorage.js names this folder and this database in Android's backup rules.
 const FOLDER = 'backup-media';
@@ -15,14 +16,14 @@ async function temporaryCopy(source: File): Promise<File> {
 }
 
 export const systemBackupFolder: BackupFolder | null = {
-  recordBytes: async () =>
-    sumBy(DATABASE_FILES, (name) => new File(Paths.document.parentDirectory, 'databases', name).size ?? 0),
-  names: async () =>
-    folder().exists
-      ? folder()
-          .list()
-          .map(({ name }) => name)
-      : [],
+  async recordBytes() {
+    const databases = new Directory(Paths.document, '..', 'databases').uri;
+    return sumBy(DATABASE_FILES, (name) => new File(databases, name).size ?? 0);
+  },
+  async names() {
+    const copies = folder();
+    return copies.exists ? readDirectoryAsync(copies.uri) : [];
+  },
   async add(name, uri) {
     folder().create({ idempotent: true });
     await (await temporaryCopy(new File(uri))).move(new File(folder(), name), { overwrite: true });

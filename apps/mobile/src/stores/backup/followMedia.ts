@@ -11,12 +11,16 @@ import { localJournal } from '../sync/syncJournal';
 const DELAY_MS = 2000;
 
 const enqueue = createQueue();
+let upToDate = false;
 
 /** One that fails is tried again at the next change or start. */
 export function refreshBackupFolder(): Promise<void> {
   return enqueue(async () => {
     if (!systemBackupFolder) return;
-    useBackupStore.setState({ leftOut: await updateBackupFolder(localJournal(), systemBackupFolder) });
+    upToDate = false;
+    const { leftOut, complete } = await updateBackupFolder(localJournal(), systemBackupFolder);
+    upToDate = complete;
+    useBackupStore.setState({ leftOut });
   }).catch(() => undefined);
 }
 
@@ -26,8 +30,12 @@ export function followMedia(signal: AbortSignal): void {
   const refreshSoon = debounce(() => void refreshBackupFolder(), DELAY_MS, { signal });
   const stops = [
     useJournalStore.subscribe((now, before) => now.decisions !== before.decisions && refreshSoon()),
-    // Android backs an app up only after it has left the screen. Sync may have brought media since the last change.
-    appPresence.onChange((presence) => presence === 'background' && void refreshBackupFolder()),
+    // Android backs an app up only after it has left the screen, where timers stop.
+    appPresence.onChange((presence) => {
+      if (presence !== 'background') return;
+      if (!upToDate) refreshSoon();
+      refreshSoon.flush();
+    }),
   ];
   signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
   refreshSoon();

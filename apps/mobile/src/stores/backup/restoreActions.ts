@@ -15,6 +15,7 @@ import { backupFiles, cipher } from '@/lib/services';
 
 import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
 import { updateHistory, useBackupStore } from './backupStore';
+import { journalIdle } from '../journal/journalStore';
 import { useLibraryStore } from '../library/libraryStore';
 import { localJournal } from '../sync/syncJournal';
 
@@ -48,7 +49,7 @@ export function runRestore(
 
     const hadLetters = lastSealedAt(local.view().decisions) !== null;
     await updateHistory({ restoring: true });
-    await restoreBackup({ local, inspection, stage: backupFiles.stage, ...options }, job);
+    await restoreBackup({ local, inspection, stage: backupFiles.stage, idle: journalIdle, ...options }, job);
     // Only where every letter came from this file is the file known to hold them all.
     const covered = !hadLetters &&
       !preview.damage && { madeOn: preview.madeOn, fileUntil: lastSealedAt(local.view().decisions) };
