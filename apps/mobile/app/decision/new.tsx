@@ -99,7 +99,7 @@ export default function NewDecisionRoute(): ReactNode {
           : t('decision.form.chooseDay')
       }
       onPress={() => handlePick('day')}
-      className="-my-2 ml-auto shrink"
+      className="-my-2 ml-auto"
     />
   );
 

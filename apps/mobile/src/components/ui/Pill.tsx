@@ -29,7 +29,8 @@ export default function Pill({ label, selected, role = 'checkbox', count, onPres
     >
       <View
         className={cn(
-          'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
+          // In a strip that scrolls sideways, nothing else would make a long label wrap.
+          'min-h-9 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
           selected ? 'border-action bg-action' : 'border-line bg-card',
         )}
       >

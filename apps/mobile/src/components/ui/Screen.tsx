@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AboveKeyboard from './AboveKeyboard';
-import FormScroll from './FormScroll';
+import FormScroll, { type Scroller } from './FormScroll';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
@@ -11,6 +11,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   scrolls?: boolean;
   /** The main buttons. They stay in view, above the keyboard too. */
   footer?: ReactNode;
+  scrollRef?: Ref<Scroller>;
   children: ReactNode;
 }
 
@@ -18,7 +19,13 @@ const GUTTER = 16;
 const SECTION_GAP = 24;
 
 /** A page: insets, header, sections 24 apart inside a gutter of 16, and a footer. */
-export default function Screen({ scrolls = true, footer, children, ...header }: ScreenProps): ReactNode {
+export default function Screen({
+  scrolls = true,
+  footer,
+  scrollRef,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = header.tab ? 0 : insets.bottom;
   const paddingBottom = SECTION_GAP + (footer ? 0 : bottomInset);
@@ -28,6 +35,7 @@ export default function Screen({ scrolls = true, footer, children, ...header }: 
       <ScreenHeader {...header} />
       {scrolls ? (
         <FormScroll
+          ref={scrollRef}
           tabIndex={0}
           contentContainerStyle={{
             flexGrow: 1,

@@ -15,6 +15,7 @@ import { showToast } from '@/stores/toastStore';
 
 import DecisionSummary from './DecisionSummary';
 import DecisionTimeline from './DecisionTimeline';
+import { useScrollToTimeline } from './useScrollToTimeline';
 import { useFoldedExpectation } from './useFoldedExpectation';
 import NewCycleSheet from '../cycle/NewCycleSheet';
 import NextCycleCard from '../cycle/NextCycleCard';
@@ -41,6 +42,7 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
   const full = !canAddCycle(decision, useLimits());
   const withPro = useProGate();
   const { folded } = useFoldedExpectation(decision);
+  const { scrollRef, handleSummaryLayout, scrollToTimeline } = useScrollToTimeline();
   const { height } = useWindowDimensions();
   const [stepsHeight, setStepsHeight] = useState(0);
   const [adding, setAdding] = useState(false);
@@ -54,6 +56,7 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
   function handleAdded(cycleId: string): void {
     setAdding(false);
     setAddedId(cycleId);
+    scrollToTimeline();
     showToast(t('decision.detail.cycleAdded'));
   }
 
@@ -64,6 +67,12 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
     </>
   );
   const addNote = { icon: 'chatbox-outline', label: t('notes.add'), onPress: () => setWriting({}) } as const;
+  const addCycle = {
+    icon: 'add',
+    label: t('decision.detail.addCycle'),
+    pro: full,
+    onPress: () => withPro(full, () => setAdding(true)),
+  } as const;
   const steps = (
     <View onLayout={({ nativeEvent }) => setStepsHeight(nativeEvent.layout.height)}>
       {leading ? (
@@ -76,29 +85,34 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
           <InlineButton {...addNote} />
         </LockedSteps>
       ) : (
-        <Button variant="tinted" {...addNote} />
+        <View className="flex-row flex-wrap items-center justify-center gap-x-5">
+          <Button variant="tinted" {...addNote} className="max-w-full grow" />
+          <InlineButton {...addCycle} />
+        </View>
       )}
     </View>
   );
   const tall = stepsHeight > height * FOOTER_SHARE;
-  const addCycle = (
-    <InlineButton
-      icon="add"
-      label={t('decision.detail.addCycle')}
-      pro={full}
-      onPress={() => withPro(full, () => setAdding(true))}
-      className="-my-2 ml-auto shrink"
-    />
-  );
 
   return (
-    <Screen title={t('decision.detail.title')} onBack={goBack} trailing={tools} footer={!tall && steps}>
-      <WrongClockNotice decisions={alone} />
-      <DecisionSummary decision={decision} onEdit={handleEdit}>
-        {leading && <NextCycleCard cycle={leading} />}
-        {tall && steps}
-      </DecisionSummary>
-      <Section title={t('decision.detail.timeline')} trailing={addCycle}>
+    <Screen
+      title={t('decision.detail.title')}
+      onBack={goBack}
+      trailing={tools}
+      scrollRef={scrollRef}
+      footer={!tall && steps}
+    >
+      <View onLayout={handleSummaryLayout} className="gap-4">
+        <WrongClockNotice decisions={alone} />
+        <DecisionSummary decision={decision} onEdit={handleEdit}>
+          {leading && <NextCycleCard cycle={leading} />}
+          {tall && steps}
+        </DecisionSummary>
+      </View>
+      <Section
+        title={t('decision.detail.timeline')}
+        trailing={leading && <InlineButton {...addCycle} className="-my-2 ml-auto" />}
+      >
         {decision.cycles.length === 0 && (
           <Banner icon="calendar-outline" message={t('decision.detail.noCycleDetail')} />
         )}
@@ -114,7 +128,14 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
       </Section>
       <RivalEdits edits={decision.rivalEdits} tags={tags} emotions={emotions} hideExpectation={folded} />
       {adding && <NewCycleSheet decision={decision} onClose={() => setAdding(false)} onAdded={handleAdded} />}
-      {writing && <NoteFlow decision={decision} note={writing.note} onClose={() => setWriting(null)} />}
+      {writing && (
+        <NoteFlow
+          decision={decision}
+          note={writing.note}
+          onSaved={scrollToTimeline}
+          onClose={() => setWriting(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,15 +12,17 @@ interface NoteFlowProps {
   decision: Decision;
   /** The note to correct. Without it, a new one is written. */
   note?: Note;
+  onSaved: () => void;
   onClose: () => void;
 }
 
 /** The note sheet and, after a change of course, the offer to log the new decision. */
-export default function NoteFlow({ decision, note, onClose }: NoteFlowProps): ReactNode {
+export default function NoteFlow({ decision, note, onSaved, onClose }: NoteFlowProps): ReactNode {
   const { t } = useI18n();
   const [courseChangeId, setCourseChangeId] = useState<string>();
 
   function handleSaved(saved: Note | undefined): void {
+    onSaved();
     if (saved?.kind === 'changedCourse' && note?.kind !== 'changedCourse') return setCourseChangeId(saved.id);
     showToast(t('notes.saved'));
     onClose();
