@@ -1,5 +1,6 @@
-import { buildDecision } from '@journal/core/testing';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { addCycle } from '@journal/core';
+import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { decisions, settle } from '../support/app';
 import { appPresence, clock, disk, reminders } from '../support/fakeServices';
@@ -107,4 +108,28 @@ test('Today leads back to a decision that was never saved', async () => {
   await press('Back');
   await press('Unfinished decision, Move to Lisbon');
   expect(await screen.findByDisplayValue('Move to Lisbon')).toBeOnTheScreen();
+});
+
+test('with several cycles, Edit then Next names the one that it changes', async () => {
+  const decision = unwrap(
+    addCycle(buildDecision({ id: 'lisbon', letter: { text: 'Hi' } }), 90, contextOn('2027-01-06')),
+  );
+  await openApp('/decision/lisbon/edit', { pro: true, decisions: [decision] });
+  await press('Next');
+  expect(screen.getByText('This changes the 90-day cycle, now due on 6 Apr 2027.')).toBeOnTheScreen();
+});
+
+test('a Pro length is not chosen by a Paywall that was closed', async () => {
+  await reachPicker();
+  await press(/^365 days, Pro/, 'radio');
+  await screen.findByRole('button', { name: 'Restore purchases' });
+  await press('Close');
+  expect(await screen.findByRole('radio', { name: /^30 days/, checked: true })).toBeOnTheScreen();
+});
+
+test('the skin that led to buying Pro is the one chosen afterwards', async () => {
+  await openApp('/settings/skins', {});
+  await fireEvent.press((await screen.findAllByRole('radio'))[1]);
+  await press(/^Buy lifetime/);
+  await waitFor(() => expect(screen.getAllByRole('radio')[1]).toBeChecked());
 });

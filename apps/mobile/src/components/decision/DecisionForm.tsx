@@ -1,6 +1,5 @@
 import {
   checkFields,
-  FIELD_NAMES,
   tidyFields,
   type Day,
   type DecisionFields,
@@ -23,7 +22,23 @@ import LabelPicker from './LabelPicker';
 import OptionRows from './OptionRows';
 import TitleField from './TitleField';
 
-type Place = 'title' | 'underTitle' | 'thinking' | 'expecting' | 'labels' | 'last';
+type Place = 'title' | 'underTitle' | 'thinking' | 'expecting' | 'last';
+
+/** Where each field is asked for, in order. */
+const PLACES: Record<FieldName, Place> = {
+  title: 'title',
+  decidedOn: 'underTitle',
+  templateId: 'underTitle',
+  context: 'thinking',
+  options: 'thinking',
+  chosenOption: 'thinking',
+  rationale: 'thinking',
+  expectedOutcome: 'expecting',
+  confidence: 'expecting',
+  tagIds: 'last',
+  emotionIds: 'last',
+  importance: 'last',
+};
 
 export interface DecisionFormHandle {
   /** False where a field is at fault. It then takes the focus, and its error comes into view. */
@@ -103,49 +118,44 @@ export default function DecisionForm({
   }
 
   const question = expectationQuestion(reviewDay?.day, words);
-  const controls: Record<FieldName, [Place, ReactNode]> = {
-    title: [
-      'title',
+  const controls: Record<FieldName, ReactNode> = {
+    title: (
       <TitleField
         ref={(input) => void (inputs.current.title = input)}
         title={fields.title}
         fresh={fresh}
         required={tried}
         onChange={(title) => onChange({ title })}
-      />,
-    ],
-    decidedOn: [
-      'underTitle',
+      />
+    ),
+    decidedOn: (
       <DecidedOnField
         decidedOn={fields.decidedOn}
         writtenOn={writtenOn}
         today={today}
         onChange={(decidedOn) => onChange({ decidedOn })}
-      />,
-    ],
-    templateId: ['underTitle', templatePicker],
-    context: ['thinking', longField('context')],
-    options: [
-      'thinking',
+      />
+    ),
+    templateId: templatePicker,
+    context: longField('context'),
+    options: (
       <OptionRows
         options={fields.options}
         chosenOption={fields.chosenOption}
         faultyRef={(input) => void (inputs.current.options = input)}
         onChange={onChange}
-      />,
-    ],
+      />
+    ),
     // It is ticked in the options' own rows.
-    chosenOption: ['thinking', null],
-    rationale: ['thinking', longField('rationale')],
-    expectedOutcome: ['expecting', longField('expectedOutcome', question)],
-    confidence: [
-      'expecting',
-      <ConfidenceScale value={fields.confidence} onChange={(confidence) => onChange({ confidence })} />,
-    ],
-    tagIds: ['labels', labelPicker('tagIds', t('common.fields.tags'), tags)],
-    emotionIds: ['labels', labelPicker('emotionIds', t('common.fields.emotions'), emotions)],
-    importance: [
-      'last',
+    chosenOption: null,
+    rationale: longField('rationale'),
+    expectedOutcome: longField('expectedOutcome', question),
+    confidence: (
+      <ConfidenceScale value={fields.confidence} onChange={(confidence) => onChange({ confidence })} />
+    ),
+    tagIds: labelPicker('tagIds', t('common.fields.tags'), tags),
+    emotionIds: labelPicker('emotionIds', t('common.fields.emotions'), emotions),
+    importance: (
       <MenuGroup>
         <SwitchRow
           icon="flag-outline"
@@ -154,19 +164,19 @@ export default function DecisionForm({
           on={fields.importance === 'high'}
           onChange={(high) => onChange({ importance: high ? 'high' : 'normal' })}
         />
-      </MenuGroup>,
-    ],
+      </MenuGroup>
+    ),
   };
   const at = (place: Place): ReactNode[] =>
-    FIELD_NAMES.filter((name) => controls[name][0] === place).map((name) => (
-      <Fragment key={name}>{controls[name][1]}</Fragment>
-    ));
+    (Object.keys(PLACES) as FieldName[])
+      .filter((name) => PLACES[name] === place)
+      .map((name) => <Fragment key={name}>{controls[name]}</Fragment>);
 
   return (
     <>
       <View className="-mb-3">
         {at('title')}
-        <View className="flex-row flex-wrap justify-between gap-x-4">{at('underTitle').reverse()}</View>
+        <View className="flex-row flex-wrap justify-between gap-x-4">{at('underTitle')}</View>
       </View>
       <Section title={t('decision.form.thinking')}>
         <View className="gap-4">{at('thinking')}</View>
@@ -177,10 +187,7 @@ export default function DecisionForm({
           {expectationNote !== undefined && <Text variant="caption">{expectationNote}</Text>}
         </View>
       </Section>
-      <View className="gap-3">
-        {at('labels')}
-        {at('last')}
-      </View>
+      <View className="gap-3">{at('last')}</View>
     </>
   );
 }

@@ -103,7 +103,7 @@ export default function FieldsView({
     names: shown.filter((name) => GROUP_OF[name] === group),
     standIn: group === 'expectation' && hideExpectation && cover,
   }))
-    .filter(({ names, standIn }) => names.length > 0 || standIn)
+    .filter(({ names, standIn }) => names.length > 0 || Boolean(standIn))
     .map(({ group, names, standIn }, place) => (
       <View key={group} className={cn('gap-3', place > 0 && !only && 'mt-1 border-t border-line pt-4')}>
         {standIn}

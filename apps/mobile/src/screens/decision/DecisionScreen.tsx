@@ -15,8 +15,8 @@ import { showToast } from '@/stores/toastStore';
 
 import DecisionSummary from './DecisionSummary';
 import DecisionTimeline from './DecisionTimeline';
-import { useScrollToTimeline } from './useScrollToTimeline';
 import { useFoldedExpectation } from './useFoldedExpectation';
+import { useScrollToTimeline } from './useScrollToTimeline';
 import NewCycleSheet from '../cycle/NewCycleSheet';
 import NextCycleCard from '../cycle/NextCycleCard';
 import WrongClockNotice from '../cycle/WrongClockNotice';
