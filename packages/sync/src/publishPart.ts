@@ -80,7 +80,7 @@ function isDisposable({ local }: Pass, part: Part, summary: string, file: PartFi
 }
 
 /** The files that `content` can replace. The backlog counts the others. */
-function sortOut(pass: Pass, part: Part, read: ReadFile[], content: object, summary: string): ReadFile[] {
+function findReplaceable(pass: Pass, part: Part, read: ReadFile[], content: object, summary: string): ReadFile[] {
   const { backlog } = pass;
   const refused = read.flatMap((entry) => (entry.kind === 'intact' ? entry.refused : []));
   const kept = refused.filter((value) => !isDeletedContent(pass, value));
@@ -120,7 +120,7 @@ export async function publishPart(
   const content = await part.load();
   const summary = part.summarize(content);
   const damagedBefore = pass.backlog.damagedFiles;
-  const replaceable = sortOut(pass, part, read, content, summary);
+  const replaceable = findReplaceable(pass, part, read, content, summary);
   // An empty part beside a damaged file makes the device that has the content read both, and replace them.
   const hasDamaged = pass.backlog.damagedFiles > damagedBefore;
   if (summary === EMPTY_SUMMARY && !hasDamaged) return;
