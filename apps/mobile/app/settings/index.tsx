@@ -11,6 +11,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { announcePurchaseEnd } from '@/screens/paywall/announcePurchaseEnd';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
+import { useSyncStatus } from '@/screens/sync/useSyncStatus';
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
 import { restorePurchases } from '@/stores/billing/purchaseActions';
 import { useJournalStore } from '@/stores/journal/journalStore';
@@ -40,11 +41,14 @@ export default function SettingsRoute(): ReactNode {
   const limits = useLimits();
   const source = useEntitlementStore((state) => state.entitlement.source);
   const decisionCount = useJournalStore((state) => state.decisions.length);
+  const sync = useSyncStatus();
   const [restoring, run] = useBusy();
 
-  function linkTo(page: keyof typeof PAGES): ReactNode {
+  function linkTo(page: keyof typeof PAGES, value?: string): ReactNode {
     const { name, ...look } = PAGES[page];
-    return <MenuRow {...look} label={t(name)} onPress={() => router.push(`/settings/${page}`)} />;
+    return (
+      <MenuRow {...look} label={t(name)} value={value} onPress={() => router.push(`/settings/${page}`)} />
+    );
   }
 
   return (
@@ -75,7 +79,7 @@ export default function SettingsRoute(): ReactNode {
         {linkTo('calendar')}
         {linkTo('data')}
         {linkTo('backup')}
-        {linkTo('sync')}
+        {linkTo('sync', sync.brief)}
         {linkTo('lock')}
       </MenuGroup>
 

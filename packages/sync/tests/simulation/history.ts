@@ -97,6 +97,8 @@ export class History {
     const sameId = this.random() < 0.6;
     this.met[sameId ? 'sameIdRollbacks' : 'newIdRollbacks']++;
     await phone.rollBack({ sameId, withFiles: sameId || this.random() < 0.5 });
+    // An edit before the first sync is the one that could be mistaken for an older one.
+    if (this.random() < 0.7) await this.change(phone, 'edit');
   }
 
   async losePhone(phone) {
