@@ -80,7 +80,13 @@ function isDisposable({ local }: Pass, part: Part, summary: string, file: PartFi
 }
 
 /** The files that `content` can replace. The backlog counts the others. */
-function findReplaceable(pass: Pass, part: Part, read: ReadFile[], content: object, summary: string): ReadFile[] {
+function findReplaceable(
+  pass: Pass,
+  part: Part,
+  read: ReadFile[],
+  content: object,
+  summary: string,
+): ReadFile[] {
   const { backlog } = pass;
   const refused = read.flatMap((entry) => (entry.kind === 'intact' ? entry.refused : []));
   const kept = refused.filter((value) => !isDeletedContent(pass, value));

@@ -22,7 +22,10 @@ function journalOn(device, exceptId) {
   const records = [...device.records].filter(([id]) => id !== exceptId);
   const items = Object.values(device.library).flat();
   return new Map([
-    ...records.map(([id, record]) => [id, isTombstone(record) ? 'deleted' : { ...record, notes: new Set(record.notes) }]),
+    ...records.map(([id, record]) => [
+      id,
+      isTombstone(record) ? 'deleted' : { ...record, notes: new Set(record.notes) },
+    ]),
     ...items.map((item) => [item.id, item]),
   ]);
 }

@@ -102,7 +102,11 @@ export const DECISION_MOVES = {
 export function libraryMove({ library, context, word, pick }) {
   const kind = pick(['tag', 'emotion', 'template', 'template']);
   const shelf = `${kind}s`;
-  const held = pick([undefined, ...Array(3).fill(core.livingItems(library[shelf])[0]), ...core.livingItems(library[shelf])]);
+  const held = pick([
+    undefined,
+    ...Array(3).fill(core.livingItems(library[shelf])[0]),
+    ...core.livingItems(library[shelf]),
+  ]);
   const replaces = wordIn(held?.name);
   if (held && pick([true, false, false, false])) {
     const erased =
