@@ -54,7 +54,8 @@ bundles: setup
 	@$(APP) if [[ ! -f dist/metadata.json || $$(find $(BUNDLED) -type f -newer dist/metadata.json) ]]; then \
 		expo export --platform ios --platform android --no-bytecode --source-maps >&2; fi
 
-phone: bundles ## Run both phones' release bundles through the scenarios, or those whose file name holds ONLY=
+phone: bundles web ## Run both phones' release bundles through the scenarios, or those whose file name holds ONLY=
+	scripts/find-chromium.sh
 	$(APP) tsc --project phone
 	$(APP) node phone/run.js "$$ONLY"
 

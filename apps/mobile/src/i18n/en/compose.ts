@@ -106,7 +106,7 @@ export default {
     title: 'Where your letter is kept',
     ios: "On this device. Your device's own backup carries it, still sealed, to a new one with its photos and voice. Without a backup or cloud sync, deleting the app deletes it.",
     android:
-      "On this phone. Android's cloud backup carries its words, still sealed, but not photos or voice: those need a phone-to-phone transfer or cloud sync. Deleting the app deletes it from this phone.",
-    web: "In this browser only. Another browser or a new phone will not have it, and clearing this site's data deletes it.",
+      "On this phone. Android's cloud backup carries its words, still sealed, and photos and voice while they fit in 25 MB. Deleting the app deletes it from this phone.",
+    web: "In this browser only. Clearing this site's data deletes it. A backup file carries it, still sealed, to another browser or a phone.",
   },
 };

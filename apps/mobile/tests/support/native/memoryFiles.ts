@@ -19,6 +19,8 @@ export class MemoryFiles {
   readonly temporary: string;
   /** A folder outside the app, which the owner grants in the system's picker. */
   readonly pickedFolder: string;
+  /** Where Android keeps AsyncStorage. It is empty unless a test gives the database a size. */
+  readonly databases: string;
   freeBytes = 20e9;
   /** A folder is the set of its entries' names. */
   private readonly entries = new Map<string, Uint8Array | Set<string>>();
@@ -27,6 +29,7 @@ export class MemoryFiles {
     const [container, document, cache] = CONTAINERS[platform];
     this.document = `${container}/${document}`;
     this.cache = `${container}/${cache}`;
+    this.databases = `${container}/databases`;
     this.temporary = platform === 'ios' ? `${container}/tmp` : this.cache;
     this.pickedFolder = platform === 'ios' ? 'file:///var/mobile/Files' : 'content://documents/tree/Download';
     for (const root of this.roots()) this.entries.set(root, new Set());
@@ -100,7 +103,13 @@ export class MemoryFiles {
     }
   }
 
-  private roots = (): string[] => [this.document, this.cache, this.temporary, this.pickedFolder];
+  private roots = (): string[] => [
+    this.document,
+    this.cache,
+    this.temporary,
+    this.pickedFolder,
+    this.databases,
+  ];
 
   private assertReachable(path: string): void {
     if (!this.roots().some((root) => path.startsWith(`${root}/`)))
