@@ -112,6 +112,11 @@ export function openSlot<T>(disk: Disk, spec: SlotSpec<T>): Slot<T> {
   };
 }
 
+/** A backup copies one device's slot to another. There, the parts that held only for the first start afresh. */
+export function onDevice<T extends { deviceId: string }>(deviceId: string, held: T, afresh: Partial<T>): T {
+  return held.deviceId === deviceId ? held : { ...held, ...afresh, deviceId };
+}
+
 export const SETTINGS_SLOT: SlotSpec<Settings> = {
   name: 'settings',
   isValid: isSettings,

@@ -9,7 +9,8 @@ import {
   type ExportWords,
   type PhotoBlock,
 } from '@journal/formats/export';
-import { yieldToUi, chunksOf, missingMedia } from '@journal/storage';
+import { yieldToUi, missingMedia } from '@journal/storage';
+import { chunk } from 'es-toolkit/array/chunk';
 import type { TFunction } from 'i18next';
 
 import { t } from '@/i18n';
@@ -74,7 +75,7 @@ export async function inBatches<T>(
   convert: (batch: Decision[], first: boolean) => T | Promise<T>,
   onProgress?: OnProgress,
 ): Promise<T[]> {
-  const batches = chunksOf(decisions, DECISIONS_AT_A_TIME);
+  const batches = chunk(decisions, DECISIONS_AT_A_TIME);
   const converted: T[] = [];
   for (const batch of batches) {
     converted.push(await convert(batch, converted.length === 0));

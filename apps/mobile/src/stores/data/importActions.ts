@@ -16,7 +16,8 @@ import {
   type ParsedImport,
   type Skip,
 } from '@journal/formats/import';
-import { yieldToUi, chunksOf, type Transaction } from '@journal/storage';
+import { yieldToUi, type Transaction } from '@journal/storage';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { applyToStore, transact, useJournalStore } from '../journal/journalStore';
 import { ruleContext } from '../journal/ruleContext';
@@ -84,7 +85,7 @@ export function runImport(
   }
 
   return withSurfacesPaused(async () => {
-    const batches = chunksOf(parsed.rows, BATCH_SIZE);
+    const batches = chunk(parsed.rows, BATCH_SIZE);
     let failure: Refusal | null = null;
     for (const [index, batch] of batches.entries()) {
       if (signal?.aborted || failure) break;

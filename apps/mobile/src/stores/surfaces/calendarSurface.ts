@@ -5,7 +5,7 @@ import {
   type Day,
   type ReviewDayEvent,
 } from '@journal/core';
-import { CALENDAR_SLOT, openSlot, type CalendarLink } from '@journal/storage';
+import { CALENDAR_SLOT, onDevice, openSlot, type CalendarLink } from '@journal/storage';
 
 import { t } from '@/i18n';
 import { disk, systemCalendar } from '@/lib/services';
@@ -20,8 +20,7 @@ const slot = openSlot(disk, CALENDAR_SLOT);
 
 async function readLink(): Promise<CalendarLink> {
   const { deviceId } = useDeviceStore.getState();
-  const link = await slot.read();
-  return link.deviceId === deviceId ? link : { ...CALENDAR_SLOT.initial, deviceId };
+  return onDevice(deviceId, await slot.read(), CALENDAR_SLOT.initial);
 }
 
 const knowsDecision = (id: string): boolean =>

@@ -1,5 +1,5 @@
 import type { Instant } from '@journal/core';
-import { openSlot, SYNC_SLOT, type SyncMark } from '@journal/storage';
+import { onDevice, openSlot, SYNC_SLOT, type SyncMark } from '@journal/storage';
 
 import { clock, disk } from '@/lib/services';
 
@@ -21,14 +21,14 @@ interface SyncTimesLog {
 const slot = openSlot(disk, SYNC_SLOT);
 
 export function createSyncTimes(deviceId: string, show: (times: SyncTimes) => void): SyncTimesLog {
-  const loaded = slot.read().catch(() => SYNC_SLOT.initial);
+  const loaded = slot.read();
   let mark: SyncMark | undefined;
 
   async function change(
     changesTo: (held: SyncMark, now: Instant) => Partial<SyncMark> | null,
   ): Promise<void> {
     const stored = await loaded;
-    const held = mark ?? (stored.deviceId === deviceId ? stored : { ...stored, deviceId, syncedAt: null });
+    const held = mark ?? onDevice(deviceId, stored, { syncedAt: null });
     const changes = changesTo(held, clock.now().instant);
     const next = (mark = { ...held, ...changes });
     show({ syncedAt: next.syncedAt, unsentSince: next.unsentSince ?? null });
