@@ -4,6 +4,7 @@ import { recordKey } from '@journal/storage';
 
 import { addDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { addDecisionCycle, deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { discardUnreadDecisions } from '@/stores/journal/discardActions';
 import * as journal from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
@@ -64,10 +65,22 @@ describe('a wipe', () => {
     });
     expect([state().faults, filesIn('lisbon').length]).toEqual([[{ id: 'lisbon', cause: 'missing' }], 1]);
 
-    unwrap(await journal.discardUnreadDecisions());
+    unwrap(await discardUnreadDecisions());
     await restart();
     expect([state().faults, filesIn('lisbon')]).toEqual([[], []]);
   });
+});
+
+test('a decision of which only a letter’s draft outlived a wipe is reported, and discarded with it', async () => {
+  await launch({ decisions: [plain] });
+  await writeLetterText(cycleId, 'ZEBRA');
+  await relaunch(() => disk.values.clear());
+  expect([state().faults, disk.dump().includes('ZEBRA')]).toEqual([
+    [{ id: 'lisbon', cause: 'missing' }],
+    true,
+  ]);
+  unwrap(await discardUnreadDecisions());
+  expect(disk.dump()).not.toContain('ZEBRA');
 });
 
 describe('copies that differ', () => {
@@ -149,7 +162,7 @@ describe('a record that cannot be read', () => {
       damageRecord('lisbon');
       disk.values.set(recordKey('house'), '{"format":99}');
     });
-    unwrap(await journal.discardUnreadDecisions());
+    unwrap(await discardUnreadDecisions());
     await restart();
     expect([state().faults, state().deletedIds.size]).toEqual([[{ id: 'house', cause: 'newer' }], 0]);
   });
@@ -208,6 +221,19 @@ describe('a record past the size limit', () => {
 });
 
 describe('on a full disk', () => {
+  test('with no reserve left, a delete makes its own room, and is stored once it can be', async () => {
+    await launch({ decisions: [plain], pro: true });
+    await seal();
+    disk.capacity = 0;
+    unwrap(await deleteDecision('lisbon'));
+    expect([decisions(), disk.dump().match(/ZEBRA|pixels/)]).toEqual([[], null]);
+
+    disk.heal();
+    await journal.repairJournal();
+    await restart();
+    expect([...state().deletedIds]).toEqual(['lisbon']);
+  });
+
   test('a letter opens and a decision is deleted, each after other apps took what was freed', async () => {
     await begin();
     await seal();

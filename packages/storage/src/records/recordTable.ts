@@ -1,8 +1,9 @@
-import { isTombstone, type JournalRecord } from '@journal/core';
+import { isTombstone, type JournalRecord, type Tombstone } from '@journal/core';
+import { partition } from 'es-toolkit/array/partition';
 
 import { commit, highestUnread, namesRead } from './commit';
 import { isGood, readCopies, readRow, type Copies, type MergeRecords } from './copies';
-import { entryOf, rowFileName, spareName, writeOfFile, type Entry } from './recordFiles';
+import { entryOf, isRecordFile, rowFileName, spareName, writeOfFile, type Entry } from './recordFiles';
 import { SpareQueue } from './spareQueue';
 import { recordKey } from '../keys';
 import type { Disk } from '../ports';
@@ -21,6 +22,9 @@ export class RecordTable {
   changes = 0;
   /** Records whose files have all been merged into their row, so that the row alone is read. */
   private readonly checked = new Set<string>();
+
+  /** Decisions that were removed from a full disk, whose tombstones are still to be written. */
+  private readonly unwritten = new Map<string, Tombstone>();
 
   constructor(
     readonly disk: Disk,
@@ -53,6 +57,8 @@ export class RecordTable {
 
   /** Also mends the record where it can. On a full disk it only reads. */
   async read(id: string): Promise<JournalRecord | null> {
+    const tombstone = this.unwritten.get(id);
+    if (tombstone) return tombstone;
     if (this.checked.has(id) || this.isNew(id)) {
       const row = await readRow(this.disk, id);
       if (row.state === 'absent' && this.isNew(id)) return null;
@@ -69,6 +75,8 @@ export class RecordTable {
 
   /** Makes the record's copies match. Gives back whether they did already. */
   async mend(id: string): Promise<boolean> {
+    const tombstone = this.unwritten.get(id);
+    if (tombstone) await this.write(tombstone).catch(() => undefined);
     const found = await this.inspect(id);
     if (!found.value) return false;
     await this.mendFrom(found, found.value);
@@ -96,8 +104,21 @@ export class RecordTable {
   /** Removes every trace, and leaves no tombstone: a copy elsewhere may still come back. */
   async remove(id: string): Promise<void> {
     await this.disk.keyValue.removeItem(recordKey(id));
-    for (const name of await this.disk.files.names(id)) await this.disk.files.remove(id, name);
+    // Spares go before media, so that a kill cannot bring back a letter without its photos.
+    const [spares, others] = partition(await this.disk.files.names(id), isRecordFile);
+    for (const name of [...spares, ...others]) await this.disk.files.remove(id, name);
     this.faulty?.delete(id);
+  }
+
+  /** For a disk with no room even for a tombstone: the decision goes first, and its tombstone follows when it can. */
+  async eraseToMakeRoom(tombstone: Tombstone): Promise<void> {
+    const { id } = tombstone;
+    await this.spares.flush(id);
+    await this.remove(id);
+    this.checked.delete(id);
+    this.unwritten.set(id, tombstone);
+    this.spares.unsettled.add(id);
+    await this.mend(id);
   }
 
   private lastWrite(id: string, found: Copies | null): number {
@@ -126,6 +147,7 @@ export class RecordTable {
     if (entry !== found?.whole) this.changes++;
     this.writes.set(id, entry.write);
     this.recovered.delete(id);
+    this.unwritten.delete(id);
     this.faulty?.delete(id);
     if (place === 'row' && (allMerged || deleted)) this.checked.add(id);
     else this.checked.delete(id);

@@ -74,7 +74,7 @@ async function erase(table: RecordTable, tombstone: Tombstone): Promise<void> {
   const write = (): Promise<void> => table.write(tombstone);
   await write().catch((error: unknown) => {
     if (error instanceof UnreadableError) throw error;
-    return retryOnReserve(table.disk, write, error);
+    return retryOnReserve(table.disk, write, error).catch(() => table.eraseToMakeRoom(tombstone));
   });
   await table.spares.flush(tombstone.id);
 }

@@ -5,7 +5,8 @@ import { Banner } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { dismissSlotFaults, startApp, useAppStore } from '@/stores/appStore';
 import { dismissDraftNotices, useDraftStore } from '@/stores/drafts/draftStore';
-import { canDiscard, dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
+import { canDiscard } from '@/stores/journal/discardActions';
+import { dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
 
 import UnreadDecisionsNotice from './UnreadDecisionsNotice';
 

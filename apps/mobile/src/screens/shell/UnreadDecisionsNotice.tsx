@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Banner, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { startApp } from '@/stores/appStore';
-import { discardUnreadDecisions } from '@/stores/journal/journalStore';
+import { discardUnreadDecisions } from '@/stores/journal/discardActions';
 
 import ActionSheet from './ActionSheet';
 

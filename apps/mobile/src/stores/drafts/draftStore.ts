@@ -16,7 +16,7 @@ import { draftStorage, getDraft, useDraftStore } from './draftState';
 import { forgetErasures, markSpent, unsavedDraftNames, writeDraft } from './draftWrites';
 import { sweepLooseMedia } from './mediaSweep';
 import { isObsolete, spentAmong } from './spentDrafts';
-import { decisionById, useJournalStore } from '../journal/journalStore';
+import { decisionById, reportMissing, useJournalStore } from '../journal/journalStore';
 
 export { getDraft, selectDraft, useDraftStore, type DraftOf } from './draftState';
 export { looseMedia, sweepLooseMedia } from './mediaSweep';
@@ -43,6 +43,7 @@ function eraseSpent(draft: Draft): Promise<unknown> {
  * older than storage, and stays. Gives back the writes that follow, which the first screen need not wait for.
  */
 export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<void>> {
+  reportMissing(loaded.restored.map(({ decisionId }) => decisionId));
   const spent = await spentAmong(loaded.drafts);
   const held = useDraftStore.getState().drafts;
   const isNews = (draft: Draft): boolean => !(nameOfDraft(draft) in held) && !spent.includes(draft);
@@ -51,7 +52,7 @@ export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<v
   useDraftStore.setState({
     drafts: { ...Object.fromEntries(waiting.map((draft) => [nameOfDraft(draft), draft])), ...held },
     faults: loaded.faults,
-    restoredCount: loaded.restored.filter(isNews).length,
+    restoredCount: loaded.restored.filter((draft) => isNews(draft) && decisionById(draft.decisionId)).length,
   });
 
   return async () => {
@@ -107,6 +108,14 @@ export async function dropDraft(kind: DraftKind, subjectId?: string): Promise<Re
   if (!getDraft(kind, subjectId)) return accept(undefined);
   forget([draftName(kind, subjectId)]);
   return writeDraft(draftName(kind, subjectId));
+}
+
+export async function dropDraftsOf(decisionId: string): Promise<void> {
+  const names = Object.values(useDraftStore.getState().drafts)
+    .filter((draft) => draft.decisionId === decisionId)
+    .map(nameOfDraft);
+  forget(names);
+  await Promise.all(names.map(writeDraft));
 }
 
 /** Reads records, so it must not be awaited inside a transaction. */

@@ -13,6 +13,7 @@ import {
   type StoredDecision,
 } from '@journal/core';
 import {
+  CLOUD_ACCOUNT_SLOT,
   fillReserve,
   LIBRARY_SLOT,
   openSlot,
@@ -26,7 +27,7 @@ import { create } from 'zustand';
 
 import { disk } from '@/lib/services';
 
-import { attempt, attemptWrite } from '../attempt';
+import { attempt } from '../attempt';
 import { JournalIndex } from './journalIndex';
 import { ruleContext } from './ruleContext';
 
@@ -42,7 +43,7 @@ interface JournalState {
   restoredCount: number;
 }
 
-const SPARED_SLOTS = [SETTINGS_SLOT, LIBRARY_SLOT];
+const SPARED_SLOTS = [SETTINGS_SLOT, LIBRARY_SLOT, CLOUD_ACCOUNT_SLOT];
 
 const records = new RecordStore(disk, mergeRecords);
 let loaded: Promise<unknown> = Promise.resolve();
@@ -125,17 +126,23 @@ export function secureDecision(id: string): Promise<boolean> {
   return records.secure(id).catch(() => false);
 }
 
-/** Removes from this device what is left of decisions that cannot be read. Copies elsewhere are not touched. */
-export function discardUnreadDecisions(): Promise<Result<void>> {
-  return attemptWrite(async () => {
-    for (const { id } of useJournalStore.getState().faults.filter(canDiscard)) {
-      if (await records.discard(id))
-        useJournalStore.setState(({ faults }) => ({ faults: faults.filter((fault) => fault.id !== id) }));
-    }
-  });
+/** For decisions of which only a trace was found, such as a draft. */
+export function reportMissing(ids: string[]): void {
+  const { faults, deletedIds } = useJournalStore.getState();
+  const isKnown = (id: string): boolean =>
+    decisionById(id) !== undefined || deletedIds.has(id) || faults.some((fault) => fault.id === id);
+  const missing = [...new Set(ids)]
+    .filter((id) => !isKnown(id))
+    .map((id): LoadFault => ({ id, cause: 'missing' }));
+  if (missing.length > 0) useJournalStore.setState({ faults: [...faults, ...missing] });
 }
 
-export const canDiscard = ({ id, cause }: LoadFault): boolean => id !== '' && cause !== 'newer';
+/** Gives false for a record that turns out to be readable after all. */
+export async function discardRecord(id: string): Promise<boolean> {
+  if (!(await records.discard(id))) return false;
+  useJournalStore.setState(({ faults }) => ({ faults: faults.filter((fault) => fault.id !== id) }));
+  return true;
+}
 
 export function dismissRestoredNotice(): void {
   useJournalStore.setState({ restoredCount: 0 });
