@@ -1,9 +1,11 @@
-import { notesOf } from '@journal/core';
+import { accept, notesOf } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { refreshClock } from '@/stores/clockStore';
 import { getDraft } from '@/stores/drafts/draftStore';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { changeDecision } from '@/stores/journal/journalStore';
 
 import { decisions, launch, quit } from '../support/app';
 import { clock, disk, reminders } from '../support/fakeServices';
@@ -109,4 +111,18 @@ test('a date earlier than one already seen is questioned once before a cycle is 
   await press('The date is right');
   await press('Save');
   expect(await screen.findByText('Opens on 1 Jul 2027')).toBeOnTheScreen();
+});
+
+test.each([
+  ['its day has come', () => moveTo('2027-02-05')],
+  [
+    'a merge took its cycle',
+    () => act(() => changeDecision('lisbon', (decision) => accept({ ...decision, cycles: [] }))),
+  ],
+])('an unsealed letter can still be read from Detail once %s', async (_, happen) => {
+  await openDetail({});
+  await act(() => writeLetterText(decisions()[0].cycles[0].id, 'Dear me'));
+  await happen();
+  await press('Read your draft');
+  expect(await screen.findByText('Dear me')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ interface LetterPaperProps {
   content: LetterContent;
   paper: Paper;
   sealedOn?: Day;
-  dueDate: Day;
+  dueDate?: Day;
   /** Ways to take its parts out of the app. Only an opened letter has them. */
   keeping?: {
     onCopyText(): void;
@@ -67,9 +67,11 @@ export default function LetterPaper({
           <View className="size-1.5 rotate-45" style={{ backgroundColor: paper.accent }} />
           <View className="h-px w-10" style={{ backgroundColor: paper.line }} />
         </View>
-        <SerifText color={paper.faded} variant="meta" className="text-center tracking-wide">
-          {t('letterBox.paper.addressed', { date: day(dueDate) })}
-        </SerifText>
+        {dueDate && (
+          <SerifText color={paper.faded} variant="meta" className="text-center tracking-wide">
+            {t('letterBox.paper.addressed', { date: day(dueDate) })}
+          </SerifText>
+        )}
       </View>
       {keeping && (written || voice) && (
         <View className="-my-3 flex-row flex-wrap justify-center gap-x-6">

@@ -102,6 +102,8 @@ export default {
     removeBody: 'The review on {{date}} goes, with its reminders. The decision and its other cycles stay.',
     removeConfirm: 'Remove it',
     removed: 'Cycle removed.',
+    strandedLetter:
+      'Another device removed a cycle that you had begun a letter for. Your draft is kept here.',
     feltAfter: 'How it felt',
     sound: 'A sound decision at the time?',
     stops: {

@@ -103,6 +103,7 @@ export default {
     removeBody: '{{date}}的复盘及其提醒将被移除。决定和其他周期会保留。',
     removeConfirm: '确认移除',
     removed: '周期已移除。',
+    strandedLetter: '另一台设备移除了一个周期，你为它写的信还没写完。草稿保留在这里。',
     feltAfter: '事后的感受',
     sound: '就当时而言是合理的决定吗？',
     stops: {

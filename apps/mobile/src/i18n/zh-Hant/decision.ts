@@ -103,6 +103,7 @@ export default {
     removeBody: '{{date}}的回顧及其提醒將被移除。決定和其他週期會保留。',
     removeConfirm: '確認移除',
     removed: '週期已移除。',
+    strandedLetter: '另一部裝置移除了一個週期，你為它寫的信還沒寫完。草稿保留在這裡。',
     feltAfter: '事後的感受',
     sound: '就當時而言是合理的決定嗎？',
     stops: {

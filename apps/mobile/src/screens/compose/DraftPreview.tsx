@@ -1,4 +1,4 @@
-import { BLANK_LETTER, type CycleEntry, type Day } from '@journal/core';
+import { BLANK_LETTER, type Day, type Decision } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { LetterPaper } from '@/components/letter';
@@ -7,7 +7,10 @@ import { useSkin } from '@/hooks/useSkin';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 
-interface DraftPreviewProps extends CycleEntry {
+interface DraftPreviewProps {
+  decision: Decision;
+  /** One that was removed has no day. */
+  cycle: { id: string; dueDate?: Day };
   /** The day that it would be sealed on. Without one, it bears the day on which it was written. */
   datedOn?: Day;
 }

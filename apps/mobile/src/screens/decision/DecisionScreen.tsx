@@ -19,6 +19,7 @@ import { useFoldedExpectation } from './useFoldedExpectation';
 import { useScrollToTimeline } from './useScrollToTimeline';
 import NewCycleSheet from '../cycle/NewCycleSheet';
 import NextCycleCard from '../cycle/NextCycleCard';
+import StrandedLetters from '../cycle/StrandedLetters';
 import WrongClockNotice from '../cycle/WrongClockNotice';
 import NoteFlow from '../notes/NoteFlow';
 import { useProGate } from '../paywall/useProGate';
@@ -117,6 +118,7 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
           <Banner icon="calendar-outline" message={t('decision.detail.noCycleDetail')} />
         )}
         <HibernationNotice decision={decision} />
+        <StrandedLetters decision={decision} />
         <DecisionTimeline
           decision={decision}
           leading={leading}
