@@ -17,7 +17,8 @@ async function compose(phone: Phone, pro = false): Promise<void> {
   Object.assign(device, { screen: SCREENS[device.platform][0] });
   device.permissions.set('microphone', 'granted');
   await install(phone, { decisions: [decision], pro });
-  await phone.launch(`${CYCLE}/compose`);
+  await phone.launch();
+  await phone.open(`${CYCLE}/compose`);
 }
 
 async function recordHandsFree(phone: Phone, ms: number): Promise<void> {

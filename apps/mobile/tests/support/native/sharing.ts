@@ -22,7 +22,9 @@ export function sharing(host: Host): StandIns {
       },
     },
     ExpoClipboard: {
-      isPasteButtonAvailable: true,
+      get isPasteButtonAvailable() {
+        return true;
+      },
       async setStringAsync(text: string) {
         device.clipboard = text;
         return true;
