@@ -6,7 +6,14 @@ import { findChange, type Change } from './changes';
 import { BackupError } from './errors';
 import { ChunkReader, type Chunk } from './file/chunkReader';
 import { CHUNK_KINDS, FILE_LIMITS } from './file/layout';
-import { decodeMedia, decodeRecords, decodeValue, SUMMARY_FORMAT, type Summary } from './file/payloads';
+import {
+  decodeMedia,
+  decodeRecords,
+  decodeValue,
+  mediaPath,
+  SUMMARY_FORMAT,
+  type Summary,
+} from './file/payloads';
 import { createCheckpoint, type Job } from './job';
 import type { ByteSource, Cipher } from './ports';
 
@@ -20,7 +27,7 @@ export interface Inspection {
   damaged: boolean;
   /** The chunks of records that would change something here. */
   batches: { offset: number; changes: Change[] }[];
-  /** The intact media chunks, by path. */
+  /** The intact media chunks that this device lacks, by path. */
   media: Map<string, { offset: number; bytes: number }>;
 }
 
@@ -40,6 +47,7 @@ export async function inspectBackup(
     media: new Map(),
   };
   const held = new Map(local.view().decisions.map((decision) => [decision.id, decision]));
+  const lackedPaths = new Set<string>();
   let listedRecords = 0;
 
   async function visitRecords({ offset, payload }: Chunk): Promise<void> {
@@ -47,10 +55,13 @@ export async function inspectBackup(
     listedRecords += decoded.length;
     const records = decoded.filter((record) => record !== null);
     found.readRecords += records.length;
-    const changes = await Promise.all(
+    const compared = await Promise.all(
       records.map((record) => findChange(local, record, held.get(record.id))),
     );
-    if (changes.some(Boolean)) found.batches.push({ offset, changes: changes.filter((one) => one !== null) });
+    const changes = compared.filter((change) => change !== null);
+    if (changes.length > 0) found.batches.push({ offset, changes });
+    for (const { id, lacking } of changes)
+      for (const { file } of lacking.flat()) lackedPaths.add(mediaPath(id, file));
   }
 
   async function visit(chunk: Chunk): Promise<'more' | 'end'> {
@@ -59,7 +70,7 @@ export async function inspectBackup(
     else if (kind === CHUNK_KINDS.library) found.library = decodeValue(LIBRARY_SLOT, payload);
     else if (kind === CHUNK_KINDS.media) {
       const { path, content } = decodeMedia(payload);
-      found.media.set(path, { offset, bytes: content.length });
+      if (lackedPaths.has(path)) found.media.set(path, { offset, bytes: content.length });
     } else if (kind === CHUNK_KINDS.start || kind === CHUNK_KINDS.end) {
       found.summary = decodeValue(SUMMARY_FORMAT, payload) ?? found.summary;
     } else throw new BackupError('newer');

@@ -98,7 +98,9 @@ export class ChunkReader {
     }
     // Reading a little ahead brings the next chunk's prefix, and small chunks whole.
     const bytes = await this.source.read(offset, Math.max(length + PREFIX_BYTES, READ_BYTES));
-    this.window = { offset, bytes };
+    // A photo is not kept for the next read, so that it can be collected while it is young.
+    const kept = length > READ_BYTES ? Math.min(length, bytes.length) : 0;
+    this.window = { offset: offset + kept, bytes: kept > 0 ? bytes.slice(kept) : bytes };
     return bytes.subarray(0, length);
   }
 }

@@ -23,13 +23,14 @@ export default function RestoreCounts({ preview, done }: RestoreCountsProps): Re
   const { t, day } = useI18n();
   const { madeOn, destroyedLetters, damage } = preview;
   const lines = LINES.filter(({ name }) => preview[name] > 0);
+  const nothing = damage ? 'nothingLeft' : 'nothing';
   const destroys = destroyedLetters > 0 && !done;
 
   return (
     <>
       {madeOn && <Text variant="meta">{t('backup.preview.from', { date: day(madeOn) })}</Text>}
       {lines.length === 0 ? (
-        <Text>{t(damage ? 'backup.preview.nothingLeft' : 'backup.preview.nothing')}</Text>
+        <Text>{t(`backup.preview.${preview.changesAnything ? 'onlyDeletes' : nothing}`)}</Text>
       ) : (
         <MenuGroup footnote={preview.sealedLetters > 0 ? t('backup.preview.sealedNote') : undefined}>
           {lines.map(({ name, ...look }) => (

@@ -8,11 +8,12 @@ import type { SavedBackup } from '@/stores/backup/saveActions';
 
 interface SaveOutcomeProps {
   saved: SavedBackup;
+  onNotKept(): void;
 }
 
 const SHARED = Platform.OS === 'web' ? 'download' : 'share';
 
-export default function SaveOutcome({ saved }: SaveOutcomeProps): ReactNode {
+export default function SaveOutcome({ saved, onNotKept }: SaveOutcomeProps): ReactNode {
   const { t } = useI18n();
   const { name, destination } = saved;
   const certain = destination === 'folder';
@@ -25,6 +26,7 @@ export default function SaveOutcome({ saved }: SaveOutcomeProps): ReactNode {
         tone={certain ? 'action' : 'info'}
         icon={certain ? 'checkmark-circle-outline' : 'information-circle-outline'}
         message={message}
+        action={certain ? undefined : { label: t('backup.made.notKept'), onPress: onNotKept }}
       />
       {(['unreadRecords', 'incompleteLetters'] as const).map(
         (gap) =>

@@ -12,6 +12,7 @@ export default {
     folder: 'Saved as {{name}} in the folder you chose.',
     share: 'The backup was made. Check that {{name}} arrived where you sent it: the app cannot tell.',
     download: 'The backup was made. Look for {{name}} in your downloads.',
+    notKept: 'I did not keep it',
     unreadRecords_one: '{{count}} decision could not be read on this device, and is not in it.',
     unreadRecords_other: '{{count}} decisions could not be read on this device, and are not in it.',
     incompleteLetters_one:
@@ -39,6 +40,7 @@ export default {
     title: 'Restore this backup?',
     from: 'Made on {{date}}',
     nothing: 'Nothing to change. Your journal already has everything in this backup.',
+    onlyDeletes: 'This backup adds only a note of what was deleted, so that it does not come back.',
     nothingLeft: 'The intact part adds nothing to your journal.',
     newDecisions_one: '{{count}} new decision',
     newDecisions_other: '{{count}} new decisions',

@@ -13,9 +13,11 @@ import { makeBackup, type BackupDestination, type SavedBackup } from '@/stores/b
 import { refusalMessage } from './refusalMessage';
 import { useBackupJob } from './useBackupJob';
 import { useCopies } from './useCopies';
+import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export default function SaveSection(): ReactNode {
   const { t, day } = useI18n();
+  const { watch } = useRefusalHandler();
   const { history, leftOut } = useBackupStore();
   const copies = useCopies();
   const { progress, start, cancel } = useBackupJob();
@@ -28,6 +30,11 @@ export default function SaveSection(): ReactNode {
       setResult(null);
       setResult(await makeBackup(destination, job));
     });
+  }
+
+  function handleNotKept(saved: SavedBackup): void {
+    setResult(null);
+    watch(saved.forget());
   }
 
   return (
@@ -55,7 +62,7 @@ export default function SaveSection(): ReactNode {
         )}
         <ErrorText message={result && !result.ok ? refusalMessage(result.refusal) : null} />
       </Card>
-      {result?.ok && <SaveOutcome saved={result.value} />}
+      {result?.ok && <SaveOutcome saved={result.value} onNotKept={() => handleNotKept(result.value)} />}
       {uncopied > 0 && <Banner icon="images-outline" message={t('backup.leftOut', { count: uncopied })} />}
     </View>
   );

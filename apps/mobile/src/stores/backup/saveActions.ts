@@ -1,12 +1,12 @@
 import { estimateBackup, saveBackup, type Job, type SaveReport } from '@journal/backup';
 import { lastSealedAt } from '@journal/backup/coverage';
-import { accept, refuse } from '@journal/core';
+import { accept, refuse, type Result } from '@journal/core';
 
 import { t } from '@/i18n';
 import { backupFiles, cipher, clock } from '@/lib/services';
 
 import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
-import { updateHistory } from './backupStore';
+import { updateHistory, useBackupStore } from './backupStore';
 import { useJournalStore } from '../journal/journalStore';
 import { confirmOwner } from '../lock/lockStore';
 import { localJournal } from '../sync/syncJournal';
@@ -16,6 +16,8 @@ export type BackupDestination = 'share' | 'folder';
 export interface SavedBackup extends SaveReport {
   name: string;
   destination: BackupDestination;
+  /** For a file that the user did not keep: counts the backup before it as the last one again. */
+  forget(): Promise<Result<void>>;
 }
 
 /** A file that is shared may never be kept, so only a `folder` backup can be called saved. */
@@ -43,8 +45,15 @@ export function makeBackup(
     await writeBackup(name, async (write) => {
       report = await saveBackup({ local, cipher, write, now }, job);
     });
+    const { madeOn = null, fileUntil = null } = useBackupStore.getState().history ?? {};
     await updateHistory({ madeOn: now.day, fileUntil: lastSealedAt(decisions) });
     const unreadRecords = report.unreadRecords + useJournalStore.getState().faults.length;
-    return accept({ ...report, unreadRecords, name, destination });
+    return accept({
+      ...report,
+      unreadRecords,
+      name,
+      destination,
+      forget: () => updateHistory({ madeOn, fileUntil }),
+    });
   });
 }
