@@ -7,6 +7,7 @@ import { deferred } from '@/components/shell/deferred';
 import { Card, IconButton, Text, type IconName } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { weekStart } from '@/lib/device/weekStart';
+import { cn } from '@/theme';
 
 import { GridContext, type GridState } from './gridContext';
 
@@ -76,7 +77,10 @@ export default function MonthPage({ month, children, onTurn, ...grid }: MonthPag
       </View>
       <GridContext value={grid}>
         <View style={GRID_ROOM}>
-          <MonthGrid month={month} weekStart={firstWeekday} />
+          {/* A picker keeps room for six weeks, or its sheet would move the arrows from under the finger. */}
+          <View className={cn(grid.range && 'min-h-72')}>
+            <MonthGrid month={month} weekStart={firstWeekday} />
+          </View>
         </View>
       </GridContext>
       {children}

@@ -14,7 +14,7 @@ export default {
     expectedOutcomeHint: 'What do you think will have happened by the review day?',
     expectedBy: 'What do you think will have happened by {{date}}?',
     capReached:
-      'Basic holds {{limit}} decisions, and yours are full. To save this one, get Pro or delete another. What you type is kept.',
+      'Basic holds {{limit}} decisions, and your journal is full. To save this one, get Pro or delete another. What you type is kept.',
     seePro: 'See Pro',
     allLabels: 'Show all',
     thinking: 'Your thinking',

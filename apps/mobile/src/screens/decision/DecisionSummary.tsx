@@ -12,6 +12,7 @@ import {
 } from '@/components/decision';
 import { InlineButton } from '@/components/form';
 import { Card, Text } from '@/components/ui';
+import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useI18n } from '@/i18n/useI18n';
@@ -33,6 +34,7 @@ export default function DecisionSummary({ decision, children, onEdit }: Decision
   const decisions = useDecisions();
   const former = useMemo(() => formerDecision(decisions, decision.id), [decisions, decision.id]);
   const { folded, unfold } = useFoldedExpectation(decision);
+  const written = useFocusOnRemoval(Number(folded));
   const late = daysWrittenLate(decision);
   const decided = t('decision.form.decidedOn', { date: day(dayOfDecision(decision)) });
 
@@ -53,20 +55,22 @@ export default function DecisionSummary({ decision, children, onEdit }: Decision
         <DecisionBadges fields={decision} tags={tags} />
       </DecisionHeading>
       {children}
-      <Card>
-        <FieldsView
-          fields={decision}
-          emotions={emotions}
-          hideExpectation={folded}
-          cover={<FoldedExpectation onUnfold={unfold} />}
-        />
-        {!hasDetails(decision) && (
-          <View className="-mb-3">
-            <Text variant="meta">{t('decision.detail.onlyTitle')}</Text>
-            <InlineButton icon="create-outline" label={t('decision.detail.addDetails')} onPress={onEdit} />
-          </View>
-        )}
-      </Card>
+      <View ref={written}>
+        <Card>
+          <FieldsView
+            fields={decision}
+            emotions={emotions}
+            hideExpectation={folded}
+            cover={<FoldedExpectation onUnfold={unfold} />}
+          />
+          {!hasDetails(decision) && (
+            <View className="-mb-3">
+              <Text variant="meta">{t('decision.detail.onlyTitle')}</Text>
+              <InlineButton icon="create-outline" label={t('decision.detail.addDetails')} onPress={onEdit} />
+            </View>
+          )}
+        </Card>
+      </View>
     </View>
   );
 }

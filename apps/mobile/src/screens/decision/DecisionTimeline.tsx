@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { briefDay } from '@/components/cycle';
 import { TimelineHeading, TimelineItem } from '@/components/decision';
 import { InlineButton } from '@/components/form';
+import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -37,6 +38,7 @@ export default function DecisionTimeline({
   const { t } = words;
   const today = useToday();
   const events = useMemo(() => timelineOf(decision), [decision]);
+  const list = useFocusOnRemoval(events.length);
   const [shown, setShown] = useState(PAGE);
   const latestReview = events.find((event) => event.kind === 'cycle' && event.cycle.review);
   const openIds = [leading?.id ?? latestReview?.key, addedId];
@@ -95,7 +97,7 @@ export default function DecisionTimeline({
 
   return (
     <View>
-      <View role="list">
+      <View ref={list} role="list">
         {events.slice(0, shown).map((event) => (
           <Fragment key={event.key}>{draw(event)}</Fragment>
         ))}
