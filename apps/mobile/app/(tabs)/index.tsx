@@ -1,6 +1,6 @@
 import { groupToday, type CycleEntry, type TodayGroups } from '@journal/core';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { briefDay } from '@/components/cycle';
@@ -17,13 +17,11 @@ import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import CycleRow from '@/screens/cycle/CycleRow';
-import WrongClockNotice from '@/screens/cycle/WrongClockNotice';
 import DecisionDraftRow from '@/screens/decision/DecisionDraftRow';
-import ReminderNotices from '@/screens/reminders/ReminderNotices';
-import JournalNotices from '@/screens/shell/JournalNotices';
+import { hrefOfCycle } from '@/screens/shell/navigation';
 import TabScreen from '@/screens/shell/TabScreen';
+import TodayNotices from '@/screens/today/TodayNotices';
 import { useJournalStore } from '@/stores/journal/journalStore';
-import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
 const SECTIONS = ['ready', 'overdue', 'upcoming'] as const;
 
@@ -46,11 +44,15 @@ export default function TodayRoute(): ReactNode {
   const skin = useSkin();
   const decisions = useDecisions();
   const complete = useJournalStore((state) => state.faults.length === 0);
-  const denied = useReminderStore((state) => state.permission === 'denied');
   const groups = useMemo(() => groupToday(decisions, today), [decisions, today]);
   const lines = useMemo(() => linesOf(groups), [groups]);
   const { later } = groups;
   const empty = decisions.length === 0;
+  const [heroBottom, setHeroBottom] = useState(0);
+  const [pageHeight, setPageHeight] = useState(Infinity);
+  // With large text or on a small phone, the floating button would lie over the hero's own.
+  const docked = groups.due.length > 0 && heroBottom > pageHeight - CREATE_BUTTON_CLEARANCE;
+  const createButton = <CreateButton docked={docked} onPress={handleCreate} />;
 
   function renderLine({ item }: { item: Line }): ReactElement {
     if (typeof item !== 'string') return <CycleRow entry={item} />;
@@ -61,22 +63,24 @@ export default function TodayRoute(): ReactNode {
   // While a record is unread, neither "No decisions yet" nor "All caught up" is known to be true.
   const header = (
     <View className="gap-3 pb-3">
-      <JournalNotices />
-      {(!empty || denied) && <ReminderNotices />}
-      <WrongClockNotice decisions={decisions} />
-      <DecisionDraftRow />
-      {empty && complete && (
-        <EmptyJournal skin={skin} onCreate={handleCreate} onPractice={() => router.push('/practice')} />
-      )}
-      {!empty && (complete || lines.length > 0) && (
-        <TodayHero
-          groups={groups}
-          today={today}
-          skin={skin}
-          onReviewAll={() => router.push('/batch')}
-          onCreate={handleCreate}
-        />
-      )}
+      <View className="gap-3" onLayout={({ nativeEvent }) => setHeroBottom(nativeEvent.layout.height)}>
+        <TodayNotices decisions={decisions} />
+        {empty && <DecisionDraftRow />}
+        {empty && complete && (
+          <EmptyJournal skin={skin} onCreate={handleCreate} onPractice={() => router.push('/practice')} />
+        )}
+        {!empty && (complete || lines.length > 0) && (
+          <TodayHero
+            groups={groups}
+            today={today}
+            skin={skin}
+            onOpen={(entry) => router.push(hrefOfCycle(entry, today))}
+            onReviewAll={() => router.push('/batch')}
+            onCreate={handleCreate}
+          />
+        )}
+      </View>
+      {!empty && <DecisionDraftRow />}
     </View>
   );
 
@@ -103,17 +107,19 @@ export default function TodayRoute(): ReactNode {
   );
 
   return (
-    <TabScreen title={t('common.tabs.today')} scrolls={false}>
-      <List
-        data={lines}
-        keyExtractor={(line) => (typeof line === 'string' ? line : line.cycle.id)}
-        getItemType={(line) => typeof line}
-        renderItem={renderLine}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer || null}
-        clearance={CREATE_BUTTON_CLEARANCE}
-      />
-      <CreateButton onPress={handleCreate} />
+    <TabScreen title={t('common.tabs.today')} scrolls={false} trailing={docked && createButton}>
+      <View className="flex-1" onLayout={({ nativeEvent }) => setPageHeight(nativeEvent.layout.height)}>
+        <List
+          data={lines}
+          keyExtractor={(line) => (typeof line === 'string' ? line : line.cycle.id)}
+          getItemType={(line) => typeof line}
+          renderItem={renderLine}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer || null}
+          clearance={CREATE_BUTTON_CLEARANCE}
+        />
+      </View>
+      {!docked && createButton}
     </TabScreen>
   );
 }

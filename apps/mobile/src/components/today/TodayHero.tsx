@@ -8,26 +8,26 @@ import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
 import CountdownDial from './CountdownDial';
+import DueActions, { type DueActionsProps } from './DueActions';
 import Halo from './Halo';
 import HeroCard from './HeroCard';
 import Medallion from './Medallion';
 
-interface TodayHeroProps {
+interface TodayHeroProps extends Omit<DueActionsProps, 'due'> {
   groups: TodayGroups;
   today: Day;
   skin: Skin;
-  onReviewAll: () => void;
   onCreate: () => void;
 }
 
 /** What is due, else the next countdown. It names no title: the rows below do. */
-export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }: TodayHeroProps): ReactNode {
+export default function TodayHero({ groups, today, skin, onCreate, ...actions }: TodayHeroProps): ReactNode {
   const { t, day } = useI18n();
   const { due, upcoming, later } = groups;
   const letters = due.filter(({ cycle }) => hasSealedLetter(cycle));
   const firstLetter = letters[0]?.cycle.letter;
   const next = (upcoming[0] ?? later?.first)?.cycle;
-  const reviewAll = <Button label={t('today.reviewAll')} onPress={onReviewAll} />;
+  const dueActions = <DueActions due={due} {...actions} />;
 
   if (firstLetter) {
     const picture = (
@@ -45,7 +45,7 @@ export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }
         : t('today.hero.sealedOn', { date: day(firstLetter.sealedOn) });
     return (
       <HeroCard picture={picture} line={t('today.hero.letters', { count: letters.length })} detail={detail}>
-        {reviewAll}
+        {dueActions}
       </HeroCard>
     );
   }
@@ -64,7 +64,7 @@ export default function TodayHero({ groups, today, skin, onReviewAll, onCreate }
         line={t('today.hero.reviews', { count: due.length })}
         detail={t('today.hero.noRush')}
       >
-        {reviewAll}
+        {dueActions}
       </HeroCard>
     );
   }

@@ -7,6 +7,7 @@ import { cn, TONES, type Tone } from '@/theme';
 import type { Action } from './Button';
 import Icon, { type IconName } from './Icon';
 import IconButton from './IconButton';
+import { useNoticeTurn } from './noticeTurn';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -27,6 +28,7 @@ export default function Banner({
 }: BannerProps): ReactNode {
   const { t } = useI18n();
   const { tint, text, color } = TONES[tone];
+  if (!useNoticeTurn()) return null;
 
   return (
     <View className={cn('flex-row gap-3 rounded-card px-4 py-3', tint)}>

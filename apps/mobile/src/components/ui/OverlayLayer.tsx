@@ -1,6 +1,7 @@
 import { use, useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { moveFocusTo } from '@/lib/device/assistive';
 
 import { OverlayContext } from './overlayContext';
@@ -18,6 +19,8 @@ export interface OverlayLayerProps extends PropsWithChildren {
 export default function OverlayLayer({ onClose, children }: OverlayLayerProps): ReactNode {
   const id = useId();
   const setLayer = use(OverlayContext);
+  // A letter covers itself for the app switcher, and its enlarged photo must go with it.
+  const covered = use(CoveredContext);
 
   useLayoutEffect(() => {
     const opener = lastPressedControl();
@@ -32,11 +35,16 @@ export default function OverlayLayer({ onClose, children }: OverlayLayerProps): 
   useLayoutEffect(() => {
     setLayer(
       id,
-      <View collapsable={false} onAccessibilityEscape={onClose} className="flex-1">
-        {children}
+      <View
+        collapsable={false}
+        aria-hidden={covered}
+        onAccessibilityEscape={onClose}
+        style={{ flex: 1, opacity: covered ? 0 : 1 }}
+      >
+        <CoveredContext value={covered}>{children}</CoveredContext>
       </View>,
     );
-  }, [id, setLayer, onClose, children]);
+  }, [id, setLayer, covered, onClose, children]);
 
   return null;
 }

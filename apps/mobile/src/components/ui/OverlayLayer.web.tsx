@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+
+import { CoveredContext } from '@/hooks/CoveredContext';
 
 import type { OverlayLayerProps } from './OverlayLayer';
 
 /** In a browser `Modal` is a plain dialog, which holds the focus, gives it back and closes on Escape. */
 export default function OverlayLayer({ label, onClose, children }: OverlayLayerProps): ReactNode {
+  if (use(CoveredContext)) return null;
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}

@@ -13,6 +13,7 @@ export { default as IconDisc } from './IconDisc';
 export { default as List } from './List';
 export { default as MenuGroup } from './MenuGroup';
 export { default as MenuRow } from './MenuRow';
+export { default as NoticeStack } from './NoticeStack';
 export { default as Overlay } from './Overlay';
 export { default as OverlayHost } from './OverlayHost';
 export { default as Pill } from './Pill';

@@ -23,6 +23,8 @@ export default {
     reviews_other: '{{count}} reviews are waiting',
     noRush: 'Whenever you have a quiet moment.',
     dueInAll: '{{count}} reviews are waiting for you.',
+    openLetter: 'Open your letter',
+    writeReview: 'Write your review',
     dayUnit_one: 'day',
     dayUnit_other: 'days',
     untilLetter: 'Until your letter opens',
@@ -30,6 +32,7 @@ export default {
     caughtUp: 'All caught up',
     caughtUpDetail: 'Every decision has had its review.',
   },
+  notices: { more_one: '{{count}} more notice', more_other: '{{count}} more notices', fewer: 'Show fewer' },
   row: {
     letterHere: 'Your letter is here',
     continue: 'Continue review',

@@ -5,7 +5,7 @@ import { IconButton, Screen, type ScreenProps } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 /** A tab's page: a bold title with the Settings gear at its right. */
-export default function TabScreen(props: Omit<ScreenProps, 'onBack' | 'trailing'>): ReactNode {
+export default function TabScreen({ trailing, ...props }: Omit<ScreenProps, 'onBack'>): ReactNode {
   const { t } = useI18n();
   const gear = (
     <IconButton
@@ -14,5 +14,16 @@ export default function TabScreen(props: Omit<ScreenProps, 'onBack' | 'trailing'
       onPress={() => router.push('/settings')}
     />
   );
-  return <Screen {...props} tab trailing={gear} />;
+  return (
+    <Screen
+      {...props}
+      tab
+      trailing={
+        <>
+          {trailing}
+          {gear}
+        </>
+      }
+    />
+  );
 }
