@@ -17,7 +17,7 @@ async function visitEveryRoute(journal, { language, pro }, check) {
     pro,
     settings: { language, onboarded: false },
   });
-  const start = journal.page.getByRole('button').last();
+  const start = journal.button(/^(Get started|開始使用)$/);
   await start.waitFor();
   await check();
   await start.click();

@@ -50,7 +50,7 @@ test("a sealed letter's words and photos are never offered", async ({ journal, p
   await sealLetterWithPhoto(journal);
   await journal.button('Share card').click();
   await toggle(page, 'Show body').click();
-  await toggle(page, 'Show photos').click();
+  await expect(toggle(page, 'Show photos')).toBeDisabled();
 
   await expect(journal.text('The office is moving.')).toBeVisible();
   expect(await page.content()).not.toContain('Be brave.');

@@ -30,6 +30,7 @@ export * from './reminders/reminderPort';
 export * from './result';
 export * from './journal/reviewDrafts';
 export * from './journal/reviews';
+export * from './views/reviewStory';
 export * from './views/search';
 export * from './settings';
 export * from './views/shareCard';

@@ -72,15 +72,25 @@ describe('Mirror', () => {
 describe('a review draft', () => {
   const blank = firstReviewDraft(entryOf(buildDecision()));
 
-  test('keeps the expectation face down until the result is rated', () => {
+  test('keeps the expectation face down, and the remembered confidence open, through any rating', () => {
     const written = answerReview(blank, { actualOutcome: 'Fine', rememberedConfidence: 2 });
-    expect(written.revealed).toBe(false);
-    expect(answerReview(written, { regret: 0 }).revealed).toBe(true);
+    const rated = answerReview(written, { satisfaction: 1, regret: 0, soundness: 'no' });
+    expect(rated.revealed).toBe(false);
+    expect(answerReview(rated, { rememberedConfidence: 3 }).fields.rememberedConfidence).toBe(3);
   });
 
-  test('takes no remembered confidence once the expectation has been seen', () => {
+  test('fixes the remembered confidence once the card has turned', () => {
+    const turned = { ...answerReview(blank, { rememberedConfidence: 2 }), revealed: true };
+    for (const rememberedConfidence of [5, null]) {
+      expect(answerReview(turned, { rememberedConfidence }).fields.rememberedConfidence).toBe(2);
+    }
+  });
+
+  test('lets a correction clear the remembered confidence, but not change it', () => {
     const correction = firstReviewDraft(entryOf(buildDecision({ review: { rememberedConfidence: 2 } })));
     expect(answerReview(correction, { rememberedConfidence: 5 }).fields.rememberedConfidence).toBe(2);
+    const cleared = answerReview(correction, { rememberedConfidence: null });
+    expect(answerReview(cleared, { rememberedConfidence: 5 }).fields.rememberedConfidence).toBeNull();
   });
 
   test('left behind by its own save is no correction', () => {
@@ -99,5 +109,15 @@ test('a batch passes over cycles that were reviewed or deleted meanwhile', () =>
 
   expect(nextInBatch(queue, 0, held)).toBe(3);
   expect(nextInBatch(queue, 3, held)).toBe(4);
-  expect(batchOutcome(queue, held)).toMatchObject({ reviewed: [{ decision: reviewed }], stillDue: 2 });
+  expect(batchOutcome(queue, held, '2027-02-05')).toMatchObject({
+    reviewed: [{ decision: reviewed }],
+    stillDue: 2,
+  });
+});
+
+test('a batch that ends after midnight counts what has fallen due meanwhile', () => {
+  const held = [buildDecision({ review: {} }), buildDecision({ on: '2027-01-07' })];
+  const queue = [held[0].cycles[0].id];
+  expect(batchOutcome(queue, held, '2027-02-05').stillDue).toBe(0);
+  expect(batchOutcome(queue, held, '2027-02-06').stillDue).toBe(1);
 });

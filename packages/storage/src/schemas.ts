@@ -167,6 +167,7 @@ export const isDraft = guardOf<Draft>(
       fields: reviewFields,
       basis: review,
       revealed: v.boolean(),
+      readLetterId: v.optional(name),
     }),
   ]),
 );

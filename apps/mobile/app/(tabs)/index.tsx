@@ -43,10 +43,12 @@ export default function TodayRoute(): ReactNode {
   const today = useToday();
   const skin = useSkin();
   const decisions = useDecisions();
-  const complete = useJournalStore((state) => state.faults.length === 0);
+  // A large journal is first drawn from what is due soon, and counts of the whole of it must wait.
+  const partial = useJournalStore((state) => state.partial);
+  const complete = useJournalStore((state) => state.faults.length === 0) && !partial;
   const groups = useMemo(() => groupToday(decisions, today), [decisions, today]);
   const lines = useMemo(() => linesOf(groups), [groups]);
-  const { later } = groups;
+  const later = partial ? null : groups.later;
   const empty = decisions.length === 0;
   const [heroBottom, setHeroBottom] = useState(0);
   const [pageHeight, setPageHeight] = useState(Infinity);
@@ -64,7 +66,7 @@ export default function TodayRoute(): ReactNode {
   const header = (
     <View className="gap-3 pb-3">
       <View className="gap-3" onLayout={({ nativeEvent }) => setHeroBottom(nativeEvent.layout.height)}>
-        <TodayNotices decisions={decisions} />
+        <TodayNotices decisions={decisions} reviewDue={groups.due.length > 0} />
         {empty && <DecisionDraftRow />}
         {empty && complete && (
           <EmptyJournal skin={skin} onCreate={handleCreate} onPractice={() => router.push('/practice')} />

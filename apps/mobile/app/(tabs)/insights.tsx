@@ -1,3 +1,4 @@
+import { fullReviews } from '@journal/core';
 import { biasSnapshotOf, overviewOf, regretList } from '@journal/core/insights';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
@@ -50,7 +51,7 @@ export default function InsightsRoute(): ReactNode {
         />
       </View>
       <Section title={t('insights.bias')}>
-        <BiasCard bias={bias} reviews={overview.reviews} />
+        <BiasCard bias={bias} reviews={fullReviews(reviewed).length} />
       </Section>
       <Section title={t('insights.regrets.title')}>
         {regrets.length === 0 ? (

@@ -1,3 +1,4 @@
+import { fullReviews } from '@journal/core';
 import { byConfidence, byLabel, REVIEWS_FOR_PATTERNS, type Figures } from '@journal/core/insights';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -48,7 +49,7 @@ export default function FullReportRoute(): ReactNode {
 
   return (
     <ProOnly title={title}>
-      {reviewed.length < REVIEWS_FOR_PATTERNS ? (
+      {fullReviews(reviewed).length < REVIEWS_FOR_PATTERNS ? (
         <EmptyPage title={title} icon="layers-outline" message={t('insights.tooFew')} />
       ) : (
         <Screen title={title} scrolls={false} onBack={() => goBack('/insights')}>

@@ -2,8 +2,8 @@ import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { useJournalStore } from '@/stores/journal/journalStore';
-import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
+import { reminders } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
 const button = (name) => screen.queryByRole('button', { name });
@@ -18,9 +18,9 @@ test('with one thing due, the hero names it and ends on Then and Now', async () 
 });
 
 test('of several notices the most important shows, whichever came first', async () => {
+  reminders.state = 'undetermined';
   await openApp('/', { decisions: [buildDecision({ on: '2026-12-07', letter: { text: 'Hello' } })] });
   expect(button('Open your letter')).toBeOnTheScreen();
-  await act(async () => useReminderStore.setState({ permission: 'undetermined' }));
   const allow = 'Allow notifications';
   expect(button(allow)).toBeOnTheScreen();
 

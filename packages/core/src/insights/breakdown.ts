@@ -1,6 +1,6 @@
 import { figuresOf, type Figures } from './figures';
 import type { Label } from '../library/library';
-import type { ReviewedEntry } from '../views/mirror';
+import { fullReviews, type ReviewedEntry } from '../views/mirror';
 
 export const RATING_STEPS: readonly number[] = [1, 2, 3, 4, 5];
 
@@ -14,9 +14,10 @@ interface LabelGroup extends Figures {
 
 /** Surest first, without the levels that no review has. */
 export function byConfidence(entries: readonly ReviewedEntry[]): ConfidenceGroup[] {
+  const full = fullReviews(entries);
   return RATING_STEPS.map((confidence) => ({
     confidence,
-    ...figuresOf(entries.filter(({ cycle }) => cycle.expectation.confidence === confidence)),
+    ...figuresOf(full.filter(({ cycle }) => cycle.expectation.confidence === confidence)),
   }))
     .filter(({ reviews }) => reviews > 0)
     .reverse();
@@ -29,7 +30,7 @@ export function byLabel(
   labels: readonly Label[],
 ): LabelGroup[] {
   const members = new Map<string, ReviewedEntry[]>(labels.map(({ id }) => [id, []]));
-  for (const entry of entries) {
+  for (const entry of fullReviews(entries)) {
     for (const id of entry.decision[field]) members.get(id)?.push(entry);
   }
   return labels

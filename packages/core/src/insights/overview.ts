@@ -3,7 +3,7 @@ import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, 
 import { compareText, statusOf } from '../journal/cycles';
 import type { Decision } from '../journal/records';
 import type { Label } from '../library/library';
-import type { ReviewedEntry } from '../views/mirror';
+import { fullReviews, type ReviewedEntry } from '../views/mirror';
 
 export const REVIEWS_FOR_PATTERNS = 3;
 
@@ -62,7 +62,7 @@ export function biasSnapshotOf(
   entries: readonly ReviewedEntry[],
   emotions: readonly Label[],
 ): BiasSnapshot | null {
-  if (entries.length < REVIEWS_FOR_PATTERNS) return null;
+  if (fullReviews(entries).length < REVIEWS_FOR_PATTERNS) return null;
   const { overconfidence, mismatch } = figuresOf(entries);
   return { overconfidence, mismatch, regretEmotion: regretEmotionOf(entries, emotions) };
 }

@@ -2,9 +2,9 @@ import { daysBetween, type Day } from '../days';
 import { isWithin, yearOf, type Period } from './periods';
 import { compareText } from '../journal/cycles';
 import type { Decision, OpenedLetter } from '../journal/records';
+import { excerpt } from '../text/excerpt';
 import { isBlank } from '../text/text';
 import type { OpenedEntry } from '../views/letterBox';
-import { excerpt } from '../views/shareCard';
 
 export const MOST_QUOTES = 3;
 /** In Latin letters. */

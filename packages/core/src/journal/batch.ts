@@ -1,10 +1,12 @@
 import { cycleEntries } from './cycles';
+import type { Day } from '../days';
 import type { CycleEntry, Decision } from './records';
 import type { ReviewedEntry } from '../views/mirror';
 
 interface BatchOutcome {
   /** In the order of the queue. */
   reviewed: ReviewedEntry[];
+  /** As Today counts them: also those that fell due after the batch began. */
   stillDue: number;
 }
 
@@ -23,11 +25,14 @@ export function nextInBatch(queue: readonly string[], after: number, decisions: 
   return next < 0 ? queue.length : next;
 }
 
-export function batchOutcome(queue: readonly string[], decisions: readonly Decision[]): BatchOutcome {
-  const outcome: BatchOutcome = { reviewed: [], stillDue: 0 };
-  for (const entry of entriesOf(queue, decisions)) {
-    if (entry?.cycle.review) outcome.reviewed.push({ ...entry, review: entry.cycle.review });
-    else if (entry) outcome.stillDue++;
-  }
-  return outcome;
+export function batchOutcome(
+  queue: readonly string[],
+  decisions: readonly Decision[],
+  today: Day,
+): BatchOutcome {
+  const reviewed = entriesOf(queue, decisions).flatMap((entry) =>
+    entry?.cycle.review ? [{ ...entry, review: entry.cycle.review }] : [],
+  );
+  const due = cycleEntries(decisions, ({ review, dueDate }) => !review && dueDate <= today);
+  return { reviewed, stillDue: due.length };
 }

@@ -80,6 +80,8 @@ export interface ReviewDraft {
   basis: Review | null;
   /** Once the old expectation has been seen, remembered confidence is no longer asked. */
   revealed: boolean;
+  /** The cycle's letter, once it has been on this device's screen. */
+  readLetterId?: string;
 }
 
 export interface NoteDraft {

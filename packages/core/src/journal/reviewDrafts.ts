@@ -1,6 +1,6 @@
 import type { ReviewDraft } from './drafts';
-import type { CycleEntry, ReviewFields } from './records';
-import { BLANK_REVIEW, reviewFieldsOf } from './reviews';
+import type { Cycle, CycleEntry, ReviewFields } from './records';
+import { BLANK_REVIEW, reviewFieldsOf, sameAnswers } from './reviews';
 
 export function firstReviewDraft({ decision, cycle }: CycleEntry): ReviewDraft {
   return {
@@ -13,10 +13,20 @@ export function firstReviewDraft({ decision, cycle }: CycleEntry): ReviewDraft {
   };
 }
 
-/** Moving on to any answer about the result turns the old expectation over, and it never turns back. */
+/** Once the card has turned, the remembered confidence is fixed. Only a correction may clear it. */
 export function answerReview(draft: ReviewDraft, answers: Partial<ReviewFields>): ReviewDraft {
   const fields = { ...draft.fields, ...answers };
-  if (draft.revealed) fields.rememberedConfidence = draft.fields.rememberedConfidence;
-  const movedOn = 'satisfaction' in answers || 'regret' in answers || 'soundness' in answers;
-  return { ...draft, fields, revealed: draft.revealed || movedOn };
+  const cleared = draft.basis !== null && fields.rememberedConfidence === null;
+  if (draft.revealed && !cleared) fields.rememberedConfidence = draft.fields.rememberedConfidence;
+  return { ...draft, fields };
+}
+
+/** Whether a draft holds anything that the saved review lacks. One that only marks a letter as read does not. */
+export function differsFromSaved({ fields, basis }: ReviewDraft, saved: ReviewFields): boolean {
+  return !sameAnswers(saved, fields) && !sameAnswers(basis ?? BLANK_REVIEW, fields);
+}
+
+/** Opened is not read: the app may have been left during the opening, or the letter opened on another device. */
+export function isUnreadLetter({ letter, review }: Cycle, readLetterId: string | undefined): boolean {
+  return letter !== null && review === null && letter.id !== readLetterId;
 }

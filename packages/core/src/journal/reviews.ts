@@ -28,9 +28,18 @@ export function reviewFieldsOf(source: ReviewFields): ReviewFields {
   return pick(source, REVIEW_FIELDS);
 }
 
+/** An interim review stores none of these, so that no figure can count them. */
+const UNJUDGED = pick(BLANK_REVIEW, ['satisfaction', 'regret', 'soundness', 'asExpected']);
+
 function tidyAnswers(answers: ReviewFields): ReviewFields {
   const { actualOutcome, lesson } = answers;
-  return reviewFieldsOf({ ...answers, actualOutcome: actualOutcome.trim(), lesson: lesson.trim() });
+  const trimmed = { actualOutcome: actualOutcome.trim(), lesson: lesson.trim() };
+  return reviewFieldsOf({ ...answers, ...trimmed, ...(answers.interim && UNJUDGED) });
+}
+
+/** Whether making this review an interim one would take a rating away. */
+export function hasJudgement(review: ReviewFields): boolean {
+  return !isEqual(review, { ...review, ...UNJUDGED });
 }
 
 /** Whether saving `typed` would leave `held` as it is. */

@@ -66,6 +66,11 @@ export function readJudgement({ soundness, satisfaction }: Review): Judgement | 
   return { soundness, result: satisfaction > 3 ? 'good' : 'poor' };
 }
 
+/** Leaves out "Too early to tell", which counts for the on-time rate and for no rating figure. */
+export function fullReviews(entries: readonly ReviewedEntry[]): ReviewedEntry[] {
+  return entries.filter(({ review }) => !review.interim);
+}
+
 /** A review counts only towards the questions that it answered. */
 export function tallyMirror(entries: readonly ReviewedEntry[]): MirrorTally {
   const noResults = (): Record<ResultReading, number> => ({ good: 0, mixed: 0, poor: 0 });
@@ -75,7 +80,7 @@ export function tallyMirror(entries: readonly ReviewedEntry[]): MirrorTally {
     judgements: { yes: noResults(), partly: noResults(), no: noResults() },
     judgementCount: 0,
   };
-  for (const { cycle, review } of entries) {
+  for (const { cycle, review } of fullReviews(entries)) {
     const memory = readMemory(cycle, review.rememberedConfidence);
     if (memory) {
       tally.memory[memory]++;

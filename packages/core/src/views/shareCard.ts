@@ -1,95 +1,144 @@
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { dayOfDecision } from './timeline';
 import type { Day } from '../days';
-import type { CycleEntry, Letter, Photo } from '../journal/records';
+import type { FieldName } from '../journal/fields';
+import { keptFields } from '../journal/keptFields';
+import type { Cycle, CycleEntry, KeptFields, Letter, Photo } from '../journal/records';
+import { excerpt } from '../text/excerpt';
 import { isBlank } from '../text/text';
 
 /** Room for the body in Latin letters, some sixteen lines. A phone draws a much taller picture blank. */
 export const CARD_TEXT_ROOM = 600;
 
-interface ShareChoices {
-  body: boolean;
+type PassageText = (kept: KeptFields) => string;
+
+/** What a card does with each field of a decision. A new field is a type error until it is listed here. */
+const FIELDS_ON_CARD = {
+  title: 'always',
+  decidedOn: 'always',
+  context: (kept) => kept.context,
+  chosenOption: (kept) => kept.options[kept.chosenOption ?? -1] ?? '',
+  rationale: (kept) => kept.rationale,
+  expectedOutcome: (kept) => kept.expectedOutcome,
+  options: 'never',
+  confidence: 'never',
+  importance: 'never',
+  tagIds: 'never',
+  emotionIds: 'never',
+  templateId: 'never',
+} as const satisfies Record<FieldName, PassageText | 'always' | 'never'>;
+
+type FieldPassage = {
+  [Name in FieldName]: (typeof FIELDS_ON_CARD)[Name] extends string ? never : Name;
+}[FieldName];
+export type PassageKind = FieldPassage | 'letter' | 'actualOutcome' | 'lesson';
+
+/** Which passages get the room first, where not all of them fit. */
+const PRIORITY: Record<PassageKind, number> = {
+  actualOutcome: 0,
+  expectedOutcome: 1,
+  lesson: 2,
+  letter: 3,
+  chosenOption: 4,
+  rationale: 5,
+  context: 6,
+};
+
+export interface ShareChoices {
+  passages: readonly PassageKind[];
   photos: boolean;
 }
 
-export const NOTHING_PRIVATE: ShareChoices = { body: false, photos: false };
+export const NOTHING_PRIVATE: ShareChoices = { passages: [], photos: false };
 
 export interface CardPassage {
-  kind: 'context' | 'rationale' | 'expectedOutcome' | 'letter' | 'actualOutcome' | 'lesson';
+  kind: PassageKind;
   text: string;
+  /** Its end is left off, which the card and its screen both say. */
+  cut: boolean;
 }
 
 /** All that a share card may show. */
 export interface ShareCard {
-  occasion: 'decided' | 'sealed' | 'opened' | 'reviewed';
+  occasion: 'decided' | 'sealed' | 'opened' | 'reviewed' | 'interim';
   envelope: Letter['state'] | null;
   title: string;
+  /** Given where the decision has other cycles, whose cards would otherwise look the same. */
+  cycle: Pick<Cycle, 'lengthDays' | 'dueDate'> | null;
   from: Day;
   to: Day;
   passages: CardPassage[];
   photos: Photo[];
 }
 
-/** Chinese characters and emoji are about two letters wide. */
-const widthOf = (character: string): number => (character >= '\u2e80' ? 2 : 1);
+/** Every passage that has words, whole and in reading order. A sealed letter gives nothing. */
+export function offeredPassages({ decision, cycle }: CycleEntry): CardPassage[] {
+  const kept = keptFields(decision, cycle);
+  const fields = Object.entries(FIELDS_ON_CARD).flatMap(([name, text]) =>
+    typeof text === 'string' ? [] : [{ kind: name as FieldPassage, text: text(kept) }],
+  );
+  const all: { kind: PassageKind; text: string }[] = [
+    ...fields,
+    { kind: 'letter', text: cycle.letter?.state === 'opened' ? cycle.letter.content.text : '' },
+    { kind: 'actualOutcome', text: cycle.review?.actualOutcome ?? '' },
+    { kind: 'lesson', text: cycle.review?.lesson ?? '' },
+  ];
+  return all
+    .filter(({ text }) => !isBlank(text))
+    .map(({ kind, text }) => ({ kind, text: text.trim().replace(/\s+/g, ' '), cut: false }));
+}
 
-/** The text cut to `room`, between words where it has any, and the room that it took. */
-export function excerpt(text: string, room: number): { text: string; width: number } {
-  let width = 0;
-  let end = 0;
-  for (const character of splitGraphemes(text)) {
-    if (width + widthOf(character) > room) {
-      const cut = text.slice(0, end).replace(/ [!-~]{0,20}$/, '');
-      return { text: `${cut}…`, width };
-    }
-    width += widthOf(character);
-    end += character.length;
+/** What "Show body" starts with: those that fit whole, since a cut can turn a bad outcome into a good one. */
+export function suggestedPassages(offered: readonly CardPassage[]): PassageKind[] {
+  const ranked = sortBy(offered, [({ kind }) => PRIORITY[kind]]);
+  const whole: PassageKind[] = [];
+  let room = CARD_TEXT_ROOM;
+  for (const { kind, text } of ranked) {
+    const { width, cut } = excerpt(text, room);
+    if (cut) continue;
+    whole.push(kind);
+    room -= width;
   }
-  return { text, width };
+  return whole.length > 0 ? whole : ranked.slice(0, 1).map(({ kind }) => kind);
 }
 
 /** Short passages stay whole, and the long ones divide what is left. */
 function fitOnCard(passages: CardPassage[]): CardPassage[] {
-  const fitted = passages
-    .filter(({ text }) => !isBlank(text))
-    .map(({ kind, text }) => ({ kind, text: text.trim().replace(/\s+/g, ' ') }));
-  const widthOnCard = ({ text }: CardPassage): number => excerpt(text, CARD_TEXT_ROOM).width;
+  const fitted = new Map<PassageKind, CardPassage>();
   let room = CARD_TEXT_ROOM;
-  [...fitted]
-    .sort((a, b) => widthOnCard(a) - widthOnCard(b))
-    .forEach((passage, index) => {
-      const { text, width } = excerpt(passage.text, room / (fitted.length - index));
-      passage.text = text;
-      room -= width;
-    });
-  return fitted;
+  for (const { kind, text: whole } of sortBy(passages, [({ text }) => excerpt(text, CARD_TEXT_ROOM).width])) {
+    const { text, width, cut } = excerpt(whole, room / (passages.length - fitted.size));
+    fitted.set(kind, { kind, text, cut });
+    room -= width;
+  }
+  return passages.map((passage) => fitted.get(passage.kind) ?? passage);
 }
 
-function occasionOf({ cycle }: CycleEntry): Pick<ShareCard, 'occasion' | 'from' | 'to'> {
-  const { letter, review, startDate, dueDate } = cycle;
-  if (review) return { occasion: 'reviewed', from: startDate, to: review.reviewedOn };
-  if (!letter) return { occasion: 'decided', from: startDate, to: dueDate };
+function occasionOf({ decision, cycle }: CycleEntry): Pick<ShareCard, 'occasion' | 'from' | 'to'> {
+  const { letter, review, dueDate } = cycle;
+  const decided = dayOfDecision(decision);
+  if (review)
+    return { occasion: review.interim ? 'interim' : 'reviewed', from: decided, to: review.reviewedOn };
+  if (!letter) return { occasion: 'decided', from: decided, to: dueDate };
   const to = letter.state === 'opened' ? letter.openedOn : dueDate;
   return { occasion: letter.state, from: letter.sealedOn, to };
 }
 
-/** The title and the dates, and only what was switched on besides. A sealed letter gives nothing. */
+/** The title and the dates, and only what was chosen besides. */
 export function shareCardOf(entry: CycleEntry, choices: ShareChoices): ShareCard {
   const { decision, cycle } = entry;
-  const letter = cycle.letter?.state === 'opened' ? cycle.letter.content : null;
-  const body: CardPassage[] = [
-    { kind: 'context', text: decision.context },
-    { kind: 'rationale', text: decision.rationale },
-    { kind: 'expectedOutcome', text: cycle.expectation.outcome },
-    { kind: 'letter', text: letter?.text ?? '' },
-    { kind: 'actualOutcome', text: cycle.review?.actualOutcome ?? '' },
-    { kind: 'lesson', text: cycle.review?.lesson ?? '' },
-  ];
+  const { letter, lengthDays, dueDate } = cycle;
   return {
     ...occasionOf(entry),
-    envelope: cycle.letter?.state ?? null,
+    envelope: letter?.state ?? null,
     title: decision.title,
-    passages: choices.body ? fitOnCard(body) : [],
-    photos: choices.photos && letter ? letter.photos : [],
+    cycle: decision.cycles.length > 1 ? { lengthDays, dueDate } : null,
+    passages: fitOnCard(offeredPassages(entry).filter(({ kind }) => choices.passages.includes(kind))),
+    photos: choices.photos && letter?.state === 'opened' ? letter.content.photos : [],
   };
+}
+
+export function showsLetter({ passages, photos }: ShareCard): boolean {
+  return photos.length > 0 || passages.some(({ kind }) => kind === 'letter');
 }

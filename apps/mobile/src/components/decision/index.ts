@@ -14,3 +14,4 @@ export { default as SavedReview } from './SavedReview';
 export { default as SearchBox } from './SearchBox';
 export { default as TimelineHeading } from './TimelineHeading';
 export { default as TimelineItem } from './TimelineItem';
+export { useFold } from './useFold';

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Button, Card, Text } from '@/components/ui';
+import { cycleNameAmongOthers } from '@/i18n/cycleName';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
 
+import CycleCaption from './CycleCaption';
 import LetterExcerpt from './LetterExcerpt';
 
 interface OpenedCardProps {
@@ -17,17 +19,15 @@ interface OpenedCardProps {
   onReplay: () => void;
 }
 
-export default function OpenedCard({
-  entry: { decision, letter },
-  skin,
-  onRead,
-  onReplay,
-}: OpenedCardProps): ReactNode {
-  const { t, day } = useI18n();
+export default function OpenedCard({ entry, skin, onRead, onReplay }: OpenedCardProps): ReactNode {
+  const words = useI18n();
+  const { t, day } = words;
+  const { decision, letter } = entry;
+  const title = [decision.title, cycleNameAmongOthers(entry, words)].filter(Boolean).join(', ');
   const paper = skin.paper[useScheme()];
   const named = (action: string): { label: string; 'aria-label': string } => ({
     label: action,
-    'aria-label': t('letterBox.about', { action, title: decision.title }),
+    'aria-label': t('letterBox.about', { action, title }),
   });
 
   return (
@@ -39,6 +39,7 @@ export default function OpenedCard({
             {decision.title}
           </Text>
           <Text variant="meta">{t('letterBox.openedOn', { date: day(letter.openedOn) })}</Text>
+          <CycleCaption entry={entry} />
         </View>
       </View>
       <LetterExcerpt letter={letter} paper={paper} onPress={onRead} />

@@ -6,6 +6,7 @@ import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
 
+import CycleCaption from './CycleCaption';
 import LetterExcerpt from './LetterExcerpt';
 
 interface ReplyCardProps {
@@ -16,19 +17,18 @@ interface ReplyCardProps {
 }
 
 /** The letter and its lesson, laid out like a correspondence. */
-export default function ReplyCard({
-  entry: { decision, letter, review },
-  paper,
-  onRead,
-  onOpenDecision,
-}: ReplyCardProps): ReactNode {
+export default function ReplyCard({ entry, paper, onRead, onOpenDecision }: ReplyCardProps): ReactNode {
   const { t, day } = useI18n();
+  const { decision, letter, review } = entry;
   return (
     <Card>
       <Touchable onPress={onOpenDecision} className="-my-2 min-h-11 flex-row items-center gap-2">
-        <Text variant="strong" numberOfLines={2} className="flex-1">
-          {decision.title}
-        </Text>
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {decision.title}
+          </Text>
+          <CycleCaption entry={entry} />
+        </View>
         <Icon name="chevron-forward" size={18} color="hint" />
       </Touchable>
       <View className="mr-6">

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
+import { cycleName } from '@/i18n/cycleName';
 import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 import type { Paper } from '@/theme/skins';
@@ -18,8 +19,9 @@ interface MirrorRowProps {
 
 /** One reviewed cycle. The first of a decision carries its title, and the rest follow under it. */
 export default function MirrorRow({ pair, paper, emotions, onOpen }: MirrorRowProps): ReactNode {
-  const { t, day } = useI18n();
-  const { decision, cycle, review, position, total } = pair;
+  const words = useI18n();
+  const { t, day } = words;
+  const { decision, cycle, review, position } = pair;
   const count = daysBetween(cycle.startDate, review.reviewedOn);
   const after = t('mirror.after', { days: t('common.days', { count }) });
 
@@ -32,7 +34,7 @@ export default function MirrorRow({ pair, paper, emotions, onOpen }: MirrorRowPr
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="meta" className="shrink py-3 tabular-nums">
-          {total > 1 ? `${t('mirror.position', { position, total })} · ${after}` : after}
+          {decision.cycles.length > 1 ? cycleName(cycle, words) : after}
         </Text>
         <Touchable
           aria-label={t('mirror.openNamed', { title: decision.title, date: day(review.reviewedOn) })}

@@ -15,6 +15,7 @@ export default function Readings({ cycle, review, emotion }: ReadingsProps): Rea
   const remembered = review.rememberedConfidence;
   const memory = readMemory(cycle, remembered);
   const lines: [IconName, string][] = [];
+  if (review.asExpected) lines.push(['git-compare-outline', t(`mirror.asExpected.${review.asExpected}`)]);
   if (review.soundness) {
     const result = readJudgement(review)?.result ?? 'unrated';
     lines.push(['compass-outline', t(`mirror.judgement.${review.soundness}.${result}`)]);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RatingDots } from '@/components/rating';
-import { Text } from '@/components/ui';
+import { Badge, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 import type { Paper } from '@/theme/skins';
@@ -65,6 +65,7 @@ export default function ThenAndNow({ entry, paper, emotions, brief = false }: Th
           wide={wide}
           ratings={
             <>
+              {review.interim && <Badge tone="info" label={t('review.interim.label')} />}
               <RatingDots label={t('common.fields.satisfaction')} value={review.satisfaction} />
               <RatingDots label={t('common.fields.regret')} value={review.regret} color={palette.muted} />
             </>

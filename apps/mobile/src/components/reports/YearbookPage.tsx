@@ -3,7 +3,7 @@ import { daysSealed } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LetterExcerpt } from '@/components/letterBox';
+import { CycleCaption, LetterExcerpt } from '@/components/letterBox';
 import { Card, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
@@ -27,6 +27,7 @@ export default function YearbookPage({ entry, paper, onRead }: YearbookPageProps
         <Text variant="strong" level={3} numberOfLines={2}>
           {decision.title}
         </Text>
+        <CycleCaption entry={entry} />
       </View>
       <LetterExcerpt letter={letter} paper={paper} onPress={onRead} />
       {cycle.review && (

@@ -2,6 +2,7 @@ import type { Label } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PillStrip } from '@/components/decision';
 import { PillGroup, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -16,13 +17,15 @@ export default function EmotionChoice({ emotions, value, onChange }: EmotionChoi
   return (
     <View className="gap-1">
       <Text variant="label">{t('review.emotion')}</Text>
-      <PillGroup
-        role="radio"
-        label={t('review.emotion')}
-        options={emotions}
-        selected={value === null ? [] : [value]}
-        onPress={(id) => onChange(id === value ? null : id)}
-      />
+      <PillStrip>
+        <PillGroup
+          role="radio"
+          label={t('review.emotion')}
+          options={emotions}
+          selected={value === null ? [] : [value]}
+          onPress={(id) => onChange(id === value ? null : id)}
+        />
+      </PillStrip>
     </View>
   );
 }

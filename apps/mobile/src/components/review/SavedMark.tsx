@@ -7,10 +7,16 @@ interface SavedMarkProps {
   icon?: IconName;
   headline: string;
   detail: string;
+  caption?: string;
 }
 
 /** A quiet success, since the news is not always good. It takes the focus, so its screen sets `keepsFocus`. */
-export default function SavedMark({ icon = 'checkmark', headline, detail }: SavedMarkProps): ReactNode {
+export default function SavedMark({
+  icon = 'checkmark',
+  headline,
+  detail,
+  caption,
+}: SavedMarkProps): ReactNode {
   const heading = useArrivalFocus();
 
   return (
@@ -25,6 +31,11 @@ export default function SavedMark({ icon = 'checkmark', headline, detail }: Save
         <Text variant="meta" className="text-center">
           {detail}
         </Text>
+        {caption !== undefined && (
+          <Text variant="caption" className="text-center">
+            {caption}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -27,5 +27,5 @@ export default function TurnOver({ plays, children }: TurnOverProps): ReactNode 
 
   const rotateX = progress.interpolate({ inputRange: [0, 1], outputRange: ['-90deg', '0deg'] });
   const motion = reduced ? { opacity: progress } : { transform: [{ perspective: 900 }, { rotateX }] };
-  return <Animated.View style={[{ flexGrow: 1 }, motion]}>{children}</Animated.View>;
+  return <Animated.View style={[{ transformOrigin: 'top' }, motion]}>{children}</Animated.View>;
 }

@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
+import { cycleName } from '@/i18n/cycleName';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 import type { Skin } from '@/theme/skins';
@@ -12,6 +13,7 @@ import CardFrame from './CardFrame';
 import CardPassage from './CardPassage';
 import CardPhoto from './CardPhoto';
 import CardText from './CardText';
+import { passageLabel } from './passageLabel';
 
 const SHORT_TITLE = 40;
 
@@ -33,7 +35,8 @@ export default function DecisionShareCard({
   skin,
   onPhotoSettled,
 }: DecisionShareCardProps): ReactNode {
-  const { t } = useI18n();
+  const words = useI18n();
+  const { t } = words;
   const paper = skin.paper[useScheme()];
   const { occasion, passages, photos } = card;
 
@@ -55,6 +58,11 @@ export default function DecisionShareCard({
         <CardText kind={fitsIn(card.title, SHORT_TITLE) ? 'title' : 'longTitle'} paper={paper} centred>
           {card.title}
         </CardText>
+        {card.cycle && (
+          <CardText kind="passage" paper={paper} tone="faded" centred>
+            {cycleName(card.cycle, words)}
+          </CardText>
+        )}
       </View>
       <CardDates card={card} paper={paper} />
       {photos.length > 0 && (
@@ -71,10 +79,10 @@ export default function DecisionShareCard({
           ))}
         </View>
       )}
-      {passages.map(({ kind, text }) => (
+      {passages.map(({ kind, text, cut }) => (
         <CardPassage
           key={kind}
-          label={t(kind === 'letter' ? 'share.letter' : `common.fields.${kind}`)}
+          label={cut ? t('share.shortened', { label: passageLabel(kind, words) }) : passageLabel(kind, words)}
           text={text}
           paper={paper}
         />

@@ -2,10 +2,7 @@ import type { Rating } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { haptic } from '@/lib/device/haptics';
-import { cn } from '@/theme';
-
-import ChoiceTile from './ChoiceTile';
+import Segments from './Segments';
 import Text from './Text';
 
 interface RatingScaleProps {
@@ -15,6 +12,8 @@ interface RatingScaleProps {
   question?: string;
   lowest?: 0 | 1;
   ends: [low: string, high: string];
+  /** For a scale on a letter's paper, where the app's own colours may not be readable. */
+  colors?: { ink: string; faded: string };
   value: Rating;
   /** Tapping the chosen number again gives null: unrated. */
   onChange: (value: Rating) => void;
@@ -25,44 +24,29 @@ export default function RatingScale({
   question = name,
   lowest = 1,
   ends,
+  colors,
   value,
   onChange,
 }: RatingScaleProps): ReactNode {
-  function handlePress(step: number): void {
-    haptic('tick');
-    onChange(step === value ? null : step);
-  }
+  const steps = [0, 1, 2, 3, 4, 5].slice(lowest);
+  const faded = colors && { color: colors.faded };
 
   return (
     <View className="gap-2">
-      <Text variant="label">{question}</Text>
-      <View
-        role="radiogroup"
-        aria-label={question}
-        className={cn('flex-row', lowest === 0 ? 'gap-1' : 'gap-2')}
-      >
-        {[0, 1, 2, 3, 4, 5].slice(lowest).map((step) => (
-          <ChoiceTile
-            key={step}
-            aria-label={`${name} ${step}`}
-            selected={step === value}
-            onPress={() => handlePress(step)}
-            className="flex-1 items-center p-1"
-          >
-            <Text
-              variant="strong"
-              className={cn('tabular-nums', step === value ? 'text-action' : 'text-muted')}
-            >
-              {step}
-            </Text>
-          </ChoiceTile>
-        ))}
-      </View>
-      <View className="flex-row justify-between gap-4">
-        <Text variant="caption" className="shrink">
+      <Text variant="label" style={colors && { color: colors.ink }}>
+        {question}
+      </Text>
+      <Segments
+        label={question}
+        options={steps.map((step) => ({ value: step, text: String(step), name: `${name} ${step}` }))}
+        value={value}
+        onChange={onChange}
+      />
+      <View className="-mt-1 flex-row justify-between gap-4 px-1">
+        <Text variant="caption" className="shrink" style={faded}>
           {ends[0]}
         </Text>
-        <Text variant="caption" className="shrink text-right">
+        <Text variant="caption" className="shrink text-right" style={faded}>
           {ends[1]}
         </Text>
       </View>

@@ -23,6 +23,7 @@ export { default as Row } from './Row';
 export { default as Screen, type ScreenProps } from './Screen';
 export { default as ScreenHeader } from './ScreenHeader';
 export { default as Section } from './Section';
+export { default as Segments } from './Segments';
 export { default as Sheet } from './Sheet';
 export { default as SheetFrame } from './SheetFrame';
 export { default as SwitchRow } from './SwitchRow';

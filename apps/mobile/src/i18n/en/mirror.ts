@@ -5,11 +5,15 @@ export default {
   views: { pairs: 'Reviews', tallies: 'Patterns' },
   then: 'Then',
   now: 'Now',
-  position: 'Review {{position}} of {{total}}',
   after: '{{days}} later',
   open: 'Read in full',
   openNamed: 'Read in full: {{title}}, {{date}}',
   feeling: 'Feeling: {{emotion}}',
+  asExpected: {
+    yes: 'It went as you expected.',
+    partly: 'It went partly as you expected.',
+    no: 'It did not go as you expected.',
+  },
   memory: {
     surer: 'You remembered being surer than you were: {{remembered}}, where you wrote {{recorded}}.',
     same: 'You remembered your confidence just as you wrote it: {{recorded}} of 5.',

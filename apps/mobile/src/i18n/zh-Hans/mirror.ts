@@ -8,11 +8,11 @@ export default {
   views: { pairs: '逐条对照', tallies: '整体来看' },
   then: '当时',
   now: '现在',
-  position: '第 {{position}} 次复盘，共 {{total}} 次',
   after: '{{days}}后',
   open: '查看全文',
   openNamed: '查看全文：{{title}}，{{date}}',
   feeling: '心情：{{emotion}}',
+  asExpected: { yes: '事情如你所料。', partly: '事情部分如你所料。', no: '事情和你预期的不一样。' },
   memory: {
     surer: '记忆中的你比当时更有把握：记得是 {{remembered}}，当时写的是 {{recorded}}。',
     same: '你记得的信心和当时写的一样：{{recorded}} / 5。',

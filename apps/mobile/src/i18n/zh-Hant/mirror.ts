@@ -8,11 +8,11 @@ export default {
   views: { pairs: '逐項對照', tallies: '整體來看' },
   then: '當時',
   now: '現在',
-  position: '第 {{position}} 次回顧，共 {{total}} 次',
   after: '{{days}}後',
   open: '查看全文',
   openNamed: '查看全文：{{title}}，{{date}}',
   feeling: '心情：{{emotion}}',
+  asExpected: { yes: '事情如你所料。', partly: '事情部分如你所料。', no: '事情和你預期的不一樣。' },
   memory: {
     surer: '記憶中的你比當時更有把握：記得是 {{remembered}}，當時寫的是 {{recorded}}。',
     same: '你記得的信心和當時寫的一樣：{{recorded}} / 5。',

@@ -20,3 +20,14 @@ export async function allowCapture(holder: string): Promise<void> {
     blursSwitcher && holders.size === 0 && ScreenCapture.disableAppSwitcherProtectionAsync(),
   ]);
 }
+
+/** For the app's own picture of a view. iOS blocks capture by hiding the window in a secure layer, which may come out blank. */
+export async function withCaptureAllowed<T>(task: () => Promise<T>): Promise<T> {
+  if (Platform.OS !== 'ios') return task();
+  await Promise.allSettled([...holders].map((holder) => ScreenCapture.allowScreenCaptureAsync(holder)));
+  try {
+    return await task();
+  } finally {
+    await Promise.allSettled([...holders].map((holder) => ScreenCapture.preventScreenCaptureAsync(holder)));
+  }
+}

@@ -6,3 +6,7 @@ export function blockCapture(_holder: string): Promise<void> {
 export function allowCapture(_holder: string): Promise<void> {
   return Promise.resolve();
 }
+
+export function withCaptureAllowed<T>(task: () => Promise<T>): Promise<T> {
+  return task();
+}

@@ -5,7 +5,8 @@ import { Platform, View } from 'react-native';
 
 import { SerifText } from '@/components/letter';
 import { SealingScene } from '@/components/motion';
-import { Appear, Button, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
+import { ShareAndDone } from '@/components/share';
+import { Appear, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
@@ -14,6 +15,7 @@ import { cloud } from '@/lib/services';
 import { markNoticeSeen } from '@/stores/settingsStore';
 import { cn, usePalette } from '@/theme';
 
+import BackupOffer from '../backup/BackupOffer';
 import CloudSyncSwitch from '../sync/CloudSyncSwitch';
 
 const KEEPING = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : 'web';
@@ -34,20 +36,10 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
   }
 
   const footer = (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      <Button
-        variant="secondary"
-        icon="share-outline"
-        label={t('share.title')}
-        onPress={() => router.push(`/cycle/${cycle.id}/share`)}
-        className="max-w-full grow"
-      />
-      <Button
-        label={t('common.done')}
-        onPress={() => router.dismissTo(`/decision/${decision.id}`)}
-        className="max-w-full grow-[4]"
-      />
-    </View>
+    <ShareAndDone
+      onShare={() => router.push(`/cycle/${cycle.id}/share`)}
+      onDone={() => router.dismissTo(`/decision/${decision.id}`)}
+    />
   );
 
   return (
@@ -82,9 +74,10 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
                 </View>
               </Card>
             )}
-            {first && cloud.service && (
+            {first && (
               <MenuGroup>
-                <CloudSyncSwitch />
+                <BackupOffer />
+                {cloud.service && <CloudSyncSwitch />}
               </MenuGroup>
             )}
           </View>

@@ -14,7 +14,7 @@ interface QuotePickerProps {
   onDone: () => void;
 }
 
-/** Takes the card's place while it is open, because a card cannot be captured while letters are guarded. */
+/** Takes the card's place while it is open. */
 export default function QuotePicker({ letters, cycleIds, onChange, onDone }: QuotePickerProps): ReactNode {
   const { t } = useI18n();
   useCaptureBlock();

@@ -38,6 +38,7 @@ export default function ReportShareScreen({ report }: { report: PeriodReport }):
   return (
     <SharePictureScreen
       fileName={`decision-report-${id}.png`}
+      showsLetter={quotes.length > 0}
       onClose={() => goBack(`/insights/report/${id}`)}
       renderChoices={(busy) =>
         letters.length > 0 && (

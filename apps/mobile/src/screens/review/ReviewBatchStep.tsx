@@ -1,13 +1,11 @@
-import { checkCanReview } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { BatchProgress, RitualSkip } from '@/components/batch';
 import { EmptyState, Screen } from '@/components/ui';
-import { useCycle } from '@/hooks/useJournal';
-import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
 import ReviewFormScreen from './ReviewFormScreen';
+import { useReviewGate } from './useReviewGate';
 import RitualScreen from '../ritual/RitualScreen';
 import { goBack } from '../shell/navigation';
 
@@ -19,7 +17,7 @@ interface ReviewBatchStepProps {
   onNext: () => void;
 }
 
-/** One cycle of the batch: its ritual where the letter is still sealed, then its review. */
+/** One cycle of the batch: its letter where that is still unread, then its review. */
 export default function ReviewBatchStep({
   cycleId,
   position,
@@ -27,20 +25,19 @@ export default function ReviewBatchStep({
   onNext,
 }: ReviewBatchStepProps): ReactNode {
   const words = useI18n();
-  const entry = useCycle(cycleId);
-  const today = useToday();
-  const refusal = entry ? checkCanReview(entry.cycle, today) : { code: 'not-found' as const };
-  const sealed = refusal?.code === 'letter-first';
-  // Stays on once the seal has broken, until the letter has been read.
-  const [inRitual, setInRitual] = useState(sealed);
-  if (sealed && !inRitual) setInRitual(true);
+  const { entry, refusal } = useReviewGate(cycleId);
+  const unread = refusal?.code === 'letter-first';
+  // Stays on once the letter is on screen, until the user continues.
+  const [inRitual, setInRitual] = useState(unread);
+  if (unread && !inRitual) setInRitual(true);
 
   const title = words.t('review.batch.position', { position, total });
   const skip = { label: words.t('review.batch.skip'), onPress: onNext };
 
-  if (entry && inRitual && (sealed || !refusal)) {
+  if (entry && inRitual && (unread || !refusal)) {
     return (
       <RitualScreen
+        rereading
         cycleId={cycleId}
         onContinue={() => setInRitual(false)}
         onClose={goBack}
@@ -48,14 +45,10 @@ export default function ReviewBatchStep({
       />
     );
   }
-  if (!entry || refusal) {
+  if (refusal) {
     return (
       <Screen title={title} onBack={goBack}>
-        <EmptyState
-          icon="lock-closed-outline"
-          message={words.refusal(refusal ?? { code: 'not-found' })}
-          action={skip}
-        />
+        <EmptyState icon="lock-closed-outline" message={words.refusal(refusal)} action={skip} />
       </Screen>
     );
   }

@@ -7,6 +7,7 @@ import { LessonCard } from '@/components/batch';
 import { SavedMark } from '@/components/review';
 import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
 import { goBack } from '../shell/navigation';
@@ -18,7 +19,11 @@ interface ReviewBatchSummaryProps {
 export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): ReactNode {
   const { t } = useI18n();
   const decisions = useDecisions();
-  const { reviewed, stillDue } = useMemo(() => batchOutcome(queue, decisions), [queue, decisions]);
+  const today = useToday();
+  const { reviewed, stillDue } = useMemo(
+    () => batchOutcome(queue, decisions, today),
+    [queue, decisions, today],
+  );
   const headline = t('review.batch.summary', { reviewed: reviewed.length, due: stillDue });
 
   return (

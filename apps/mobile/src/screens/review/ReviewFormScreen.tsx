@@ -1,14 +1,15 @@
-import { checkLength, daysBetween, isBlank, type CycleEntry, type Refusal } from '@journal/core';
+import { hasJudgement, isBlank, type CycleEntry, type Refusal } from '@journal/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { DecisionHeading } from '@/components/decision';
-import { EmotionChoice, ExpectationReveal, ResultQuestions } from '@/components/review';
-import { Banner, Button, ErrorText, Screen, Text, TextField, type Action } from '@/components/ui';
+import { LongField } from '@/components/form';
+import { EmotionChoice, ExpectationReveal, InterimToggle, ResultQuestions } from '@/components/review';
+import { Banner, Button, ErrorText, Screen, Text, type Action } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
-import { useToday } from '@/hooks/useToday';
+import { cycleName } from '@/i18n/cycleName';
 import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
 import { useDraftStore } from '@/stores/drafts/draftStore';
@@ -43,7 +44,6 @@ export default function ReviewFormScreen({
   const { decision, cycle } = entry;
   const paper = useSkin().paper[useScheme()];
   const emotions = useLabels('emotion');
-  const age = Math.max(daysBetween(cycle.startDate, useToday()), 0);
   const draftUnsaved = useDraftStore((state) => state.unsaved);
   const { draft, answer, reveal } = useReviewDraft(entry);
   const letter = useReviewLetter(entry);
@@ -54,13 +54,6 @@ export default function ReviewFormScreen({
   const outcomeInput = useRef<HostInstance>(null);
   const lessonInput = useRef<HostInstance>(null);
   const { fields } = draft;
-  const option = decision.chosenOption === null ? undefined : decision.options[decision.chosenOption];
-
-  function errorAt(field: 'actualOutcome' | 'lesson'): string | null {
-    const stillBlank = refusal?.field === field && isBlank(fields[field]);
-    const problem = stillBlank ? refusal : checkLength(field, fields[field]);
-    return problem && words.refusal(problem);
-  }
 
   async function save(): Promise<void> {
     setRefusal(null);
@@ -102,41 +95,43 @@ export default function ReviewFormScreen({
     <Screen title={title} onBack={onBack} footer={footer} trailing={letter.shortcut}>
       {progress}
       <DecisionHeading title={decision.title}>
-        <Text variant="meta">
-          {t('review.begun', { date: words.day(cycle.startDate), days: t('common.days', { count: age }) })}
-        </Text>
-        {option !== undefined && (
-          <Text variant="meta" numberOfLines={3}>
-            {t('review.chose', { option })}
-          </Text>
-        )}
+        <Text variant="meta">{cycleName(cycle, words)}</Text>
       </DecisionHeading>
       {letter.card}
-      <TextField
-        ref={outcomeInput}
-        multiline
-        label={t('common.fields.actualOutcome')}
-        placeholder={t('review.outcomePrompt')}
-        value={fields.actualOutcome}
-        error={errorAt('actualOutcome')}
-        onChangeText={(actualOutcome) => answer({ actualOutcome })}
-      />
+      <View className="gap-1">
+        <LongField
+          ref={outcomeInput}
+          label={t('common.fields.actualOutcome')}
+          placeholder={t(fields.interim ? 'review.interim.outcomePrompt' : 'review.outcomePrompt')}
+          value={fields.actualOutcome}
+          error={
+            refusal?.code === 'outcome-required' && isBlank(fields.actualOutcome)
+              ? words.refusal(refusal)
+              : null
+          }
+          onChangeText={(actualOutcome) => answer({ actualOutcome })}
+          className="min-h-24"
+        />
+        <InterimToggle
+          on={fields.interim}
+          dropsRatings={draft.basis !== null && hasJudgement(draft.basis)}
+          onChange={(interim) => answer({ interim })}
+        />
+      </View>
       <ExpectationReveal
         entry={entry}
+        draft={draft}
         paper={paper}
-        revealed={draft.revealed}
-        remembered={fields.rememberedConfidence}
+        emotions={emotions}
         onRemember={(rememberedConfidence) => answer({ rememberedConfidence })}
         onReveal={reveal}
       />
-      <ResultQuestions fields={fields} onAnswer={answer} />
-      <TextField
+      {!fields.interim && <ResultQuestions fields={fields} revealed={draft.revealed} onAnswer={answer} />}
+      <LongField
         ref={lessonInput}
-        multiline
         label={t('common.fields.lesson')}
         placeholder={t('review.lessonPrompt')}
         value={fields.lesson}
-        error={errorAt('lesson')}
         onChangeText={(lesson) => answer({ lesson })}
       />
       <EmotionChoice

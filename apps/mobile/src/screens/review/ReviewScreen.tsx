@@ -1,15 +1,16 @@
-import type { Cycle, CycleEntry } from '@journal/core';
+import type { CycleEntry } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
 import { Sheet, Text } from '@/components/ui';
 import { useCycle } from '@/hooks/useJournal';
+import { useStepBack } from '@/hooks/useStepBack';
 import { useI18n } from '@/i18n/useI18n';
 import { dropDraft } from '@/stores/drafts/draftStore';
 import { lastReviewedCycleId } from '@/stores/journal/reviewActions';
 
 import ReviewFormScreen from './ReviewFormScreen';
 import ReviewSavedScreen from './ReviewSavedScreen';
-import { waitingDraft } from './useReviewDraft';
+import { useHasWaitingDraft } from './useReviewDraft';
 import { goBack } from '../shell/navigation';
 
 type Stage = 'writing' | 'correcting' | 'justSaved' | 'reading';
@@ -20,19 +21,26 @@ interface ReviewScreenProps {
   toCorrect: boolean;
 }
 
-function firstStage(cycle: Cycle, toCorrect: boolean): Stage {
-  if (!cycle.review) return 'writing';
-  return toCorrect || waitingDraft(cycle) ? 'correcting' : 'reading';
-}
-
 /** One cycle's review: the form, then Then and Now, and the form again to correct it. */
 export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenProps): ReactNode {
   const { t } = useI18n();
   const [cycleId, setCycleId] = useState(opened.cycle.id);
   const entry = useCycle(cycleId) ?? opened;
   const { cycle } = entry;
-  const [stage, setStage] = useState(() => firstStage(cycle, toCorrect));
+  const [stage, setStage] = useState<Stage>(!cycle.review ? 'writing' : toCorrect ? 'correcting' : 'reading');
   const [asking, setAsking] = useState(false);
+  const drafted = useHasWaitingDraft(cycle);
+  const correcting = stage === 'correcting';
+  // A correction that was opened from Then and Now goes back there, and its draft waits.
+  const [cameFromSaved, setCameFromSaved] = useState(false);
+  const stepsBack = correcting && cameFromSaved;
+  const showSaved = (): void => setStage('reading');
+  useStepBack(stepsBack, showSaved);
+
+  function handleCorrect(): void {
+    setCameFromSaved(true);
+    setStage('correcting');
+  }
 
   function handleSaved(): void {
     setCycleId(lastReviewedCycleId());
@@ -42,7 +50,7 @@ export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenP
   function discardCorrection(): void {
     void dropDraft('review', cycle.id);
     setAsking(false);
-    setStage('reading');
+    showSaved();
   }
 
   if (cycle.review && (stage === 'justSaved' || stage === 'reading')) {
@@ -50,15 +58,14 @@ export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenP
       <ReviewSavedScreen
         entry={{ ...entry, review: cycle.review }}
         justSaved={stage === 'justSaved'}
-        onCorrect={() => setStage('correcting')}
+        onCorrect={handleCorrect}
       />
     );
   }
 
-  const correcting = stage === 'correcting';
   const cancel = {
     label: t('common.cancel'),
-    onPress: () => (waitingDraft(cycle) ? setAsking(true) : discardCorrection()),
+    onPress: () => (drafted ? setAsking(true) : discardCorrection()),
   };
   return (
     <>
@@ -66,7 +73,7 @@ export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenP
         entry={entry}
         title={t(correcting ? 'review.correctTitle' : 'review.title')}
         secondary={correcting ? cancel : undefined}
-        onBack={goBack}
+        onBack={stepsBack ? showSaved : goBack}
         onSaved={handleSaved}
       />
       <Sheet

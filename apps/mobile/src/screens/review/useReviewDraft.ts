@@ -1,5 +1,6 @@
 import {
   answerReview,
+  differsFromSaved,
   firstReviewDraft,
   sameAnswers,
   type Cycle,
@@ -10,7 +11,7 @@ import {
 import { useState } from 'react';
 
 import { useDraft } from '@/hooks/useDraft';
-import { getDraft } from '@/stores/drafts/draftStore';
+import { getDraft, selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 
 interface ReviewDraftHandle {
   draft: ReviewDraft;
@@ -18,17 +19,20 @@ interface ReviewDraftHandle {
   reveal: () => void;
 }
 
-/** None where the draft says what is saved already, as when its erasing was cut short. */
-export function waitingDraft({ id, review }: Cycle): ReviewDraft | undefined {
-  const draft = getDraft('review', id);
-  return draft && review && sameAnswers(review, draft.fields) ? undefined : draft;
+/** None where it adds nothing to the saved review, as when its erasing was cut short. */
+function unlessSaved(draft: ReviewDraft | undefined, { review }: Cycle): ReviewDraft | undefined {
+  return draft && review && !differsFromSaved(draft, review) ? undefined : draft;
+}
+
+export function useHasWaitingDraft(cycle: Cycle): boolean {
+  return useDraftStore((state) => unlessSaved(selectDraft(state, 'review', cycle.id), cycle) !== undefined);
 }
 
 export function useReviewDraft(entry: CycleEntry): ReviewDraftHandle {
   // A first review stays blank if one arrives by sync. An untouched correction follows the saved review.
   const [blank] = useState(() => (entry.cycle.review ? null : firstReviewDraft(entry)));
   const { draft, update } = useDraft({
-    waiting: waitingDraft(entry.cycle),
+    waiting: unlessSaved(getDraft('review', entry.cycle.id), entry.cycle),
     untouched: blank ?? firstReviewDraft(entry),
     isUntouched: ({ basis, fields }) => basis !== null && sameAnswers(basis, fields),
   });

@@ -12,6 +12,7 @@ import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
 import OpenedLetter from '../letter/OpenedLetter';
+import MarkLetterRead from './MarkLetterRead';
 import RefusedScreen from '../shell/RefusedScreen';
 
 interface RitualScreenProps {
@@ -89,17 +90,20 @@ export default function RitualScreen({
         )
       }
       footer={
-        reviewRefusal ? (
-          <Text variant="meta" className="text-center" style={{ color: stage.faded }}>
-            {t('ritual.reviewWaits', { date: words.day(cycle.dueDate) })}
-          </Text>
-        ) : (
-          <StageButton
-            stage={stage}
-            label={t(cycle.review ? 'ritual.seeReview' : 'ritual.continue')}
-            onPress={onContinue}
-          />
-        )
+        <>
+          <MarkLetterRead cycleId={cycleId} />
+          {reviewRefusal ? (
+            <Text variant="meta" className="text-center" style={{ color: stage.faded }}>
+              {t('ritual.reviewWaits', { date: words.day(cycle.dueDate) })}
+            </Text>
+          ) : (
+            <StageButton
+              stage={stage}
+              label={t(cycle.review ? 'ritual.seeReview' : 'ritual.continue')}
+              onPress={onContinue}
+            />
+          )}
+        </>
       }
     />
   );

@@ -1,7 +1,14 @@
-import { NOTHING_PRIVATE, shareCardOf, type CycleEntry } from '@journal/core';
+import {
+  NOTHING_PRIVATE,
+  offeredPassages,
+  shareCardOf,
+  showsLetter,
+  suggestedPassages,
+  type CycleEntry,
+} from '@journal/core';
 import { useState, type ReactNode } from 'react';
 
-import { DecisionShareCard } from '@/components/share';
+import { DecisionShareCard, PassagePicker } from '@/components/share';
 import { MenuGroup, SwitchRow } from '@/components/ui';
 import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
@@ -13,12 +20,18 @@ export default function ShareCardScreen({ entry }: { entry: CycleEntry }): React
   const { t } = useI18n();
   const skin = useSkin();
   const [choices, setChoices] = useState(NOTHING_PRIVATE);
+  const [showsBody, setShowsBody] = useState(false);
   const [settledPhotos, setSettledPhotos] = useState<string[]>([]);
 
   const card = shareCardOf(entry, choices);
-  const everything = shareCardOf(entry, { body: true, photos: true });
-  const sealed = card.envelope === 'sealed';
+  const offered = offeredPassages(entry);
+  const hasPhotos = shareCardOf(entry, { ...NOTHING_PRIVATE, photos: true }).photos.length > 0;
   const drawing = card.photos.some(({ file }) => !settledPhotos.includes(file));
+
+  function showBody(on: boolean): void {
+    setShowsBody(on);
+    setChoices({ ...choices, passages: on ? suggestedPassages(offered) : [] });
+  }
 
   function showPhotos(photos: boolean): void {
     setSettledPhotos([]);
@@ -29,26 +42,40 @@ export default function ShareCardScreen({ entry }: { entry: CycleEntry }): React
     <SharePictureScreen
       fileName={`decision-card-${card.to}.png`}
       drawing={drawing}
+      showsLetter={showsLetter(card)}
       onClose={() => goBack(`/decision/${entry.decision.id}`)}
       renderChoices={(busy) => (
-        <MenuGroup footnote={sealed ? t('share.staysSealed') : undefined}>
-          <SwitchRow
-            icon="document-text-outline"
-            label={t('share.showBody')}
-            detail={everything.passages.length === 0 ? t('share.noBody') : undefined}
-            on={choices.body}
-            disabled={busy}
-            onChange={(body) => setChoices({ ...choices, body })}
-          />
-          <SwitchRow
-            icon="image-outline"
-            label={t('share.showPhotos')}
-            detail={everything.photos.length === 0 ? t('share.noPhotos') : undefined}
-            on={choices.photos}
-            disabled={busy}
-            onChange={showPhotos}
-          />
-        </MenuGroup>
+        <>
+          <MenuGroup footnote={card.envelope === 'sealed' ? t('share.staysSealed') : undefined}>
+            <SwitchRow
+              icon="document-text-outline"
+              label={t('share.showBody')}
+              detail={offered.length === 0 ? t('share.noBody') : undefined}
+              on={showsBody}
+              disabled={busy || offered.length === 0}
+              onChange={showBody}
+            />
+            <SwitchRow
+              icon="image-outline"
+              label={t('share.showPhotos')}
+              detail={
+                hasPhotos
+                  ? undefined
+                  : t(card.envelope === 'opened' ? 'share.letterHasNone' : 'share.noPhotos')
+              }
+              on={choices.photos}
+              disabled={busy || !hasPhotos}
+              onChange={showPhotos}
+            />
+          </MenuGroup>
+          {showsBody && (
+            <PassagePicker
+              offered={offered}
+              onCard={card.passages}
+              onChange={(passages) => busy || setChoices({ ...choices, passages })}
+            />
+          )}
+        </>
       )}
       renderCard={(picture) => (
         <DecisionShareCard

@@ -4,7 +4,9 @@ import { View, type HostInstance } from 'react-native';
 import { SheetPage } from '@/components/share';
 import { Button, ErrorText } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
+import { useCaptureBlock } from '@/hooks/useCaptureBlock';
 import { useI18n } from '@/i18n/useI18n';
+import { withCaptureAllowed } from '@/lib/security/screenCapture';
 import { capturePicture } from '@/lib/sharing/capturePicture';
 import { shareFile } from '@/lib/sharing/shareFile';
 
@@ -14,6 +16,8 @@ interface SharePictureScreenProps {
   fileName: string;
   /** The card is not whole yet, so Share waits. */
   drawing?: boolean;
+  /** Words or photos of a letter are on the card, so screenshots are blocked as they are in the ritual. */
+  showsLetter: boolean;
   onClose: () => void;
   /** What the card shows. It must not change while the picture is taken. */
   renderChoices: (busy: boolean) => ReactNode;
@@ -24,6 +28,7 @@ interface SharePictureScreenProps {
 export default function SharePictureScreen({
   fileName,
   drawing = false,
+  showsLetter,
   onClose,
   renderChoices,
   renderCard,
@@ -32,11 +37,12 @@ export default function SharePictureScreen({
   const picture = useRef<HostInstance>(null);
   const [failed, setFailed] = useState(false);
   const [busy, run] = useBusy();
+  useCaptureBlock(showsLetter);
 
   async function share(): Promise<void> {
     setFailed(false);
     try {
-      const uri = await capturePicture(picture);
+      const uri = await withCaptureAllowed(() => capturePicture(picture));
       await shareFile({ uri, name: fileName, mimeType: 'image/png' });
     } catch {
       setFailed(true);

@@ -2,8 +2,10 @@ import type { Decision } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { NoticeStack } from '@/components/ui';
+import { useJournalStore } from '@/stores/journal/journalStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
+import BackupNotice from '../backup/BackupNotice';
 import WrongClockNotice from '../cycle/WrongClockNotice';
 import ReminderNotices from '../reminders/ReminderNotices';
 import JournalNotices from '../shell/JournalNotices';
@@ -11,17 +13,20 @@ import SyncNotice from '../sync/SyncNotice';
 
 interface TodayNoticesProps {
   decisions: readonly Decision[];
+  reviewDue: boolean;
 }
 
 /** One notice at a time: what puts the journal at risk, then what could miss a day, then what can wait. */
-export default function TodayNotices({ decisions }: TodayNoticesProps): ReactNode {
+export default function TodayNotices({ decisions, reviewDue }: TodayNoticesProps): ReactNode {
   const denied = useReminderStore((state) => state.permission === 'denied');
+  const partial = useJournalStore((state) => state.partial);
   return (
     <NoticeStack>
       <JournalNotices />
       <SyncNotice />
       <WrongClockNotice decisions={decisions} />
       {(decisions.length > 0 || denied) && <ReminderNotices />}
+      {!partial && <BackupNotice reviewDue={reviewDue} />}
     </NoticeStack>
   );
 }

@@ -1,8 +1,16 @@
-import { sameAnswers, refuse, type Decision, type Result, type ReviewFields } from '@journal/core';
+import {
+  firstReviewDraft,
+  isUnreadLetter,
+  sameAnswers,
+  refuse,
+  type Decision,
+  type Result,
+  type ReviewFields,
+} from '@journal/core';
 import { reviewFrom } from '@journal/sync/concurrentEdits';
 
 import { changeDecision, cycleById } from './journalStore';
-import { dropDraft, getDraft } from '../drafts/draftStore';
+import { dropDraft, getDraft, saveDraft } from '../drafts/draftStore';
 
 let lastReviewedId = '';
 
@@ -24,4 +32,12 @@ export async function saveReview(cycleId: string, fields: ReviewFields): Promise
   lastReviewedId = (holders.find(({ id }) => id === cycleId) ?? holders[0])?.id ?? cycleId;
   await dropDraft('review', cycleId);
   return saved;
+}
+
+/** Kept in the review's draft, which stays on this device and goes when the review is saved. */
+export async function markLetterRead(cycleId: string): Promise<void> {
+  const entry = cycleById(cycleId);
+  const draft = getDraft('review', cycleId);
+  if (entry?.cycle.letter?.state !== 'opened' || !isUnreadLetter(entry.cycle, draft?.readLetterId)) return;
+  await saveDraft({ ...(draft ?? firstReviewDraft(entry)), readLetterId: entry.cycle.letter.id });
 }
