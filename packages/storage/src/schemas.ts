@@ -166,6 +166,12 @@ export const isDraft = guardOf<Draft>(
       cycleId: name,
       fields: reviewFields,
       basis: review,
+      subject: v.optional(
+        v.object({
+          ...v.omit(cycle, ['id', 'review']).entries,
+          letter: v.nullable(v.object({ id: name, sealedAt: text })),
+        }),
+      ),
       revealed: v.boolean(),
       readLetterId: v.optional(name),
     }),

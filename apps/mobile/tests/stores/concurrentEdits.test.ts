@@ -1,4 +1,5 @@
 import {
+  addCycle,
   answerReview,
   BLANK_LETTER,
   BLANK_REVIEW,
@@ -7,6 +8,8 @@ import {
   fieldsOf,
   firstReviewDraft,
   recordReview,
+  removeCycle,
+  rescheduleCycle,
   sealLetter,
   withCycle,
 } from '@journal/core';
@@ -18,7 +21,7 @@ import { writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { cycleById } from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
-import { lastReviewedCycleId, saveReview } from '@/stores/journal/reviewActions';
+import { lastReviewedCycleId, markLetterRead, saveReview } from '@/stores/journal/reviewActions';
 import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, restart } from '../support/app';
@@ -84,6 +87,67 @@ describe('a review that is being written when another arrives', () => {
     unwrap(await saveReview(cycleId, saying('Mine, corrected')));
     await syncBoth();
     expect(outcomes()).toEqual(['Theirs', 'Mine, corrected']);
+  });
+});
+
+describe('a review that is being written when its cycle changes', () => {
+  const reviews = () =>
+    decisions()[0].cycles.map(({ dueDate, letter, review }) => [dueDate, letter?.id, review?.actualOutcome]);
+  const sealOnTablet = (cycle) =>
+    sealLetter(
+      { ...cycle, letter: null },
+      'earlier',
+      { ...BLANK_LETTER, text: 'Theirs' },
+      onTablet('2027-01-05'),
+    );
+
+  test('is saved against its own day where a longer cycle arrives', async () => {
+    await share();
+    await beginReview('Mine');
+    await cycleChanges((cycle) => rescheduleCycle(cycle, 365, onTablet('2027-01-07')));
+    await restart();
+    unwrap(await saveReview(cycleId, saying('Mine')));
+    await syncBoth();
+    expect(reviews()).toEqual([
+      ['2027-02-05', undefined, 'Mine'],
+      ['2028-01-06', undefined, undefined],
+    ]);
+    expect(cycleById(lastReviewedCycleId()).cycle.review.actualOutcome).toBe('Mine');
+  });
+
+  test.each([
+    ['its own letter', { letter: { text: 'Dear me' }, opened: true }],
+    ['no letter', {}],
+  ])('is saved against %s where an earlier letter arrives', async (_, story) => {
+    await share(story);
+    const ownLetter = decisions()[0].cycles[0].letter?.id;
+    await beginReview('Mine');
+    await cycleChanges(sealOnTablet);
+    unwrap(await saveReview(cycleId, saying('Mine')));
+    await syncBoth();
+    expect(reviews()).toEqual([
+      ['2027-02-05', 'earlier', undefined],
+      ['2027-02-05', ownLetter, 'Mine'],
+    ]);
+  });
+
+  test('stays with its own letter also after the other has been read', async () => {
+    await share({ letter: { text: 'Dear me' }, opened: true });
+    await markLetterRead(cycleId);
+    await saveDraft(answerReview(getDraft('review', cycleId), { actualOutcome: 'Mine' }));
+    await cycleChanges(sealOnTablet);
+    unwrap(await unsealLetter(cycleId));
+    await markLetterRead(cycleId);
+    unwrap(await saveReview(cycleId, saying('Mine')));
+    expect(cycleById(lastReviewedCycleId()).cycle.letter.content.text).toBe('Dear me');
+  });
+
+  test('is saved where the cycle was removed', async () => {
+    await share();
+    await beginReview('Mine');
+    await arrives((held) => removeCycle(unwrap(addCycle(held, 90, onTablet('2027-01-06'))), cycleId));
+    unwrap(await saveReview(cycleId, saying('Mine')));
+    expect(reviews()[0]).toEqual(['2027-02-05', undefined, 'Mine']);
   });
 });
 

@@ -2,8 +2,10 @@ import type { Prediction } from './cycles';
 import { fieldsOf } from './fields';
 import { sameNoteFields, type NoteFields, type NoteVersion } from './notes';
 import type {
+  Cycle,
   Decision,
   DecisionFields,
+  Letter,
   LetterContent,
   Photo,
   Review,
@@ -71,6 +73,11 @@ export interface LetterDraft {
   unfinishedTake?: UnfinishedTake;
 }
 
+/** The cycle as a first review was begun on it. Sync may change its length, or give its id to another letter. */
+export interface ReviewSubject extends Omit<Cycle, 'id' | 'letter' | 'review'> {
+  letter: Pick<Letter, 'id' | 'sealedAt'> | null;
+}
+
 export interface ReviewDraft {
   kind: 'review';
   decisionId: string;
@@ -78,6 +85,8 @@ export interface ReviewDraft {
   fields: ReviewFields;
   /** The review that it corrects, as it then was. Null for a first review. */
   basis: Review | null;
+  /** Absent from a correction, and from a draft of format 1. */
+  subject?: ReviewSubject;
   /** Once the old expectation has been seen, remembered confidence is no longer asked. */
   revealed: boolean;
   /** The cycle's letter, once it has been on this device's screen. */

@@ -1,6 +1,13 @@
-import type { ReviewDraft } from './drafts';
+import { omit } from 'es-toolkit/object/omit';
+
+import type { ReviewDraft, ReviewSubject } from './drafts';
 import type { Cycle, CycleEntry, ReviewFields } from './records';
 import { BLANK_REVIEW, reviewFieldsOf, sameAnswers } from './reviews';
+
+export function reviewSubjectOf(cycle: Cycle): ReviewSubject {
+  const { letter } = cycle;
+  return { ...omit(cycle, ['id', 'review']), letter: letter && { id: letter.id, sealedAt: letter.sealedAt } };
+}
 
 export function firstReviewDraft({ decision, cycle }: CycleEntry): ReviewDraft {
   return {
@@ -9,6 +16,7 @@ export function firstReviewDraft({ decision, cycle }: CycleEntry): ReviewDraft {
     cycleId: cycle.id,
     fields: reviewFieldsOf(cycle.review ?? BLANK_REVIEW),
     basis: cycle.review,
+    ...(!cycle.review && { subject: reviewSubjectOf(cycle) }),
     revealed: cycle.review !== null,
   };
 }

@@ -8,16 +8,19 @@ import {
   recordReview,
   refuse,
   withCycle,
+  type Cycle,
+  type Decision,
   type DecisionFields,
   type EditBasis,
+  type Letter,
   type Result,
-  type Review,
   type ReviewDraft,
   type RuleContext,
   type StoredDecision,
 } from '@journal/core';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
+import { termsOf } from './canonical';
 import { familyOf, mergeCycles } from './cycles';
 import { mergeDecisions } from './records';
 
@@ -41,30 +44,50 @@ export function editFrom(
   return accept(mergeDecisions(decision, { ...edited.value, revision }));
 }
 
-/** A review, or a correction, that meets another's gets a twin cycle. */
+type BegunReview = Pick<ReviewDraft, 'cycleId' | 'basis' | 'subject'>;
+
+const familyIn = <L extends Letter>({ cycles }: Decision<L>, cycleId: string): Cycle<L>[] =>
+  cycles.filter(({ id }) => familyOf(id) === familyOf(cycleId));
+
+/**
+ * The cycle that a review was begun on. A merge may have moved its letter or review to a twin. Where a merge has
+ * changed or removed a cycle that had neither, this is that cycle as it was, which the decision no longer holds.
+ */
+export function cycleOfReview<L extends Letter>(
+  decision: Decision<L>,
+  { cycleId, basis, subject }: BegunReview,
+): Cycle<L> | undefined {
+  const family = familyIn(decision, cycleId);
+  if (subject && !subject.letter) {
+    const terms = termsOf(subject);
+    const unchanged = family.find((cycle) => !cycle.letter && isEqual(termsOf(cycle), terms));
+    return unchanged ?? { id: cycleId, ...terms, letter: null, review: null };
+  }
+  const begun = subject?.letter;
+  return (
+    family.find(({ letter }) => begun && letter?.id === begun.id && letter.sealedAt === begun.sealedAt) ??
+    family.find(({ review }) => basis && isEqual(review, basis)) ??
+    family.find(({ review }) => basis && review?.id === basis.id) ??
+    family.find(({ id }) => id === cycleId) ??
+    family[0]
+  );
+}
+
+/** A review gets a twin cycle where it meets another review, or its own cycle has changed. */
 export function reviewFrom(
-  { cycleId, basis, fields }: Pick<ReviewDraft, 'cycleId' | 'basis' | 'fields'>,
+  draft: BegunReview & Pick<ReviewDraft, 'fields'>,
   decision: StoredDecision,
   context: RuleContext,
 ): Result<StoredDecision> {
-  const family = decision.cycles.filter(({ id }) => familyOf(id) === familyOf(cycleId));
-  const holding = (test: (review: Review) => boolean): typeof family =>
-    family.filter(({ review }) => review && test(review));
-  // A merge may have moved the review that is being corrected to a twin.
-  const cycle =
-    holding((review) => isEqual(review, basis))[0] ??
-    holding((review) => review.id === basis?.id)[0] ??
-    family.find(({ id }) => id === cycleId) ??
-    family[0];
+  const { cycleId, basis, fields } = draft;
+  const cycle = cycleOfReview(decision, draft);
   if (!cycle) return refuse({ code: 'not-found' });
-  if (!cycle.review || isEqual(cycle.review, basis)) {
+  if (decision.cycles.includes(cycle) && (!cycle.review || isEqual(cycle.review, basis))) {
     return withCycle(decision, cycle.id, () => recordReview(cycle, fields, context));
   }
 
-  const nothingNew = [basis, ...family.map(({ review }) => review)].some(
-    (review) => review && sameAnswers(review, fields),
-  );
-  if (nothingNew) return accept(decision);
+  const known = [basis, ...familyIn(decision, cycleId).map(({ review }) => review)];
+  if (known.some((review) => review && sameAnswers(review, fields))) return accept(decision);
   const own = recordReview({ ...cycle, review: basis }, fields, context);
   return own.ok
     ? accept({ ...decision, cycles: mergeCycles([...decision.cycles, own.value], decision.removedCycleIds) })

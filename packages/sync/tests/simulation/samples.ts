@@ -34,6 +34,7 @@ export const interimSaying = (word) => ({
   ...reviewSaying(word),
   satisfaction: null,
   regret: null,
+  soundness: null,
   asExpected: null,
   interim: true,
 });

@@ -24,8 +24,8 @@ interface ReviewScreenProps {
 /** One cycle's review: the form, then Then and Now, and the form again to correct it. */
 export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenProps): ReactNode {
   const { t } = useI18n();
-  const [cycleId, setCycleId] = useState(opened.cycle.id);
-  const entry = useCycle(cycleId) ?? opened;
+  const [savedCycleId, setSavedCycleId] = useState('');
+  const entry = useCycle(savedCycleId) ?? opened;
   const { cycle } = entry;
   const [stage, setStage] = useState<Stage>(!cycle.review ? 'writing' : toCorrect ? 'correcting' : 'reading');
   const [asking, setAsking] = useState(false);
@@ -43,7 +43,7 @@ export default function ReviewScreen({ entry: opened, toCorrect }: ReviewScreenP
   }
 
   function handleSaved(): void {
-    setCycleId(lastReviewedCycleId());
+    setSavedCycleId(lastReviewedCycleId());
     setStage('justSaved');
   }
 

@@ -1,4 +1,5 @@
 import {
+  BLANK_REVIEW,
   firstReviewDraft,
   isUnreadLetter,
   sameAnswers,
@@ -14,7 +15,7 @@ import { dropDraft, getDraft, saveDraft } from '../drafts/draftStore';
 
 let lastReviewedId = '';
 
-/** The cycle that the last save went to: a twin, where the one that it was written for had another review. */
+/** The cycle that the last save went to: a twin, where the one that it was written for had changed. */
 export function lastReviewedCycleId(): string {
   return lastReviewedId;
 }
@@ -22,10 +23,10 @@ export function lastReviewedCycleId(): string {
 /** Saves a cycle's review, or corrects the one that its draft was begun from. */
 export async function saveReview(cycleId: string, fields: ReviewFields): Promise<Result<Decision>> {
   const entry = cycleById(cycleId);
-  if (!entry) return refuse({ code: 'not-found' });
-  const { basis } = getDraft('review', cycleId) ?? { basis: entry.cycle.review };
-  const saved = await changeDecision(entry.decision.id, (decision, context) =>
-    reviewFrom({ cycleId, basis, fields }, decision, context),
+  const draft = getDraft('review', cycleId) ?? (entry && firstReviewDraft(entry));
+  if (!draft) return refuse({ code: 'not-found' });
+  const saved = await changeDecision(draft.decisionId, (decision, context) =>
+    reviewFrom({ ...draft, fields }, decision, context),
   );
   if (!saved.ok) return saved;
   const holders = saved.value.cycles.filter(({ review }) => review && sameAnswers(review, fields));
@@ -39,5 +40,8 @@ export async function markLetterRead(cycleId: string): Promise<void> {
   const entry = cycleById(cycleId);
   const draft = getDraft('review', cycleId);
   if (entry?.cycle.letter?.state !== 'opened' || !isUnreadLetter(entry.cycle, draft?.readLetterId)) return;
-  await saveDraft({ ...(draft ?? firstReviewDraft(entry)), readLetterId: entry.cycle.letter.id });
+  // Words that answer another letter stay with it.
+  if (draft?.subject?.letter && !sameAnswers(BLANK_REVIEW, draft.fields)) return;
+  const { subject, ...first } = firstReviewDraft(entry);
+  await saveDraft({ ...(draft ?? first), subject, readLetterId: entry.cycle.letter.id });
 }
