@@ -2,7 +2,6 @@ import { isTombstone } from '@journal/core';
 import { MemoryCloud } from '@journal/sync/testing';
 import * as fc from 'fast-check';
 
-import { ACTIONS, on } from '../../sync/tests/support/actions';
 import {
   deviceWith,
   incompleteIds,
@@ -12,6 +11,7 @@ import {
   save,
   watchWrites,
 } from './support/journals';
+import { ACTIONS, on } from '../../sync/tests/support/actions';
 
 const step = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS), 'delete'),

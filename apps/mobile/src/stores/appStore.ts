@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { afterPaint, appPresence, disk, sweepSharedFiles } from '@/lib/services';
 
-import { watchBackups } from './backup/backupStore';
+import { watchBackups } from './backup/watchBackups';
 import { loadEntitlement } from './billing/entitlementStore';
 import { watchBilling } from './billing/purchaseActions';
 import { refreshClock, watchClock } from './clockStore';

@@ -2,7 +2,7 @@ import type { Instant, Result } from '@journal/core';
 import { BACKUP_SLOT, openSlot, type BackupHistory } from '@journal/storage';
 import { create } from 'zustand';
 
-import { clock, disk, systemBackupFolder } from '@/lib/services';
+import { clock, disk } from '@/lib/services';
 
 import { attemptWrite } from '../attempt';
 
@@ -27,12 +27,6 @@ export function dismissBackupOffer(): Promise<Result<void>> {
   return updateHistory({ dismissedOn: clock.now().day });
 }
 
-/** The start waits for none of this. */
-export function watchBackups(): () => void {
-  void attemptWrite(async () => useBackupStore.setState({ history: await slot.read() }));
-  const stopper = new AbortController();
-  if (systemBackupFolder) {
-    void import('./followMedia').then(({ followMedia }) => followMedia(stopper.signal));
-  }
-  return () => stopper.abort();
+export function loadHistory(): Promise<Result<void>> {
+  return attemptWrite(async () => useBackupStore.setState({ history: await slot.read() }));
 }

@@ -1,0 +1,51 @@
+import { buildDecision } from '@journal/core/testing';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { refreshBackupFolder } from '@/stores/backup/followMedia';
+
+import { setSystemBackupFolder } from '../support/fakeBackupFiles';
+import { backupFiles, disk } from '../support/fakeServices';
+import { openApp } from '../support/openApp';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const OFFER = /no backup file or cloud sync for 90 days/;
+const sealedLongAgo = () => buildDecision({ on: '2026-10-01', cycleDays: 365, letter: { text: 'Hello' } });
+
+test('only a backup in a folder is called saved, and it ends the count of media in no copy', async () => {
+  setSystemBackupFolder(disk).databaseBytes = 24e6;
+  await disk.files.writeText('lisbon', 'p.jpg', 'JPEG');
+  const photos = [{ file: 'p.jpg', bytes: 4, width: 4, height: 3 }];
+  await openApp('/settings/backup', { decisions: [buildDecision({ id: 'lisbon', letter: { photos } })] });
+  await act(refreshBackupFolder);
+  expect(await screen.findByText(/^1 letter has photos or voice that are in no copy/)).toBeOnTheScreen();
+
+  await press('Save a backup');
+  expect(await screen.findByText(/the app cannot tell/)).toBeOnTheScreen();
+  expect(screen.queryByText(/saved|in no copy/i)).toBeNull();
+  await press('I did not keep it');
+  expect(await screen.findByText(/in no copy/)).toBeOnTheScreen();
+  expect(screen.getByText('No backup made yet')).toBeOnTheScreen();
+  await press('Save to a folder');
+  expect(await screen.findByText(/^Saved as decision-journal-2027-01-06/)).toBeOnTheScreen();
+
+  backupFiles.picked = backupFiles.inFolder[0].bytes;
+  await press('Restore a backup');
+  expect(await screen.findByText(/^Nothing to change/)).toBeOnTheScreen();
+  await press('Done');
+  expect(backupFiles.openFiles).toBe(0);
+});
+
+test('Today offers a backup for a letter that has had no copy for 90 days, until it is dismissed', async () => {
+  await openApp('/', { decisions: [sealedLongAgo()] });
+  expect(await screen.findByText(OFFER)).toBeOnTheScreen();
+  await press('Got it');
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  expect(screen.queryByText(OFFER)).toBeNull();
+});
+
+test('the offer stays away while a review is due', async () => {
+  await openApp('/', {
+    decisions: [sealedLongAgo(), buildDecision({ on: '2026-12-07', letter: { text: 'Now' } })],
+  });
+  expect(screen.queryByText(OFFER)).toBeNull();
+});
