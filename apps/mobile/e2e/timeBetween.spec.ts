@@ -21,7 +21,7 @@ test('logged late, with three notes and a change of course, too early at 30 days
   await tap('New decision');
   await journal.textbox('Title').fill('Move to Lisbon');
   await tap('Decided today');
-  await expect(journal.button(/7 Jan 2027$/)).toBeDisabled();
+  await expect(journal.button('Thu, 7 Jan 2027')).toBeDisabled();
   await tap('Previous month');
   await tap('Thu, 3 Dec 2026');
   await journal.textbox('Context').fill('The lease ends in March. '.repeat(8));

@@ -16,7 +16,7 @@ interface DayButtonProps {
   selected: boolean;
   isToday: boolean;
   disabled: boolean;
-  /** Leaves room for marks under the number. */
+  /** False in a picker, which knows nothing of what is due. */
   markable: boolean;
   onSelect: (day: Day) => void;
 }
@@ -34,7 +34,7 @@ function DayButton({
   const name = [
     words.day(day, 'weekday'),
     isToday && words.t('common.tabs.today'),
-    ...marksInWords(marks, words),
+    ...(markable ? marksInWords(marks, words) : []),
   ];
 
   return (

@@ -20,7 +20,7 @@ export default function SavedReview({ review, emotions }: SavedReviewProps): Rea
     <View className="gap-3">
       <Passage label={t('common.fields.actualOutcome')} text={review.actualOutcome} />
       <Passage
-        label={t('decision.cycle.asExpected')}
+        label={t('review.asExpected')}
         text={review.asExpected && t(`review.soundness.${review.asExpected}`)}
         inline
       />

@@ -93,8 +93,6 @@ export default {
     expectedThen: 'What you expected then',
     writtenThen: 'What you had written',
     blankThen: 'Left empty',
-    asExpected: 'Did it go as you expected?',
-    interim: 'Too early to tell',
     span: 'From {{from}} to {{to}}',
     opened: 'opened {{date}}',
     remove: 'Remove cycle',

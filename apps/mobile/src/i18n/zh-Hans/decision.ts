@@ -94,8 +94,6 @@ export default {
     expectedThen: '你当时的预期',
     writtenThen: '你当时写的',
     blankThen: '当时未填写',
-    asExpected: '结果和预期一样吗？',
-    interim: '还不好说',
     span: '{{from}}至{{to}}',
     opened: '{{date}}开启',
     remove: '移除周期',

@@ -94,8 +94,6 @@ export default {
     expectedThen: '你當時的預期',
     writtenThen: '你當時寫的',
     blankThen: '當時未填寫',
-    asExpected: '結果和預期一樣嗎？',
-    interim: '還不好說',
     span: '{{from}}至{{to}}',
     opened: '{{date}}開啟',
     remove: '移除週期',

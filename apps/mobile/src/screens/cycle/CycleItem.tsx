@@ -30,7 +30,7 @@ export default function CycleItem({ entry, leads, startsOpen, hideExpectation }:
   const [toggled, setToggled] = useState<boolean>();
   const open = toggled ?? startsOpen;
   const status = statusOf(cycle, today);
-  const state = review?.interim ? t('decision.cycle.interim') : t(`common.status.${status}`);
+  const state = review?.interim ? t('review.interim.label') : t(`common.status.${status}`);
   const date = briefDay(review?.reviewedOn ?? cycle.dueDate, today, words);
   const kept = { entry, emotions, hideExpectation };
 
