@@ -36,7 +36,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/{screens,adapters}/**/*.test.ts?(x)'],
   setupFiles: ['<rootDir>/../../scripts/hermes-gaps.js', '<rootDir>/tests/support/nativeMocks.js'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/eachTest.ts', '<rootDir>/tests/support/eachPhoneTest.ts'],
   moduleNameMapper,
   transform: transformFor(platform),
   transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED.join('|')}))`],

@@ -16,9 +16,14 @@ interface UsedPhone {
 
 const folderOf = ({ files }: Device, decisionId: string): string => `${files.document}/journal/${decisionId}`;
 
+const INK_ON_NOTHING = [0, 0, 0, 255, 0, 0, 0, 0];
+
+/** A photo for the picker to return. A PNG is transparent. */
 export const photo = (name = 'IMG_0001.jpg', width = 4032, height = 3024): NamedFile => ({
   name,
-  bytes: pictureOf({ width, height }, name.endsWith('.png') ? 'png' : 'jpeg'),
+  bytes: name.endsWith('.png')
+    ? pictureOf({ width, height, pixels: INK_ON_NOTHING }, 'png')
+    : pictureOf({ width, height }),
 });
 
 /** Gives a phone what earlier use would have left: records, their spare copies, and each letter's media. */

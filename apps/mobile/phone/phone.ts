@@ -18,6 +18,13 @@ import { responseTo } from '../tests/support/native/notifications';
 /** A whole accessible name, or a pattern for it. */
 type Name = string | RegExp;
 
+/** What starts the app, other than its icon. */
+interface Cause {
+  path?: string;
+  tapped?: NotificationRequest;
+  task?: Launch['task'];
+}
+
 const { exp: appConfig } = createRequire(`${APP}/`)('expo/config').getConfig(APP, { skipPlugins: true });
 /** Longer than a double tap, which the app ignores, and than a sheet takes to rise. */
 const BETWEEN_TAPS_MS = 700;
@@ -61,8 +68,9 @@ export class Phone {
   }
 
   /** Starts a process, whose bundle runs at the next wait. */
-  start({ path, ...cause }: { path?: string } & Pick<Launch, 'tapped' | 'task'> = {}): RunningApp {
+  start({ path, task, tapped }: Cause = {}): RunningApp {
     this.kill();
+    this.device.tapped = tapped ?? null;
     const url = path ? `${appConfig.scheme}://${path}` : null;
     const onFault = (fault: unknown): void => void this.faults.push(fault);
     const launch = {
@@ -71,7 +79,7 @@ export class Phone {
       startedAt: this.timeWhileClosed,
       url,
       onFault,
-      ...cause,
+      task,
     };
     this.running = new RunningApp(this.device, launch);
     return this.running;

@@ -8,15 +8,8 @@ import { installGlobals, runtimeModules } from './globals';
 import { copyInto, createRealm, type Realm } from './realm';
 import { WorkletRuntime } from './worklets';
 import { deviceModules } from '../../tests/support/native';
-import { audio, AudioSystem } from '../../tests/support/native/audio';
-import type {
-  Device,
-  Host,
-  NotificationRequest,
-  Presence,
-  StandIns,
-} from '../../tests/support/native/device';
-import { notifications } from '../../tests/support/native/notifications';
+import { audioModules, AudioSystem } from '../../tests/support/native/audio';
+import type { Device, Host, Presence, StandIns } from '../../tests/support/native/device';
 import { reactNative } from '../../tests/support/native/reactNative';
 import { ScreenState, security } from '../../tests/support/native/security';
 import { EventEmitter, SharedObject } from '../../tests/support/native/sharedObject';
@@ -29,7 +22,6 @@ export interface Launch {
   appConfig: object;
   startedAt: number;
   url: string | null;
-  tapped?: NotificationRequest;
   /** Android starts the app with no screen to run a task, such as drawing a widget. */
   task?: { name: string; data: object };
   onFault(fault: unknown): void;
@@ -79,8 +71,7 @@ export class RunningApp implements Host {
       {
         ...deviceModules(this),
 
-        ...audio(this.audio),
-        ...notifications(this, launch.tapped),
+        ...audioModules(this.audio),
         ...reactNative(this, url, () => this.presence),
         ...security(this, this.screen),
         ...system(this, launch.appConfig, url),

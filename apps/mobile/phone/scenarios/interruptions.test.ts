@@ -33,3 +33,37 @@ onBothPhones(
     assert.equal(storedDecisions(phone)[0]?.cycles[0]?.letter?.content.text, 'Be kind about it.');
   },
 );
+
+onBothPhones('Back goes one step: from a sheet, from the preview, and then from the page', async (phone) => {
+  await compose(phone);
+  await phone.press('Seal');
+  // On iOS a sheet covers the edge where the swipe begins.
+  await (phone.device.platform === 'ios' ? phone.press('Close') : phone.back());
+  assert.ok(!phone.control('Seal it') && phone.control('Your letter'));
+  await phone.press('Preview');
+  await phone.back();
+  assert.ok(phone.control('Your letter'));
+  await phone.back();
+  assert.ok(phone.control('New decision'));
+});
+
+onBothPhones(
+  'the screen stays awake for a take and its playback, and music resumes after each',
+  async (phone) => {
+    await compose(phone);
+    const { audio, screen } = phone.app;
+    const isAwake = () => screen.keepAwakeTags.size > 0;
+
+    const finger = await phone.touch('Hold to record');
+    await phone.wait(3000);
+    assert.ok(isAwake() && audio.recorders[0]?.isRecording);
+    finger.lift();
+    await phone.wait(1000);
+    assert.ok(!isAwake() && !audio.holdsSession);
+
+    await phone.press('Play');
+    assert.ok(isAwake() && audio.players.at(-1)?.playing);
+    await phone.wait(4000);
+    assert.ok(!isAwake() && !audio.holdsSession);
+  },
+);

@@ -5,27 +5,14 @@ import { connectToICloud } from '@/lib/cloud/cloudApple';
 import { askForDriveAccess, connectToDrive } from '@/lib/cloud/cloudDrive';
 
 import { fetchDrive, phone, resetNatives } from '../support/cloudNatives';
-
-jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageCloudKitIOS', () => ({
-  __esModule: true,
-  default: require('../support/cloudNatives').cloudKit,
-}));
-jest.mock('react-native-cloud-storage/dist/commonjs/specs/NativeCloudStorageLocalFileSystem', () => ({
-  __esModule: true,
-  default: require('../support/cloudNatives').transfers,
-}));
-jest.mock('expo', () => {
-  const natives = require('../support/cloudNatives');
-  return { requireOptionalNativeModule: () => (natives.phone.linked ? natives.cloudAccess : null) };
-});
-jest.mock('expo-file-system', () => ({
-  File: require('../support/cloudNatives').File,
-  Paths: { cache: 'file:///My%20Caches' },
-}));
+import { device, nativeModules, temporaryTexts } from '../support/jestDevice';
+import { uriOf } from '../support/native/memoryFiles';
 
 const onApple = Platform.OS === 'ios';
 const connect = onApple ? connectToICloud : connectToDrive;
-const PHOTO = 'file:///My%20Journal/photo.jpg';
+const PHOTO = uriOf(`${device.files.document}/my photo.jpg`);
+const COPY = uriOf(`${device.files.cache}/media`);
+const { CloudAccess } = nativeModules;
 const fails = (call, fault) => expect(call).rejects.toMatchObject({ fault, message: fault });
 let folder;
 
@@ -34,7 +21,8 @@ beforeEach(async () => {
   jest.useFakeTimers();
   globalThis.fetch = fetchDrive;
   resetNatives();
-  phone.local.set('/My Journal/photo.jpg', 'pixels');
+  nativeModules.CloudAccess = CloudAccess;
+  device.files.write(decodeURI(PHOTO), Uint8Array.from(Buffer.from('pixels')));
   ({ folder } = await connect());
 });
 afterEach(() => jest.useRealTimers());
@@ -57,17 +45,16 @@ test('a file that has gone is no error', async () => {
 
 test('media moves as a file, twice if need be, and a copy of the wrong size is thrown away', async () => {
   await folder.upload('media', PHOTO);
-  for (let run = 0; run < 2; run++)
-    expect(await folder.download('media', 6)).toBe('file:///My%20Caches/media');
-  expect(phone.local.get('/My Caches/media')).toBe('pixels');
+  for (let run = 0; run < 2; run++) expect(await folder.download('media', 6)).toBe(COPY);
+  expect(temporaryTexts()).toEqual(['pixels']);
   expect(await folder.download('media', 7)).toBeNull();
-  expect(phone.local.has('/My Caches/media')).toBe(false);
+  expect(temporaryTexts()).toEqual([]);
 });
 
 test('signed out, or without our module, it says which', async () => {
   phone.signedIn = false;
   await fails(connect(), 'signed-out');
-  phone.linked = false;
+  delete nativeModules.CloudAccess;
   await fails(connect(), 'unavailable');
 });
 
@@ -82,7 +69,7 @@ if (onApple) {
   });
 
   test('listening without our module does nothing, and leaves the error to the connection', () => {
-    phone.linked = false;
+    delete nativeModules.CloudAccess;
     cloud.onChange(jest.fn())();
     expect(phone.listeners.size).toBe(0);
   });
@@ -119,7 +106,7 @@ if (onApple) {
     contents.forEach((content, index) => phone.files.set(index ? `media#${index + 1}` : 'media', content));
     expect(await folder.list()).toEqual([{ name: 'media', bytes: 6, state: 'stored' }]);
     expect([...phone.files.values()]).toEqual(['pixels']);
-    expect(await folder.download('media', 6)).toBe('file:///My%20Caches/media');
+    expect(await folder.download('media', 6)).toBe(COPY);
   });
 
   test('of two whole files of one name, every device keeps the same one', async () => {

@@ -8,37 +8,12 @@ import { SKINS } from '@/theme/skins';
 import tokens from '@/theme/tokens.json';
 import { WIDGET_NAMES } from '@/widgets/widgetView';
 
+import { device } from '../support/jestDevice';
 import { DRAWABLE_VIEWS, loadWidgetRuntime } from '../support/widgetRuntime';
 
-const mockPhone = { widgets: {}, activities: [], stored: new Map(), zone: 'UTC' };
-
-// The native ends of both libraries. Everything above them is the libraries' own code.
-jest.mock('../../node_modules/expo-widgets/build/ExpoWidgets', () => ({
-  Widget: function (name, layout, initialProps) {
-    this.updateTimeline = (entries) => (mockPhone.widgets[name] = { layout, initialProps, entries });
-  },
-  LiveActivityFactory: function (_name, layout) {
-    this.getInstances = () => [...mockPhone.activities];
-    this.start = (props) => {
-      const activity = { layout, props };
-      activity.update = async (next) => void (activity.props = next);
-      activity.end = async () => void mockPhone.activities.splice(mockPhone.activities.indexOf(activity), 1);
-      mockPhone.activities.push(activity);
-    };
-  },
-}));
-jest.mock('../../node_modules/react-native-android-widget/src/AndroidWidget', () => ({
-  AndroidWidget: {
-    getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
-    drawWidgetById: (trees, name) => (mockPhone.widgets[name] = trees),
-  },
-}));
 jest.mock('react-native-android-widget', () => require('../../node_modules/react-native-android-widget/src'));
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  getItem: async (key) => mockPhone.stored.get(key) ?? null,
-}));
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ timeZone: mockPhone.zone }],
+  getCalendars: () => [{ timeZone: require('../support/jestDevice').device.zone }],
   getLocales: () => [{ languageTag: 'zh-TW' }],
 }));
 
@@ -62,22 +37,20 @@ const textOf = (tree) =>
     .flatMap(({ props }) => props.text ?? [])
     .join(' | ');
 
-beforeEach(() => Object.assign(mockPhone, { widgets: {}, activities: [], stored: new Map(), zone: 'UTC' }));
-
 function onIos() {
   const IOS_17 = { colorScheme: 'light', widgetRenderingMode: 'fullColor', widgetContentMargins: {} };
   let render;
   beforeAll(() => void (render = loadWidgetRuntime()));
 
   function draw(name, index, environment = IOS_17) {
-    const { layout, entries } = mockPhone.widgets[name];
+    const { layout, entries } = device.widgets.get(name);
     return render(layout, entries.at(index).props, environment);
   }
 
   it('gives each local midnight an entry, across a change of clocks, and ends on a neutral one', async () => {
     await homeWidgets.show(planOf(), NOW);
     for (const name of WIDGET_NAMES) {
-      const { entries, initialProps } = mockPhone.widgets[name];
+      const { entries, initialProps } = device.widgets.get(name);
       const moments = entries.map(({ timestamp }) => momentIn(NOW.zone, timestamp));
       expect(moments).toMatchObject(
         entries.map((_, ahead) => ({ day: addDays(TODAY, ahead), time: '00:00' })),
@@ -122,15 +95,15 @@ function onIos() {
     const plan = planOf({ ritualSkin: 'classic' });
     await homeWidgets.showLiveActivity(1, plan);
     await homeWidgets.showLiveActivity(2, plan);
-    expect(mockPhone.activities).toHaveLength(1);
+    expect(device.liveActivities.size).toBe(1);
 
-    const [{ layout, props }] = mockPhone.activities;
+    const [{ layout, props }] = device.liveActivities;
     const sections = render(layout, JSON.parse(props), { colorScheme: 'dark' });
     expect(textOf(sections.banner)).toBe('2 letters from your past self | Ready to open');
     expect(textOf(sections.compactTrailing)).toBe('2');
 
     await homeWidgets.showLiveActivity(0, plan);
-    expect(mockPhone.activities).toEqual([]);
+    expect(device.liveActivities.size).toBe(0);
   });
 }
 
@@ -143,7 +116,7 @@ function onAndroid() {
 
   async function drawnBySystem(widgetName) {
     await runTask({ widgetName, widgetId: 1, widgetAction: 'WIDGET_UPDATE' });
-    return textOf(mockPhone.widgets[widgetName].light);
+    return textOf(device.widgets.get(widgetName).light);
   }
 
   it.each([
@@ -151,7 +124,7 @@ function onAndroid() {
     [SKINS[1].id, [SKINS[1].stage.light.ground, SKINS[1].stage.dark.ground]],
   ])('draws skin %s in light and dark, leading into the app', async (ritualSkin, grounds) => {
     await homeWidgets.show(planOf({ ritualSkin }), NOW);
-    const drawn = WIDGET_NAMES.map((name) => mockPhone.widgets[name]);
+    const drawn = WIDGET_NAMES.map((name) => device.widgets.get(name));
     expect(drawn.map(({ light }) => light.props.accessibilityLabel)).toEqual([
       'Next review, 2, days left',
       'Next review day, 12 Mar, 2 days left',
@@ -165,10 +138,10 @@ function onAndroid() {
   });
 
   it("counts the days when it draws, in the system's zone and the app's language", async () => {
-    mockPhone.stored.set(...slotRow('widgets', planOf({ language: 'zh-Hans' })));
+    device.storage.set(...slotRow('widgets', planOf({ language: 'zh-Hans' })));
     const time = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-14T20:00:00Z'));
     expect(await drawnBySystem('NextReviewDay')).toBe('下一个复盘日 | 3月15日 | 还有 1 天');
-    mockPhone.zone = 'Asia/Shanghai';
+    device.zone = 'Asia/Shanghai';
     expect(await drawnBySystem('ReviewCountdown')).toBe('可以开启 | 1 | 封信');
     time.mockRestore();
   });

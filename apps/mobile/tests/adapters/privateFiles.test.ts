@@ -2,23 +2,15 @@ import { MemoryDisk } from '@journal/storage/testing';
 
 import { privateFiles } from '@/lib/files/privateFiles';
 
-import { File, Paths, storage } from '../support/fakeFileSystem';
-
-jest.mock('expo-file-system', () => require('../support/fakeFileSystem'));
-jest.mock('expo-file-system/legacy', () => require('../support/fakeFileSystem'));
+import { device } from '../support/jestDevice';
 
 // Every other test trusts the disk in memory, so it must keep the same promises as a phone's.
 
 function onPhone() {
-  storage.reset();
   return {
     files: privateFiles,
-    fillUp: () => (storage.room = 2),
-    async temporary(bytes) {
-      const file = new File(Paths.cache, 'take.m4a');
-      await file.write(bytes);
-      return file.uri;
-    },
+    fillUp: () => (device.files.freeBytes = 2),
+    temporary: async (bytes) => device.files.writeTemporary('Audio', '.m4a', bytes),
   };
 }
 
@@ -33,8 +25,6 @@ function inMemory() {
     },
   };
 }
-
-afterAll(storage.wipe);
 
 describe.each([
   ["a phone's files", onPhone],

@@ -1,56 +1,21 @@
-import { calendarChanges, epochMsAt, momentIn } from '@journal/core';
+import { calendarChanges, momentIn } from '@journal/core';
 import { Platform } from 'react-native';
 
 import { applyLanguage } from '@/i18n';
 import { systemCalendar } from '@/lib/calendar/systemCalendar';
 
-const FOUR_YEARS_MS = 4 * 365 * 86_400_000;
-const system = { calendars: [], zone: 'UTC', lastId: 0 };
+import { device } from '../support/jestDevice';
 
-/** A calendar as EventKit or Android's provider keeps it, behind expo-calendar's objects. */
-function mockCalendar(details) {
-  const calendar = { allowsModifications: true, ...details, id: `calendar-${++system.lastId}`, events: [] };
-  system.calendars.push(calendar);
-  return Object.assign(calendar, {
-    async createEvent({ startDate, endDate, timeZone, ...fields }) {
-      if (Platform.OS === 'android' && (timeZone !== 'UTC' || endDate - startDate !== 86_400_000)) {
-        throw new Error('An all-day event must span a UTC day');
-      }
-      const event = { ...fields, id: `event-${++system.lastId}` };
-      event.day = momentIn(timeZone ?? system.zone, startDate.getTime()).day;
-      event.delete = async () => void calendar.events.splice(calendar.events.indexOf(event), 1);
-      calendar.events.push(event);
-    },
-    async listEvents(from, to) {
-      if (calendar.isVisible === false) return [];
-      const end = Platform.OS === 'ios' ? Math.min(to, from.getTime() + FOUR_YEARS_MS) : to;
-      const startOf = ({ day }) => epochMsAt(Platform.OS === 'ios' ? system.zone : 'UTC', day, '00:00');
-      return calendar.events
-        .filter((event) => startOf(event) <= end && startOf(event) + 86_400_000 > from)
-        .map((event) => ({ ...event, startDate: new Date(startOf(event)).toISOString() }));
-    },
-    update: async (changes) => void Object.assign(calendar, changes),
-    delete: async () => void system.calendars.splice(system.calendars.indexOf(calendar), 1),
-  });
+function addCalendar(details) {
+  const calendar = { id: `z-${device.calendars.length}`, allowsModifications: true, events: [], ...details };
+  device.calendars.push(calendar);
+  return calendar;
 }
-const mockCalendars = () => [...system.calendars];
-
-jest.mock('expo-calendar', () => ({
-  Availability: { FREE: 'free' },
-  CalendarAccessLevel: { OWNER: 'owner' },
-  EntityTypes: { EVENT: 'event' },
-  SourceType: { LOCAL: 'local' },
-  async getCalendars(type) {
-    if (type !== 'event') throw new Error('This would need access to Reminders');
-    return mockCalendars();
-  },
-  createCalendar: async (details) => mockCalendar({ source: { id: details.sourceId }, ...details }),
-}));
 
 const title = 'Review day';
 const DAYS = ['2019-06-01', '2027-02-05', '2037-01-03'];
-const now = () => momentIn(system.zone, Date.parse('2027-01-06T11:00:00Z'));
-const ours = () => system.calendars[2];
+const now = () => momentIn(device.zone, Date.parse('2027-01-06T11:00:00Z'));
+const ours = () => device.calendars[2];
 
 async function sync(knownId = null) {
   const calendar = await systemCalendar.open(now(), knownId);
@@ -62,23 +27,23 @@ async function sync(knownId = null) {
 
 beforeEach(() => {
   applyLanguage('en');
-  Object.assign(system, { calendars: [], zone: 'UTC' });
-  mockCalendar({ title: 'Work', source: { id: 'work', name: 'Exchange', type: 'exchange' } });
-  const home = mockCalendar({ title: 'Home', source: { id: 'cloud', name: 'iCloud', type: 'caldav' } });
+  device.permissions.set('calendar', 'granted');
+  addCalendar({ title: 'Work', source: { id: 'work', name: 'Exchange', type: 'exchange' } });
+  const home = addCalendar({ title: 'Home', source: { id: 'cloud', name: 'iCloud', type: 'caldav' } });
   home.events.push({ id: 'theirs', day: '2027-02-05', title, allDay: true });
 });
 
 it.each(['Pacific/Pago_Pago', 'Europe/Berlin', 'Pacific/Kiritimati'])(
   'writes each day once in %s, and finds it again from another zone and language',
   async (zone) => {
-    system.zone = zone;
+    device.zone = zone;
     await sync();
     expect(ours().events).toMatchObject(DAYS.map((day) => ({ day, title, allDay: true })));
 
-    system.zone = 'Asia/Tokyo';
+    device.zone = 'Asia/Tokyo';
     applyLanguage('zh-Hans');
     expect(await sync()).toEqual({ add: [], removeIds: [] });
-    expect(system.calendars).toHaveLength(3);
+    expect(device.calendars).toHaveLength(3);
   },
 );
 
@@ -91,9 +56,8 @@ it('keeps its calendar out of a work account, and finds it after a rename', asyn
 
 it('removes the duplicates that a second copy of its calendar brings', async () => {
   await sync();
-  const copy = mockCalendar({ title: ours().title, name: ours().name });
-  const [day, next] = [new Date('2027-02-05'), new Date('2027-02-06')];
-  await copy.createEvent({ title, allDay: true, startDate: day, endDate: next, timeZone: 'UTC' });
+  const copy = addCalendar({ title: ours().title, name: ours().name });
+  copy.events.push({ id: 'twin', day: '2027-02-05', title, allDay: true });
   await sync();
   expect([...ours().events, ...copy.events]).toHaveLength(DAYS.length);
 });
@@ -114,7 +78,7 @@ it("marks events with a decision only on iOS, and keeps a calendar that holds an
 it('takes its calendar away, and touches no other', async () => {
   await sync();
   await systemCalendar.clear(now(), null, () => true);
-  expect(system.calendars.map(({ events }) => events.length)).toEqual([0, 1]);
+  expect(device.calendars.map(({ events }) => events.length)).toEqual([0, 1]);
 });
 
 it("does not take a hidden calendar for an empty one, and keeps the user's own event in it", async () => {

@@ -1,34 +1,18 @@
 import { BLANK_LETTER } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
-import { ImageManipulator } from 'expo-image-manipulator';
-import {
-  getPendingResultAsync,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-} from 'expo-image-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { encode } from 'fast-png';
 
 import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 
 import { decisions, seedSlot } from '../support/app';
 import { disk } from '../support/fakeServices';
+import { device, nativeModules } from '../support/jestDevice';
+import { uriOf } from '../support/native/memoryFiles';
+import { pictureOf } from '../support/native/pictureBytes';
 import { openApp } from '../support/openApp';
 
-jest.mock('expo-image-picker', () => ({
-  CameraType: { front: 'front' },
-  launchImageLibraryAsync: jest.fn(),
-  launchCameraAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-  getPendingResultAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-}));
-jest.mock('expo-file-system', () => require('../support/fakeCache'));
+const { ExponentImagePicker: picker, ExpoImageManipulator: manipulator } = nativeModules;
 
 const decision = buildDecision();
 const cycleId = decision.cycles[0].id;
@@ -39,71 +23,52 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const storedFiles = () =>
   [...disk.folders.get(decision.id).keys()].filter((name) => /\.(jpg|png)$/.test(name));
 
-const OPAQUE = [90, 90, 90, 255, 200, 90, 90, 255];
-/** What each of the picker's copies shows: its size, and two pixels that stand for all. */
-const pictures = new Map();
-
-function picked(...photos) {
-  const assets = photos.map(({ name, width = 8064, height = 6048, pixels = OPAQUE }) => {
-    const uri = `file:///cache/ImagePicker/${name}`;
-    disk.temporary.set(uri, new Uint8Array(8));
-    if (!name.endsWith('.pdf')) pictures.set(uri, { width, height, pixels });
-    return { uri, width, height, mimeType: `image/${name.split('.')[1]}` };
-  });
-  return { canceled: false, assets };
-}
+const picked = (...photos) =>
+  photos.map(({ name, width = 8064, height = 6048, pixels }) => ({
+    name,
+    bytes: name.endsWith('.pdf') ? new Uint8Array(8) : pictureOf({ width, height, pixels }),
+  }));
 const named = (...names) => picked(...names.map((name) => ({ name })));
 
+/** The full-size pictures that were decoded, and the most that were in memory at once. */
 let bitmaps;
 let decoding;
+const { renderAsync } = manipulator.Context.prototype;
 beforeEach(() => {
-  jest.clearAllMocks();
-  bitmaps = { now: 0, most: 0, saved: 0 };
+  bitmaps = { all: [], most: 0, held: () => bitmaps.all.filter(({ released }) => !released).length };
   decoding = async () => {};
-  getPendingResultAsync.mockResolvedValue(null);
-  ImageManipulator.manipulate.mockImplementation((source, { maxWidth, maxHeight }) => ({
-    release() {},
-    async renderAsync() {
-      await decoding(source);
-      const { width, height, pixels } = pictures.get(source) ?? source;
-      if (!pixels) throw new Error('Could not load the image');
-      const scale = Math.min(1, maxWidth / width, maxHeight / height);
-      const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
-      const fullSize = Number(typeof source === 'string');
-      bitmaps.most = Math.max(bitmaps.most, (bitmaps.now += fullSize));
-      async function saveAsync({ format }) {
-        const uri = `file:///cache/ImageManipulator/${++bitmaps.saved}.${format}`;
-        disk.temporary.set(uri, encode({ width: 2, height: 1, data: Uint8Array.from(pixels) }));
-        return { uri, ...size };
-      }
-      return { ...size, pixels, saveAsync, release: () => (bitmaps.now -= fullSize) };
-    },
-  }));
+  jest.spyOn(manipulator.Context.prototype, 'renderAsync').mockImplementation(async function () {
+    if (typeof this.source !== 'string') return renderAsync.call(this);
+    await decoding(bitmaps.all.length + 1);
+    bitmaps.all.push(await renderAsync.call(this));
+    bitmaps.most = Math.max(bitmaps.most, bitmaps.held());
+    return bitmaps.all.at(-1);
+  });
 });
+afterEach(() => jest.restoreAllMocks());
 
 test("photos are re-encoded one at a time, a bad file is reported, and the picker's copies are deleted", async () => {
+  const launch = jest.spyOn(picker, 'launchImageLibraryAsync');
   const long = { name: 'c.png', width: 1080, height: 9000 };
-  launchImageLibraryAsync.mockResolvedValue(picked({ name: 'a.heic' }, { name: 'b.pdf' }, long));
+  device.nextPick = picked({ name: 'a.heic' }, { name: 'b.pdf' }, long);
   await openCompose({ pro: true });
   await press('Add photo');
 
   expect(await screen.findByText('2 of 9 added')).toBeOnTheScreen();
   expect(screen.getByText(/could not be read as a photo/)).toBeOnTheScreen();
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 9 }));
+  expect(launch).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 9 }));
   expect(draft().photos).toMatchObject([
     { file: expect.stringMatching(/\.jpg$/), width: 2048, height: 1536 },
     { file: expect.stringMatching(/\.jpg$/), width: 1080, height: 9000 },
   ]);
   expect(disk.temporary.size).toBe(0);
-  expect(bitmaps).toMatchObject({ now: 0, most: 1 });
+  expect([bitmaps.held(), bitmaps.most]).toEqual([0, 1]);
 });
 
 test('a picture with transparency keeps it, and lies on a backdrop that its lettering stands out from', async () => {
-  launchImageLibraryAsync.mockResolvedValue(
-    picked(
-      { name: 'dark.webp', pixels: [10, 10, 10, 255, 0, 0, 0, 0] },
-      { name: 'white.heic', pixels: [255, 255, 255, 255, 0, 0, 0, 0] },
-    ),
+  device.nextPick = picked(
+    { name: 'dark.webp', pixels: [10, 10, 10, 255, 0, 0, 0, 0] },
+    { name: 'white.heic', pixels: [255, 255, 255, 255, 0, 0, 0, 0] },
   );
   await openCompose({ pro: true });
   await press('Add photo');
@@ -116,10 +81,10 @@ test('a picture with transparency keeps it, and lies on a backdrop that its lett
 });
 
 test("a full disk leaves the draft whole, and a file outside the app's cache is never deleted", async () => {
-  const own = 'file:///camera/a';
-  disk.temporary.set(own, new Uint8Array(8));
-  pictures.set(own, { width: 4, height: 3, pixels: OPAQUE });
-  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: own, width: 4, height: 3 }] });
+  const own = `${device.files.document}/a.jpg`;
+  device.files.write(own, pictureOf({ width: 4, height: 3 }));
+  const assets = [{ uri: uriOf(own), width: 4, height: 3 }];
+  jest.spyOn(picker, 'launchImageLibraryAsync').mockResolvedValue({ canceled: false, assets });
   await openCompose();
   await fireEvent.changeText(screen.getByLabelText('Your letter'), 'Still here');
   disk.failWritesAfter(0);
@@ -127,20 +92,21 @@ test("a full disk leaves the draft whole, and a file outside the app's cache is 
 
   expect(await screen.findByText(/may be out of space/)).toBeOnTheScreen();
   expect(draft()).toEqual({ ...BLANK_LETTER, text: 'Still here' });
-  expect([...disk.temporary.keys()]).toEqual([own]);
+  expect([device.files.isFile(own), disk.temporary.size]).toEqual([true, 0]);
 });
 
 test('photos chosen while the system had closed the app arrive in their letter', async () => {
-  getPendingResultAsync.mockResolvedValue(named('a.heic'));
+  device.undeliveredPick = named('a.heic');
   seedSlot('photo-pick', cycleId);
   await openCompose();
   await waitFor(() => expect(draft()?.photos).toHaveLength(1));
 });
 
 test('photos chosen for another letter are left for it', async () => {
+  device.undeliveredPick = named('a.heic');
   seedSlot('photo-pick', 'another-cycle');
   await openCompose();
-  expect(getPendingResultAsync).not.toHaveBeenCalled();
+  expect(device.undeliveredPick).toHaveLength(1);
 });
 
 describe('sealing while nine photos are being added', () => {
@@ -148,8 +114,8 @@ describe('sealing while nine photos are being added', () => {
   async function sealAtTheFifth(lastName) {
     let letThrough;
     const held = new Promise((resolve) => (letThrough = resolve));
-    decoding = async (source) => String(source).endsWith('5.jpeg') && held;
-    launchImageLibraryAsync.mockResolvedValue(named(...[...'12345678'].map((n) => `${n}.jpeg`), lastName));
+    decoding = async (number) => number === 5 && held;
+    device.nextPick = named(...[...'12345678'].map((n) => `${n}.jpeg`), lastName);
     await openCompose({ pro: true });
     await press('Add photo');
     await screen.findByText('Adding 5 of 9…');
@@ -163,7 +129,7 @@ describe('sealing while nine photos are being added', () => {
   }
 
   test('waits for all of them, and clears what an earlier kill left in the cache', async () => {
-    disk.temporary.set('file:///cache/ImagePicker/left.jpg', new Uint8Array(8));
+    disk.temporary.set(`${device.files.cache}/ImagePicker/left.jpg`, new Uint8Array(8));
     await (
       await sealAtTheFifth('9.jpeg')
     )();
@@ -196,8 +162,10 @@ test.each([
   ['refused', false, /camera is turned off/],
   ['missing', true, /No photo could be taken/],
 ])('a camera that is %s gets a message', async (_, granted, message) => {
-  requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  launchCameraAsync.mockRejectedValue(new Error('Failed to resolve activity to handle the intent'));
+  device.allowsPermissions = granted;
+  jest
+    .spyOn(picker, 'launchCameraAsync')
+    .mockRejectedValue(new Error('Failed to resolve activity to handle the intent'));
   await openCompose();
   await press('Take a photo');
 

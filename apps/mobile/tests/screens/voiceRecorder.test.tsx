@@ -6,13 +6,12 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getDraft } from '@/stores/drafts/draftStore';
 
 import { quit } from '../support/app';
-import { audio, resetAudio } from '../support/fakeAudio';
 import { appPresence, disk, wakeLocks } from '../support/fakeServices';
 import { touch } from '../support/finger';
+import { audio, device } from '../support/jestDevice';
 import { openApp } from '../support/openApp';
 import { secondsIn } from '../support/soundFile';
 
-jest.mock('expo-file-system', () => require('../support/fakeCache'));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
@@ -64,21 +63,18 @@ async function expectNothingLeftBehind() {
   await waitFor(() => expect(screen.queryByRole('timer')).toBeNull());
   expect(audio.recorders.filter((recorder) => !recorder.released)).toEqual([]);
   expect(audio.mode.allowsRecording).toBeFalsy();
-  expect([audio.active, wakeLocks.size]).toEqual([false, 0]);
+  expect([audio.holdsSession, wakeLocks.size]).toEqual([false, 0]);
   expect(getDraft('letter', cycleId)?.unfinishedTake).toBeUndefined();
   expect(disk.temporary.size).toBe(0);
 }
 
-beforeEach(() => {
-  resetAudio();
-  audio.files = disk.temporary;
-});
+beforeEach(() => void device.permissions.set('microphone', 'granted'));
 
 test('a hold records mono AAC with its waveform', async () => {
   await compose();
   const finger = await hold();
   await speak(10, '0:10');
-  expect([audio.active, wakeLocks.size]).toEqual([true, 1]);
+  expect([audio.enabled, wakeLocks.size]).toEqual([true, 1]);
   await finger.lift();
 
   await keeps(10);
@@ -175,7 +171,7 @@ test.each([0.1, 0.9])('a take of %f s is deleted, with a message', async (second
 
 test('a release while the recorder is still preparing leaves nothing running', async () => {
   let prepared;
-  audio.prepare = () => new Promise((resolve) => (prepared = resolve));
+  audio.preparing = () => new Promise((resolve) => (prepared = resolve));
   await compose();
   const finger = await hold();
   await waitFor(() => expect(prepared).toBeDefined());
@@ -192,7 +188,8 @@ test.each([
 ])(
   'the first hold only raises the prompt, which is %s, though its release never comes',
   async (answer, message) => {
-    Object.assign(audio, { permission: 'undetermined', prompt: async () => answer });
+    device.permissions.clear();
+    device.allowsPermissions = answer === 'granted';
     await compose();
     await hold();
 
@@ -205,13 +202,13 @@ test.each([
 );
 
 test('a busy microphone gets a message, and the next hold works', async () => {
-  audio.prepare = () => Promise.reject(new Error('Failed to configure audio session'));
+  audio.preparing = () => Promise.reject(new Error('Failed to configure audio session'));
   await compose();
   await (await hold()).lose();
   expect(await screen.findByText(/Could not record/)).toBeOnTheScreen();
   await expectNothingLeftBehind();
 
-  audio.prepare = async () => {};
+  audio.preparing = async () => {};
   const finger = await hold();
   await speak(2, '0:02');
   await finger.lift();
@@ -234,7 +231,7 @@ describe('a hands-free take', () => {
       audio.resumeAfterSystem();
       audio.pass(100);
     });
-    expect([microphoneIsOn(), audio.active, wakeLocks.size]).toEqual([false, false, 0]);
+    expect([microphoneIsOn(), audio.holdsSession, wakeLocks.size]).toEqual([false, false, 0]);
 
     await resume(5, '0:45');
     await stop();
@@ -258,7 +255,7 @@ describe('a hands-free take', () => {
     await compose();
     await recordHandsFree(40, '0:40');
     await pause(() => audio.pauseForSystem());
-    audio.prepare = () => Promise.reject(new Error('Failed to configure audio session'));
+    audio.preparing = () => Promise.reject(new Error('Failed to configure audio session'));
     await fireEvent.press(button('Resume recording'));
 
     await keeps(40);

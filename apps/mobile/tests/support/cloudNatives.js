@@ -5,30 +5,22 @@ const refusal = (code, message = code) => Promise.reject(Object.assign(new Error
 const sizeOf = (text) => Buffer.byteLength(text);
 
 /**
- * `local` is the phone's files by plain path, and `files` is the cloud's by name. Drive allows several files of one
+ * `disk` is the phone's files, and `files` is the cloud's by name. Drive allows several files of one
  * name: the later ones have keys such as `name#2`.
  */
 const phone = {};
 
 function resetNatives() {
-  Object.assign(phone, { local: new Map(), files: new Map(), signedIn: true, online: true, full: false });
-  Object.assign(phone, { distant: new Set(), linked: true, playServices: true, token: 'fresh' });
+  Object.assign(phone, { files: new Map(), signedIn: true, online: true, full: false });
+  Object.assign(phone, { distant: new Set(), playServices: true, token: 'fresh' });
   phone.listeners = new Set();
 }
 
-class File {
-  constructor(...parts) {
-    this.uri = parts.join('/');
-    this.path = decodeURIComponent(this.uri.slice('file://'.length));
-  }
-  get exists() {
-    return phone.local.has(this.path);
-  }
-  get size() {
-    return sizeOf(phone.local.get(this.path));
-  }
-  delete = () => phone.local.delete(this.path);
-}
+const local = {
+  has: (path) => phone.disk.isFile(`file://${path}`),
+  get: (path) => phone.disk.read(`file://${path}`),
+  set: (path, content) => phone.disk.write(`file://${path}`, new Uint8Array(Buffer.from(content))),
+};
 
 const inContainer =
   (call) =>
@@ -45,11 +37,11 @@ const cloudKit = {
   createFile: inContainer((name, text, scope) => scope === 'app_data' && phone.files.set(name, text)),
   deleteFile: inContainer((name) => phone.files.delete(name) || refusal('ERR_DELETE_ERROR')),
   uploadFile: inContainer((name, path) =>
-    phone.local.has(path) ? phone.files.set(name, phone.local.get(path)) : refusal('ERR_FILE_NOT_FOUND'),
+    local.has(path) ? phone.files.set(name, local.get(path)) : refusal('ERR_FILE_NOT_FOUND'),
   ),
   downloadFile: inContainer((name, path) => {
     if (!phone.files.has(name)) return refusal('ERR_FILE_NOT_FOUND');
-    return phone.local.has(path) ? refusal('ERR_FILE_EXISTS') : phone.local.set(path, phone.files.get(name));
+    return local.has(path) ? refusal('ERR_FILE_EXISTS') : local.set(path, phone.files.get(name));
   }),
 };
 
@@ -105,12 +97,12 @@ const httpFailure = (status) => refusal('ERR_NETWORK_ERROR', `Transfer error: HT
 
 const transfers = {
   uploadFile(path, address, options) {
-    const [status] = answerDrive(address, { ...options, body: phone.local.get(path) });
+    const [status] = answerDrive(address, { ...options, body: local.get(path) });
     return status === 200 || httpFailure(status);
   },
   downloadFile(address, path, options) {
     const [status, content] = answerDrive(address, options);
-    return status === 200 ? phone.local.set(path, content) : httpFailure(status);
+    return status === 200 ? local.set(path, content) : httpFailure(status);
   },
 };
 
@@ -134,4 +126,4 @@ const cloudAccess = {
   forgetToken: async () => void (phone.token = 'fresh'),
 };
 
-module.exports = { File, cloudAccess, cloudKit, fetchDrive, phone, resetNatives, transfers };
+module.exports = { cloudAccess, cloudKit, fetchDrive, phone, resetNatives, transfers };

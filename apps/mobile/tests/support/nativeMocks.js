@@ -4,7 +4,6 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 // Reanimated's own mock throws on load, so the real library runs without its native start-up.
 jest.mock('react-native-reanimated/src/initializers', () => ({ initializeReanimatedModule() {} }));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('expo-audio', () => require('./fakeAudio').expoAudio);
 
 // FlashList draws nothing until it has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -16,3 +15,21 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(80),
   };
 });
+
+// The preset answers for native modules with empty mocks. Ours take their place, and this is not Expo Go.
+jest.unmock('expo-file-system/legacy');
+const expoModules = require('expo-modules-core');
+const { NativeModules, TurboModuleRegistry } = require('react-native');
+
+const { nativeModules } = require('./jestDevice');
+
+NativeModules.AndroidWidget = nativeModules.AndroidWidget;
+for (const [registry, finders] of [
+  [expoModules, ['requireNativeModule', 'requireOptionalNativeModule']],
+  [TurboModuleRegistry, ['get', 'getEnforcing']],
+]) {
+  for (const finder of finders) {
+    const find = registry[finder];
+    registry[finder] = (name) => (name === 'ExpoGo' ? null : (nativeModules[name] ?? find(name)));
+  }
+}

@@ -1,6 +1,7 @@
 import { Player } from './audioPlayer';
 import { Recorder, type RecorderOptions } from './audioRecorder';
 import type { Host, StandIns } from './device';
+import { pathOf } from './memoryFiles';
 import { permissionOf, requestPermission } from './permissions';
 
 interface AudioMode {
@@ -19,6 +20,11 @@ export class AudioSystem {
   decibels = -20;
   /** Replace it to make a recorder slow or unable to prepare. */
   preparing = async (): Promise<void> => undefined;
+
+  readSound = (uri: string): Uint8Array | undefined => {
+    const { files } = this.host.device;
+    return files.isFile(pathOf(uri)) ? files.read(pathOf(uri)) : undefined;
+  };
 
   constructor(readonly host: Host) {}
 
@@ -46,7 +52,7 @@ export class AudioSystem {
   }
 }
 
-export function audio(system: AudioSystem): StandIns {
+export function audioModules(system: AudioSystem): StandIns {
   const { host } = system;
   const onApple = host.device.platform === 'ios';
   return {

@@ -1,7 +1,6 @@
 import type { AudioSystem } from './audio';
 import { secondsOf } from './audioRecorder';
 import type { Fields } from './device';
-import { pathOf } from './memoryFiles';
 import { SharedObject } from './sharedObject';
 
 /** expo-audio's player. It loads later, and what the system paused resumes by itself. */
@@ -84,9 +83,8 @@ export class Player extends SharedObject {
   }
 
   private load(): void {
-    const { files } = this.system.host.device;
-    const path = pathOf(this.uri);
-    const duration = files.isFile(path) ? secondsOf(files.read(path)) : null;
+    const sound = this.system.readSound(this.uri);
+    const duration = sound ? secondsOf(sound) : null;
     if (duration === null) this.report({}, { error: 'The file could not be opened' });
     else this.report({ isLoaded: true, duration });
   }

@@ -92,6 +92,8 @@ export function calendar(host: Host): StandIns {
     CalendarNext: {
       ExpoCalendar,
       ExpoCalendarEvent,
+      ExpoCalendarAttendee: class extends SharedObject {},
+      ExpoCalendarReminder: class extends SharedObject {},
       getCalendarPermissions: async () => permissionOf(device, 'calendar'),
       requestCalendarPermissions: async () => requestPermission(host, 'calendar'),
       async getCalendars(type?: string) {

@@ -1,5 +1,6 @@
 import { cloudAccess, cloudKit, fetchDrive, phone, resetNatives, transfers } from '../cloudNatives';
 import type { Host, StandIns } from './device';
+import type { MemoryFiles } from './memoryFiles';
 import { SharedObject } from './sharedObject';
 
 interface RequestOptions {
@@ -9,7 +10,7 @@ interface RequestOptions {
 
 resetNatives();
 /** The one cloud account of this process: every phone in a test shares it. */
-export const cloudAccount = phone as { files: Map<string, string | Uint8Array>; local: unknown };
+export const cloudAccount = phone as { files: Map<string, string | Uint8Array>; disk: MemoryFiles };
 export const resetCloud: () => void = resetNatives;
 
 /** Every method of these modules answers with a promise. */
@@ -20,11 +21,7 @@ const answeringLater = (module: Record<string, (...args: never[]) => unknown>): 
 
 /** iCloud and Drive, and the `fetch` that reaches Drive. Any other address fails as if offline. */
 export function cloud({ device: { files } }: Host): StandIns {
-  cloudAccount.local = {
-    has: (path: string) => files.isFile(`file://${path}`),
-    get: (path: string) => files.read(`file://${path}`),
-    set: (path: string, bytes: Uint8Array) => (files.write(`file://${path}`, bytes), true),
-  };
+  cloudAccount.disk = files;
 
   class NativeResponse extends SharedObject {
     status = 0;

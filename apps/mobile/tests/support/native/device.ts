@@ -44,7 +44,7 @@ export class Device {
   readonly files: MemoryFiles;
   readonly storage = new Map<string, string>();
   readonly secrets = new Map<string, string>();
-  readonly permissions = new Map<Permission, 'granted' | 'denied'>();
+  readonly permissions = new Map<Permission, 'granted' | 'denied' | 'denied once'>();
   readonly notifications = new Map<string, NotificationRequest>();
   readonly channels = new Map<string, Fields>();
   readonly calendars: SystemCalendar[] = [];
@@ -54,6 +54,8 @@ export class Device {
   /** What left the app through the share sheet or a chosen folder. */
   readonly shared: NamedFile[] = [];
   clipboard = '';
+  /** The notification whose tap started the app, until the app clears it. */
+  tapped: NotificationRequest | null = null;
 
   allowsPermissions = true;
   hasPasscode = true;

@@ -159,8 +159,8 @@ export function fileSystem(host: Host): StandIns {
 
   return {
     ExponentFileSystem: {
-      documentDirectory: `${files.document}/`,
-      cacheDirectory: `${files.cache}/`,
+      documentDirectory: `${uriOf(files.document)}/`,
+      cacheDirectory: `${uriOf(files.cache)}/`,
       bundleDirectory: 'file:///app/',
       readDirectoryAsync: async (uri: string) => files.list(pathOf(uri)).map(nameOf),
     },
@@ -168,8 +168,8 @@ export function fileSystem(host: Host): StandIns {
       FileSystemFile: File,
       FileSystemDirectory: Directory,
       FileSystemFileHandle: Handle,
-      documentDirectory: `${files.document}/`,
-      cacheDirectory: `${files.cache}/`,
+      documentDirectory: `${uriOf(files.document)}/`,
+      cacheDirectory: `${uriOf(files.cache)}/`,
       get availableDiskSpace() {
         return files.freeBytes;
       },

@@ -2,7 +2,7 @@ import { encode } from 'fast-png';
 
 import type { Fields, Host, StandIns } from './device';
 import { pathOf } from './memoryFiles';
-import { pictureOf, sizeOfPicture, type PictureSize } from './pictureBytes';
+import { pictureOf, readPicture, type PictureSize } from './pictureBytes';
 import { SharedObject } from './sharedObject';
 
 interface Bounds {
@@ -16,19 +16,19 @@ const scaled = ({ width, height }: PictureSize, scale: number): PictureSize => (
   height: Math.round(height * scale),
 });
 
-/** The app reads the pixels of a small PNG, so that one is real: dark ink on a transparent ground. */
+/** The app reads the pixels of a small PNG, so that one is real. */
 const LARGEST_REAL_PNG = 64;
-function transparentPng({ width, height }: PictureSize): Uint8Array {
-  return encode({ width, height, data: new Uint8Array(width * height * 4).fill(255, 3, 4) });
-}
 
-/** expo-image-manipulator. It follows sizes only, and a file that is no picture fails at `renderAsync`. */
+/** expo-image-manipulator. It follows sizes and draws nothing, and a file that is no picture fails at `renderAsync`. */
 export function imageManipulator({ device: { files } }: Host): StandIns {
   class Image extends SharedObject {
     readonly width: number;
     readonly height: number;
 
-    constructor({ width, height }: PictureSize) {
+    constructor(
+      { width, height }: PictureSize,
+      readonly pixels: number[],
+    ) {
       super();
       this.width = width;
       this.height = height;
@@ -40,7 +40,7 @@ export function imageManipulator({ device: { files } }: Host): StandIns {
       const uri = files.writeTemporary(
         'ImageManipulator',
         extension,
-        real ? transparentPng(this) : pictureOf(this, format),
+        real ? encode({ width: 2, height: 1, data: Uint8Array.from(this.pixels) }) : pictureOf(this, format),
       );
       return { uri, width: this.width, height: this.height };
     }
@@ -49,7 +49,7 @@ export function imageManipulator({ device: { files } }: Host): StandIns {
   class Context extends SharedObject {
     readonly steps: Step[] = [];
 
-    constructor(private readonly source: string | Image) {
+    constructor(readonly source: string | Image) {
       super();
     }
     resize({ width, height }: Partial<PictureSize>): this {
@@ -71,8 +71,11 @@ export function imageManipulator({ device: { files } }: Host): StandIns {
     async renderAsync(): Promise<Image> {
       this.assertAlive();
       const { source } = this;
-      const size = typeof source === 'string' ? sizeOfPicture(files.read(pathOf(source))) : source;
-      return new Image(this.steps.reduce((result, step) => step(result), size));
+      const picture = typeof source === 'string' ? readPicture(files.read(pathOf(source))) : source;
+      return new Image(
+        this.steps.reduce((result, step) => step(result), picture as PictureSize),
+        picture.pixels,
+      );
     }
   }
 

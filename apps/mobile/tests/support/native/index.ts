@@ -6,6 +6,7 @@ import { crypto } from './crypto';
 import type { Host, StandIns } from './device';
 import { fileSystem } from './fileSystem';
 import { imageManipulator } from './imageManipulator';
+import { notifications } from './notifications';
 import { pickers } from './pickers';
 import { sharing } from './sharing';
 import { widgets } from './widgets';
@@ -22,6 +23,7 @@ export const deviceModules = (host: Host): StandIns =>
       crypto,
       fileSystem,
       imageManipulator,
+      notifications,
       pickers,
       sharing,
       widgets,

@@ -6,8 +6,9 @@ export const uriOf = (path: string): string => encodeURI(path).replace(/[#?]/g, 
 export const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
 export const nameOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
+const FREE_BYTES = 20e9;
 const CONTAINERS = {
-  ios: ['file:///var/mobile/Application/Journal', 'Documents', 'Library/Caches'],
+  ios: ['file:///var/mobile/Application/Decision Journal', 'Documents', 'Library/Caches'],
   android: ['file:///data/user/0/app.journal', 'files', 'cache'],
 } as const;
 
@@ -21,7 +22,7 @@ export class MemoryFiles {
   readonly pickedFolder: string;
   /** Where Android keeps AsyncStorage. It is empty unless a test gives the database a size. */
   readonly databases: string;
-  freeBytes = 20e9;
+  freeBytes = FREE_BYTES;
   /** A folder is the set of its entries' names. */
   private readonly entries = new Map<string, Uint8Array | Set<string>>();
 
@@ -32,10 +33,16 @@ export class MemoryFiles {
     this.databases = `${container}/databases`;
     this.temporary = platform === 'ios' ? `${container}/tmp` : this.cache;
     this.pickedFolder = platform === 'ios' ? 'file:///var/mobile/Files' : 'content://documents/tree/Download';
-    for (const root of this.roots()) this.entries.set(root, new Set());
+    this.clear();
   }
 
-  isFile = (path: string): boolean => this.entries.get(path) instanceof Uint8Array;
+  clear(): void {
+    this.entries.clear();
+    for (const root of this.roots()) this.entries.set(root, new Set());
+    this.freeBytes = FREE_BYTES;
+  }
+
+  isFile = (path: string): boolean => ArrayBuffer.isView(this.entries.get(path));
   isFolder = (path: string): boolean => this.entries.get(path) instanceof Set;
   exists = (path: string): boolean => this.entries.has(path);
 

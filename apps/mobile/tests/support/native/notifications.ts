@@ -23,11 +23,10 @@ export const responseTo = (device: Device, request: NotificationRequest, date: n
   notification: { date, request: asDelivered(device, request) },
 });
 
-/** expo-notifications. `tapped` is the notification that started the app. */
-export function notifications(host: Host, tapped?: NotificationRequest): StandIns {
+/** expo-notifications. */
+export function notifications(host: Host): StandIns {
   const { device } = host;
   const { platform, notifications: pending, channels } = device;
-  let lastResponse = tapped ? responseTo(device, tapped, host.now()) : null;
   const refusal = (why: string): Error => codedError('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE', why);
 
   return {
@@ -62,9 +61,13 @@ export function notifications(host: Host, tapped?: NotificationRequest): StandIn
         [...pending.values()].map((request) => asDelivered(device, request)),
     },
     ExpoNotificationsEmitter: {
-      getLastNotificationResponse: () => lastResponse,
-      clearLastNotificationResponse: () => void (lastResponse = null),
+      getLastNotificationResponse: () => device.tapped && responseTo(device, device.tapped, host.now()),
+      clearLastNotificationResponse: () => void (device.tapped = null),
     },
+    // The library loads these, and the app calls nothing in them.
+    ExpoNotificationsHandlerModule: {},
+    ExpoNotificationChannelGroupManager: {},
+    ExpoTopicSubscriptionModule: {},
     NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
   };
 }

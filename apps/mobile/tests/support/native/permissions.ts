@@ -12,19 +12,21 @@ export function permissionOf({ permissions, platform }: Device, name: Permission
   // Android 13 reports notifications as denied before it has ever asked.
   const unasked = platform === 'android' && name === 'notifications' ? 'denied' : 'undetermined';
   return {
-    status: answer ?? unasked,
+    status: answer === 'denied once' ? 'denied' : (answer ?? unasked),
     granted: answer === 'granted',
     canAskAgain: answer !== 'denied',
     expires: 'never',
   };
 }
 
-/** The system asks once, and repeats that answer ever after. */
+/** iOS asks once, and Android again after a first refusal. After that the answer is only repeated. */
 export async function requestPermission(host: Host, name: Permission): Promise<PermissionResponse> {
   const { device } = host;
-  if (!device.permissions.has(name)) {
+  const before = device.permissions.get(name);
+  if (before === undefined || before === 'denied once') {
     await host.cover('prompt');
-    device.permissions.set(name, device.allowsPermissions ? 'granted' : 'denied');
+    const refusal = device.platform === 'android' && !before ? 'denied once' : 'denied';
+    device.permissions.set(name, device.allowsPermissions ? 'granted' : refusal);
   }
   return permissionOf(device, name);
 }

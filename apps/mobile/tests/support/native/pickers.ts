@@ -1,5 +1,7 @@
 import { extname } from 'node:path';
 
+import { attempt } from 'es-toolkit/util/attempt';
+
 import type { Fields, Host, NamedFile, StandIns } from './device';
 import { assertGranted, permissionOf, requestPermission } from './permissions';
 import { sizeOfPicture } from './pictureBytes';
@@ -31,8 +33,8 @@ export function pickers(host: Host): StandIns {
       type: 'image',
       fileName: name,
       fileSize: bytes.length,
-      mimeType: extname(name) === '.png' ? 'image/png' : 'image/jpeg',
-      ...sizeOfPicture(bytes),
+      mimeType: `image/${extname(name).slice(1).replace('jpg', 'jpeg')}`,
+      ...(attempt(() => sizeOfPicture(bytes))[1] ?? { width: 0, height: 0 }),
     }));
 
   return {

@@ -5,7 +5,15 @@ export interface PictureSize {
   height: number;
 }
 
-// A picture here is a true file header that gives its size, and then noise: nothing draws pixels.
+export interface Picture extends PictureSize {
+  /** Two pixels, as red, green, blue and alpha, that stand for all of them. */
+  pixels?: number[];
+}
+
+const OPAQUE = [90, 90, 90, 255, 200, 90, 90, 255];
+const PIXELS_AT = 40;
+
+// A picture here is a true file header that gives its size, then its two pixels, and then noise.
 const FORMATS = {
   jpeg: { header: 'ffd8ffc00011080000000003', bytes: 2, widthAt: 9, heightAt: 7 },
   png: {
@@ -16,11 +24,15 @@ const FORMATS = {
   },
 };
 
-export function pictureOf({ width, height }: PictureSize, format: 'jpeg' | 'png' = 'jpeg'): Uint8Array {
+export function pictureOf(
+  { width, height, pixels = OPAQUE }: Picture,
+  format: 'jpeg' | 'png' = 'jpeg',
+): Uint8Array {
   const { header, bytes, widthAt, heightAt } = FORMATS[format];
   const picture = Buffer.concat([Buffer.from(header, 'hex'), randomBytes(4000)]);
   picture.writeUIntBE(width, widthAt, bytes);
   picture.writeUIntBE(height, heightAt, bytes);
+  picture.set(pixels, PIXELS_AT);
   return new Uint8Array(picture);
 }
 
@@ -33,3 +45,8 @@ export function sizeOfPicture(picture: Uint8Array): PictureSize {
   const { bytes, widthAt, heightAt } = format;
   return { width: buffer.readUIntBE(widthAt, bytes), height: buffer.readUIntBE(heightAt, bytes) };
 }
+
+export const readPicture = (picture: Uint8Array): Required<Picture> => ({
+  ...sizeOfPicture(picture),
+  pixels: [...picture.subarray(PIXELS_AT, PIXELS_AT + OPAQUE.length)],
+});

@@ -16,8 +16,14 @@ export function widgets({ device }: Host): StandIns {
   }
 
   class LiveActivityFactory extends SharedObject {
+    constructor(
+      _name: string,
+      private readonly layout: string,
+    ) {
+      super();
+    }
     start(props: unknown): LiveActivity {
-      const shown = { props };
+      const shown = { layout: this.layout, props };
       device.liveActivities.add(shown);
       return new LiveActivity(shown);
     }
@@ -27,11 +33,15 @@ export function widgets({ device }: Host): StandIns {
   }
 
   class Widget extends SharedObject {
-    constructor(private readonly name: string) {
+    constructor(
+      private readonly name: string,
+      private readonly layout: string,
+      private readonly initialProps: unknown,
+    ) {
       super();
     }
     updateTimeline(entries: unknown): void {
-      device.widgets.set(this.name, entries);
+      device.widgets.set(this.name, { layout: this.layout, initialProps: this.initialProps, entries });
     }
   }
 
