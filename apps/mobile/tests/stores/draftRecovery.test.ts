@@ -76,6 +76,7 @@ test.each([
   spoil();
   const bytes = disk.values.get(KEY);
   await launch();
+  await startApp();
   expect([draft(), useDraftStore.getState().faults]).toEqual([undefined, [cause]]);
 
   unwrap(await writeLetterText(cycleId, 'a'));

@@ -45,14 +45,19 @@ function eraseSpent(draft: Draft): Promise<unknown> {
 export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<void>> {
   reportMissing(loaded.restored.map(({ decisionId }) => decisionId));
   const spent = await spentAmong(loaded.drafts);
-  const held = useDraftStore.getState().drafts;
+  const { drafts: held, faults, restoredCount } = useDraftStore.getState();
   const isNews = (draft: Draft): boolean => !(nameOfDraft(draft) in held) && !spent.includes(draft);
   const waiting = loaded.drafts.filter(isNews).map(withOwnId);
   forgetErasures();
   useDraftStore.setState({
     drafts: { ...Object.fromEntries(waiting.map((draft) => [nameOfDraft(draft), draft])), ...held },
-    faults: loaded.faults,
-    restoredCount: loaded.restored.filter((draft) => isNews(draft) && decisionById(draft.decisionId)).length,
+    // Damaged bytes are put away after the first load, so a second would end their notice unseen.
+    faults: loaded.faults.includes('damaged')
+      ? loaded.faults
+      : [...loaded.faults, ...faults.filter((cause) => cause === 'damaged')],
+    restoredCount:
+      restoredCount +
+      loaded.restored.filter((draft) => isNews(draft) && decisionById(draft.decisionId)).length,
   });
 
   return async () => {
