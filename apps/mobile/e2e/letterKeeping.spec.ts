@@ -112,6 +112,7 @@ test('a paused take goes on, and an opened letter gives back its words, photo an
 
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await journal.button('Copy text').click();
+  await expect(journal.text('The letter’s text is copied').first()).toBeVisible();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Be kind about it.');
   async function saved(name) {
     const [download] = await Promise.all([page.waitForEvent('download'), journal.button(name).click()]);

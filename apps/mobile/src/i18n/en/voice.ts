@@ -6,7 +6,7 @@ export default {
   invitation: 'Say it in your own voice',
   how: 'Hold the microphone, up to {{length}}',
   again: 'Record again',
-  replaces: 'This take is kept until you seal',
+  replaces: 'You can still go back to this take',
   pauseRecording: 'Pause recording',
   resumeRecording: 'Resume recording',
   paused: 'Paused',

@@ -9,7 +9,7 @@ export default {
   invitation: '亲口说给未来的自己',
   how: '按住麦克风，最长 {{length}}',
   again: '重新录音',
-  replaces: '这一段会保留到封存时',
+  replaces: '重录后，仍可恢复这一段',
   pauseRecording: '暂停录音',
   resumeRecording: '继续录音',
   paused: '已暂停',

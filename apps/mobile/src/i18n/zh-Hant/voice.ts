@@ -9,7 +9,7 @@ export default {
   invitation: '親口說給未來的自己',
   how: '按住麥克風，最長 {{length}}',
   again: '重新錄音',
-  replaces: '這一段會保留到封存時',
+  replaces: '重錄後，仍可復原這一段',
   pauseRecording: '暫停錄音',
   resumeRecording: '繼續錄音',
   paused: '已暫停',
