@@ -9,8 +9,6 @@ import type { Paper } from '@/theme/skins';
 import { isLong } from './photoShape';
 import StoredPhoto from './StoredPhoto';
 
-/** A print's border is white in every skin. */
-const CAPTION_INK = '#57534e';
 const TILTS = ['-1.4deg', '1.1deg', '-0.6deg', '1.5deg'];
 const LIFT = '0 1px 2px rgba(30, 20, 8, 0.2), 0 6px 14px -4px rgba(30, 20, 8, 0.3)';
 /** Past this, a panorama sits whole inside a wider border. */
@@ -52,21 +50,24 @@ export default function PhotoPrint({
   return (
     <StoredPhoto decisionId={decisionId} photo={photo} fit={long ? 'cover' : 'contain'} missing={missing}>
       {(picture) => (
-        <View
-          className="self-center rounded-[2px] bg-white p-2"
-          style={{
-            width: `${Math.min(100, Math.round(aspectRatio * 108))}%`,
-            boxShadow: LIFT,
-            transform: [{ rotate: TILTS[index % TILTS.length] ?? '0deg' }],
-          }}
-        >
-          <View style={{ aspectRatio }}>{picture}</View>
+        <View className="gap-3">
+          <Touchable
+            aria-label={label}
+            onPress={onPress}
+            className="self-center rounded-[2px] bg-white p-2"
+            style={{
+              width: `${Math.min(100, Math.round(aspectRatio * 108))}%`,
+              boxShadow: LIFT,
+              transform: [{ rotate: TILTS[index % TILTS.length] ?? '0deg' }],
+            }}
+          >
+            <View style={{ aspectRatio }}>{picture}</View>
+          </Touchable>
           {long && (
-            <Text variant="caption" className="pt-2 text-center" style={{ color: CAPTION_INK }}>
+            <Text variant="caption" className="text-center" style={{ color: paper.faded }}>
               {t('compose.reading.seeAll')}
             </Text>
           )}
-          <Touchable aria-label={label} onPress={onPress} className="absolute inset-0 active:bg-black/20" />
         </View>
       )}
     </StoredPhoto>

@@ -93,7 +93,7 @@ export default {
     title: 'Your letter is sealed',
   },
   reading: {
-    seeAll: 'Tap to see all of it',
+    seeAll: 'Tap the picture to see all of it',
     copy: 'Copy text',
     copied: 'The letter’s text is copied',
     notCopied: 'The text could not be copied. Try again.',

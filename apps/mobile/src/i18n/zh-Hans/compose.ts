@@ -90,7 +90,7 @@ export default {
     title: '信已封存',
   },
   reading: {
-    seeAll: '轻点查看完整长图',
+    seeAll: '轻点图片，查看完整长图',
     copy: '复制文字',
     copied: '已复制信的文字',
     notCopied: '文字没能复制，请重试。',

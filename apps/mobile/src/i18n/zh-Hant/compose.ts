@@ -90,7 +90,7 @@ export default {
     title: '信已封存',
   },
   reading: {
-    seeAll: '點一下查看完整長圖',
+    seeAll: '點一下圖片，查看完整長圖',
     copy: '複製文字',
     copied: '已複製信的文字',
     notCopied: '無法複製文字，請再試一次。',
