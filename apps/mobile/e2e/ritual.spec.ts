@@ -112,6 +112,7 @@ test('a keyboard opens the letter without holding, and the focus follows it', as
   await expectAccessible(page);
 
   await page.keyboard.press('Tab');
+  await page.keyboard.press('Tab');
   await expect(journal.button('Copy text')).toBeFocused();
   await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
