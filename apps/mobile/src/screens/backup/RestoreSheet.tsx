@@ -54,8 +54,8 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
       {!restored && !busy && preview.damage && (
         <DamageNotice {...preview.damage} included={includeIncomplete} onInclude={setIncludeIncomplete} />
       )}
-      <RestoreCounts preview={preview} done={restored !== null} />
       {busy && <JobProgress label={t('backup.restoring')} share={progress} onCancel={cancel} />}
+      <RestoreCounts preview={preview} done={restored !== null} />
     </Sheet>
   );
 }
