@@ -25,6 +25,13 @@ const failAlways = (kind, part) => {
   };
 };
 
+const cutWrites = (folder) => ({
+  async write(name, text) {
+    await folder.write(name, text.slice(0, 200));
+    throw new CloudError('unreachable');
+  },
+});
+
 beforeEach(async () => {
   cloud = new MemoryCloud();
   [a, b] = await Promise.all(['a', 'b'].map((id) => new TestDevice(id).start()));
@@ -52,13 +59,6 @@ describe('a read that comes back short', () => {
 });
 
 describe('an upload that is cut short', () => {
-  const cutWrites = (folder) => ({
-    async write(name, text) {
-      await folder.write(name, text.slice(0, 200));
-      throw new CloudError('unreachable');
-    },
-  });
-
   test('is sent again after a restart', async () => {
     await sync(a, cutWrites).catch(() => undefined);
     expect(await sync(await a.start())).toEqual(EMPTY_BACKLOG);
@@ -125,6 +125,16 @@ describe('a record that this release refuses', () => {
     expect(cloud.dump()).not.toContain('Dear me');
   });
 
+  test('stays where the first try at moving it was cut short', async () => {
+    await b.save({ id: 'lisbon', deletedAt: 'now' });
+    await sync(b, (folder) => ({
+      write: (name, text) => (text.includes('Kept') ? cutWrites(folder) : folder).write(name, text),
+    }));
+    await sync(b);
+    expect(cloud.dump()).toContain('Kept');
+    expect(cloud.dump()).not.toContain('Dear me');
+  });
+
   test('leaves the cloud when it is deleted itself', async () => {
     await b.save({ id: NEIGHBOUR, deletedAt: 'now' });
     await sync(b);
@@ -171,4 +181,15 @@ describe('a file that always fails', () => {
     for (let pass = 0; pass < 2; pass++) await sync(a).catch(() => undefined);
     expect(namesOf('media~other')).toHaveLength(10);
   });
+});
+
+test('a device that cannot store what arrived sends nothing in its place', async () => {
+  await sync(a);
+  await sync(b);
+  await edit(a, 'Porto');
+  await sync(a);
+  const before = namesOf('part');
+  b.disk.failWritesAfter(0);
+  expect(await sync(b)).toEqual({ ...EMPTY_BACKLOG, unsaved: true });
+  expect(namesOf('part')).toEqual(before);
 });
