@@ -21,6 +21,9 @@ export default function SyncSettingsRoute(): ReactNode {
   const { running, syncedAt, backlog } = useSyncStore();
   const [asking, run] = useBusy();
   const last = syncedAt && momentIn(clock.now().zone, Date.parse(syncedAt));
+  const leftOut = COUNTS.flatMap((kind) =>
+    backlog?.[kind] ? t(`sync.${kind}`, { count: backlog[kind] }) : [],
+  );
 
   return (
     <Screen title={t('settings.sync')} onBack={() => goBack('/settings')}>
@@ -42,15 +45,7 @@ export default function SyncSettingsRoute(): ReactNode {
           action={{ label: t('sync.adoptAccount'), onPress: () => watch(adoptCloudAccount()) }}
         />
       )}
-      {COUNTS.map((kind) =>
-        on && backlog?.[kind] ? (
-          <Banner
-            key={kind}
-            icon="alert-circle-outline"
-            message={t(`sync.${kind}`, { count: backlog[kind] })}
-          />
-        ) : null,
-      )}
+      {on && leftOut.length > 0 && <Banner icon="alert-circle-outline" message={leftOut.join('\n\n')} />}
       {on && (
         <Button
           variant="tinted"

@@ -65,8 +65,8 @@ export default {
   newerFiles_one: '{{count}} cloud file is from a newer version and was skipped. Update the app to read it.',
   newerFiles_other:
     '{{count}} cloud files are from a newer version and were skipped. Update the app to read them.',
-  failedParts_one: '{{count}} part of your journal could not be transferred. The rest has been synced.',
-  failedParts_other: '{{count}} parts of your journal could not be transferred. The rest has been synced.',
+  failedParts_one: '{{count}} part of your journal could not be transferred. The rest goes on syncing.',
+  failedParts_other: '{{count}} parts of your journal could not be transferred. The rest goes on syncing.',
   refusedRecords_one:
     '{{count}} item in the cloud cannot be read by this version. It is kept there unchanged.',
   refusedRecords_other:

@@ -61,7 +61,7 @@ export default {
   adoptAccount: '与此账号合并',
   damagedFiles: '已跳过 {{count}} 个损坏的云端文件。请在其他设备上打开本应用，让它们重新上传。',
   newerFiles: '已跳过 {{count}} 个来自更新版本的云端文件。更新应用后即可读取。',
-  failedParts: '日记中有 {{count}} 个部分未能传输，其余已同步。',
+  failedParts: '日记中有 {{count}} 个部分未能传输，其余照常同步。',
   refusedRecords: '云端有 {{count}} 项内容是此版本无法读取的，它们会原样留在云端。',
   missingMedia:
     '有 {{count}} 个决定的照片或语音既不在本机，也不在云端。如果其他设备上还有，请在那里打开本应用。',

@@ -61,7 +61,7 @@ export default {
   adoptAccount: '與此帳號合併',
   damagedFiles: '已略過 {{count}} 個損毀的雲端檔案。請在其他裝置上開啟本 App，讓它們重新上傳。',
   newerFiles: '已略過 {{count}} 個來自較新版本的雲端檔案。更新 App 後即可讀取。',
-  failedParts: '日記中有 {{count}} 個部分未能傳輸，其餘已同步。',
+  failedParts: '日記中有 {{count}} 個部分未能傳輸，其餘照常同步。',
   refusedRecords: '雲端有 {{count}} 項內容是此版本無法讀取的，它們會原樣留在雲端。',
   missingMedia:
     '有 {{count}} 個決定的照片或語音既不在本機，也不在雲端。如果其他裝置上還有，請在那裡開啟本 App。',
