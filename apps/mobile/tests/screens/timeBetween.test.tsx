@@ -79,6 +79,13 @@ test('a decision with no cycle is listed, and Basic can give it one', async () =
   expect(await screen.findByText('Opens on 5 Feb 2027')).toBeOnTheScreen();
 });
 
+test('Today names a decision with no cycle, and adds one', async () => {
+  await openApp('/', { decisions: [{ ...buildDecision(), cycles: [] }] });
+  await press('Add cycle');
+  await press('Save');
+  expect(await screen.findByText('Opens on 5 Feb 2027')).toBeOnTheScreen();
+});
+
 test('a day picked in Calendar stays that day when the form is saved after midnight', async () => {
   await openApp('/calendar', { pro: true });
   await press(/20 Jan 2027/);

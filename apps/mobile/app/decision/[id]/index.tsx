@@ -11,7 +11,7 @@ import RefusedScreen from '@/screens/shell/RefusedScreen';
 
 export default function DecisionRoute(): ReactNode {
   const { t } = useI18n();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, add } = useLocalSearchParams<{ id: string; add?: string }>();
   // Held, so that the page stays whole while it slides away after the delete.
   const [deleting, setDeleting] = useState<Decision | null>(null);
   const decision = useDecision(id) ?? deleting;
@@ -22,7 +22,12 @@ export default function DecisionRoute(): ReactNode {
 
   return (
     <>
-      <DecisionScreen key={id} decision={decision} onDelete={() => setDeleting(decision)} />
+      <DecisionScreen
+        key={id}
+        decision={decision}
+        startsAdding={add === 'cycle'}
+        onDelete={() => setDeleting(decision)}
+      />
       {deleting && (
         <DeleteDecisionSheet decision={decision} onDeleted={goBack} onClose={() => setDeleting(null)} />
       )}

@@ -72,6 +72,7 @@ export default {
     less: 'Show less',
     unfold: 'Show your expectation',
     unfoldDetail: 'Folded until your review, which asks how sure you remember being.',
+    noCycleNotice: '“{{title}}” has no review day.',
     noCycleDetail: 'This decision has no review day. Add a cycle to look back on it.',
     cycleAdded: 'Review day added.',
     chosen: 'Chosen',

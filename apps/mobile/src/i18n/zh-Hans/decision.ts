@@ -73,6 +73,7 @@ export default {
     less: '收起',
     unfold: '查看你的预期',
     unfoldDetail: '复盘会先问你记得自己有多确定，所以暂时收起。',
+    noCycleNotice: '“{{title}}”还没有复盘日。',
     noCycleDetail: '这个决定还没有复盘日。添加一个周期，日后再回头看。',
     cycleAdded: '已添加复盘日。',
     chosen: '已选定',

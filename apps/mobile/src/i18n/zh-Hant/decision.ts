@@ -73,6 +73,7 @@ export default {
     less: '收合',
     unfold: '查看你的預期',
     unfoldDetail: '回顧會先問你記得自己有多確定，所以暫時收合。',
+    noCycleNotice: '「{{title}}」還沒有回顧日。',
     noCycleDetail: '這個決定還沒有回顧日。新增一個週期，日後再回頭看。',
     cycleAdded: '已新增回顧日。',
     chosen: '已選定',

@@ -31,11 +31,13 @@ const FOOTER_SHARE = 0.25;
 
 interface DecisionScreenProps {
   decision: Decision;
+  /** Opens with the cycle picker up, where the decision has no cycle. */
+  startsAdding: boolean;
   onDelete: () => void;
 }
 
 /** What was chosen and why, then everything since. What can be done next stays in view below. */
-export default function DecisionScreen({ decision, onDelete }: DecisionScreenProps): ReactNode {
+export default function DecisionScreen({ decision, startsAdding, onDelete }: DecisionScreenProps): ReactNode {
   const { t } = useI18n();
   const today = useToday();
   const tags = useLabels('tag');
@@ -46,7 +48,7 @@ export default function DecisionScreen({ decision, onDelete }: DecisionScreenPro
   const { scrollRef, handleSummaryLayout, scrollToTimeline } = useScrollToTimeline();
   const { height } = useWindowDimensions();
   const [stepsHeight, setStepsHeight] = useState(0);
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState(startsAdding && decision.cycles.length === 0);
   const [addedId, setAddedId] = useState<string>();
   const [writing, setWriting] = useState<{ note?: Note } | null>(null);
   const alone = useMemo(() => [decision], [decision]);

@@ -6,6 +6,7 @@ import { useJournalStore } from '@/stores/journal/journalStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
 import BackupNotice from '../backup/BackupNotice';
+import NoCycleNotice from '../cycle/NoCycleNotice';
 import WrongClockNotice from '../cycle/WrongClockNotice';
 import ReminderNotices from '../reminders/ReminderNotices';
 import JournalNotices from '../shell/JournalNotices';
@@ -25,6 +26,7 @@ export default function TodayNotices({ decisions, reviewDue }: TodayNoticesProps
       <JournalNotices />
       <SyncNotice />
       <WrongClockNotice decisions={decisions} />
+      <NoCycleNotice decisions={decisions} />
       {(decisions.length > 0 || denied) && <ReminderNotices />}
       {!partial && <BackupNotice reviewDue={reviewDue} />}
     </NoticeStack>
