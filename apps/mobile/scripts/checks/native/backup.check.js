@@ -58,7 +58,7 @@ test('the rules name the database and the folders that the app really uses', () 
   const library = 'node_modules/@react-native-async-storage/async-storage/android/src/main/java';
   const supplier = read(`${library}/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`);
   assert.match(supplier, /DATABASE_NAME = "RKStorage"/);
-  assert.match(read('src/lib/files/privateFiles.ts'), /ROOT = 'journal'/);
+  assert.match(read('src/lib/files/privateFiles.ts'), /Paths.document, 'journal'/);
   assert.match(read('src/lib/backup/systemBackupFolder.android.ts'), /FOLDER = 'backup-media'/);
 });
 
