@@ -131,6 +131,10 @@ module.exports = defineConfig([
           selector: `JSXOpeningElement:matches([name.name=/^(${TAKES_NO_CLASSES})$/], [name.type='JSXMemberExpression']) > JSXAttribute[name.name='className']`,
           message: 'On a phone this component ignores classes. Use style, or a View around it.',
         },
+        {
+          selector: "ImportDeclaration[source.value='react-native'] > ImportSpecifier[imported.name='Modal']",
+          message: 'Use Sheet or Overlay. On iOS, a Modal that is unmounted under another freezes the app.',
+        },
       ],
     },
   },

@@ -119,15 +119,17 @@ test('Mirror shows the expectation that was sealed, and not a later edit', async
     letter: { text: 'Hello' },
     opened: true,
   });
-  await journal.open(`/decision/${sealed.id}/edit`, { decisions: [sealed] });
+  await journal.open(reviewOf(sealed), { decisions: [sealed] });
+  await journal.button('Continue to review').click();
+  await journal.radio('Remembered confidence 2').click();
+  await page.goto(`/decision/${sealed.id}/edit`);
+  await journal.button(/^Show your expectation/).click();
   await journal.textbox('Expected outcome').fill('will fail');
   await journal.radio('Confidence 1').click();
   await journal.button('Save').click();
   await expect(page).not.toHaveURL(/edit$/);
 
   await page.goto(reviewOf(sealed));
-  await journal.button('Continue to review').click();
-  await journal.radio('Remembered confidence 2').click();
   await journal.radio('Satisfaction 1').click();
   await journal.radio('Regret 5').click();
   await saveOutcome(journal, 'It failed');

@@ -61,6 +61,24 @@ test('too early at 30 days, then reviewed at 90 against the whole story', async 
   await expect(journal.text('It went partly as you expected.')).toBeVisible();
 });
 
+test("a browser's Back leaves a correction for the saved review, which mentions the draft", async ({
+  journal,
+  page,
+}) => {
+  const decision = buildDecision({ ...REASONED, review: { actualOutcome: 'We left' } });
+  await journal.open('/insights/mirror', { decisions: [decision] });
+  await journal.button(/^Read in full/).click();
+  await journal.button('Correct this review').click();
+  await journal.textbox('Actual outcome').fill('We stayed');
+  await page.goBack();
+  await expect(journal.button('Go on correcting')).toBeVisible();
+  await expect(page).toHaveURL(/review$/);
+  await page.goBack();
+  await journal.button(/^Read in full/).click();
+  await expect(journal.text('We left')).toBeVisible();
+  await expect(journal.button('Go on correcting')).toBeVisible();
+});
+
 test('a rating moves nothing under the finger, however long the expectation', async ({ journal }) => {
   const decision = buildDecision({ ...REASONED, expectedOutcome: 'We settle in. '.repeat(200) });
   await journal.open(`/cycle/${decision.cycles[0].id}/review`, { decisions: [decision] });
@@ -98,7 +116,7 @@ test('at 320 px with 200% text, the round button leaves "Review all due" clear',
   await expect
     .poll(async () => {
       const [round, review] = [await box('New decision'), await box('Review all due')];
-      return round.y + round.height <= review.y || round.y >= review.y + review.height;
+      return round && review && round.y + round.height <= review.y;
     })
     .toBe(true);
 });

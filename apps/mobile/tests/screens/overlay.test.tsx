@@ -6,6 +6,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { Button, OverlayHost, Sheet, TextField } from '@/components/ui';
 import { useEchoedText } from '@/components/ui/useEchoedText';
+import { CoveredContext } from '@/hooks/CoveredContext';
 import { useStepBack } from '@/hooks/useStepBack';
 
 import { openApp } from '../support/openApp';
@@ -35,6 +36,19 @@ test('a sheet is no native modal, hides the page from a screen reader, and close
   await pressBack();
   expect(button('Close')).toBeNull();
   expect(button('Edit')).toBeOnTheScreen();
+});
+
+test('an overlay is hidden with the part of a screen that opened it, as a letter is for the app switcher', async () => {
+  await renderRouter({
+    index: () => (
+      <OverlayHost>
+        <CoveredContext value>
+          <Sheet visible title="Photo 1 of 1" onClose={() => {}} />
+        </CoveredContext>
+      </OverlayHost>
+    ),
+  });
+  expect(screen.getByText('Photo 1 of 1', { includeHiddenElements: true })).not.toBeVisible();
 });
 
 test('a field in a sheet is never handed the text from before a keystroke', async () => {

@@ -1,7 +1,9 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
+import type { ReviewedEntry } from './mirror';
+import type { PlanLimits } from '../billing/limits';
 import type { Day, Instant } from '../days';
-import { compareText } from '../journal/cycles';
+import { canAddCycle, compareText } from '../journal/cycles';
 import { BLANK_DECISION } from '../journal/fields';
 import { keptFields, reasoningOf } from '../journal/keptFields';
 import { notesOf } from '../journal/notes';
@@ -39,4 +41,9 @@ export function eventsBefore({ decision, cycle }: CycleEntry): StoryEvent[] {
 export function nextCycleAfter({ decision, cycle }: CycleEntry): Cycle | undefined {
   const later = decision.cycles.filter(({ dueDate }) => dueDate > cycle.dueDate);
   return later.sort((a, b) => compareText(a.dueDate, b.dueDate))[0];
+}
+
+/** After "Too early to tell", where the plan allows another cycle and none is set. */
+export function offersNextLook(entry: ReviewedEntry, limits: PlanLimits): boolean {
+  return entry.review.interim && canAddCycle(entry.decision, limits) && !nextCycleAfter(entry);
 }

@@ -8,11 +8,13 @@ import { useI18n } from '@/i18n/useI18n';
 
 interface LessonCardProps {
   entry: ReviewedEntry;
+  /** An interim review on a plan that can add a cycle. The offer waits on its Then and Now. */
+  offersNextLook: boolean;
   onPress: () => void;
 }
 
 /** A review of the batch, with its lesson where one was written. It leads to its Then and Now. */
-export default function LessonCard({ entry, onPress }: LessonCardProps): ReactNode {
+export default function LessonCard({ entry, offersNextLook, onPress }: LessonCardProps): ReactNode {
   const { t } = useI18n();
   const { decision, review } = entry;
   return (
@@ -35,7 +37,7 @@ export default function LessonCard({ entry, onPress }: LessonCardProps): ReactNo
         )}
         <View className="max-w-full flex-row items-center gap-0.5">
           <Text variant="label" className="shrink text-action">
-            {t('review.saved.title')}
+            {t(offersNextLook ? 'review.interim.chooseDay' : 'review.saved.title')}
           </Text>
           <Icon name="chevron-forward" size={16} color="action" />
         </View>

@@ -29,7 +29,6 @@ export default function InterimToggle({ on, dropsRatings, onChange }: InterimTog
   return (
     <View className="-mb-2">
       <Touchable
-        repeats
         aria-label={t('review.interim.label')}
         {...state}
         onPress={handlePress}

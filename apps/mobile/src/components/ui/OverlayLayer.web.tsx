@@ -1,4 +1,5 @@
 import { use, type ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- only a phone's Modal can be left behind
 import { Modal } from 'react-native';
 
 import { CoveredContext } from '@/hooks/CoveredContext';

@@ -1,4 +1,4 @@
-import { canAddCycle, nextCycleAfter, type ReviewedEntry } from '@journal/core';
+import { nextCycleAfter, offersNextLook, type ReviewedEntry } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Button, Card, Text } from '@/components/ui';
@@ -13,11 +13,11 @@ interface NextLookProps {
 /** After "Too early to tell": when the decision comes up again. Basic is sold nothing, and told how to finish. */
 export default function NextLook({ entry, onAddCycle }: NextLookProps): ReactNode {
   const { t, day } = useI18n();
-  const offers = canAddCycle(entry.decision, useLimits());
+  const offers = offersNextLook(entry, useLimits());
   const next = nextCycleAfter(entry);
   if (next?.review) return null;
 
-  if (next || !offers) {
+  if (!offers) {
     return (
       <Text variant="meta" className="text-center">
         {next ? t('review.interim.nextLook', { date: day(next.dueDate) }) : t('review.interim.comeBack')}

@@ -1,4 +1,4 @@
-import { batchOutcome } from '@journal/core';
+import { batchOutcome, offersNextLook } from '@journal/core';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { LessonCard } from '@/components/batch';
 import { SavedMark } from '@/components/review';
 import { Button, List, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
+import { useLimits } from '@/hooks/usePlan';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
@@ -20,6 +21,7 @@ export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): 
   const { t } = useI18n();
   const decisions = useDecisions();
   const today = useToday();
+  const limits = useLimits();
   const { reviewed, stillDue } = useMemo(
     () => batchOutcome(queue, decisions, today),
     [queue, decisions, today],
@@ -47,7 +49,11 @@ export default function ReviewBatchSummary({ queue }: ReviewBatchSummaryProps): 
           </View>
         }
         renderItem={({ item }) => (
-          <LessonCard entry={item} onPress={() => router.push(`/cycle/${item.cycle.id}/review`)} />
+          <LessonCard
+            entry={item}
+            offersNextLook={offersNextLook(item, limits)}
+            onPress={() => router.push(`/cycle/${item.cycle.id}/review`)}
+          />
         )}
       />
     </Screen>

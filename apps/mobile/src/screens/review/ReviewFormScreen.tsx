@@ -46,7 +46,7 @@ export default function ReviewFormScreen({
   const emotions = useLabels('emotion');
   const draftUnsaved = useDraftStore((state) => state.unsaved);
   const { draft, answer, reveal } = useReviewDraft(entry);
-  const letter = useReviewLetter(entry);
+  const letter = useReviewLetter(entry, { inForm: true });
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [busy, run] = useBusy();
   const [reviewAtStart] = useState(cycle.review);

@@ -19,6 +19,7 @@ interface ReadableLetters {
 
 interface ReviewLetterProps extends ReadableLetters {
   entry: CycleEntry;
+  hasCard: boolean;
   reading: boolean;
   onRead: () => void;
   onClose: () => void;
@@ -28,6 +29,7 @@ export default function ReviewLetter({
   entry: { decision, cycle },
   opened,
   unsealed,
+  hasCard,
   reading,
   onRead,
   onClose,
@@ -35,18 +37,19 @@ export default function ReviewLetter({
   const { t, day } = useI18n();
   const skin = useSkin();
   const paper = skin.paper[useScheme()];
-  // Held before the sheet shows: on Android a sheet copies the block from the screen only as it opens.
   useCaptureBlock();
   const stationery = { decisionId: decision.id, dueDate: cycle.dueDate, paper };
 
   return (
     <>
-      <LetterCard
-        title={opened ? t('review.letter.of', { date: day(opened.sealedOn) }) : t('review.letter.unsealed')}
-        detail={t(opened ? 'review.letter.again' : 'review.letter.unsealedHint')}
-        skin={skin}
-        onPress={onRead}
-      />
+      {hasCard && (
+        <LetterCard
+          title={opened ? t('review.letter.of', { date: day(opened.sealedOn) }) : t('review.letter.unsealed')}
+          detail={t(opened ? 'review.letter.again' : 'review.letter.unsealedHint')}
+          skin={skin}
+          onPress={onRead}
+        />
+      )}
       <Sheet visible={reading} title={t('review.letter.title')} onClose={onClose}>
         {opened && <OpenedLetter {...stationery} letter={opened} />}
         {unsealed && (

@@ -1,4 +1,4 @@
-import { canAddCycle, eventsBefore, hasReasoning, nextCycleAfter, type ReviewedEntry } from '@journal/core';
+import { canAddCycle, eventsBefore, hasReasoning, offersNextLook, type ReviewedEntry } from '@journal/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -36,11 +36,12 @@ export default function ReviewSavedScreen({
   const { decision, cycle, review } = entry;
   const paper = useSkin().paper[useScheme()];
   const emotions = useLabels('emotion');
+  const limits = useLimits();
   const letter = useReviewLetter(entry);
   const drafted = useHasWaitingDraft(cycle);
   const [sheet, setSheet] = useState<'story' | 'addCycle' | null>(null);
   // Basic is offered nothing here: this is no moment to sell. After an interim review, `NextLook` asks.
-  const offersCycle = canAddCycle(decision, useLimits()) && !(review.interim && !nextCycleAfter(entry));
+  const offersCycle = canAddCycle(decision, limits) && !offersNextLook(entry, limits);
   const hasStory = hasReasoning(entry) || eventsBefore(entry).length > 0;
   const name = cycleName(cycle, words);
   const closeSheet = (): void => setSheet(null);

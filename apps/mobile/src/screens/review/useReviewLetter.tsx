@@ -15,8 +15,11 @@ interface WaysToLetter {
   shortcut?: ReactNode;
 }
 
-/** Keeps a cycle's letter one tap away. Where there is none, there is nothing to draw. */
-export function useReviewLetter(entry: CycleEntry): WaysToLetter {
+/**
+ * Keeps a cycle's letter one tap away. Where there is none, there is nothing to draw. In the form the shortcut is
+ * enough for a letter that has been read, but one that was never sealed needs its card to be noticed.
+ */
+export function useReviewLetter(entry: CycleEntry, { inForm = false } = {}): WaysToLetter {
   const { t } = useI18n();
   const [reading, setReading] = useState(false);
   const { id, letter } = entry.cycle;
@@ -36,6 +39,7 @@ export function useReviewLetter(entry: CycleEntry): WaysToLetter {
         entry={entry}
         opened={opened}
         unsealed={unsealed}
+        hasCard={!inForm || !opened}
         reading={reading}
         onRead={handleRead}
         onClose={() => setReading(false)}
