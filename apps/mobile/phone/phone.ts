@@ -7,10 +7,10 @@ import { epochMsAt, PRODUCT_IDS } from '@journal/core';
 import { releaseBundle } from './runtime/bundle';
 import { RunningApp, type Launch } from './runtime/runningApp';
 import { isControl, isDisabled, nameOf, reachable, textsOn } from './ui/controls';
-import type { Point } from './ui/gestures';
+import { scrollAndAim, type Aim } from './ui/hitTest';
 import { layoutFaults } from './ui/layoutFaults';
-import { touch, viewAt, type Finger } from './ui/touch';
-import { ancestors, frameOnScreen, isScrollView, isTextInput, type View } from './ui/view';
+import { swipeBack, touch, type Finger } from './ui/touch';
+import { isTextInput, type View } from './ui/view';
 import { APP } from '../scripts/checks/project';
 import { Device, type NotificationRequest, type Platform } from '../tests/support/native/device';
 import { responseTo } from '../tests/support/native/notifications';
@@ -126,14 +126,8 @@ export class Phone {
 
   /** Android's Back, or the swipe from the edge on iOS. */
   async back(): Promise<void> {
-    const { surface } = this.app;
-    const stack = reachable(surface.root).findLast(({ node }) => node.name === 'RNSScreenStack');
-    const top = stack && stack.children.length > 1 ? stack.children.at(-1) : undefined;
     if (this.device.platform === 'android') this.app.emitDeviceEvent('hardwareBackPress');
-    else if (top && top.node.props.gestureEnabled !== false) {
-      const event = top.node.props.preventNativeDismiss ? 'topNativeDismissCancelled' : 'topDismissed';
-      surface.send(top, event, { dismissCount: 1 });
-    }
+    else swipeBack(this.app.surface);
     await this.wait(BETWEEN_TAPS_MS);
   }
 
@@ -158,7 +152,11 @@ export class Phone {
   }
 
   control(name: Name): View | undefined {
-    return reachable(this.app.surface.root).find((view) => isControl(view) && matches(name, nameOf(view)));
+    return this.controls().find((view) => matches(name, nameOf(view)));
+  }
+
+  private controls(): View[] {
+    return reachable(this.app.surface.root).filter(isControl);
   }
 
   checkLayout(): void {
@@ -199,25 +197,11 @@ export class Phone {
   }
 
   /** Where to touch a control, or why that cannot be done yet. */
-  private aimAt(name: Name): { target: View; point: Point } | string {
+  private aimAt(name: Name): Aim | string {
     const control = this.control(name);
-    if (!control) return `No control is named ${name}`;
+    if (!control) return `No control is named ${name}, only ${this.controls().map(nameOf).join(' | ')}`;
     if (isDisabled(control)) return `${name} is disabled`;
-    const centre = (view: View): Point => {
-      const { x, y, width, height } = frameOnScreen(view);
-      return { x: x + width / 2, y: y + height / 2 };
-    };
-    const hit = (): View | undefined => {
-      const target = viewAt(this.app.surface.root, centre(control));
-      return target && ancestors(target).includes(control) ? target : undefined;
-    };
-    for (const view of ancestors(control).filter(({ node }) => isScrollView(node))) {
-      if (hit()) break;
-      const [from, to] = [centre(control), centre(view)];
-      this.app.surface.scrollTo(view, { x: view.scroll.x + from.x - to.x, y: view.scroll.y + from.y - to.y });
-    }
-    const target = hit();
-    return target ? { target, point: centre(control) } : `${name} is covered, or takes no touches`;
+    return scrollAndAim(this.app.surface, control) ?? `${name} is covered, or takes no touches`;
   }
 
   /** Lets time pass until `attempt` gives something other than a reason why not. */
@@ -225,7 +209,7 @@ export class Phone {
     for (let waited = 0; ; waited += 100) {
       const result = attempt();
       if (typeof result !== 'string') return result;
-      assert.ok(waited < PATIENCE_MS, `${result}. On the screen: ${this.texts().join(' | ')}`);
+      assert.ok(waited < PATIENCE_MS, `${result}\nOn the screen: ${this.texts().join(' | ')}`);
       await this.wait(100);
     }
   }

@@ -13,6 +13,7 @@ export interface CallCounts {
   async: Map<string, number>;
 }
 
+const wrapped = new WeakSet<object>();
 const HOST = globalThis as Realm;
 const isAsync = (method: unknown): boolean => (method as object).constructor.name === 'AsyncFunction';
 
@@ -53,6 +54,9 @@ export class Bridge {
     for (const [className, classApi] of api.classes) {
       const label = `${name}.${className}`;
       const Class = (standIn[className] as NativeClass | undefined) ?? class extends SharedObject {};
+      if (wrapped.has(Class))
+        throw new Error(`Define ${label} inside its module's function: each run wraps it`);
+      wrapped.add(Class);
       this.defineMembers(Class.prototype, label, classApi.members, Class.prototype);
       this.defineMembers(Class, label, classApi.statics, Class);
       const construct = this.expose(`${label}.constructor`, function (this: unknown, ...args) {

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 
+import { buildDecision } from '@journal/core/testing';
+
 import { install } from '../journal';
 import { onBothPhones } from '../onBothPhones';
 import type { Phone } from '../phone';
@@ -31,3 +33,19 @@ onBothPhones('a native method with no stand-in fails, though the app catches the
   plant(phone, '.getValueWithKeyAsync(', '.getValueWithKeySync(');
   await assert.rejects(phone.launch(), /ExpoSecureStore.getValueWithKeySync has no stand-in/);
 });
+
+onBothPhones('a logged error fails', async (phone) => {
+  phone.bundle = compile(`${bundleSource(phone.device.platform)}\nconsole.error('Planted')`);
+  await assert.rejects(phone.launch(), /The app logged: .*Planted/s);
+});
+
+onBothPhones(
+  "a worklet that calls one of the app's own functions fails, as it does on the UI thread",
+  async (phone) => {
+    plant(phone, /scheduleOnRN\((onLetGo)\)/g, '$1()');
+    const decision = buildDecision({ on: '2026-12-07', letter: { text: 'Be kind' } });
+    await install(phone, { decisions: [decision] });
+    await phone.launch(`/cycle/${decision.cycles[0]?.id}/ritual`);
+    await assert.rejects(phone.hold('Hold to open', 300), /synchronously call a Remote Function/);
+  },
+);

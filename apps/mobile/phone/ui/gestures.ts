@@ -1,12 +1,7 @@
 import type { Surface } from './surface';
-import { ancestors, frameOnScreen, type View } from './view';
+import { ancestors, frameOnScreen, type Point, type View } from './view';
 import type { EventLoop } from '../runtime/eventLoop';
 import type { WorkletRuntime } from '../runtime/worklets';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 interface Handler {
   kind: string;

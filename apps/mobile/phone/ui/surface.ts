@@ -1,6 +1,6 @@
 import { domModule } from './dom';
 import { Layout } from './layout';
-import { contentSize, type Props, type ShadowNode, type View } from './view';
+import { contentSize, type Point, type Props, type ShadowNode, type View } from './view';
 import { ViewEvents } from './viewEvents';
 import type { Device, StandIns } from '../../tests/support/native/device';
 import type { EventLoop } from '../runtime/eventLoop';
@@ -63,7 +63,7 @@ export class Surface {
     });
   }
 
-  scrollTo(view: View, { x, y }: { x: number; y: number }): void {
+  scrollTo(view: View, { x, y }: Point): void {
     const content = contentSize(view);
     const { width, height } = view.frame;
     const clamp = (value: number, most: number): number => Math.max(0, Math.min(value, most));

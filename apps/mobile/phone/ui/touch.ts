@@ -1,53 +1,12 @@
-import { drawnChildren, topLayer } from './controls';
-import type { Point } from './gestures';
-import { frameOnScreen, isScrollView, type View } from './view';
+import { reachable } from './controls';
+import type { Surface } from './surface';
+import { frameOnScreen, type Point, type View } from './view';
 import type { RunningApp } from '../runtime/runningApp';
 
 export interface Finger {
   slide(dx: number, dy: number): void;
   lift(): void;
 }
-
-function holds(view: View, { x, y }: Point): boolean {
-  const frame = frameOnScreen(view);
-  return x >= frame.x && x < frame.x + frame.width && y >= frame.y && y < frame.y + frame.height;
-}
-
-/** Fabric makes no native view for one that only groups others, so it takes no touches. */
-function isLayoutOnly({ node: { name, props } }: View): boolean {
-  const reasons = [
-    'accessible',
-    'backgroundColor',
-    'borderWidth',
-    'nativeID',
-    'testID',
-    'transform',
-    'onTouchStart',
-  ];
-  const drawn =
-    reasons.some((reason) => props[reason]) || Object.keys(props).some((prop) => /Responder/.test(prop));
-  return name === 'RCTView' && props.collapsable !== false && (props.opacity ?? 1) === 1 && !drawn;
-}
-
-function hitTest(view: View, point: Point): View | null {
-  const { pointerEvents, overflow } = view.node.props;
-  const inside = holds(view, point);
-  const clips = overflow === 'hidden' || isScrollView(view.node);
-  if (pointerEvents === 'none' || (clips && !inside)) return null;
-  if (pointerEvents !== 'box-only') {
-    const zIndex = ({ node }: View): number => Number(node.props.zIndex ?? 0);
-    for (const child of drawnChildren(view)
-      .toSorted((a, b) => zIndex(a) - zIndex(b))
-      .reverse()) {
-      const hit = hitTest(child, point);
-      if (hit) return hit;
-    }
-  }
-  return inside && pointerEvents !== 'box-none' && !isLayoutOnly(view) ? view : null;
-}
-
-/** The view that a finger at this point lands on. */
-export const viewAt = (root: View, point: Point): View | null => hitTest(topLayer(root), point);
 
 /** Puts a finger down and keeps it there. */
 export function touch({ surface, gestures, loop }: RunningApp, target: View, start: Point): Finger {
@@ -79,4 +38,14 @@ export function touch({ surface, gestures, loop }: RunningApp, target: View, sta
       send('topTouchEnd', false);
     },
   };
+}
+
+/** The swipe from the edge on iOS, which the top screen of a stack may forbid or take over. */
+export function swipeBack(surface: Surface): void {
+  const screens =
+    reachable(surface.root).findLast(({ node }) => node.name === 'RNSScreenStack')?.children ?? [];
+  const top = screens.at(-1);
+  if (!top || screens.length < 2 || top.node.props.gestureEnabled === false) return;
+  const event = top.node.props.preventNativeDismiss ? 'topNativeDismissCancelled' : 'topDismissed';
+  surface.send(top, event, { dismissCount: 1 });
 }

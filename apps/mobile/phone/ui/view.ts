@@ -1,6 +1,9 @@
-export interface Frame {
+export interface Point {
   x: number;
   y: number;
+}
+
+export interface Frame extends Point {
   width: number;
   height: number;
 }
@@ -25,7 +28,7 @@ export interface View {
   children: View[];
   /** Relative to the parent. */
   frame: Frame;
-  scroll: { x: number; y: number };
+  scroll: Point;
   /** A text input's content. */
   typed?: string;
 }

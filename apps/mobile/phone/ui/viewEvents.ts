@@ -7,7 +7,6 @@ const IMAGE = 'ViewManagerAdapter_ExpoImage';
 
 /** What native views do by themselves: report their layout, appear, load pictures and obey commands. */
 export class ViewEvents {
-  focused: View | null = null;
   private readonly seen = new WeakSet<View>();
   private readonly shownScreens = new WeakMap<View, View>();
   private readonly shownPictures = new WeakMap<View, string>();

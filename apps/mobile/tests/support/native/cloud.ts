@@ -20,7 +20,7 @@ const answeringLater = (module: Record<string, (...args: never[]) => unknown>): 
   );
 
 /** iCloud and Drive, and the `fetch` that reaches Drive. Any other address fails as if offline. */
-export function cloud({ device: { files } }: Host): StandIns {
+export function cloud({ device: { files, platform } }: Host): StandIns {
   cloudAccount.disk = files;
 
   class NativeResponse extends SharedObject {
@@ -53,7 +53,7 @@ export function cloud({ device: { files } }: Host): StandIns {
 
   return {
     CloudAccess: cloudAccess,
-    CloudStorageCloudKit: answeringLater(cloudKit),
+    ...(platform === 'ios' && { CloudStorageCloudKit: answeringLater(cloudKit) }),
     CloudStorageLocalFileSystem: answeringLater(transfers),
     ExpoFetchModule: { NativeRequest, NativeResponse },
   };

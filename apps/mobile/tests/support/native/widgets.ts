@@ -45,13 +45,16 @@ export function widgets({ device }: Host): StandIns {
     }
   }
 
+  if (device.platform === 'ios')
+    return {
+      ExpoWidgets: {
+        Widget,
+        LiveActivity,
+        LiveActivityFactory,
+        widgetsDirectory: 'file:///group/ExpoWidgets/',
+      },
+    };
   return {
-    ExpoWidgets: {
-      Widget,
-      LiveActivity,
-      LiveActivityFactory,
-      widgetsDirectory: 'file:///group/ExpoWidgets/',
-    },
     AndroidWidget: {
       getWidgetInfo: async (widgetName: string) => [{ widgetName, widgetId: 1, width: 160, height: 160 }],
       drawWidgetById: (trees: unknown, name: string) => void device.widgets.set(name, trees),
