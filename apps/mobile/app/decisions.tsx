@@ -1,23 +1,25 @@
 import {
+  dayOfDecision,
   groupByStatus,
+  hasLabel,
   newestDecisionsFirst,
-  prepareSearch,
-  searchDecisions,
   STATUS_FILTERS,
+  withYearHeadings,
   type StatusFilter,
 } from '@journal/core';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { CycleSummary } from '@/components/cycle';
-import { PillStrip, SearchBox } from '@/components/decision';
+import { PillStrip } from '@/components/decision';
+import { SearchBox, Searching, TagFilter, YearHeading } from '@/components/search';
 import { EmptyState, List, PillGroup, Screen } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
-import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
-import { moveFocusTo } from '@/lib/device/assistive';
+import DecisionRow from '@/screens/search/DecisionRow';
+import { useDecisionSearch } from '@/screens/search/useDecisionSearch';
+import { useSearchFilters } from '@/screens/search/useSearchFilters';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import { goBack } from '@/screens/shell/navigation';
 import { useJournalStore } from '@/stores/journal/journalStore';
@@ -27,30 +29,23 @@ export default function AllDecisionsRoute(): ReactNode {
   const today = useToday();
   const decisions = useDecisions();
   const incomplete = useJournalStore((state) => state.faults.length > 0);
-  const tags = useLabels('tag');
-  const [query, setQuery] = useState('');
   const [status, setStatus] = useState<StatusFilter>('all');
-  const [tagId, setTagId] = useState<string | null>(null);
-  const searchBox = useRef<HostInstance>(null);
-  const searched = useDeferredValue(query);
+  const { query, tag, box, tagFilter, clear } = useSearchFilters(decisions);
 
-  const sorted = useMemo(() => newestDecisionsFirst(decisions), [decisions]);
-  const usedTagIds = useMemo(() => new Set(decisions.flatMap((decision) => decision.tagIds)), [decisions]);
-  const groups = useMemo(() => {
-    const tagged = tagId === null ? sorted : sorted.filter((decision) => decision.tagIds.includes(tagId));
-    return groupByStatus(searchDecisions(tagged, searched), today);
-  }, [sorted, tagId, searched, today]);
-  const tagOptions = tags.filter(({ id }) => usedTagIds.has(id) || id === tagId);
-
-  function handleClear(): void {
-    setQuery('');
-    moveFocusTo(searchBox.current);
-  }
+  const listed = useMemo(
+    () => newestDecisionsFirst(tag ? decisions.filter(({ tagIds }) => hasLabel(tagIds, tag)) : decisions),
+    [decisions, tag],
+  );
+  const { found, passageOf } = useDecisionSearch(listed, query);
+  const groups = useMemo(() => groupByStatus(found ?? [], today), [found, today]);
+  const lines = useMemo(
+    () => withYearHeadings(groups[status], ({ decision }) => dayOfDecision(decision)),
+    [groups, status],
+  );
 
   function handleShowAll(): void {
-    handleClear();
+    clear();
     setStatus('all');
-    setTagId(null);
   }
 
   const filters = (
@@ -64,67 +59,52 @@ export default function AllDecisionsRoute(): ReactNode {
             options={STATUS_FILTERS.map((id) => ({
               id,
               label: t(`today.all.filters.${id}`),
-              count: groups[id].length,
+              count: found ? groups[id].length : undefined,
             }))}
             selected={[status]}
             onPress={setStatus}
           />
         </PillStrip>
-        {tagOptions.length > 0 && (
-          <PillStrip>
-            <PillGroup
-              label={t('common.fields.tags')}
-              options={tagOptions}
-              selected={tagId === null ? [] : [tagId]}
-              onPress={(id) => setTagId(id === tagId ? null : id)}
-            />
-          </PillStrip>
-        )}
+        <TagFilter {...tagFilter} />
       </View>
     </View>
   );
 
-  const empty =
-    decisions.length > 0 ? (
-      <EmptyState
-        icon="search-outline"
-        message={t('today.all.noMatch')}
-        detail={t('today.all.noMatchDetail')}
-        action={{ label: t('today.all.showAll'), onPress: handleShowAll }}
-      />
-    ) : (
-      <EmptyState
-        icon="albums-outline"
-        message={t('today.empty.message')}
-        action={{ label: t('today.logDecision'), onPress: () => router.push('/decision/new') }}
-      />
-    );
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      message={t('today.all.noMatch')}
+      detail={t('today.all.noMatchDetail')}
+      action={{ label: t('today.all.showAll'), onPress: handleShowAll }}
+    />
+  );
+  const noDecisions = incomplete ? null : (
+    <EmptyState
+      icon="albums-outline"
+      message={t('today.empty.message')}
+      action={{ label: t('today.logDecision'), onPress: () => router.push('/decision/new') }}
+    />
+  );
+  const empty = decisions.length > 0 ? noMatch : noDecisions;
 
   return (
     <Screen title={t('today.all.title')} scrolls={false} onBack={goBack}>
-      <View className="px-4 pb-1">
-        <SearchBox
-          ref={searchBox}
-          onClear={handleClear}
-          query={query}
-          onChange={setQuery}
-          onFocus={() => prepareSearch(decisions)}
-        />
-      </View>
+      <SearchBox {...box} placeholder={t('today.all.searchHint')} />
       {/* A new search starts from the top. */}
       <List
-        key={searched === '' ? 'all' : 'found'}
-        data={groups[status]}
-        keyExtractor={({ decision }) => decision.id}
-        renderItem={({ item }) => (
-          <CycleSummary
-            entry={item}
-            today={today}
-            onPress={() => router.push(`/decision/${item.decision.id}`)}
-          />
-        )}
+        key={query === '' ? 'all' : 'found'}
+        data={lines}
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.decision.id)}
+        getItemType={(line) => typeof line}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <YearHeading year={item} />
+          ) : (
+            <DecisionRow entry={item} passage={passageOf(item.decision)} />
+          )
+        }
         ListHeaderComponent={filters}
-        ListEmptyComponent={incomplete && decisions.length === 0 ? null : empty}
+        ListEmptyComponent={found ? empty : <Searching />}
       />
     </Screen>
   );

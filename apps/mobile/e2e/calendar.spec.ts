@@ -27,6 +27,43 @@ test('acceptance 9: Calendar tap', async ({ journal, page }) => {
   await expect(page).toHaveURL(`/decision/${on12th.id}`);
 });
 
+test('a far month is picked or swiped to, and a day lists what was decided on it', async ({
+  journal,
+  page,
+}) => {
+  const old = buildDecision({ title: 'Open a cafe', on: '2025-10-20', review: {} });
+  await journal.open('/calendar', { decisions: [old] });
+  await journal.button(/Choose a month/).click();
+  await journal.button('Previous year').click({ clickCount: 2 });
+  await journal.radio('November 2025, has review days').click();
+  await expect(journal.button(/^Open a cafe, Reviewed/)).toBeVisible();
+
+  await journal.button(/^Tue, 11 Nov/).hover();
+  await page.mouse.down();
+  await page.mouse.move(
+    page.viewportSize().width - 30,
+    (await journal.button(/^Tue, 11 Nov/).boundingBox()).y,
+    { steps: 8 },
+  );
+  await page.mouse.up();
+  await journal.button(/^Mon, 20 Oct 2025/).click();
+  await expect(journal.button('Open a cafe, Decided on this day')).toBeVisible();
+});
+
+for (const [locale, first] of [
+  ['en-US', 'Sun, 3'],
+  ['en-GB', 'Mon, 4'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('the week starts as the locale says', async ({ journal }) => {
+      await journal.open('/calendar', {});
+      expect((await journal.button(new RegExp(`^${first} Jan`)).boundingBox()).x).toBeLessThan(40);
+    });
+  });
+}
+
 // At noon UTC it is already the 7th at UTC+14.
 for (const [timezoneId, today] of [
   ['Pacific/Pago_Pago', 'Wed, 6'],

@@ -1,5 +1,5 @@
 import { conceal } from '../src';
-import { addMonths, dueOn, landingDay, markMonth, nextReviewDay } from '../src/calendar';
+import { addMonths, decidedOn, dueOn, landingDay, markMonth, nearestReviewDays } from '../src/calendar';
 import { buildDecision } from '../src/testing';
 
 const on12th = { on: '2026-12-13' };
@@ -24,9 +24,15 @@ test('a day lists what still waits first, the important before the rest', () => 
   expect(titles).toEqual(['weighty', 'plain', 'done']);
 });
 
-test('the next review day passes over reviewed cycles', () => {
-  expect(nextReviewDay(journal, '2027-01-12')).toBe('2027-02-05');
-  expect(nextReviewDay(journal, '2027-02-05')).toBeNull();
+test('the review days on either side include reviewed ones', () => {
+  expect(nearestReviewDays(journal, '2027-01-12')).toEqual({ previous: '2026-12-31', next: '2027-01-31' });
+  expect(nearestReviewDays(journal, '2027-02-05')).toEqual({ previous: '2027-01-31', next: null });
+});
+
+test('a decision is listed on the day that it was decided, not the day that it was written', () => {
+  const late = buildDecision({ decidedOn: '2026-12-01' });
+  expect(decidedOn([...journal, late], '2026-12-01')).toEqual([late, journal[3]]);
+  expect(decidedOn([late], '2027-01-06')).toEqual([]);
 });
 
 test('a month opens on today, else on its first due day, else on the 1st', () => {

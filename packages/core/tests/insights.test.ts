@@ -1,9 +1,12 @@
-import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS, conceal } from '../src';
+import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS, conceal, mergeSameNames, toggleLabel } from '../src';
 import {
+  asExpectedOf,
   biasSnapshotOf,
   byConfidence,
   byLabel,
+  figureDetailOf,
   figuresOf,
+  highlightsOf,
   meanOf,
   openingYears,
   outcomesOverTime,
@@ -124,10 +127,70 @@ test('the full report groups by confidence and by each label that still exists',
   ]);
 });
 
+describe('"as expected" by confidence', () => {
+  const answers = (confidence, ...given) =>
+    given.map((asExpected, at) =>
+      buildDecision({ confidence, review: { asExpected, on: `2027-03-0${at + 1}` } }),
+    );
+  const summary = (journal) => asExpectedOf(reviewedEntries(journal));
+
+  test('confidence 5 with yes, yes, partly and no is 2.5 of 4', () => {
+    const { levels, sure } = summary([
+      ...answers(5, 'yes', 'yes', 'partly', 'no', null),
+      ...answers(2, 'no'),
+      ...answers(null, 'yes'),
+    ]);
+    expect(sure).toEqual({ count: 2.5, total: 4, halves: null });
+    expect(levels).toMatchObject([
+      { confidence: 5, count: 2.5, total: 4 },
+      { confidence: 2, count: 0, total: 1 },
+    ]);
+  });
+
+  test('from six answers on it has two halves, and an odd one is recent', () => {
+    const seven = answers(4, 'no', 'no', 'partly', 'yes', 'yes', 'yes', 'yes').reverse();
+    expect(summary(seven).sure.halves).toEqual({
+      earlier: { count: 0.5, total: 3 },
+      recent: { count: 4, total: 4 },
+    });
+    expect(summary(seven.slice(1)).sure.halves.recent.total).toBe(3);
+    expect(summary(seven.slice(2)).sure.halves).toBeNull();
+  });
+});
+
+describe('the decisions behind a figure', () => {
+  const context = { today: '2027-06-01', tags: labelled(BUILT_IN_TAGS), emotions: EMOTIONS };
+  const journal = [...FIVE, buildDecision()];
+  const places = (entries) => entries.map(({ decision }) => journal.indexOf(decision));
+
+  test.each([
+    ['overconfidence', {}, [0, 1], [2, 3, 4]],
+    ['mismatch', {}, [0, 1, 3], [2, 4]],
+    ['mismatch', { tag: 'home' }, [0], []],
+    ['onTime', { period: '2027-Q1' }, [0, 1, 2, 3, 4], [5]],
+    ['regretEmotion', {}, [0, 1], [4]],
+    ['satisfaction', { confidence: 'high', satisfaction: '2' }, [1], []],
+    ['reviews', { period: 'nonsense' }, [], []],
+  ])('%s within %j', (name, scope, counted, rest) => {
+    const detail = figureDetailOf(name, scope, journal, context);
+    expect([places(detail.counted), places(detail.rest)]).toEqual([counted, rest]);
+  });
+});
+
+test('labels of one name are counted as one, and each review once', () => {
+  const [career] = mergeSameNames([
+    { id: 'career', label: '事业', builtIn: true },
+    { id: 'own', label: ' 事业', builtIn: false },
+  ]);
+  const journal = [['own'], ['career', 'own']].map((tagIds) => rated(3, 3, 0, { tagIds }));
+  expect(byLabel(reviewedEntries(journal), 'tagIds', [career])).toMatchObject([{ reviews: 2 }]);
+  expect(toggleLabel(['own', 'home', 'career'], career)).toEqual(['home']);
+});
+
 describe('reports', () => {
   const late = rated(4, 4, 0, { on: '2027-03-01', review: { on: '2027-04-02' } });
   const yearEnd = rated(2, 1, 3, { on: '2026-12-01', letter: { text: 'Hello.' } });
-  const report = (id) => reportOf([late, yearEnd], parsePeriod(id), EMOTIONS);
+  const report = (id) => reportOf([late, yearEnd], parsePeriod(id), EMOTIONS, '2027-06-01');
 
   test('due on 31 March and reviewed on 2 April is the second quarter', () => {
     expect(late.cycles[0].dueDate).toBe('2027-03-31');
@@ -137,10 +200,44 @@ describe('reports', () => {
   });
 
   test('are offered for the years and quarters that have a review', () => {
-    const offered = reportYears(reviewedEntries([yearEnd, late, ...FIVE]))
+    const offered = reportYears([yearEnd, late, ...FIVE])
       .flatMap((year) => [year, ...year.quarters])
       .map(({ period, reviews }) => `${periodId(period)}: ${reviews}`);
     expect(offered).toEqual(['2027: 6', '2027-Q2: 1', '2027-Q1: 5', '2026: 1', '2026-Q4: 1']);
+  });
+
+  test('three on time and three never done are 3 of 6', () => {
+    const journal = [...times(3, { on: '2026-03-01', review: {} }), ...times(3, { on: '2026-03-01' })];
+    const onTime = (id) => reportOf(journal, parsePeriod(id), EMOTIONS, TODAY).onTime;
+    expect([onTime('2026'), onTime('2027')]).toEqual([
+      { count: 3, total: 6 },
+      { count: 0, total: 0 },
+    ]);
+  });
+
+  test('a year with an opened letter and no review has one', () => {
+    const opened = buildDecision({ on: '2025-01-01', letter: { text: 'Hello.' }, opened: true });
+    expect(reportYears([opened])).toMatchObject([
+      { period: { year: 2025 }, reviews: 0, openedLetters: 1, quarters: [{ period: { quarter: 1 } }] },
+    ]);
+  });
+
+  test('name the most satisfying and the most regretted decision, where there is one', () => {
+    const named = (journal) =>
+      Object.values(highlightsOf(reviewedEntries(journal))).map((entry) => entry?.decision);
+    expect(named([rated(3, 5, 2), ...FIVE])).toEqual([FIVE[3], FIVE[0]]);
+    expect(named([rated(3, 1, 0)])).toEqual([undefined, undefined]);
+  });
+
+  test('the chart over time goes by year when six quarters cannot hold every rating', () => {
+    const old = rated(3, 2, 0, { on: '2024-01-01' });
+    const bars = outcomesOverTime(reviewedEntries([old, late, yearEnd]));
+    expect(bars.map(({ period, satisfaction }) => `${periodId(period)}: ${satisfaction.count}`)).toEqual([
+      '2024: 1',
+      '2025: 0',
+      '2026: 1',
+      '2027: 1',
+    ]);
   });
 
   test('a link names a year or a quarter, and nothing else', () => {

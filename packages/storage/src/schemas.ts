@@ -129,6 +129,7 @@ export const isDraft = guardOf<Draft>(
       fields: decisionFields,
       cycleDays: text,
       follows: v.optional(v.object({ decisionId: name, noteId: name })),
+      fromTemplate: v.optional(v.object({ options: texts, tagIds: texts, important: v.boolean() })),
     }),
     v.object({
       kind: v.literal('note'),
@@ -207,6 +208,7 @@ export const isEntitlement = guardOf<Entitlement>(
   v.object({
     pro: v.boolean(),
     source: v.picklist(['none', 'lifetime', 'subscription']),
+    subscription: v.optional(v.picklist(['renewing', 'ending', 'ended'])),
     expiresAt: v.nullable(text),
     checkedAt: v.nullable(text),
   }),

@@ -1,10 +1,20 @@
-import { checkCycleLength, daysBetween, type Day } from '@journal/core';
-import { addMonths, dueOn, landingDay, markMonth, monthOf, nextReviewDay } from '@journal/core/calendar';
+import { checkCycleLength, daysBetween, type Day, type DecisionEntry } from '@journal/core';
+import {
+  addMonths,
+  decidedOn,
+  dueOn,
+  landingDay,
+  markMonth,
+  monthOf,
+  nearestReviewDays,
+  reviewMonths,
+  type Month,
+} from '@journal/core/calendar';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { DayHeading, MonthCard } from '@/components/calendar';
+import { DayHeading, MonthCard, MonthPicker, ReviewDaySteps } from '@/components/calendar';
 import { List, Row } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLimits } from '@/hooks/usePlan';
@@ -16,48 +26,50 @@ import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
 
 export default function CalendarRoute(): ReactNode {
-  const { t, day } = useI18n();
+  const { t } = useI18n();
   const decisions = useDecisions();
   const limits = useLimits();
   const today = useToday();
   // Until a day is picked, the selection follows today over midnight.
   const [picked, setPicked] = useState<Day | null>(null);
+  const [pickingMonth, setPickingMonth] = useState(false);
+  const heading = useRef<HostInstance>(null);
   const selected = picked ?? today;
   const month = monthOf(selected);
   const marks = useMemo(() => markMonth(decisions, month), [decisions, month]);
-  const entries = useMemo(() => dueOn(decisions, selected), [decisions, selected]);
+  const nearest = useMemo(() => nearestReviewDays(decisions, selected), [decisions, selected]);
+  // What falls due, then what was decided, which has no cycle to show.
+  const entries = useMemo(
+    (): DecisionEntry[] => [
+      ...dueOn(decisions, selected),
+      ...decidedOn(decisions, selected).map((decision) => ({ decision, cycle: undefined })),
+    ],
+    [decisions, selected],
+  );
+  const plannable = limits.customCycles && checkCycleLength(daysBetween(today, selected), limits) === null;
 
-  const heading = useRef<HostInstance>(null);
+  function showMonth(target: Month): void {
+    setPickingMonth(false);
+    setPicked(landingDay(decisions, target, today));
+  }
 
-  // The control that jumps goes away, and would take the focus with it.
-  function jumpTo(target: Day | null): void {
-    setPicked(target);
+  // Its button goes away, and would take the focus with it.
+  function handleToday(): void {
+    setPicked(null);
     moveFocusTo(heading.current);
   }
 
-  const next = entries.length === 0 ? nextReviewDay(decisions, selected) : null;
-  const plannable = checkCycleLength(daysBetween(today, selected), limits) === null && limits.customCycles;
-  const emptyDay = (
-    <>
-      {(plannable || !next) && (
-        <Row
-          icon="add"
-          tone="action"
-          title={t(plannable ? 'calendar.logForDay' : 'today.logDecision')}
-          onPress={() => router.push(plannable ? `/decision/new?due=${selected}` : '/decision/new')}
-        />
-      )}
-      {next && (
-        <Row
-          icon="arrow-forward"
-          tone="info"
-          title={t('calendar.nextReviewDay')}
-          meta={day(next, 'weekday')}
-          onPress={() => jumpTo(next)}
-        />
-      )}
-    </>
-  );
+  function renderEntry({ item: { decision, cycle } }: { item: DecisionEntry }): ReactElement {
+    if (cycle) return <CycleRow entry={{ decision, cycle }} />;
+    return (
+      <Row
+        icon="trail-sign-outline"
+        title={decision.title}
+        meta={t('calendar.decidedThisDay')}
+        onPress={() => router.push(`/decision/${decision.id}`)}
+      />
+    );
+  }
 
   const header = (
     <View className="gap-3 pb-3">
@@ -67,15 +79,24 @@ export default function CalendarRoute(): ReactNode {
         selected={selected}
         marks={marks}
         onSelect={setPicked}
-        onTurn={(months) => setPicked(landingDay(decisions, addMonths(month, months), today))}
+        onTurn={(months) => showMonth(addMonths(month, months))}
+        onPickMonth={() => setPickingMonth(true)}
       />
+      <ReviewDaySteps days={nearest} onGo={setPicked} />
       <DayHeading
         day={selected}
         marks={marks.get(selected)}
         ref={heading}
-        onToday={selected === today ? undefined : () => jumpTo(null)}
+        onToday={selected === today ? undefined : handleToday}
       />
-      {entries.length === 0 && emptyDay}
+      {entries.length === 0 && (plannable || !nearest.next) && (
+        <Row
+          icon="add"
+          tone="action"
+          title={t(plannable ? 'calendar.logForDay' : 'today.logDecision')}
+          onPress={() => router.push(plannable ? `/decision/new?due=${selected}` : '/decision/new')}
+        />
+      )}
     </View>
   );
 
@@ -83,10 +104,18 @@ export default function CalendarRoute(): ReactNode {
     <TabScreen title={t('common.tabs.calendar')} scrolls={false}>
       <List
         data={entries}
-        keyExtractor={({ cycle }) => cycle.id}
+        keyExtractor={({ decision, cycle }) => (cycle ?? decision).id}
         ListHeaderComponent={header}
-        renderItem={({ item }) => <CycleRow entry={item} />}
+        renderItem={renderEntry}
       />
+      {pickingMonth && (
+        <MonthPicker
+          month={month}
+          marked={reviewMonths(decisions)}
+          onPick={showMonth}
+          onClose={() => setPickingMonth(false)}
+        />
+      )}
     </TabScreen>
   );
 }

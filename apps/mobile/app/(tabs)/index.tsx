@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { briefDay } from '@/components/cycle';
+import { deferred } from '@/components/shell/deferred';
 import {
   CREATE_BUTTON_CLEARANCE,
   CreateButton,
@@ -22,6 +23,8 @@ import { hrefOfCycle } from '@/screens/shell/navigation';
 import TabScreen from '@/screens/shell/TabScreen';
 import TodayNotices from '@/screens/today/TodayNotices';
 import { useJournalStore } from '@/stores/journal/journalStore';
+
+const Recollection = deferred(async () => (await import('@/screens/lessons/Recollection')).default);
 
 const SECTIONS = ['ready', 'overdue', 'upcoming'] as const;
 
@@ -83,6 +86,7 @@ export default function TodayRoute(): ReactNode {
         )}
       </View>
       {!empty && <DecisionDraftRow />}
+      {!empty && !partial && groups.due.length === 0 && <Recollection />}
     </View>
   );
 

@@ -1,22 +1,24 @@
-import { fullReviews } from '@journal/core';
-import { biasSnapshotOf, overviewOf, regretList } from '@journal/core/insights';
+import { fullReviews, tallyMirror } from '@journal/core';
+import { asExpectedOf, biasSnapshotOf, overviewOf } from '@journal/core/insights';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { BiasCard, RateRow, StatTiles } from '@/components/insights';
-import { Button, Card, MenuGroup, Row, Section, Text } from '@/components/ui';
+import { AsExpectedCard, BiasCard, Counters, RateRow } from '@/components/insights';
+import { JudgementGrid } from '@/components/mirror';
+import { MenuGroup, Row, Section } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
+import { useLimits } from '@/hooks/usePlan';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
+import LessonsSection from '@/screens/insights/LessonsSection';
+import { openFigure } from '@/screens/insights/openFigure';
 import ProLinks from '@/screens/insights/ProLinks';
-import RegretRow from '@/screens/insights/RegretRow';
+import RegretSection from '@/screens/insights/RegretSection';
 import { useReviewed } from '@/screens/insights/useReviewed';
 import JournalNotices from '@/screens/shell/JournalNotices';
 import TabScreen from '@/screens/shell/TabScreen';
-
-const REGRETS_SHOWN = 3;
 
 export default function InsightsRoute(): ReactNode {
   const { t } = useI18n();
@@ -24,24 +26,25 @@ export default function InsightsRoute(): ReactNode {
   const reviewed = useReviewed();
   const today = useToday();
   const emotions = useLabels('emotion');
+  const { fullReports } = useLimits();
   const overview = useMemo(() => overviewOf(decisions, today), [decisions, today]);
   const bias = useMemo(() => biasSnapshotOf(reviewed, emotions), [reviewed, emotions]);
-  const regrets = useMemo(() => regretList(reviewed), [reviewed]);
+  const asExpected = useMemo(() => asExpectedOf(reviewed), [reviewed]);
+  const tally = useMemo(() => tallyMirror(reviewed), [reviewed]);
 
   return (
     <TabScreen title={t('common.tabs.insights')}>
       <View className="gap-3">
         <JournalNotices />
-        <StatTiles
-          tiles={[
-            { label: t('insights.tiles.decisions'), value: overview.decisions, tone: 'info' },
-            { label: t('insights.tiles.reviews'), value: overview.reviews, tone: 'action' },
-            { label: t('insights.tiles.sealedLetters'), value: overview.sealedLetters, tone: 'accent' },
-          ]}
-        />
-        <MenuGroup>
-          <RateRow kind="onTime" rate={overview.onTime} />
-        </MenuGroup>
+        <LessonsSection />
+      </View>
+      {asExpected.all.total > 0 && (
+        <Section title={t('insights.figures.asExpected.name')}>
+          <AsExpectedCard summary={asExpected} withChart={fullReports} onOpen={openFigure} />
+        </Section>
+      )}
+      <View className="gap-3">
+        {tally.judgementCount > 1 && <JudgementGrid tally={tally} onOpen={openFigure} />}
         <Row
           icon="git-compare-outline"
           tone="action"
@@ -50,31 +53,34 @@ export default function InsightsRoute(): ReactNode {
           onPress={() => router.push('/insights/mirror')}
         />
       </View>
-      <Section title={t('insights.bias')}>
-        <BiasCard bias={bias} reviews={fullReviews(reviewed).length} />
-      </Section>
-      <Section title={t('insights.regrets.title')}>
-        {regrets.length === 0 ? (
-          <Card>
-            <Text variant="meta">{t('insights.regrets.empty')}</Text>
-          </Card>
-        ) : (
-          <Text variant="meta" className="-mt-2">
-            {t('insights.regrets.rule')}
-          </Text>
-        )}
-        {regrets.slice(0, REGRETS_SHOWN).map((entry) => (
-          <RegretRow key={entry.cycle.id} entry={entry} />
-        ))}
-        {regrets.length > REGRETS_SHOWN && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t('insights.regrets.all', { total: regrets.length })}
-            onPress={() => router.push('/insights/regrets')}
+      <Section title={t('insights.overview')}>
+        <MenuGroup>
+          <Counters
+            counters={[
+              {
+                label: t('insights.tiles.decisions'),
+                value: overview.decisions,
+                onPress: () => router.push('/decisions'),
+              },
+              {
+                label: t('insights.tiles.reviews'),
+                value: overview.reviews,
+                onPress: () => openFigure('reviews'),
+              },
+              {
+                label: t('insights.tiles.sealedLetters'),
+                value: overview.sealedLetters,
+                onPress: () => router.navigate('/letters'),
+              },
+            ]}
           />
-        )}
+          <RateRow kind="onTime" rate={overview.onTime} onOpen={openFigure} />
+        </MenuGroup>
       </Section>
+      <Section title={t('insights.bias')}>
+        <BiasCard bias={bias} reviews={fullReviews(reviewed).length} onOpen={openFigure} />
+      </Section>
+      <RegretSection reviewed={reviewed} />
       <ProLinks />
     </TabScreen>
   );

@@ -2,6 +2,7 @@ import {
   accept,
   addDays,
   checkCycleLength,
+  editTemplated,
   PLANS,
   readCycleLength,
   refuse,
@@ -15,6 +16,7 @@ import { Keyboard } from 'react-native';
 import { briefDay } from '@/components/cycle';
 import { DecisionForm, DraftNotices, type DecisionFormHandle } from '@/components/decision';
 import { InlineButton } from '@/components/form';
+import { FoldedLesson } from '@/components/lessons';
 import { TemplatePicker } from '@/components/templates';
 import { Button, Screen } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
@@ -25,6 +27,8 @@ import { useI18n } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
 import NewDecisionNotices from '@/screens/decision/NewDecisionNotices';
 import { useNewDecisionDraft } from '@/screens/decision/useNewDecisionDraft';
+import { usePastLesson } from '@/screens/lessons/usePastLesson';
+import AddLabelButton from '@/screens/library/AddLabelButton';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import { saveNewDecision } from '@/stores/journal/decisionActions';
@@ -42,16 +46,18 @@ export default function NewDecisionRoute(): ReactNode {
   const limits = useLimits();
   const today = useToday();
   const { report } = useRefusalHandler();
-  const { draft, restored, unsaved, update, changeFields, discard } = useNewDecisionDraft();
+  const { draft, restored, unsaved, update, discard } = useNewDecisionDraft();
   const form = useRef<DecisionFormHandle>(null);
   // The picker opens from the question, only to choose the day, and after "Next", to save.
   const [picking, setPicking] = useState<'day' | 'save' | null>(null);
+  const [typingBelowTitle, setTypingBelowTitle] = useState(false);
+  const past = usePastLesson(draft.fields, typingBelowTitle);
   const length = readCycleLength(draft.cycleDays, today);
   const reviewDay = checkCycleLength(length, PLANS.pro) ? null : addDays(today, length);
 
   function handleTemplate(id: string | null): void {
-    const applied = applyTemplate(draft.fields, id);
-    if (applied.ok) changeFields(applied.value);
+    const applied = applyTemplate(draft, id);
+    if (applied.ok) update((held) => ({ ...held, ...applied.value }));
     else report(applied.refusal);
   }
 
@@ -135,7 +141,11 @@ export default function NewDecisionRoute(): ReactNode {
             onNeedsPro={() => report({ code: 'needs-pro' })}
           />
         }
-        onChange={changeFields}
+        template={templates.find(({ id }) => id === draft.fields.templateId)}
+        below={past ? { [past.field]: <FoldedLesson key={past.lesson.cycle.id} lesson={past.lesson} /> } : {}}
+        renderAddLabel={(kind, onAdded) => <AddLabelButton kind={kind} onAdded={onAdded} />}
+        onTypingBelowTitle={setTypingBelowTitle}
+        onChange={(changes) => update((held) => ({ ...held, ...editTemplated(held, changes) }))}
       />
       {picking === 'day' && (
         <CycleSheet {...picker} saveLabel={t('common.done')} save={checkLength} onSaved={picker.onClose} />

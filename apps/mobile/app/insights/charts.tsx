@@ -6,6 +6,7 @@ import { OutcomeChart, PairChart } from '@/components/insights';
 import { Screen } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
+import { openFigure } from '@/screens/insights/openFigure';
 import ProOnly from '@/screens/insights/ProOnly';
 import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
@@ -13,13 +14,13 @@ import { goBack } from '@/screens/shell/navigation';
 export default function ChartsRoute(): ReactNode {
   const { t } = useI18n();
   const reviewed = useReviewed();
-  const quarters = useMemo(() => outcomesOverTime(reviewed), [reviewed]);
+  const outcomes = useMemo(() => outcomesOverTime(reviewed), [reviewed]);
   const pairs = useMemo(() => ratingPairs(reviewed), [reviewed]);
   const title = t('insights.pages.charts.title');
 
   return (
     <ProOnly title={title}>
-      {quarters.length === 0 ? (
+      {outcomes.length === 0 ? (
         <EmptyPage
           title={title}
           icon="bar-chart-outline"
@@ -29,8 +30,8 @@ export default function ChartsRoute(): ReactNode {
       ) : (
         <Screen title={title} onBack={() => goBack('/insights')}>
           <View className="gap-3">
-            <OutcomeChart quarters={quarters} />
-            <PairChart pairs={pairs} />
+            <OutcomeChart outcomes={outcomes} onOpen={openFigure} />
+            <PairChart pairs={pairs} onOpen={openFigure} />
           </View>
         </Screen>
       )}

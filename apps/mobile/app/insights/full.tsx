@@ -4,15 +4,17 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GroupRow } from '@/components/insights';
-import { List, MenuGroup, PillGroup, Screen, Text } from '@/components/ui';
+import { List, PillGroup, Screen, Text } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
+import { openFigure } from '@/screens/insights/openFigure';
 import ProOnly from '@/screens/insights/ProOnly';
 import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 const GROUPINGS = ['confidence', 'tags', 'emotions'] as const;
+const FILTERS = { confidence: 'confidence', tags: 'tag', emotions: 'emotion' } as const;
 
 export default function FullReportRoute(): ReactNode {
   const { t } = useI18n();
@@ -25,7 +27,7 @@ export default function FullReportRoute(): ReactNode {
     if (grouping === 'confidence') {
       return byConfidence(reviewed).map(({ confidence, ...figures }) => ({
         id: String(confidence),
-        name: t('insights.confidence', { value: confidence }),
+        name: t('insights.facts.confidence', { value: confidence }),
         figures,
       }));
     }
@@ -59,9 +61,12 @@ export default function FullReportRoute(): ReactNode {
             ListHeaderComponent={header}
             renderItem={({ item }) => (
               // The key keeps a recycled row from staying open for another group.
-              <MenuGroup key={item.id}>
-                <GroupRow label={item.name} figures={item.figures} />
-              </MenuGroup>
+              <GroupRow
+                key={item.id}
+                label={item.name}
+                figures={item.figures}
+                onOpen={(name) => openFigure(name, { [FILTERS[grouping]]: item.id })}
+              />
             )}
           />
         </Screen>

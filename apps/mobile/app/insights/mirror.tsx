@@ -9,6 +9,7 @@ import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
+import { openFigure } from '@/screens/insights/openFigure';
 import { goBack } from '@/screens/shell/navigation';
 import { useScheme } from '@/theme';
 
@@ -54,7 +55,7 @@ export default function MirrorRoute(): ReactNode {
         selected={[view]}
         onPress={setView}
       />
-      {showsTallies && <Tallies tally={tally} />}
+      {showsTallies && <Tallies tally={tally} onOpen={openFigure} />}
     </View>
   ) : null;
 

@@ -4,17 +4,17 @@ import { useMemo, type ReactNode } from 'react';
 
 import { periodName } from '@/components/insights';
 import { MenuGroup, MenuRow, Screen, Text } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
 import { useI18n } from '@/i18n/useI18n';
 import EmptyPage from '@/screens/insights/EmptyPage';
 import ProOnly from '@/screens/insights/ProOnly';
-import { useReviewed } from '@/screens/insights/useReviewed';
 import { goBack } from '@/screens/shell/navigation';
 
 export default function ReportsRoute(): ReactNode {
   const words = useI18n();
   const { t } = words;
-  const reviewed = useReviewed();
-  const years = useMemo(() => reportYears(reviewed), [reviewed]);
+  const decisions = useDecisions();
+  const years = useMemo(() => reportYears(decisions), [decisions]);
   const title = t('insights.pages.reports.title');
 
   return (
@@ -30,7 +30,7 @@ export default function ReportsRoute(): ReactNode {
         <Screen title={title} onBack={() => goBack('/insights')}>
           {years.map((year) => (
             <MenuGroup key={year.period.year}>
-              {[year, ...year.quarters].map(({ period, reviews }) => (
+              {[year, ...year.quarters].map(({ period, reviews, openedLetters }) => (
                 <MenuRow
                   key={periodId(period)}
                   icon={period.quarter === null ? 'newspaper-outline' : 'pie-chart-outline'}
@@ -40,7 +40,11 @@ export default function ReportsRoute(): ReactNode {
                       ? t('reports.wholeYear', { ...period })
                       : periodName(period, words)
                   }
-                  value={t('insights.reviews', { count: reviews })}
+                  value={
+                    reviews > 0
+                      ? t('insights.reviews', { count: reviews })
+                      : t('reports.opened', { count: openedLetters })
+                  }
                   onPress={() => router.push(`/insights/report/${periodId(period)}`)}
                 />
               ))}

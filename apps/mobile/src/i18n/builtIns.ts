@@ -15,17 +15,16 @@ export function builtInLabels(kind: LabelKind, t: TFunction): Label[] {
     : BUILT_IN_EMOTIONS.map((id) => ({ id, label: t(`labels.emotions.${id}`), builtIn: true }));
 }
 
-/** Each prompt ends its line, so that the answer starts beneath it. */
 export function builtInTemplates(t: TFunction): Template[] {
   return (Object.keys(BUILT_IN_TEMPLATES) as BuiltInTemplateId[]).map((id) => ({
     id,
     name: t(`templates.builtIn.${id}.name`),
     builtIn: true,
     presetFields: {
-      context: `${t(`templates.builtIn.${id}.context`)}\n`,
+      context: t(`templates.builtIn.${id}.context`),
       options: t(`templates.builtIn.${id}.options`).split('|'),
-      rationale: `${t(`templates.builtIn.${id}.rationale`)}\n`,
-      expectedOutcome: `${t(`templates.builtIn.${id}.expectedOutcome`)}\n`,
+      rationale: t(`templates.builtIn.${id}.rationale`),
+      expectedOutcome: t(`templates.builtIn.${id}.expectedOutcome`),
       importance: 'normal',
       tagIds: [BUILT_IN_TEMPLATES[id]],
     },

@@ -11,6 +11,7 @@ const ENGLISH = {
   full: 'D MMM YYYY',
   weekday: 'ddd, D MMM YYYY',
   month: 'MMMM YYYY',
+  monthName: 'MMM',
   weekdayName: 'ddd',
 };
 const CHINESE: typeof ENGLISH = {
@@ -18,6 +19,7 @@ const CHINESE: typeof ENGLISH = {
   full: 'YYYY年M月D日',
   weekday: 'YYYY年M月D日 ddd',
   month: 'YYYY年M月',
+  monthName: 'M月',
   weekdayName: 'ddd',
 };
 

@@ -73,7 +73,7 @@ test('a cycle added by mistake is removed with its reminder, and the last one st
 
 test('a decision with no cycle is listed, and Basic can give it one', async () => {
   await openApp('/decisions', { decisions: [{ ...buildDecision(), cycles: [] }] });
-  await press('Move to Lisbon, No review day');
+  await press(/^Move to Lisbon, No review day/);
   await press('Add cycle');
   await press('Save');
   expect(await screen.findByText('Opens on 5 Feb 2027')).toBeOnTheScreen();

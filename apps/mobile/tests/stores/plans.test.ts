@@ -73,7 +73,11 @@ const FEATURES = [
   },
   { name: 'an 11th tag', use: () => addLabels('tag', 11), code: 'needs-pro' },
   { name: 'an 11th emotion', use: () => addLabels('emotion', 11), code: 'needs-pro' },
-  { name: 'using a template', use: () => applyTemplate(BLANK_DECISION, 'move'), code: 'needs-pro' },
+  {
+    name: 'using a template',
+    use: () => applyTemplate({ fields: BLANK_DECISION }, 'move'),
+    code: 'needs-pro',
+  },
   { name: 'making a template', use: () => saveTemplate(template('Hiring')), code: 'needs-pro' },
 ];
 

@@ -2,6 +2,8 @@ import type { Day } from '../days';
 import { firstDayOf, monthOf, type Month } from './months';
 import { byUrgency, cycleEntries } from '../journal/cycles';
 import type { CycleEntry, Decision } from '../journal/records';
+import { newestDecisionsFirst } from '../views/decisionList';
+import { dayOfDecision } from '../views/timeline';
 
 /** The cycles that fall due on one day, counted. */
 export interface DayMarks {
@@ -34,14 +36,30 @@ export function dueOn(decisions: readonly Decision[], day: Day): CycleEntry[] {
   );
 }
 
-export function nextReviewDay(decisions: readonly Decision[], after: Day): Day | null {
+export function decidedOn(decisions: readonly Decision[], day: Day): Decision[] {
+  return newestDecisionsFirst(decisions.filter((decision) => dayOfDecision(decision) === day));
+}
+
+export interface NearestDays {
+  previous: Day | null;
+  next: Day | null;
+}
+
+/** The due days on either side of `day`, reviewed or not. */
+export function nearestReviewDays(decisions: readonly Decision[], day: Day): NearestDays {
+  let previous: Day | null = null;
   let next: Day | null = null;
   for (const decision of decisions) {
-    for (const { dueDate, review } of decision.cycles) {
-      if (!review && dueDate > after && (next === null || dueDate < next)) next = dueDate;
+    for (const { dueDate } of decision.cycles) {
+      if (dueDate < day && (!previous || dueDate > previous)) previous = dueDate;
+      if (dueDate > day && (!next || dueDate < next)) next = dueDate;
     }
   }
-  return next;
+  return { previous, next };
+}
+
+export function reviewMonths(decisions: readonly Decision[]): Set<Month> {
+  return new Set(decisions.flatMap(({ cycles }) => cycles.map(({ dueDate }) => monthOf(dueDate))));
 }
 
 /** The day that a month opens on: today, else its first due day, else the 1st. */

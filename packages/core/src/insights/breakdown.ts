@@ -1,4 +1,5 @@
 import { figuresOf, type Figures } from './figures';
+import { idsOfLabel } from '../library/labels';
 import type { Label } from '../library/library';
 import { fullReviews, type ReviewedEntry } from '../views/mirror';
 
@@ -29,12 +30,18 @@ export function byLabel(
   field: 'tagIds' | 'emotionIds',
   labels: readonly Label[],
 ): LabelGroup[] {
-  const members = new Map<string, ReviewedEntry[]>(labels.map(({ id }) => [id, []]));
+  const groups = labels.map((label) => ({ label, members: [] as ReviewedEntry[] }));
+  const membersById = new Map(
+    groups.flatMap(({ label, members }) => idsOfLabel(label).map((id) => [id, members])),
+  );
   for (const entry of fullReviews(entries)) {
-    for (const id of entry.decision[field]) members.get(id)?.push(entry);
+    for (const id of entry.decision[field]) {
+      const members = membersById.get(id);
+      if (members?.at(-1) !== entry) members?.push(entry);
+    }
   }
-  return labels
-    .map((label) => ({ label, ...figuresOf(members.get(label.id) ?? []) }))
+  return groups
+    .map(({ label, members }) => ({ label, ...figuresOf(members) }))
     .filter(({ reviews }) => reviews > 0)
     .sort((a, b) => b.reviews - a.reviews);
 }

@@ -1,13 +1,16 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { range } from 'es-toolkit/math/range';
+
 import { RATING_STEPS } from './breakdown';
 import { figuresOf, type Average } from './figures';
 import { quarterOf, type Period } from './periods';
-import { reviewedIn } from './reports';
-import { addMonths, firstDayOf, monthOf } from '../calendar/months';
 import type { ReviewedEntry } from '../views/mirror';
 
-const CHARTED_QUARTERS = 6;
+const MOST_QUARTERS = 6;
+/** One bar alone would fill the chart. */
+const FEWEST_QUARTERS = 4;
 
-export interface QuarterOutcome {
+export interface PeriodOutcome {
   period: Period;
   satisfaction: Average;
 }
@@ -18,17 +21,32 @@ export interface RatingPair {
   count: number;
 }
 
-/** The quarters up to the latest rated review, oldest first, with the empty ones kept in their place. */
-export function outcomesOverTime(entries: readonly ReviewedEntry[]): QuarterOutcome[] {
-  let latest = '';
-  for (const { review } of entries) {
-    if (review.satisfaction !== null && review.reviewedOn > latest) latest = review.reviewedOn;
-  }
-  if (!latest) return [];
-  return Array.from({ length: CHARTED_QUARTERS }, (_, index) => {
-    const period = quarterOf(firstDayOf(addMonths(monthOf(latest), (index + 1 - CHARTED_QUARTERS) * 3)));
-    return { period, satisfaction: figuresOf(reviewedIn(entries, period)).satisfaction };
+/** Every rated review, by quarter or, where those would be many, by year. An empty period keeps its place. */
+export function outcomesOverTime(entries: readonly ReviewedEntry[]): PeriodOutcome[] {
+  // Quarters are numbered from the year 0.
+  const byQuarter = groupBy(
+    entries.filter(({ review }) => review.satisfaction !== null),
+    ({ review }) => {
+      const { year, quarter } = quarterOf(review.reviewedOn);
+      return year * 4 + (quarter ?? 1) - 1;
+    },
+  );
+  const numbers = Object.keys(byQuarter).map(Number);
+  if (numbers.length === 0) return [];
+  const [first, last] = [Math.min(...numbers), Math.max(...numbers)];
+  const outcome = (period: Period, quarters: number[]): PeriodOutcome => ({
+    period,
+    satisfaction: figuresOf(quarters.flatMap((number) => byQuarter[number] ?? [])).satisfaction,
   });
+
+  if (last - first >= MOST_QUARTERS) {
+    return range(Math.floor(first / 4), Math.floor(last / 4) + 1).map((year) =>
+      outcome({ year, quarter: null }, range(year * 4, year * 4 + 4)),
+    );
+  }
+  return range(Math.min(first, last + 1 - FEWEST_QUARTERS), last + 1).map((number) =>
+    outcome({ year: Math.floor(number / 4), quarter: (number % 4) + 1 }, [number]),
+  );
 }
 
 /** How often each confidence met each satisfaction, without the pairs that never did. */

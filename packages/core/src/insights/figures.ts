@@ -45,8 +45,33 @@ export function reviewedEntries(decisions: readonly Decision[]): ReviewedEntry[]
   return entries;
 }
 
-export function countOnTime(entries: readonly ReviewedEntry[]): number {
-  return entries.filter(({ cycle, review }) => review.reviewedOn === cycle.dueDate).length;
+export function isOnTime({ cycle, review }: ReviewedEntry): boolean {
+  return review.reviewedOn === cycle.dueDate;
+}
+
+export function isRegretted({ review }: ReviewedEntry): boolean {
+  return review.regret !== null && review.regret >= HIGH_REGRET;
+}
+
+export function hasBothRatings({ cycle, review }: ReviewedEntry): boolean {
+  return cycle.expectation.confidence !== null && review.satisfaction !== null;
+}
+
+export function isOverconfident({ cycle, review }: ReviewedEntry): boolean {
+  const { confidence } = cycle.expectation;
+  const { satisfaction } = review;
+  return (
+    confidence !== null &&
+    confidence >= HIGH_CONFIDENCE &&
+    satisfaction !== null &&
+    satisfaction <= LOW_SATISFACTION
+  );
+}
+
+export function isMismatched({ cycle, review }: ReviewedEntry): boolean {
+  const { confidence } = cycle.expectation;
+  const { satisfaction } = review;
+  return confidence !== null && satisfaction !== null && Math.abs(confidence - satisfaction) >= MISMATCH_GAP;
 }
 
 /** Confidence is the cycle's copy. A review counts only towards the figures whose ratings it has. */
@@ -54,7 +79,8 @@ export function figuresOf(entries: readonly ReviewedEntry[]): Figures {
   const satisfaction = { sum: 0, count: 0 };
   const regret = { sum: 0, count: 0 };
   let [compared, overconfident, mismatched] = [0, 0, 0];
-  for (const { cycle, review } of entries) {
+  for (const entry of entries) {
+    const { review } = entry;
     if (review.regret !== null) {
       regret.sum += review.regret;
       regret.count++;
@@ -63,11 +89,10 @@ export function figuresOf(entries: readonly ReviewedEntry[]): Figures {
     satisfaction.sum += review.satisfaction;
     satisfaction.count++;
 
-    const { confidence } = cycle.expectation;
-    if (confidence === null) continue;
+    if (!hasBothRatings(entry)) continue;
     compared++;
-    if (confidence >= HIGH_CONFIDENCE && review.satisfaction <= LOW_SATISFACTION) overconfident++;
-    if (Math.abs(confidence - review.satisfaction) >= MISMATCH_GAP) mismatched++;
+    if (isOverconfident(entry)) overconfident++;
+    if (isMismatched(entry)) mismatched++;
   }
   return {
     reviews: entries.length,

@@ -1,5 +1,7 @@
+export * from './asExpected';
 export * from './breakdown';
 export * from './charts';
+export * from './figureDetail';
 export * from './figures';
 export * from './overview';
 export * from './periods';

@@ -1,7 +1,10 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 import type { Day } from '../days';
-import { countOnTime, figuresOf, HIGH_CONFIDENCE, HIGH_REGRET, reviewedEntries, type Rate } from './figures';
+import { figuresOf, HIGH_CONFIDENCE, isOnTime, isRegretted, reviewedEntries, type Rate } from './figures';
 import { compareText, statusOf } from '../journal/cycles';
 import type { Decision } from '../journal/records';
+import { hasLabel } from '../library/labels';
 import type { Label } from '../library/library';
 import { fullReviews, type ReviewedEntry } from '../views/mirror';
 
@@ -39,22 +42,25 @@ export function overviewOf(decisions: readonly Decision[], today: Day): Overview
     decisions: decisions.length,
     reviews: reviewed.length,
     sealedLetters,
-    onTime: { count: countOnTime(reviewed), total: reviewed.length + overdue },
+    onTime: { count: reviewed.filter(isOnTime).length, total: reviewed.length + overdue },
   };
 }
 
-const isRegretted = ({ review }: ReviewedEntry): boolean =>
-  review.regret !== null && review.regret >= HIGH_REGRET;
-
 /** Counts what was felt when deciding, and each decision once however many of its reviews regret it. */
-function regretEmotionOf(entries: readonly ReviewedEntry[], emotions: readonly Label[]): RegretEmotion {
-  const regretted = new Set(entries.filter(isRegretted).map(({ decision }) => decision));
-  const counts = new Map<string, number>();
-  for (const { emotionIds } of regretted) {
-    for (const id of emotionIds) counts.set(id, (counts.get(id) ?? 0) + 1);
-  }
-  const count = emotions.reduce((most, { id }) => Math.max(most, counts.get(id) ?? 0), 0);
-  return { emotions: emotions.filter(({ id }) => counts.get(id) === count), count, total: regretted.size };
+export function regretEmotionOf(
+  entries: readonly ReviewedEntry[],
+  emotions: readonly Label[],
+): RegretEmotion {
+  const regretted = uniq(entries.filter(isRegretted).map(({ decision }) => decision));
+  const counts = emotions.map(
+    (emotion) => regretted.filter(({ emotionIds }) => hasLabel(emotionIds, emotion)).length,
+  );
+  const count = Math.max(0, ...counts);
+  return {
+    emotions: emotions.filter((_, at) => count > 0 && counts[at] === count),
+    count,
+    total: regretted.length,
+  };
 }
 
 /** Null while there are too few reviews. An emotion that was deleted from `emotions` is passed over. */

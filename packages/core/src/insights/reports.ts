@@ -1,15 +1,25 @@
-import { countOnTime, figuresOf, reviewedEntries, type Average, type Rate } from './figures';
+import { countBy } from 'es-toolkit/array/countBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
+
+import { figuresOf, isOnTime, reviewedEntries, type Average, type Rate } from './figures';
 import { biasSnapshotOf, type BiasSnapshot } from './overview';
-import { isWithin, quarterOf, QUARTERS, type Period } from './periods';
-import { monthOf, firstDayOf, type Month } from '../calendar/months';
-import { cycleEntries } from '../journal/cycles';
+import { isWithin, QUARTERS, yearOf, type Period } from './periods';
+import { firstDayOf, monthOf, type Month } from '../calendar/months';
+import type { Day } from '../days';
+import { cycleEntries, statusOf } from '../journal/cycles';
 import type { Decision } from '../journal/records';
 import type { Label } from '../library/library';
-import type { ReviewedEntry } from '../views/mirror';
+import { fullReviews, type ReviewedEntry } from '../views/mirror';
+
+/** The least rating that is worth naming a decision for. */
+const NAMED_FROM = { satisfaction: 3, regret: 2 };
 
 interface PeriodCount {
   period: Period;
   reviews: number;
+  openedLetters: number;
 }
 
 interface ReportYear extends PeriodCount {
@@ -22,7 +32,9 @@ export interface PeriodReport {
   decisions: number;
   reviews: number;
   openedLetters: number;
-  /** Out of the period's reviews. An overdue cycle has no day of review, so it is in no period. */
+  /** Without the interim ones. */
+  fullReviews: number;
+  /** Out of the period's reviews, and the cycles that fell due in it and are still overdue. */
   onTime: Rate;
   satisfaction: Average;
   regret: Average;
@@ -35,34 +47,55 @@ export function reviewedIn(entries: readonly ReviewedEntry[], period: Period): R
   return entries.filter(({ review }) => within(review.reviewedOn));
 }
 
-/** The years and quarters that have a review, latest first. */
-export function reportYears(entries: readonly ReviewedEntry[]): ReportYear[] {
-  const byMonth = new Map<Month, number>();
-  for (const { review } of entries) {
-    const month = monthOf(review.reviewedOn);
-    byMonth.set(month, (byMonth.get(month) ?? 0) + 1);
+/** The years and quarters that have a review or an opened letter, latest first. */
+export function reportYears(decisions: readonly Decision[]): ReportYear[] {
+  const cycles = decisions.flatMap((decision) => decision.cycles);
+  const reviews = countBy(
+    cycles.flatMap(({ review }) => review?.reviewedOn ?? []),
+    monthOf,
+  );
+  const letters = countBy(
+    cycles.flatMap(({ letter }) => (letter?.state === 'opened' ? letter.openedOn : [])),
+    monthOf,
+  );
+
+  function countOf(period: Period): PeriodCount {
+    const within = isWithin(period);
+    const total = (byMonth: Record<Month, number>): number =>
+      sumBy(Object.entries(byMonth), ([month, count]) => (within(firstDayOf(month)) ? count : 0));
+    return { period, reviews: total(reviews), openedLetters: total(letters) };
   }
-  const months = [...byMonth].map(([month, reviews]) => ({ ...quarterOf(firstDayOf(month)), reviews }));
-  const countOf = (period: Period): PeriodCount => ({
-    period,
-    reviews: months
-      .filter(({ year, quarter }) => year === period.year && quarter === (period.quarter ?? quarter))
-      .reduce((sum, { reviews }) => sum + reviews, 0),
-  });
-  return [...new Set(months.map(({ year }) => year))]
+
+  return uniq(Object.keys({ ...reviews, ...letters }).map(yearOf))
     .sort((a, b) => b - a)
     .map((year) => ({
       ...countOf({ year, quarter: null }),
       quarters: QUARTERS.map((quarter) => countOf({ year, quarter }))
-        .filter(({ reviews }) => reviews > 0)
+        .filter((count) => count.reviews + count.openedLetters > 0)
         .reverse(),
     }));
+}
+
+/** The most satisfying review and the most regretted. The other rating settles a tie. */
+export function highlightsOf(
+  entries: readonly ReviewedEntry[],
+): Record<keyof typeof NAMED_FROM, ReviewedEntry | undefined> {
+  const highest = (
+    rating: keyof typeof NAMED_FROM,
+    other: keyof typeof NAMED_FROM,
+  ): ReviewedEntry | undefined =>
+    maxBy(
+      entries.filter(({ review }) => (review[rating] ?? 0) >= NAMED_FROM[rating]),
+      ({ review }) => (review[rating] ?? 0) * 10 - (review[other] ?? 2.5),
+    );
+  return { satisfaction: highest('satisfaction', 'regret'), regret: highest('regret', 'satisfaction') };
 }
 
 export function reportOf(
   decisions: readonly Decision[],
   period: Period,
   emotions: readonly Label[],
+  today: Day,
 ): PeriodReport {
   const within = isWithin(period);
   const entries = reviewedIn(reviewedEntries(decisions), period);
@@ -71,12 +104,17 @@ export function reportOf(
     decisions,
     ({ letter }) => letter?.state === 'opened' && within(letter.openedOn),
   );
+  const overdue = cycleEntries(
+    decisions,
+    (cycle) => statusOf(cycle, today) === 'overdue' && within(cycle.dueDate),
+  );
   return {
     period,
     decisions: decisions.filter(({ createdOn }) => within(createdOn)).length,
     reviews,
     openedLetters: opened.length,
-    onTime: { count: countOnTime(entries), total: reviews },
+    fullReviews: fullReviews(entries).length,
+    onTime: { count: entries.filter(isOnTime).length, total: reviews + overdue.length },
     satisfaction,
     regret,
     bias: biasSnapshotOf(entries, emotions),

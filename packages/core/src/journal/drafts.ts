@@ -14,6 +14,7 @@ import type {
   VoiceNote,
 } from './records';
 import type { Day } from '../days';
+import type { TemplateAdditions } from '../library/templates';
 
 /** The "I changed course" note that a new decision follows from. */
 export interface CourseChange {
@@ -29,6 +30,7 @@ export interface NewDecisionDraft {
   /** As typed or picked, so that a mistyped custom length comes back as it was. */
   cycleDays: string;
   follows?: CourseChange;
+  fromTemplate?: TemplateAdditions;
 }
 
 /** The decision as the form first showed it. A save must not replace what sync has brought since. */

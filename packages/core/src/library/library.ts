@@ -67,4 +67,6 @@ export interface Label {
   id: string;
   label: string;
   builtIn: boolean;
+  /** Other labels of the same name, which this one is shown in place of. */
+  mergedIds?: string[];
 }

@@ -1,3 +1,4 @@
+import { comparableName, tidyName } from './labels';
 import {
   BLANK_PRESET,
   LABEL_SHELVES,
@@ -9,8 +10,8 @@ import {
 } from './library';
 import { LIMITS } from '../billing/limits';
 import { checkFields, tidyFields } from '../journal/decisions';
-import { BLANK_DECISION } from '../journal/fields';
 import { checkLength } from '../journal/fieldChecks';
+import { BLANK_DECISION } from '../journal/fields';
 import { nextRevision } from '../journal/records';
 import type { RuleContext } from '../ports';
 import { accept, refuse, type Refusal, type RefusalCode, type Result } from '../result';
@@ -36,8 +37,6 @@ export function livingItems<Item extends LibraryItem>(items: Item[]): Item[] {
   return items.filter(({ deleted }) => !deleted);
 }
 
-const comparable = (name: string): string => name.trim().normalize('NFKC').toLowerCase();
-
 function checkItem(
   items: LibraryItem[],
   { id, name }: NamedItem,
@@ -46,9 +45,9 @@ function checkItem(
   if (items.some((item) => item.id === id && item.deleted)) return { code: 'item-deleted' };
   if (isBlank(name)) return { code: 'name-required', field: 'name' };
   const others = [...builtInNames, ...items.filter((item) => item.id !== id).map((item) => item.name)];
-  if (others.some((other) => comparable(other) === comparable(name)))
+  if (others.some((other) => comparableName(other) === comparableName(name)))
     return { code: 'name-taken', field: 'name' };
-  return checkLength('name', name.trim(), LIMITS.labelCharacters);
+  return checkLength('name', tidyName(name), LIMITS.labelCharacters);
 }
 
 /** A save that changes nothing keeps its revision, so that it cannot win a merge against a real edit. */
@@ -97,7 +96,7 @@ export function putLabel(
   if (refusal) return refuse(refusal);
   const adding = !labels.some((label) => label.id === id);
   if (adding && !hasRoomForLabel(livingItems(labels).length, limits)) return refuse({ code: 'needs-pro' });
-  return accept({ ...library, [shelf]: put(labels, { id, name: name.trim() }, deviceId) });
+  return accept({ ...library, [shelf]: put(labels, { id, name: tidyName(name) }, deviceId) });
 }
 
 /** Decisions keep the id, and are not written to: a label that is gone is simply not shown. */

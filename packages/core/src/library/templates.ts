@@ -1,3 +1,7 @@
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
 import { BLANK_PRESET, type BUILT_IN_TAGS, type TemplatePreset } from './library';
 import type { PlanLimits } from '../billing/limits';
 import type { DecisionFields } from '../journal/records';
@@ -6,9 +10,11 @@ import { isBlank } from '../text/text';
 
 /** Each built-in template with the tag that it sets. Its words are in the catalogues. */
 export const BUILT_IN_TEMPLATES = {
+  job: 'career',
   move: 'home',
   purchase: 'money',
   relationship: 'relationship',
+  health: 'health',
   startup: 'startup',
   investment: 'money',
   product: 'product',
@@ -16,6 +22,7 @@ export const BUILT_IN_TEMPLATES = {
 
 export type BuiltInTemplateId = keyof typeof BUILT_IN_TEMPLATES;
 
+/** The fields for which a template holds a question. */
 export const PROMPTED_FIELDS = ['context', 'rationale', 'expectedOutcome'] as const;
 
 /** A template as it is shown. */
@@ -26,33 +33,75 @@ export interface Template {
   builtIn: boolean;
 }
 
-/**
- * Goes from one template to another; either may be none. A field changes only while it is blank or just as
- * the former template left it, so nothing that the user wrote is replaced.
- */
-export function switchTemplate(
-  fields: DecisionFields,
-  from: Template | undefined,
-  to: Template | undefined,
-  limits: PlanLimits,
-): Result<DecisionFields> {
-  if (to && !limits.templates) return refuse({ code: 'needs-pro' });
-  const before = from?.presetFields ?? BLANK_PRESET;
-  const after = to?.presetFields ?? BLANK_PRESET;
-  const ownTags = fields.tagIds.filter((id) => !before.tagIds.includes(id));
-  const next = { ...fields, templateId: to?.id ?? null, tagIds: [...new Set([...ownTags, ...after.tagIds])] };
-
-  for (const name of PROMPTED_FIELDS) {
-    if (isBlank(fields[name]) || fields[name].trim() === before[name].trim()) next[name] = after[name];
-  }
-  const options = fields.options.filter((option) => !isBlank(option));
-  const untouched = options.length === 0 || JSON.stringify(options) === JSON.stringify(before.options);
-  if (untouched && fields.chosenOption === null) next.options = after.options;
-  if (fields.importance === before.importance) next.importance = after.importance;
-  return accept(next);
+/** What the chosen template put into the form, as against what the user set. */
+export interface TemplateAdditions {
+  options: string[];
+  tagIds: string[];
+  important: boolean;
 }
 
-/** Our own question, left unanswered, must not come back at the review as what the user expected. */
+/** A new decision's fields, and which of their values came from its template. */
+export interface TemplatedFields {
+  fields: DecisionFields;
+  fromTemplate?: TemplateAdditions;
+}
+
+/** Applies the user's edit. A value that they touch is theirs from then on, even if they set it back. */
+export function editTemplated(
+  { fields: held, fromTemplate }: TemplatedFields,
+  changes: Partial<DecisionFields>,
+): TemplatedFields {
+  const fields = { ...held, ...changes };
+  if (!fromTemplate) return { fields };
+  const sameOptions = fields.chosenOption === null && isEqual(fields.options, fromTemplate.options);
+  return {
+    fields,
+    fromTemplate: {
+      options: sameOptions ? fromTemplate.options : [],
+      tagIds: intersection(fromTemplate.tagIds, fields.tagIds),
+      important: fromTemplate.important && fields.importance === 'high',
+    },
+  };
+}
+
+function withoutAdditions({ fields, fromTemplate }: TemplatedFields): DecisionFields {
+  if (!fromTemplate) return fields;
+  return {
+    ...fields,
+    options: fromTemplate.options.length > 0 ? [] : fields.options,
+    tagIds: difference(fields.tagIds, fromTemplate.tagIds),
+    importance: fromTemplate.important ? 'normal' : fields.importance,
+  };
+}
+
+/**
+ * Takes back what the former template added, then adds the options, tags and importance of `to`, if any.
+ * Its questions are only shown beside their fields, and never become the user's words.
+ */
+export function switchTemplate(
+  held: TemplatedFields,
+  to: Template | undefined,
+  limits: PlanLimits,
+): Result<TemplatedFields> {
+  if (to && !limits.templates) return refuse({ code: 'needs-pro' });
+  const own = withoutAdditions(held);
+  const preset = to?.presetFields ?? BLANK_PRESET;
+  const added = {
+    options: own.chosenOption === null && own.options.every(isBlank) ? preset.options : [],
+    tagIds: difference(preset.tagIds, own.tagIds),
+    important: own.importance === 'normal' && preset.importance === 'high',
+  };
+  const fields: DecisionFields = {
+    ...own,
+    templateId: to?.id ?? null,
+    options: added.options.length > 0 ? added.options : own.options,
+    tagIds: [...own.tagIds, ...added.tagIds],
+    importance: added.important ? 'high' : own.importance,
+  };
+  return accept({ fields, fromTemplate: added });
+}
+
+/** A draft from format 1 has its template's questions typed into its fields. */
 export function withoutUnansweredPrompts(
   fields: DecisionFields,
   template: Template | undefined,

@@ -59,11 +59,16 @@ export function readMemory({ expectation }: Cycle, remembered: Rating): MemoryRe
   return remembered > expectation.confidence ? 'surer' : 'lessSure';
 }
 
+export function readResult({ satisfaction }: Review): ResultReading | null {
+  if (satisfaction === null) return null;
+  if (satisfaction === 3) return 'mixed';
+  return satisfaction > 3 ? 'good' : 'poor';
+}
+
 /** Keeps the quality of a decision apart from its result, so that bad luck is not read as bad judgement. */
-export function readJudgement({ soundness, satisfaction }: Review): Judgement | null {
-  if (soundness === null || satisfaction === null) return null;
-  if (satisfaction === 3) return { soundness, result: 'mixed' };
-  return { soundness, result: satisfaction > 3 ? 'good' : 'poor' };
+export function readJudgement(review: Review): Judgement | null {
+  const result = readResult(review);
+  return review.soundness && result && { soundness: review.soundness, result };
 }
 
 /** Leaves out "Too early to tell", which counts for the on-time rate and for no rating figure. */

@@ -24,10 +24,12 @@ import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import CycleSheet from '@/screens/cycle/CycleSheet';
 import { useFoldedExpectation } from '@/screens/decision/useFoldedExpectation';
+import AddLabelButton from '@/screens/library/AddLabelButton';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 import { getDraft } from '@/stores/drafts/draftStore';
 import { changeCycleLength, saveDecisionEdit } from '@/stores/journal/decisionActions';
+import { templateById } from '@/stores/library/libraryActions';
 
 function EditScreen({ decision }: { decision: Decision }): ReactNode {
   const words = useI18n();
@@ -111,6 +113,8 @@ function EditScreen({ decision }: { decision: Decision }): ReactNode {
         reviewDay={{ day: asked?.dueDate ?? null }}
         expectationNote={asked ? undefined : t('decision.form.pastKept')}
         onUnfold={folded ? unfold : undefined}
+        template={templateById(draft.fields.templateId)}
+        renderAddLabel={(kind, onAdded) => <AddLabelButton kind={kind} onAdded={onAdded} />}
         onChange={changeFields}
       />
       {picking && (

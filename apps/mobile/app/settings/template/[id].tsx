@@ -9,7 +9,7 @@ import { useLabels } from '@/hooks/useLabels';
 import { useI18n } from '@/i18n/useI18n';
 import { useLibraryChange } from '@/screens/library/useLibraryChange';
 import { goBack } from '@/screens/shell/navigation';
-import { deleteTemplate, newItemId, saveTemplate, templateById } from '@/stores/library/libraryActions';
+import { deleteTemplate, saveTemplate, templateById, unnamedItem } from '@/stores/library/libraryActions';
 import { showToast } from '@/stores/toastStore';
 
 /** Edits one of the user's own. A built-in id starts a copy, and any other id a blank template. */
@@ -22,7 +22,7 @@ export default function TemplateEditorRoute(): ReactNode {
     const source = templateById(id);
     if (source && !source.builtIn) return source;
     const name = source ? t('templates.editor.copyOf', { name: source.name }) : '';
-    return { id: newItemId(), name, presetFields: source?.presetFields ?? BLANK_PRESET };
+    return { ...unnamedItem(), name, presetFields: source?.presetFields ?? BLANK_PRESET };
   });
   const [template, setTemplate] = useState(opened);
   const [deleting, setDeleting] = useState(false);

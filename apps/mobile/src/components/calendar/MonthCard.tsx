@@ -13,13 +13,14 @@ import MonthPage from './MonthPage';
 interface MonthCardProps extends GridState {
   selected: Day;
   onTurn: (months: number) => void;
+  onPickMonth: () => void;
 }
 
 /** The month of the selected day, with a key to its marks. */
 export default function MonthCard(props: MonthCardProps): ReactNode {
   const { t } = useI18n();
   return (
-    <MonthPage month={monthOf(props.selected)} {...props}>
+    <MonthPage month={monthOf(props.selected)} weeks={6} {...props}>
       <View
         aria-hidden
         className="mx-2 flex-row flex-wrap justify-center gap-x-4 border-t border-line py-2.5"

@@ -1,5 +1,5 @@
 import { addDays } from '@journal/core';
-import { firstDayOf, monthOf, type Month } from '@journal/core/calendar';
+import { monthOf, type Month } from '@journal/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +10,8 @@ import { weekStart } from '@/lib/device/weekStart';
 import { cn } from '@/theme';
 
 import { GridContext, type GridState } from './gridContext';
+import MonthTitle from './MonthTitle';
+import SwipeArea from './SwipeArea';
 
 const MonthGrid = deferred(async () => (await import('./MonthGrid')).default);
 
@@ -17,17 +19,26 @@ const A_SUNDAY = '2023-01-01';
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** Under this width, seven full-size days fit only if the card reaches into the gutter. */
 const ROOMY_WIDTH = 360;
-/** Five weeks, so that the page does not jump when the grid's code arrives. */
-const GRID_ROOM = { minHeight: 240 };
+const WEEK_HEIGHT = 48;
 
 interface MonthPageProps extends GridState {
   month: Month;
+  /** The room that is kept for the grid, so that nothing jumps when its code arrives or the page turns. */
+  weeks?: number;
   /** Under the grid. */
   children?: ReactNode;
   onTurn: (months: number) => void;
+  onPickMonth?: () => void;
 }
 
-export default function MonthPage({ month, children, onTurn, ...grid }: MonthPageProps): ReactNode {
+export default function MonthPage({
+  month,
+  weeks = 5,
+  children,
+  onTurn,
+  onPickMonth,
+  ...grid
+}: MonthPageProps): ReactNode {
   const { t, day } = useI18n();
   const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const [firstWeekday] = useState(weekStart);
@@ -51,14 +62,7 @@ export default function MonthPage({ month, children, onTurn, ...grid }: MonthPag
       <View className="flex-row items-center pt-1.5">
         {grid.range && turner(-12, 'play-back-outline', t('calendar.previousYear'))}
         {turner(-1, 'chevron-back', t('calendar.previous'))}
-        <Text
-          variant={grid.range ? 'strong' : 'subheading'}
-          level={2}
-          aria-live="polite"
-          className="flex-1 text-center"
-        >
-          {day(firstDayOf(month), 'month')}
-        </Text>
+        <MonthTitle month={month} onPress={onPickMonth} />
         {turner(1, 'chevron-forward', t('calendar.next'))}
         {grid.range && turner(12, 'play-forward-outline', t('calendar.nextYear'))}
       </View>
@@ -76,12 +80,14 @@ export default function MonthPage({ month, children, onTurn, ...grid }: MonthPag
         ))}
       </View>
       <GridContext value={grid}>
-        <View style={GRID_ROOM}>
-          {/* A picker keeps room for six weeks, or its sheet would move the arrows from under the finger. */}
-          <View className={cn(grid.range && 'min-h-72')}>
-            <MonthGrid month={month} weekStart={firstWeekday} />
+        <SwipeArea onSwipe={onTurn}>
+          <View style={{ minHeight: weeks * WEEK_HEIGHT }}>
+            {/* A picker keeps room for six weeks, or its sheet would move the arrows from under the finger. */}
+            <View className={cn(grid.range && 'min-h-72')}>
+              <MonthGrid month={month} weekStart={firstWeekday} />
+            </View>
           </View>
-        </View>
+        </SwipeArea>
       </GridContext>
       {children}
     </Card>

@@ -1,4 +1,12 @@
-import { statusOf, type Cycle, type CycleStatus, type Day, type DecisionEntry } from '@journal/core';
+import {
+  readResult,
+  statusOf,
+  type Cycle,
+  type CycleStatus,
+  type Day,
+  type DecisionEntry,
+  type Review,
+} from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { Row, type IconName } from '@/components/ui';
@@ -17,10 +25,21 @@ const LETTER_ICONS = { sealed: 'mail', opened: 'mail-open-outline' } as const;
 interface CycleSummaryProps {
   entry: DecisionEntry;
   today: Day;
+  /** Says how a reviewed cycle turned out, in place of the day of its review. */
+  showsResult?: boolean;
+  /** `children` in words. */
+  spoken?: string;
+  children?: ReactNode;
   onPress: () => void;
 }
 
-export default function CycleSummary({ entry, today, onPress }: CycleSummaryProps): ReactNode {
+export default function CycleSummary({
+  entry,
+  today,
+  showsResult,
+  spoken,
+  ...row
+}: CycleSummaryProps): ReactNode {
   const words = useI18n();
   const { t } = words;
   const { decision, cycle } = entry;
@@ -30,7 +49,8 @@ export default function CycleSummary({ entry, today, onPress }: CycleSummaryProp
         icon="calendar-outline"
         title={decision.title}
         status={t('decision.detail.noCycle')}
-        onPress={onPress}
+        spoken={spoken}
+        {...row}
       />
     );
   }
@@ -38,8 +58,15 @@ export default function CycleSummary({ entry, today, onPress }: CycleSummaryProp
   const letter = cycle.review ? undefined : cycle.letter?.state;
   const nextStep = letter && t(letter === 'sealed' ? 'today.row.letterHere' : 'today.row.continue');
 
+  function describeReview(review: Review): string | undefined {
+    if (!showsResult) return briefDay(review.reviewedOn, today, words);
+    if (review.interim) return t('review.interim.label');
+    const result = readResult(review);
+    return result ? t(`mirror.tally.result.${result}`) : undefined;
+  }
+
   function describe(cycle: Cycle): [lead: string, detail?: string] {
-    if (cycle.review) return [t('common.status.reviewed'), briefDay(cycle.review.reviewedOn, today, words)];
+    if (cycle.review) return [t('common.status.reviewed'), describeReview(cycle.review)];
     const wait = waitInWords(cycle, today, words);
     if (status === 'due') return [nextStep ?? wait];
     if (status === 'overdue' && letter === 'opened') return [wait, nextStep];
@@ -55,8 +82,8 @@ export default function CycleSummary({ entry, today, onPress }: CycleSummaryProp
       title={decision.title}
       status={lead}
       meta={[detail, important].filter(Boolean).join(' · ')}
-      spoken={letter === 'sealed' ? t('today.row.sealed') : undefined}
-      onPress={onPress}
+      spoken={[spoken, letter === 'sealed' && t('today.row.sealed')].filter(Boolean).join(', ')}
+      {...row}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { DecisionFields, Label } from '@journal/core';
+import { labelsAmong, type DecisionFields, type Label } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ interface DecisionBadgesProps {
 
 export default function DecisionBadges({ fields, tags }: DecisionBadgesProps): ReactNode {
   const { t } = useI18n();
-  const own = tags.filter(({ id }) => fields.tagIds.includes(id));
+  const own = labelsAmong(tags, fields.tagIds);
   const important = fields.importance === 'high';
   if (!important && own.length === 0) return null;
 

@@ -5,6 +5,8 @@ import {
   type DecisionFields,
   type FieldName,
   type Label,
+  type LabelKind,
+  type Template,
 } from '@journal/core';
 import { Fragment, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
@@ -55,6 +57,13 @@ interface DecisionFormProps {
   /** For a new decision: starts in the title, and says that nothing else is needed. */
   fresh?: boolean;
   templatePicker?: ReactNode;
+  /** Its questions are shown beside their fields. */
+  template?: Template;
+  /** Drawn under a field. */
+  below?: Partial<Record<FieldName, ReactNode>>;
+  renderAddLabel: (kind: LabelKind, onAdded: (label: Label) => void) => ReactNode;
+  /** Whether a field under the title has the focus. */
+  onTypingBelowTitle?: (typing: boolean) => void;
   /** The day that the expectation is about, and the control beside its heading. */
   reviewDay?: { day: Day | null; control?: ReactNode };
   /** Shown under the confidence scale. */
@@ -73,6 +82,10 @@ export default function DecisionForm({
   writtenOn = today,
   fresh = false,
   templatePicker,
+  template,
+  below,
+  renderAddLabel,
+  onTypingBelowTitle,
   reviewDay,
   expectationNote,
   onUnfold,
@@ -94,12 +107,14 @@ export default function DecisionForm({
     },
   }));
 
-  function longField(name: 'context' | 'rationale' | 'expectedOutcome', hint?: string): ReactNode {
+  function longField(name: 'context' | 'rationale' | 'expectedOutcome', placeholder?: string): ReactNode {
+    const hint = template?.presetFields[name];
     return (
       <LongField
         ref={(input) => void (inputs.current[name] = input)}
         label={t(`common.fields.${name}`)}
-        placeholder={hint ?? t(`decision.form.${name}Hint`)}
+        hint={hint}
+        placeholder={hint ? undefined : (placeholder ?? t(`decision.form.${name}Hint`))}
         value={fields[name]}
         onChangeText={(text) => onChange({ [name]: text })}
       />
@@ -112,6 +127,7 @@ export default function DecisionForm({
         name={title}
         labels={labels}
         ids={fields[name]}
+        renderAdd={(onAdded) => renderAddLabel(name === 'tagIds' ? 'tag' : 'emotion', onAdded)}
         onChange={(ids) => onChange({ [name]: ids })}
       />
     );
@@ -170,7 +186,13 @@ export default function DecisionForm({
   const at = (place: Place): ReactNode[] =>
     (Object.keys(PLACES) as FieldName[])
       .filter((name) => PLACES[name] === place)
-      .map((name) => <Fragment key={name}>{controls[name]}</Fragment>);
+      .map((name) => (
+        <Fragment key={name}>
+          {controls[name]}
+          {below?.[name]}
+        </Fragment>
+      ));
+  const typing = { onFocus: () => onTypingBelowTitle?.(true), onBlur: () => onTypingBelowTitle?.(false) };
 
   return (
     <>
@@ -179,10 +201,12 @@ export default function DecisionForm({
         <View className="flex-row flex-wrap justify-between gap-x-4">{at('underTitle')}</View>
       </View>
       <Section title={t('decision.form.thinking')}>
-        <View className="gap-4">{at('thinking')}</View>
+        <View className="gap-4" {...typing}>
+          {at('thinking')}
+        </View>
       </Section>
       <Section title={t('decision.form.expecting')} trailing={reviewDay?.control}>
-        <View className="gap-4">
+        <View className="gap-4" {...typing}>
           {onUnfold ? <FoldedExpectation onUnfold={onUnfold} /> : at('expecting')}
           {expectationNote !== undefined && <Text variant="caption">{expectationNote}</Text>}
         </View>

@@ -2,6 +2,7 @@ import {
   DECISION_FIELDS,
   fieldsWith,
   isExpectationField,
+  labelsAmong,
   type FieldWith,
   type KeptFields,
   type Label,
@@ -59,7 +60,7 @@ export default function FieldsView({
   const { t } = useI18n();
   const chosen = fields.options[fields.chosenOption ?? -1];
   const others = fields.options.filter((_, row) => row !== fields.chosenOption);
-  const felt = emotions.filter(({ id }) => fields.emotionIds.includes(id)).map(({ label }) => label);
+  const felt = labelsAmong(emotions, fields.emotionIds).map(({ label }) => label);
 
   const contents: Record<KeptName, [label: string, value: string | number | null | undefined]> = {
     chosenOption: [t('decision.detail.chosen'), chosen],

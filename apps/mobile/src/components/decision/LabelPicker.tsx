@@ -1,4 +1,4 @@
-import type { Label } from '@journal/core';
+import { hasLabel, labelsAmong, toggleLabel, type Label } from '@journal/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,29 +12,40 @@ interface LabelPickerProps {
   name: string;
   labels: Label[];
   ids: string[];
+  /** Draws the control that makes a new label. */
+  renderAdd?: (onAdded: (label: Label) => void) => ReactNode;
   onChange: (ids: string[]) => void;
 }
 
 /** One line that scrolls, until the user asks for all of them at once. */
-export default function LabelPicker({ name, labels, ids, onChange }: LabelPickerProps): ReactNode {
+export default function LabelPicker({ name, labels, ids, renderAdd, onChange }: LabelPickerProps): ReactNode {
   const { t } = useI18n();
   const [spread, setSpread] = useState(false);
   // Those that it opened with come first. The order then stays, so that no pill moves under a finger.
-  const [first] = useState(ids);
+  const [first, setFirst] = useState(ids);
+
+  function handleAdded(label: Label): void {
+    setFirst([...ids, label.id]);
+    if (!hasLabel(ids, label)) onChange([...ids, label.id]);
+  }
+
   const pills = (
     <PillGroup
       label={name}
-      options={[...labels].sort((a, b) => Number(first.includes(b.id)) - Number(first.includes(a.id)))}
-      selected={ids}
-      onPress={(id) => onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])}
+      options={[...labels].sort((a, b) => Number(hasLabel(first, b)) - Number(hasLabel(first, a)))}
+      selected={labelsAmong(labels, ids).map(({ id }) => id)}
+      onPress={(id) => onChange(labelsAmong(labels, [id]).reduce(toggleLabel, ids))}
     />
   );
   const toggle = t(spread ? 'decision.detail.less' : 'decision.form.allLabels');
 
   return (
     <View>
-      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 pb-1">
-        <Text variant="label">{name}</Text>
+      <View className="-my-2 flex-row flex-wrap items-center gap-x-4 pb-1">
+        <Text variant="label" className="grow">
+          {name}
+        </Text>
+        {renderAdd?.(handleAdded)}
         <InlineButton
           label={toggle}
           aria-label={`${toggle}: ${name}`}
@@ -42,7 +53,8 @@ export default function LabelPicker({ name, labels, ids, onChange }: LabelPicker
           onPress={() => setSpread(!spread)}
         />
       </View>
-      {spread ? pills : <PillStrip>{pills}</PillStrip>}
+      {/* A new order scrolls back to the start, where the added label is. */}
+      {spread ? pills : <PillStrip key={first.join()}>{pills}</PillStrip>}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Label, Review } from '@journal/core';
+import { labelsAmong, type Label, type Review } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -41,7 +41,7 @@ export default function SavedReview({ review, emotions }: SavedReviewProps): Rea
       <Passage
         inline
         label={t('decision.cycle.feltAfter')}
-        text={emotions.find(({ id }) => id === review.emotionId)?.label}
+        text={labelsAmong(emotions, [review.emotionId])[0]?.label}
       />
     </View>
   );

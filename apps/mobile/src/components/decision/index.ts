@@ -11,7 +11,6 @@ export { default as PillStrip } from './PillStrip';
 export { default as PredictionFields } from './PredictionFields';
 export { default as RivalEdits } from './RivalEdits';
 export { default as SavedReview } from './SavedReview';
-export { default as SearchBox } from './SearchBox';
 export { default as TimelineHeading } from './TimelineHeading';
 export { default as TimelineItem } from './TimelineItem';
 export { useFold } from './useFold';

@@ -4,23 +4,25 @@ import type { ReactNode } from 'react';
 import { useI18n } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
-import { meanText } from './figureWords';
+import { meanText, ratingsText, type OpenFigure } from './figureWords';
 
 interface AverageRowProps {
   kind: 'satisfaction' | 'regret';
   average: Average;
+  onOpen: OpenFigure;
 }
 
-export default function AverageRow({ kind, average }: AverageRowProps): ReactNode {
-  const { t } = useI18n();
+export default function AverageRow({ kind, average, onOpen }: AverageRowProps): ReactNode {
+  const words = useI18n();
+  const mean = meanOf(average);
   return (
     <FigureRow
-      label={t(`insights.figures.${kind}.name`)}
+      label={words.t(`insights.figures.${kind}.name`)}
       value={meanText(average)}
-      counts={t('insights.ratings', { count: average.count })}
-      fill={(meanOf(average) ?? 0) / 5}
+      counts={ratingsText(average, words)}
+      fill={mean === null ? undefined : mean / 5}
       tone={kind === 'regret' ? 'accent' : 'action'}
-      working={[{ formula: t(`insights.figures.${kind}.formula`) }]}
+      onPress={() => onOpen(kind)}
     />
   );
 }

@@ -7,17 +7,30 @@ import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import FigureRow from './FigureRow';
-import { countsText, DASH } from './figureWords';
+import { countsText, DASH, type OpenFigure } from './figureWords';
 import RateRow from './RateRow';
 
 interface BiasCardProps {
   bias: BiasSnapshot | null;
   reviews: number;
+  /** The period is over, so no more reviews can join it. */
+  ended?: boolean;
+  onOpen: OpenFigure;
 }
 
-export default function BiasCard({ bias, reviews }: BiasCardProps): ReactNode {
+export default function BiasCard({ bias, reviews, ended = false, onOpen }: BiasCardProps): ReactNode {
   const words = useI18n();
   const { t } = words;
+
+  if (!bias && ended) {
+    return (
+      <Card>
+        <Text variant="meta">
+          {t('insights.tooFewThen', { least: REVIEWS_FOR_PATTERNS, count: reviews })}
+        </Text>
+      </Card>
+    );
+  }
 
   if (!bias) {
     return (
@@ -40,15 +53,18 @@ export default function BiasCard({ bias, reviews }: BiasCardProps): ReactNode {
   }
 
   const { regretEmotion } = bias;
+  const unnamed = regretEmotion.total > 0 && regretEmotion.count === 0;
   return (
     <MenuGroup>
-      <RateRow kind="overconfidence" rate={bias.overconfidence} />
-      <RateRow kind="mismatch" rate={bias.mismatch} />
+      <RateRow kind="overconfidence" rate={bias.overconfidence} onOpen={onOpen} />
+      <RateRow kind="mismatch" rate={bias.mismatch} onOpen={onOpen} />
       <FigureRow
         label={t('insights.figures.regretEmotion.name')}
         value={regretEmotion.emotions.map(({ label }) => label).join(t('insights.separator')) || DASH}
-        counts={countsText(regretEmotion, words)}
-        working={[{ formula: t('insights.figures.regretEmotion.formula') }]}
+        counts={
+          unnamed ? t('insights.noEmotion', { count: regretEmotion.total }) : countsText(regretEmotion, words)
+        }
+        onPress={() => onOpen('regretEmotion')}
       />
     </MenuGroup>
   );

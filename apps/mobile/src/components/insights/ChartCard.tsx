@@ -1,21 +1,36 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, Text } from '@/components/ui';
+import { Button, Card, Text, Touchable, type Action } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
 interface ChartCardProps {
   title: string;
   caption: string;
-  /** All that the chart shows, in words. With none there is nothing to draw. */
-  lines: string[];
+  /** Each bar or disc in words, leading to its decisions. With none there is nothing to draw. */
+  marks: Action[];
   children: ReactNode;
 }
 
-export default function ChartCard({ title, caption, lines, children }: ChartCardProps): ReactNode {
+export default function ChartCard({ title, caption, marks, children }: ChartCardProps): ReactNode {
   const { t } = useI18n();
   const [asText, setAsText] = useState(false);
   const action = t(asText ? 'insights.charts.asChart' : 'insights.charts.asText');
+  const text = (
+    <View>
+      {marks.map(({ label, onPress }) => (
+        <Touchable
+          key={label}
+          onPress={onPress}
+          className="min-h-11 justify-center border-b border-line py-1"
+        >
+          <Text variant="meta" className="text-ink">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
 
   return (
     <Card>
@@ -23,23 +38,11 @@ export default function ChartCard({ title, caption, lines, children }: ChartCard
         <Text variant="strong" level={2}>
           {title}
         </Text>
-        <Text variant="meta">{lines.length > 0 ? caption : t('insights.charts.unrated')}</Text>
+        <Text variant="meta">{marks.length > 0 ? caption : t('insights.charts.unrated')}</Text>
       </View>
-      {lines.length > 0 && (
+      {marks.length > 0 && (
         <>
-          {asText ? (
-            <View className="gap-1">
-              {lines.map((line) => (
-                <Text key={line} variant="meta" className="text-ink">
-                  {line}
-                </Text>
-              ))}
-            </View>
-          ) : (
-            <View accessible role="img" aria-label={lines.join(' ')}>
-              {children}
-            </View>
-          )}
+          {asText ? text : children}
           <Button
             variant="quiet"
             size="small"

@@ -7,6 +7,7 @@ import { cn } from '@/theme';
 export default function ChartLabel({ className, ...props }: TextProps): ReactNode {
   return (
     <Text
+      aria-hidden
       variant="caption"
       allowFontScaling={false}
       {...props}

@@ -1,33 +1,51 @@
 import { meanOf, type Figures } from '@journal/core/insights';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { MenuGroup } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
-import FigureRow, { type Working } from './FigureRow';
-import { countsText, meanText, percentText } from './figureWords';
+import AverageRow from './AverageRow';
+import FigureRow from './FigureRow';
+import { meanText, type OpenFigure } from './figureWords';
+import RateRow from './RateRow';
 
-/** A group's average satisfaction. A tap shows all its figures, each with its counts and formula. */
-export default function GroupRow({ label, figures }: { label: string; figures: Figures }): ReactNode {
-  const words = useI18n();
-  const { t } = words;
-  const line = (kind: Exclude<keyof Figures, 'reviews'>, value: string, counts: string): Working => ({
-    result: t('insights.result', { name: t(`insights.figures.${kind}.name`), value, counts }),
-    formula: t(`insights.figures.${kind}.formula`),
-  });
-  const averages = (['satisfaction', 'regret'] as const).map((kind) =>
-    line(kind, meanText(figures[kind]), t('insights.ratings', { count: figures[kind].count })),
-  );
-  const rates = (['overconfidence', 'mismatch'] as const).map((kind) =>
-    line(kind, percentText(figures[kind]), countsText(figures[kind], words)),
-  );
+interface GroupRowProps {
+  label: string;
+  figures: Figures;
+  onOpen: OpenFigure;
+}
+
+/** A group's average satisfaction. A tap shows all its figures. */
+export default function GroupRow({ label, figures, onOpen }: GroupRowProps): ReactNode {
+  const { t } = useI18n();
+  const [expanded, setExpanded] = useState(false);
+  const { reviews, satisfaction } = figures;
+  const mean = meanOf(satisfaction);
+  const reviewed = t('insights.reviews', { count: reviews });
 
   return (
-    <FigureRow
-      label={label}
-      value={meanText(figures.satisfaction)}
-      counts={t('insights.reviews', { count: figures.reviews })}
-      fill={(meanOf(figures.satisfaction) ?? 0) / 5}
-      working={[...averages, ...rates]}
-    />
+    <MenuGroup>
+      <FigureRow
+        label={label}
+        value={meanText(satisfaction)}
+        counts={
+          satisfaction.count === reviews
+            ? reviewed
+            : t('insights.rated', { reviewed, rated: satisfaction.count })
+        }
+        fill={mean === null ? undefined : mean / 5}
+        expanded={expanded}
+        onPress={() => setExpanded(!expanded)}
+      />
+      {expanded && (
+        <View className="bg-page py-1 pl-2">
+          <AverageRow kind="satisfaction" average={satisfaction} onOpen={onOpen} />
+          <AverageRow kind="regret" average={figures.regret} onOpen={onOpen} />
+          <RateRow kind="overconfidence" rate={figures.overconfidence} onOpen={onOpen} />
+          <RateRow kind="mismatch" rate={figures.mismatch} onOpen={onOpen} />
+        </View>
+      )}
+    </MenuGroup>
   );
 }

@@ -1,28 +1,32 @@
-import { percentOf, type Rate } from '@journal/core/insights';
+import { REVIEWS_FOR_PATTERNS, type Rate } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 
 import { useI18n } from '@/i18n/useI18n';
 
 import FigureRow from './FigureRow';
-import { countsText, percentText } from './figureWords';
+import { countsText, percentText, type OpenFigure } from './figureWords';
 
-const RATE_TONES = {
-  onTime: 'action',
-  onTimeInPeriod: 'action',
-  overconfidence: 'notice',
-  mismatch: 'info',
-} as const;
+const RATE_TONES = { onTime: 'action', overconfidence: 'notice', mismatch: 'info' } as const;
 
-export default function RateRow({ kind, rate }: { kind: keyof typeof RATE_TONES; rate: Rate }): ReactNode {
+interface RateRowProps {
+  kind: keyof typeof RATE_TONES;
+  rate: Rate;
+  onOpen: OpenFigure;
+}
+
+export default function RateRow({ kind, rate, onOpen }: RateRowProps): ReactNode {
   const words = useI18n();
+  const { t } = words;
+  // "100%" from one rating would read as a trait.
+  const countsAlone = kind !== 'onTime' && rate.total > 0 && rate.total < REVIEWS_FOR_PATTERNS;
   return (
     <FigureRow
-      label={words.t(`insights.figures.${kind}.name`)}
-      value={percentText(rate)}
-      counts={countsText(rate, words)}
-      fill={(percentOf(rate) ?? 0) / 100}
+      label={t(`insights.figures.${kind}.name`)}
+      value={countsAlone ? countsText(rate, words) : percentText(rate)}
+      counts={countsAlone ? t('insights.tooFewRated') : countsText(rate, words)}
+      fill={countsAlone || rate.total === 0 ? undefined : rate.count / rate.total}
       tone={RATE_TONES[kind]}
-      working={[{ formula: words.t(`insights.figures.${kind}.formula`) }]}
+      onPress={() => onOpen(kind)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { cn } from '@/theme';
 
 interface TallyCellProps {
@@ -9,18 +8,19 @@ interface TallyCellProps {
   name: string;
   count: number;
   caption?: string;
+  onPress: () => void;
 }
 
 // One colour for every cell: no corner of the table is the right one.
-export default function TallyCell({ name, count, caption }: TallyCellProps): ReactNode {
+export default function TallyCell({ name, count, caption, onPress }: TallyCellProps): ReactNode {
   const tone = count > 0 ? 'text-info' : 'text-muted';
   return (
-    <View
-      accessible
-      role="img"
+    <Touchable
+      disabled={count === 0}
+      onPress={onPress}
       aria-label={`${name}: ${count}`}
       className={cn(
-        'min-h-9 flex-1 items-center justify-center rounded-input p-1.5',
+        'min-h-11 flex-1 items-center justify-center rounded-input p-1.5',
         count > 0 ? 'bg-info-tint' : 'bg-sunken',
       )}
     >
@@ -32,6 +32,6 @@ export default function TallyCell({ name, count, caption }: TallyCellProps): Rea
           {caption}
         </Text>
       )}
-    </View>
+    </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { fitsIn, isEditedSince, type Label, type ReviewedEntry } from '@journal/core';
+import { fitsIn, isEditedSince, labelsAmong, type Label, type ReviewedEntry } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -84,11 +84,7 @@ export default function ThenAndNow({ entry, paper, emotions, brief = false }: Th
           </Text>
         </View>
       )}
-      <Readings
-        cycle={cycle}
-        review={review}
-        emotion={emotions.find(({ id }) => id === review.emotionId)?.label}
-      />
+      <Readings cycle={cycle} review={review} emotion={labelsAmong(emotions, [review.emotionId])[0]?.label} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { spanOf, type PeriodReport, type Quote } from '@journal/core/insights';
 import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
-import { countsText, meanText, percentText, periodName } from '@/components/insights';
+import { meanText, percentText, periodName } from '@/components/insights';
 import { CardFrame, CardPassage, CardText } from '@/components/share';
 import { useI18n } from '@/i18n/useI18n';
 import type { Paper } from '@/theme/skins';
@@ -26,11 +26,15 @@ export default function ReportCard({ ref, report, quotes, paper }: ReportCardPro
       note: null,
     })),
     [
-      { label: t('reports.card.onTime'), value: percentText(onTime), note: countsText(onTime, words) },
+      {
+        label: t('reports.card.onTime'),
+        value: percentText(onTime),
+        note: onTime.total > 0 ? t('reports.card.due', { part: onTime.count, count: onTime.total }) : null,
+      },
       {
         label: t('common.fields.satisfaction'),
         value: meanText(satisfaction),
-        note: t('reports.card.average'),
+        note: satisfaction.count > 0 ? t('reports.card.average', { count: satisfaction.count }) : null,
       },
     ],
   ];

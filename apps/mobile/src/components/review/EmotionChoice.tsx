@@ -1,4 +1,4 @@
-import type { Label } from '@journal/core';
+import { labelsAmong, type Label } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +14,7 @@ interface EmotionChoiceProps {
 
 export default function EmotionChoice({ emotions, value, onChange }: EmotionChoiceProps): ReactNode {
   const { t } = useI18n();
+  const chosen = labelsAmong(emotions, [value]).map(({ id }) => id);
   return (
     <View className="gap-1">
       <Text variant="label">{t('review.emotion')}</Text>
@@ -22,8 +23,8 @@ export default function EmotionChoice({ emotions, value, onChange }: EmotionChoi
           role="radio"
           label={t('review.emotion')}
           options={emotions}
-          selected={value === null ? [] : [value]}
-          onPress={(id) => onChange(id === value ? null : id)}
+          selected={chosen}
+          onPress={(id) => onChange(chosen.includes(id) ? null : id)}
         />
       </PillStrip>
     </View>

@@ -9,9 +9,11 @@ interface Look {
 }
 
 const LOOKS: Record<BuiltInTemplateId, Look> = {
+  job: { icon: 'briefcase-outline', tone: 'info' },
   move: { icon: 'home-outline', tone: 'action' },
   purchase: { icon: 'bag-handle-outline', tone: 'notice' },
   relationship: { icon: 'heart-outline', tone: 'accent' },
+  health: { icon: 'fitness-outline', tone: 'action' },
   startup: { icon: 'rocket-outline', tone: 'info' },
   investment: { icon: 'trending-up-outline', tone: 'action' },
   product: { icon: 'compass-outline', tone: 'notice' },

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { usePalette } from '@/theme';
 
-const SIZE = 168;
+const SIZE = 112;
 const CENTRE = SIZE / 2;
-const TICKS = 60;
+const TICKS = 48;
 
 interface CountdownDialProps {
   daysLeft: number;
@@ -25,16 +25,16 @@ export default function CountdownDial({ daysLeft, waited }: CountdownDialProps):
     <View accessible className="items-center justify-center" style={{ width: SIZE, height: SIZE }}>
       <View aria-hidden className="absolute inset-0">
         <Svg width={SIZE} height={SIZE}>
-          <Circle cx={CENTRE} cy={CENTRE} r={CENTRE - 26} fill={palette['action-tint']} />
+          <Circle cx={CENTRE} cy={CENTRE} r={CENTRE - 17} fill={palette['action-tint']} />
           {Array.from({ length: TICKS }, (_, tick) => (
             <Line
               key={tick}
               x1={CENTRE}
               x2={CENTRE}
-              y1={tick === hand ? 2 : 8}
-              y2={tick === hand ? 20 : 17}
+              y1={tick === hand ? 2 : 5}
+              y2={tick === hand ? 13 : 11}
               stroke={tick <= hand ? palette.action : palette['line-strong']}
-              strokeWidth={tick === hand ? 4 : 2.5}
+              strokeWidth={tick === hand ? 3 : 2}
               strokeLinecap="round"
               transform={`rotate(${(tick * 360) / TICKS} ${CENTRE} ${CENTRE})`}
             />
@@ -45,14 +45,14 @@ export default function CountdownDial({ daysLeft, waited }: CountdownDialProps):
       <Text
         maxFontSizeMultiplier={1}
         className="font-bold tabular-nums text-action"
-        style={{ fontSize: daysLeft > 999 ? 36 : 46, lineHeight: 50 }}
+        style={{ fontSize: daysLeft > 999 ? 23 : 30, lineHeight: 34 }}
       >
         {daysLeft}
       </Text>
       <Text
         maxFontSizeMultiplier={1.4}
         className="font-medium text-action"
-        style={{ fontSize: 14, lineHeight: 18 }}
+        style={{ fontSize: 12, lineHeight: 14 }}
       >
         {t('today.hero.dayUnit', { count: daysLeft })}
       </Text>

@@ -1,4 +1,4 @@
-import { daysBetween, hasSealedLetter, waitedShare, type Day, type TodayGroups } from '@journal/core';
+import { hasSealedLetter, type Day, type TodayGroups } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { Breathing, Button } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
-import CountdownDial from './CountdownDial';
+import Countdown from './Countdown';
 import DueActions, { type DueActionsProps } from './DueActions';
 import Halo from './Halo';
 import HeroCard from './HeroCard';
@@ -20,13 +20,13 @@ interface TodayHeroProps extends Omit<DueActionsProps, 'due'> {
   onCreate: () => void;
 }
 
-/** What is due, else the next countdown. It names no title: the rows below do. */
+/** What is due, else the next countdown. */
 export default function TodayHero({ groups, today, skin, onCreate, ...actions }: TodayHeroProps): ReactNode {
   const { t, day } = useI18n();
   const { due, upcoming, later } = groups;
   const letters = due.filter(({ cycle }) => hasSealedLetter(cycle));
   const firstLetter = letters[0]?.cycle.letter;
-  const next = (upcoming[0] ?? later?.first)?.cycle;
+  const next = upcoming[0] ?? later?.first;
   const dueActions = <DueActions due={due} {...actions} />;
 
   if (firstLetter) {
@@ -69,17 +69,7 @@ export default function TodayHero({ groups, today, skin, onCreate, ...actions }:
     );
   }
 
-  if (next) {
-    return (
-      <HeroCard
-        picture={
-          <CountdownDial daysLeft={daysBetween(today, next.dueDate)} waited={waitedShare(next, today)} />
-        }
-        line={t(hasSealedLetter(next) ? 'today.hero.untilLetter' : 'today.hero.untilReview')}
-        detail={day(next.dueDate, 'weekday')}
-      />
-    );
-  }
+  if (next) return <Countdown next={next} today={today} />;
 
   const picture = (
     <Halo tone="action">

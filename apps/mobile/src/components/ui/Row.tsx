@@ -17,6 +17,8 @@ export interface RowProps {
   meta?: string;
   /** Said by a screen reader where only the icon shows it. */
   spoken?: string;
+  /** Further lines. A screen reader hears them only through `spoken`. */
+  children?: ReactNode;
   onPress: () => void;
 }
 
@@ -27,6 +29,7 @@ export default function Row({
   status,
   meta,
   spoken,
+  children,
   onPress,
 }: RowProps): ReactNode {
   return (
@@ -49,6 +52,7 @@ export default function Row({
           {status && meta ? ' · ' : ''}
           {meta}
         </Text>
+        {children}
       </View>
       <Icon name="chevron-forward" size={18} color="hint" />
     </Touchable>

@@ -14,6 +14,8 @@ export interface TextFieldProps extends TextInputProps {
   hideLabel?: boolean;
   /** At the right of the label: a counter, or "Optional". */
   note?: string;
+  /** Between the label and the box, where it stays while the user types. */
+  hint?: string;
   error?: string | null;
   ref?: Ref<HostInstance>;
 }
@@ -22,6 +24,7 @@ export default function TextField({
   label,
   hideLabel = false,
   note,
+  hint,
   error,
   className,
   ref,
@@ -44,6 +47,11 @@ export default function TextField({
           )}
         </View>
       )}
+      {hint ? (
+        <Text variant="meta" className="-mt-1">
+          {hint}
+        </Text>
+      ) : null}
       <TextInput
         ref={ref as never}
         aria-label={label}

@@ -6,7 +6,10 @@ export default {
   logForDay: 'Log a decision to review on this day',
   showToday: 'Show today',
   nothingDue: 'Nothing due',
-  nextReviewDay: 'Next review day',
+  pickMonth: 'Choose a month',
+  hasReviewDays: 'has review days',
+  decidedThisDay: 'Decided on this day',
+  reviewDay: { previous: 'Previous review day', next: 'Next review day', none: 'None' },
   marks: {
     waiting_one: '{{count}} review due',
     waiting_other: '{{count}} reviews due',

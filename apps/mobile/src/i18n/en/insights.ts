@@ -15,48 +15,87 @@ export default {
   reviews_other: '{{count}} reviews',
   ratings_one: 'From {{count}} rating',
   ratings_other: 'From {{count}} ratings',
-  confidence: 'Confidence {{value}}',
   separator: ', ',
-  workingHint: 'Shows how this is worked out',
-  result: '{{name}}: {{value}} · {{counts}}',
+  figureHint: 'Shows the decisions behind this',
+  overview: 'Overview',
+  highConfidence: 'Confidence 4 or 5',
+  rated: '{{reviewed}}, {{rated}} rated',
+  tooFewRated: 'Too few ratings for a rate',
+  tooFewThen: 'Patterns take {{least}} reviews, and this period had {{count}}.',
+  noEmotion_one: 'None noted on the {{count}} regretted decision',
+  noEmotion_other: 'None noted on the {{count}} regretted decisions',
+  parts: { counted: 'Counted', rest: 'The rest' },
+  facts: {
+    decided: 'Logged {{date}}',
+    due: 'Due {{date}}',
+    opened: 'Opened {{date}}',
+    reviewed: 'Reviewed {{date}}',
+    unreviewed: 'Not reviewed yet',
+    confidence: 'Confidence {{value}}',
+    remembered: 'Remembered as {{value}}',
+    satisfaction: 'Satisfaction {{value}}',
+    regret: 'Regret {{value}}',
+    asExpected: { yes: 'As expected', partly: 'Partly as expected', no: 'Not as expected' },
+  },
+  asExpected: {
+    sure_one: 'When you were sure, it went as you expected {{part}} of {{count}} time.',
+    sure_other: 'When you were sure, it went as you expected {{part}} of {{count}} times.',
+    all_one: 'It went as you expected {{part}} of {{count}} time.',
+    all_other: 'It went as you expected {{part}} of {{count}} times.',
+    halves: 'Earlier {{earlier}}, recently {{recent}}',
+    earlier: 'Earlier',
+    recent: 'Recent',
+  },
   figures: {
+    reviews: { name: 'Reviews', meaning: 'Each review that you wrote, by the day you wrote it.' },
+    decisions: { name: 'Decisions', meaning: 'Each decision, by the day you logged it.' },
+    openedLetters: { name: 'Letters opened', meaning: 'Each letter, by the day you opened it.' },
     onTime: {
       name: 'On-time rate',
-      formula:
-        'Reviewed on the due day ÷ (reviewed + overdue). Reviews due today or later are not counted yet.',
-    },
-    onTimeInPeriod: {
-      name: 'Reviewed on the day',
-      formula: 'Reviewed on the due day ÷ all reviews written in this period.',
+      meaning:
+        'How often you wrote a review on its due day. Late and overdue ones make up the rest. One that is due today counts once you have written it.',
     },
     overconfidence: {
       name: 'Overconfidence',
-      formula: 'Reviews with confidence 4 or 5 and satisfaction 1 or 2 ÷ reviews with both ratings.',
+      meaning:
+        'How often you were sure (confidence 4 or 5) and then not satisfied (1 or 2), among reviews with both ratings.',
     },
     mismatch: {
       name: 'Outcome mismatch',
-      formula:
-        'Reviews where confidence and satisfaction are 2 or more apart, either way ÷ reviews with both ratings.',
+      meaning:
+        'How often your satisfaction ended 2 or more away from your confidence, higher or lower, among reviews with both ratings.',
     },
     regretEmotion: {
       name: 'Emotion on regretted decisions',
-      formula:
-        'What you most often felt when deciding, among decisions with regret 4 or 5. Each decision counts once, and ties are all shown.',
+      meaning:
+        'What you most often felt when making the decisions that you came to regret (regret 4 or 5). Each decision counts once, and ties are all shown.',
     },
     satisfaction: {
       name: 'Average satisfaction',
-      formula: 'The sum of satisfaction ratings (1 to 5) ÷ reviews that gave one.',
+      meaning: 'How satisfied you were, from 1 to 5. Reviews without this rating are left out.',
     },
     regret: {
       name: 'Average regret',
-      formula: 'The sum of regret ratings (0 to 5) ÷ reviews that gave one.',
+      meaning: 'How much regret you felt, from 0 to 5. Reviews without this rating are left out.',
+    },
+    asExpected: {
+      name: 'As expected',
+      meaning:
+        'How often you said that it went as you expected, where you had rated your confidence. “Partly” counts as half. From six answers on, they are split into an earlier and a recent half.',
+    },
+    judgement: {
+      name: 'The decision and its result',
+      meaning: 'How sound you found each decision, beside how satisfied you were with its result.',
+    },
+    memory: {
+      name: 'Remembered confidence',
+      meaning: 'How sure you remembered being, beside the confidence that you wrote at the time.',
     },
   },
   regrets: {
     title: 'Regret list',
     rule: 'Confidence 4 or 5 then, regret 4 or 5 at the review.',
     empty: 'None so far. This lists decisions that you were sure of and came to regret.',
-    regret: 'Regret {{value}}',
     all: 'See all {{total}}',
   },
   more: 'A closer look',
@@ -95,9 +134,11 @@ export default {
     unrated: 'Charts are drawn from the confidence and satisfaction that you rate.',
     asText: 'Show as text',
     asChart: 'Show as chart',
+    quarter: 'Q{{quarter}}',
     outcomes: {
       title: 'Outcomes over time',
-      caption: 'Average satisfaction out of 5, by quarter.',
+      byQuarter: 'Average satisfaction out of 5, by quarter. Brackets count the ratings.',
+      byYear: 'Average satisfaction out of 5, by year. Brackets count the ratings.',
       line_one: '{{period}}: {{value}} of 5, from {{count}} rating.',
       line_other: '{{period}}: {{value}} of 5, from {{count}} ratings.',
     },

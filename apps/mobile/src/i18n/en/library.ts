@@ -3,6 +3,7 @@ export default {
   builtIn: 'Built in',
   builtInNote: "These follow the app's language. Your own words are never translated.",
   room: 'Basic holds {{limit}} of your own. Pro has no limit.',
+  add: 'Add',
   name: 'Name',
   rename: 'Rename {{name}}',
   delete: 'Delete {{name}}',

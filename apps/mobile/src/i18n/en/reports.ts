@@ -3,13 +3,19 @@ export default {
   quarter: 'Q{{quarter}} {{year}}',
   wholeYear: 'All of {{year}}',
   empty: 'No reports yet',
-  emptyDetail: 'Your first review starts a report for its quarter and its year.',
-  byReviewDay: 'A review belongs to the day you wrote it, whenever it fell due.',
+  emptyDetail: 'Your first review or opened letter starts a report for its quarter and its year.',
+  byReviewDay:
+    'A review belongs to the day you wrote it, whenever it fell due. One still overdue belongs to its due day.',
+  opened_one: '{{count}} letter opened',
+  opened_other: '{{count}} letters opened',
+  highlights: { satisfaction: 'Best', regret: 'Most regretted' },
   card: {
     year: 'My year in decisions',
     quarter: 'My quarter in decisions',
-    onTime: 'On the day',
-    average: 'average, out of 5',
+    onTime: 'Reviewed on time',
+    due: '{{part}} of {{count}} due',
+    average_one: 'out of 5,\nfrom {{count}} rating',
+    average_other: 'out of 5,\nfrom {{count}} ratings',
     written: 'I wrote, {{date}}',
   },
   quotes: {

@@ -1,15 +1,16 @@
 export default {
   intro: 'Pick a template when you log a new decision.',
   add: 'New template',
-  builtInNote: 'Tap one to read its prompts, or to start your own from it.',
+  builtInNote: 'Tap one to read its questions, or to start your own from it.',
   picker: {
     label: 'Use a template',
     none: 'No template',
-    note: 'A template fills empty fields only. What you wrote stays.',
+    note: 'A template asks questions beside the fields and suggests options. What you wrote stays.',
   },
   editor: {
     title: 'Edit template',
-    intro: 'Write the questions or words that a new decision should start with. Only the name is needed.',
+    intro:
+      'Write a question for each field. It is shown there as a hint, and is not saved with the decision. Only the name is needed.',
     copyOf: '{{name}} (copy)',
     optionsNote: 'One on each line',
     checkFields: 'Not saved yet. See the marked field.',
@@ -19,6 +20,13 @@ export default {
     discardTitle: 'Leave without saving?',
   },
   builtIn: {
+    job: {
+      name: 'A job',
+      context: 'What would change in my work, my pay and the people around me?',
+      options: 'Take the offer|Stay|Keep looking',
+      rationale: 'What am I moving towards, and what am I getting away from?',
+      expectedOutcome: 'How will I feel on a Monday morning by the review day?',
+    },
     move: {
       name: 'A move',
       context: 'What draws me there, and what would I leave behind?',
@@ -39,6 +47,13 @@ export default {
       options: 'Take the next step|Keep things as they are|Step back',
       rationale: 'What do I need, and what am I afraid of?',
       expectedOutcome: 'How do I expect to feel by the review day?',
+    },
+    health: {
+      name: 'My health',
+      context: 'How am I now, and what have I been told?',
+      options: 'Go ahead|Get a second opinion|Wait and watch',
+      rationale: 'Which benefits and risks matter most to me?',
+      expectedOutcome: 'What will I be able to do by the review day that I cannot now?',
     },
     startup: {
       name: 'A startup',

@@ -9,7 +9,10 @@ export default {
   logForDay: '记录一个在这天复盘的决定',
   showToday: '回到今天',
   nothingDue: '没有到期的复盘',
-  nextReviewDay: '下一个复盘日',
+  pickMonth: '选择月份',
+  hasReviewDays: '有复盘日',
+  decidedThisDay: '这一天做的决定',
+  reviewDay: { previous: '上一个复盘日', next: '下一个复盘日', none: '无' },
   marks: {
     waiting: '{{count}} 项待复盘',
     sealed: '{{count}} 封待开启的信',

@@ -7,6 +7,7 @@ import decision from './decision';
 import formats from './formats';
 import insights from './insights';
 import labels from './labels';
+import learning from './learning';
 import letterBox from './letterBox';
 import library from './library';
 import lock from './lock';
@@ -40,6 +41,7 @@ export default {
   formats,
   insights,
   labels,
+  learning,
   letterBox,
   library,
   lock,

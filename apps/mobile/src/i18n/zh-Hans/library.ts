@@ -6,6 +6,7 @@ export default {
   builtIn: '内置',
   builtInNote: '内置项会跟随应用语言，你写的内容不会被翻译。',
   room: '基础版可自定义 {{limit}} 个，Pro 不限数量。',
+  add: '添加',
   name: '名称',
   rename: '重命名“{{name}}”',
   delete: '删除“{{name}}”',

@@ -4,15 +4,15 @@ import type { Translation } from '../translation';
 export default {
   intro: '记录新决定时，可以选用模板。',
   add: '新建模板',
-  builtInNote: '点按可查看全部提示，或以它为基础新建模板。',
+  builtInNote: '点按可查看全部提问，或以它为基础新建模板。',
   picker: {
     label: '使用模板',
     none: '不用模板',
-    note: '模板只填写空白的栏目，你写下的内容保持不变。',
+    note: '模板会在栏目旁给出提问，并提供参考选项。你写下的内容保持不变。',
   },
   editor: {
     title: '编辑模板',
-    intro: '写下新决定开头要带上的问题或文字。只有名称是必填的。',
+    intro: '为每个栏目写一个问题。它只作为提示显示，不会存入决定。只有名称是必填的。',
     copyOf: '{{name}}（副本）',
     optionsNote: '每行一个',
     checkFields: '尚未保存，请查看标出的栏目。',
@@ -22,6 +22,13 @@ export default {
     discardTitle: '不保存就离开？',
   },
   builtIn: {
+    job: {
+      name: '工作',
+      context: '工作内容、收入和身边的人会有什么变化？',
+      options: '接受这份工作|留在原处|再找找',
+      rationale: '我想追求什么？又想摆脱什么？',
+      expectedOutcome: '到了复盘日，周一早上的我会是什么心情？',
+    },
     move: {
       name: '搬家',
       context: '那里有什么吸引我？我要放下什么？',
@@ -42,6 +49,13 @@ export default {
       options: '更进一步|维持现状|退后一步',
       rationale: '我需要什么？又在害怕什么？',
       expectedOutcome: '到了复盘日，我觉得自己会有什么感受？',
+    },
+    health: {
+      name: '健康',
+      context: '我现在的状况如何？医生怎么说？',
+      options: '现在就开始|再问一位医生|先观察',
+      rationale: '哪些好处和风险对我最重要？',
+      expectedOutcome: '到了复盘日，我能做到哪些现在做不到的事？',
     },
     startup: {
       name: '创业',

@@ -9,7 +9,10 @@ export default {
   logForDay: '記錄一個在這天回顧的決定',
   showToday: '回到今天',
   nothingDue: '沒有到期的回顧',
-  nextReviewDay: '下一個回顧日',
+  pickMonth: '選擇月份',
+  hasReviewDays: '有回顧日',
+  decidedThisDay: '這一天做的決定',
+  reviewDay: { previous: '上一個回顧日', next: '下一個回顧日', none: '無' },
   marks: {
     waiting: '{{count}} 項待回顧',
     sealed: '{{count}} 封待開啟的信',

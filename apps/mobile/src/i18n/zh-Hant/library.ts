@@ -6,6 +6,7 @@ export default {
   builtIn: '內建',
   builtInNote: '內建項目會跟隨 App 語言，你寫的內容不會被翻譯。',
   room: '基本版可自訂 {{limit}} 個，Pro 不限數量。',
+  add: '新增',
   name: '名稱',
   rename: '重新命名「{{name}}」',
   delete: '刪除「{{name}}」',

@@ -4,15 +4,15 @@ import type { Translation } from '../translation';
 export default {
   intro: '記錄新決定時，可以選用範本。',
   add: '新增範本',
-  builtInNote: '點一下可查看全部提示，或以它為基礎新增範本。',
+  builtInNote: '點一下可查看全部提問，或以它為基礎新增範本。',
   picker: {
     label: '使用範本',
     none: '不用範本',
-    note: '範本只填入空白的欄位，你寫下的內容保持不變。',
+    note: '範本會在欄位旁提問，並提供參考選項。你寫下的內容保持不變。',
   },
   editor: {
     title: '編輯範本',
-    intro: '寫下新決定開頭要帶上的問題或文字。只有名稱是必填的。',
+    intro: '為每個欄位寫一個問題。它只作為提示顯示，不會存入決定。只有名稱是必填的。',
     copyOf: '{{name}}（副本）',
     optionsNote: '每行一個',
     checkFields: '尚未儲存，請查看標示的欄位。',
@@ -22,6 +22,13 @@ export default {
     discardTitle: '不儲存就離開？',
   },
   builtIn: {
+    job: {
+      name: '工作',
+      context: '工作內容、收入和身邊的人會有什麼變化？',
+      options: '接受這份工作|留在原處|再找找',
+      rationale: '我想追求什麼？又想擺脫什麼？',
+      expectedOutcome: '到了回顧日，週一早上的我會是什麼心情？',
+    },
     move: {
       name: '搬家',
       context: '那裡有什麼吸引我？我要放下什麼？',
@@ -42,6 +49,13 @@ export default {
       options: '更進一步|維持現狀|退後一步',
       rationale: '我需要什麼？又在害怕什麼？',
       expectedOutcome: '到了回顧日，我覺得自己會有什麼感受？',
+    },
+    health: {
+      name: '健康',
+      context: '我現在的狀況如何？醫師怎麼說？',
+      options: '現在就開始|再問一位醫師|先觀察',
+      rationale: '哪些好處和風險對我最重要？',
+      expectedOutcome: '到了回顧日，我能做到哪些現在做不到的事？',
     },
     startup: {
       name: '創業',

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
+import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
 import EmptyPage from './EmptyPage';
@@ -15,10 +16,11 @@ export default function LinkedReport({ render }: { render: (report: PeriodReport
   const { period: id } = useLocalSearchParams<{ period: string }>();
   const decisions = useDecisions();
   const emotions = useLabels('emotion');
+  const today = useToday();
   const report = useMemo(() => {
     const period = parsePeriod(id);
-    return period && reportOf(decisions, period, emotions);
-  }, [decisions, id, emotions]);
+    return period && reportOf(decisions, period, emotions, today);
+  }, [decisions, id, emotions, today]);
   const title = t('insights.pages.reports.title');
 
   return (

@@ -10,13 +10,13 @@ export default function RegretRow({ entry }: { entry: ReviewedEntry }): ReactNod
   const words = useI18n();
   const { t, day } = words;
   const { decision, cycle, review } = entry;
-  const confidence = t('insights.confidence', { value: cycle.expectation.confidence });
+  const confidence = t('insights.facts.confidence', { value: cycle.expectation.confidence });
   return (
     <Row
       icon="rainy-outline"
       tone="accent"
       title={decision.title}
-      status={t('insights.regrets.regret', { value: review.regret })}
+      status={t('insights.facts.regret', { value: review.regret })}
       meta={[confidence, cycleNameAmongOthers(entry, words)].filter(Boolean).join('\n')}
       spoken={day(review.reviewedOn)}
       onPress={() => router.push(`/decision/${decision.id}`)}

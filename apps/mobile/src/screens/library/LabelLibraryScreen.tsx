@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BuiltInLabels, ConfirmSheet, OwnLabelRow } from '@/components/library';
-import { MenuGroup, MenuRow, Screen, Sheet, TextField } from '@/components/ui';
+import { MenuGroup, MenuRow, Screen } from '@/components/ui';
 import { useFocusOnRemoval } from '@/hooks/useFocusOnRemoval';
-import { useLabels } from '@/hooks/useLabels';
+import { useLabels, useOwnLabels } from '@/hooks/useLabels';
 import { useLimits } from '@/hooks/usePlan';
 import { useI18n } from '@/i18n/useI18n';
-import { deleteLabel, newItemId, saveLabel } from '@/stores/library/libraryActions';
+import { deleteLabel, unnamedItem } from '@/stores/library/libraryActions';
 
+import LabelNameSheet from './LabelNameSheet';
 import { useLibraryChange } from './useLibraryChange';
 import { goBack } from '../shell/navigation';
 import { useRefusalHandler } from '../shell/useRefusalHandler';
@@ -19,36 +20,26 @@ export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): React
   const { report } = useRefusalHandler();
   const { busy, problem, clearProblem, change } = useLibraryChange();
   const limits = useLimits();
-  const labels = useLabels(kind);
-  const [addedId, setAddedId] = useState(newItemId);
-  const [naming, setNaming] = useState<string | null>(null);
-  // Kept by id, so that a sheet closed by accident opens again with what was typed.
-  const [typed, setTyped] = useState<Record<string, string>>({});
+  const own = useOwnLabels(kind);
+  // A built-in name that the user also has is listed once, as theirs, so that they can rename or delete it.
+  const builtIn = useLabels(kind).filter((label) => label.builtIn && !label.mergedIds);
+  const [renaming, setRenaming] = useState<NamedItem | null>(null);
+  const [adding, setAdding] = useState(false);
+  // It outlasts its sheet, so that one closed by accident opens again with what was typed.
+  const [added, setAdded] = useState(unnamedItem);
   const [deleting, setDeleting] = useState<Label | null>(null);
-  const own = labels.filter(({ builtIn }) => !builtIn);
   // A deleted label counts until its sheet has closed, because a sheet keeps the focus to itself.
   const list = useFocusOnRemoval(own.filter(({ id }) => id !== deleting?.id).length + (deleting ? 1 : 0));
   const full = !hasRoomForLabel(own.length, limits);
-  const item: NamedItem | null =
-    naming === null
-      ? null
-      : { id: naming, name: typed[naming] ?? own.find(({ id }) => id === naming)?.label ?? '' };
 
   function handleClose(): void {
-    setNaming(null);
     setDeleting(null);
     clearProblem();
   }
 
-  function handleSave(saved: NamedItem): void {
-    change(
-      () => saveLabel(kind, saved),
-      () => {
-        setTyped(({ [saved.id]: _spent, ...rest }) => rest);
-        if (saved.id === addedId) setAddedId(newItemId());
-        handleClose();
-      },
-    );
+  function handleAdded(): void {
+    setAdding(false);
+    setAdded(unnamedItem());
   }
 
   return (
@@ -65,40 +56,39 @@ export default function LabelLibraryScreen({ kind }: { kind: LabelKind }): React
             tone="action"
             label={t(`library.${kind}.add`)}
             pro={full}
-            onPress={() => (full ? report({ code: 'needs-pro' }) : setNaming(addedId))}
+            onPress={() => (full ? report({ code: 'needs-pro' }) : setAdding(true))}
           />
           {own.map((label) => (
             <OwnLabelRow
               key={label.id}
               name={label.label}
-              onRename={() => setNaming(label.id)}
+              onRename={() => setRenaming({ id: label.id, name: label.label })}
               onDelete={() => setDeleting(label)}
             />
           ))}
         </MenuGroup>
       </View>
-      <BuiltInLabels labels={labels.filter(({ builtIn }) => builtIn)} />
+      <BuiltInLabels labels={builtIn} />
 
-      {item && (
-        <Sheet
-          visible
-          title={t(`library.${kind}.${item.id === addedId ? 'add' : 'rename'}`)}
-          primary={{ label: t('common.save'), busy, onPress: () => handleSave(item) }}
-          onClose={handleClose}
-        >
-          <TextField
-            autoFocus
-            label={t('library.name')}
-            returnKeyType="done"
-            value={item.name}
-            error={problem?.message}
-            onChangeText={(name) => {
-              clearProblem();
-              setTyped({ ...typed, [item.id]: name });
-            }}
-            onSubmitEditing={() => handleSave(item)}
-          />
-        </Sheet>
+      {adding && (
+        <LabelNameSheet
+          kind={kind}
+          purpose="add"
+          item={added}
+          onType={(name) => setAdded({ ...added, name })}
+          onSaved={handleAdded}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {renaming && (
+        <LabelNameSheet
+          kind={kind}
+          purpose="rename"
+          item={renaming}
+          onType={(name) => setRenaming({ ...renaming, name })}
+          onSaved={() => setRenaming(null)}
+          onClose={() => setRenaming(null)}
+        />
       )}
       {deleting && (
         <ConfirmSheet

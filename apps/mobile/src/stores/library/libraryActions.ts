@@ -6,7 +6,6 @@ import {
   putLabel,
   putTemplate,
   switchTemplate,
-  type DecisionFields,
   type LabelKind,
   type Library,
   type LibraryRefusalCode,
@@ -14,12 +13,14 @@ import {
   type OwnTemplate,
   type Result,
   type Template,
+  type TemplatedFields,
   type TemplateInput,
 } from '@journal/core';
 import type { TFunction } from 'i18next';
 
 import { t } from '@/i18n';
 import { builtInLabels, builtInTemplates } from '@/i18n/builtIns';
+import { newId } from '@/lib/services';
 
 import { changeLibrary, useLibraryStore } from './libraryStore';
 import { currentLimits } from '../billing/entitlementStore';
@@ -27,7 +28,9 @@ import { ruleContext } from '../journal/ruleContext';
 
 export type LibraryChange = Promise<Result<Library, LibraryRefusalCode>>;
 
-export { newId as newItemId } from '@/lib/services';
+export function unnamedItem(): NamedItem {
+  return { id: newId(), name: '' };
+}
 
 export function saveLabel(kind: LabelKind, item: NamedItem): LibraryChange {
   const builtInNames = builtInLabels(kind, t).map(({ label }) => label);
@@ -63,6 +66,6 @@ export function templateById(id: string | null): Template | undefined {
 }
 
 /** Gives the form's next values. `null` takes the template away again. */
-export function applyTemplate(fields: DecisionFields, id: string | null): Result<DecisionFields> {
-  return switchTemplate(fields, templateById(fields.templateId), templateById(id), currentLimits());
+export function applyTemplate(held: TemplatedFields, id: string | null): Result<TemplatedFields> {
+  return switchTemplate(held, templateById(id), currentLimits());
 }

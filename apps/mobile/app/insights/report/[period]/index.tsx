@@ -3,18 +3,25 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AverageRow, BiasCard, periodName, RateRow, StatTiles } from '@/components/insights';
+import { AverageRow, BiasCard, Counters, periodName, RateRow, type OpenFigure } from '@/components/insights';
 import { Button, MenuGroup, Screen, Section } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import LinkedReport from '@/screens/insights/LinkedReport';
+import { openFigure } from '@/screens/insights/openFigure';
+import ReportHighlights from '@/screens/insights/ReportHighlights';
 import { goBack } from '@/screens/shell/navigation';
+
+const COUNTERS = ['decisions', 'reviews', 'openedLetters'] as const;
 
 export default function ReportRoute(): ReactNode {
   const words = useI18n();
   const { t, day } = words;
+  const today = useToday();
 
   function renderReport(report: PeriodReport): ReactNode {
     const { from, to } = spanOf(report.period);
+    const open: OpenFigure = (name) => openFigure(name, { period: periodId(report.period) });
     return (
       <Screen
         title={periodName(report.period, words)}
@@ -29,21 +36,22 @@ export default function ReportRoute(): ReactNode {
         }
       >
         <View className="gap-3">
-          <StatTiles
-            tiles={[
-              { label: t('insights.tiles.decisions'), value: report.decisions, tone: 'info' },
-              { label: t('insights.tiles.reviews'), value: report.reviews, tone: 'action' },
-              { label: t('insights.tiles.openedLetters'), value: report.openedLetters, tone: 'accent' },
-            ]}
-          />
+          <ReportHighlights period={report.period} />
           <MenuGroup>
-            <RateRow kind="onTimeInPeriod" rate={report.onTime} />
-            <AverageRow kind="satisfaction" average={report.satisfaction} />
-            <AverageRow kind="regret" average={report.regret} />
+            <Counters
+              counters={COUNTERS.map((name) => ({
+                label: t(`insights.tiles.${name}`),
+                value: report[name],
+                onPress: () => open(name),
+              }))}
+            />
+            <RateRow kind="onTime" rate={report.onTime} onOpen={open} />
+            <AverageRow kind="satisfaction" average={report.satisfaction} onOpen={open} />
+            <AverageRow kind="regret" average={report.regret} onOpen={open} />
           </MenuGroup>
         </View>
         <Section title={t('insights.bias')}>
-          <BiasCard bias={report.bias} reviews={report.reviews} />
+          <BiasCard bias={report.bias} reviews={report.fullReviews} ended={to < today} onOpen={open} />
         </Section>
       </Screen>
     );

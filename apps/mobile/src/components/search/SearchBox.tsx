@@ -6,27 +6,26 @@ import { useI18n } from '@/i18n/useI18n';
 
 interface SearchBoxProps {
   query: string;
+  placeholder: string;
   onChange: (query: string) => void;
-  onFocus: () => void;
   onClear: () => void;
   ref: Ref<HostInstance>;
 }
 
-export default function SearchBox({ query, onChange, onFocus, onClear, ref }: SearchBoxProps): ReactNode {
+export default function SearchBox({ query, placeholder, onChange, onClear, ref }: SearchBoxProps): ReactNode {
   const { t } = useI18n();
   return (
-    <View className="justify-center">
+    <View className="mx-4 mb-1 justify-center">
       <TextField
         ref={ref}
         hideLabel
         label={t('today.all.search')}
-        placeholder={t('today.all.searchHint')}
+        placeholder={placeholder}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
         value={query}
         onChangeText={onChange}
-        onFocus={onFocus}
         className="rounded-card pl-10 pr-11"
       />
       <View className="pointer-events-none absolute left-3">

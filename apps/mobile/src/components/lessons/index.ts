@@ -1,0 +1,2 @@
+export { default as FoldedLesson } from './FoldedLesson';
+export { default as LessonQuote } from './LessonQuote';
