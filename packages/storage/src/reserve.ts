@@ -17,11 +17,11 @@ export async function fillReserve({ keyValue, files }: Disk): Promise<void> {
 }
 
 /** For a write that has failed with `error`: frees one piece after another until it goes through. */
-export async function retryOnReserve(
+export async function retryOnReserve<T>(
   { keyValue, files }: Disk,
-  write: () => Promise<void>,
+  write: () => Promise<T>,
   error: unknown,
-): Promise<void> {
+): Promise<T> {
   const names = await files.names(RESERVE_FOLDER).catch(() => []);
   const pieces = names.map((name) => () => files.remove(RESERVE_FOLDER, name));
   if (await keyValue.getItem(ROW.key).catch(() => null)) pieces.unshift(() => keyValue.removeItem(ROW.key));

@@ -1,18 +1,21 @@
-import { BLANK_REVIEW, fieldsOf } from '@journal/core';
+import { BLANK_REVIEW, fieldsOf, firstReviewDraft } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 import { recordKey } from '@journal/storage';
+import { absorbRecords } from '@journal/sync/merge';
 
+import { saveDraft } from '@/stores/drafts/draftStore';
 import { addDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
 import { addDecisionCycle, deleteDecision, saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { discardUnreadDecisions } from '@/stores/journal/discardActions';
 import * as journal from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import { saveReview } from '@/stores/journal/reviewActions';
+import { localJournal } from '@/stores/sync/syncJournal';
 import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, quit, restart, settle } from '../support/app';
 import { damageRecord, fail, filesIn, pickedPhoto } from '../support/damage';
-import { clock, disk } from '../support/fakeServices';
+import { clock, disk, resetPhone } from '../support/fakeServices';
 
 const plain = buildDecision({ id: 'lisbon' });
 const cycleId = plain.cycles[0].id;
@@ -71,17 +74,23 @@ describe('a wipe', () => {
   });
 });
 
-test('a decision of which only a letter’s draft outlived a wipe is reported, and discarded with it', async () => {
-  await launch({ decisions: [plain] });
-  await writeLetterText(cycleId, 'ZEBRA');
-  await relaunch(() => disk.values.clear());
-  expect([state().faults, disk.dump().includes('ZEBRA')]).toEqual([
-    [{ id: 'lisbon', cause: 'missing' }],
-    true,
-  ]);
-  unwrap(await discardUnreadDecisions());
-  expect(disk.dump()).not.toContain('ZEBRA');
-});
+test.each([
+  ['its spare', () => disk.values.clear()],
+  ['its row', () => disk.values.delete(KEY)],
+])(
+  'a decision of which only a letter’s draft is left, in %s, is reported and discarded with it',
+  async (_, lose) => {
+    await launch({ decisions: [plain] });
+    await writeLetterText(cycleId, 'ZEBRA');
+    await relaunch(lose);
+    expect([state().faults, disk.dump().includes('ZEBRA')]).toEqual([
+      [{ id: 'lisbon', cause: 'missing' }],
+      true,
+    ]);
+    unwrap(await discardUnreadDecisions());
+    expect(disk.dump()).not.toContain('ZEBRA');
+  },
+);
 
 describe('copies that differ', () => {
   test('an old spare with a higher write count takes nothing from a later seal', async () => {
@@ -124,6 +133,36 @@ describe('copies that differ', () => {
     await restart();
     await journal.auditJournal();
     expect([await openOnTheDay(), decisions()[0].context]).toEqual(['ZEBRA', 'Only in the row']);
+  });
+});
+
+describe('a copy that answers again between the read and the write of', () => {
+  const arriving = { ...plain, title: 'From the tablet', revision: { ...plain.revision, tablet: 1 } };
+  test.each([
+    ['a merge', () => journal.transact(async ({ merge }) => ({ ok: true, value: await merge([arriving]) }))],
+    ['a save', () => addDecisionCycle('lisbon', 90)],
+  ])('%s keeps its letter', async (_, change) => {
+    for (const pattern of [/^decision\//, /^(decision|lisbon)\//]) {
+      for (let failures = 1; failures < 12; failures++) {
+        await quit();
+        resetPhone();
+        await begin();
+        fail('write', /spare-\d/);
+        await seal();
+        await relaunch(() => fail('write', /spare-\d/));
+        let left = failures;
+        disk.before = ({ kind, target }) => {
+          if (kind === 'read' && pattern.test(target) && left-- > 0) throw new Error('Busy');
+        };
+        await change();
+        await restart();
+        await journal.auditJournal();
+        expect([failures, decisions()[0].cycles.filter(({ letter }) => letter).length]).toEqual([
+          failures,
+          1,
+        ]);
+      }
+    }
   });
 });
 
@@ -200,6 +239,20 @@ describe('a record past the size limit', () => {
     unwrap(await saveReview(cycleId, { ...BLANK_REVIEW, actualOutcome: 'It went well.' }));
     expect((await addDecisionCycle('lisbon', 30)).refusal.code).toBe('record-too-large');
     unwrap(await deleteDecision('lisbon'));
+  });
+
+  test('takes a short review that lands in a twin cycle', async () => {
+    const big = { ...plain, context: '决'.repeat(340_000) };
+    const review = buildDecision({ review: { on: '2027-02-05' } }).cycles[0].review;
+    await launch({ decisions: [big] });
+    clock.set('2027-02-05');
+    await saveDraft(firstReviewDraft(journal.cycleById(cycleId)));
+    await absorbRecords(localJournal(), [{ ...big, cycles: [{ ...big.cycles[0], review }] }]);
+
+    const { cycles } = unwrap(await saveReview(cycleId, { ...BLANK_REVIEW, actualOutcome: 'Mine' }));
+    expect(cycles.map((cycle) => cycle.review.actualOutcome).sort()).toEqual(
+      [review.actualOutcome, 'Mine'].sort(),
+    );
   });
 
   test('is merged in at any size, keeps two copies, and never makes a row that Android cannot read', async () => {

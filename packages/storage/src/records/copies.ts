@@ -43,7 +43,7 @@ export async function readRow({ keyValue }: Disk, id: string): Promise<RecordCop
 }
 
 /** Gives back `held` itself where `other` adds nothing. A merge also sorts, so both sides of the test are merged. */
-function mergeInto(held: JournalRecord, other: JournalRecord, merge: MergeRecords): JournalRecord {
+export function mergeInto(held: JournalRecord, other: JournalRecord, merge: MergeRecords): JournalRecord {
   const merged = merge(held, other);
   return isEqual(merged, held) || isEqual(merged, merge(held, held)) ? held : merged;
 }

@@ -2,7 +2,7 @@ import { isTombstone, type JournalRecord, type Tombstone } from '@journal/core';
 import { partition } from 'es-toolkit/array/partition';
 
 import { commit, highestUnread, namesRead } from './commit';
-import { isGood, readCopies, readRow, type Copies, type MergeRecords } from './copies';
+import { isGood, mergeInto, readCopies, readRow, type Copies, type MergeRecords } from './copies';
 import { entryOf, isRecordFile, rowFileName, spareName, writeOfFile, type Entry } from './recordFiles';
 import { SpareQueue } from './spareQueue';
 import { recordKey } from '../keys';
@@ -85,14 +85,19 @@ export class RecordTable {
     return sound;
   }
 
-  /** `value` must hold all that `read` gave. `check` may refuse the stored text by throwing. */
-  async write(value: JournalRecord, check?: (text: string) => Promise<void>): Promise<void> {
+  /**
+   * `value` must hold all that `read` gave. A copy that failed then may answer now, so what it adds is stored too and
+   * given back. `check` may refuse the stored text by throwing.
+   */
+  async write(value: JournalRecord, check?: (text: string) => Promise<void>): Promise<JournalRecord> {
     const { id } = value;
     const found = this.checked.has(id) || this.isNew(id) ? null : await this.inspect(id);
     if (found?.fault === 'newer') throw new UnreadableError('newer');
-    const entry = entryOf(value, this.lastWrite(id, found) + 1);
+    const whole = found?.value ? mergeInto(value, found.value, this.merge) : value;
+    const entry = entryOf(whole, this.lastWrite(id, found) + 1);
     await check?.(entry.text);
     await this.store(entry, found);
+    return whole;
   }
 
   /** For records that are new here, in one call to the store. */

@@ -24,8 +24,8 @@ export interface Transaction {
   read(id: string): Promise<JournalRecord | null>;
   /** Quicker for copying records out, since it looks at a spare only where the row fails. Not a basis for a write. */
   readMany(ids: string[]): Promise<(JournalRecord | null)[]>;
-  /** A user's own change. One that adds to a record past the size limit is refused. */
-  write(decision: StoredDecision): Promise<void>;
+  /** A user's own change, given back as it is stored. One that adds to a record past the size limit is refused. */
+  write(decision: StoredDecision): Promise<JournalRecord>;
   /** For new decisions. */
   writeMany(decisions: StoredDecision[]): Promise<void>;
   erase(tombstone: Tombstone): Promise<void>;
@@ -50,15 +50,15 @@ async function readMany(table: RecordTable, ids: string[]): Promise<(JournalReco
   return records;
 }
 
-async function writeChange(table: RecordTable, decision: StoredDecision): Promise<void> {
+async function writeChange(table: RecordTable, decision: StoredDecision): Promise<JournalRecord> {
   const adds = async (): Promise<boolean> => addsContent(await table.read(decision.id), decision);
   try {
-    await table.write(decision, async (text) => {
+    return await table.write(decision, async (text) => {
       if (isOverLimit(text) && (await adds())) throw new RecordTooLargeError();
     });
   } catch (error) {
     if (error instanceof UnreadableError || (await adds())) throw error;
-    await retryOnReserve(table.disk, () => table.write(decision), error);
+    return retryOnReserve(table.disk, () => table.write(decision), error);
   }
 }
 
@@ -71,7 +71,7 @@ async function writeNew(table: RecordTable, decisions: StoredDecision[]): Promis
 }
 
 async function erase(table: RecordTable, tombstone: Tombstone): Promise<void> {
-  const write = (): Promise<void> => table.write(tombstone);
+  const write = (): Promise<unknown> => table.write(tombstone);
   await write().catch((error: unknown) => {
     if (error instanceof UnreadableError) throw error;
     return retryOnReserve(table.disk, write, error).catch(() => table.eraseToMakeRoom(tombstone));
@@ -85,7 +85,8 @@ async function mergeOne(table: RecordTable, arrived: JournalRecord): Promise<Jou
   if (isEqual(held, arrived)) return null;
   const merged = held ? table.merge(held, arrived) : arrived;
   if (isEqual(held, merged)) return null;
-  await (isTombstone(merged) ? erase(table, merged) : table.write(merged));
+  if (!isTombstone(merged)) return table.write(merged);
+  await erase(table, merged);
   return merged;
 }
 

@@ -186,8 +186,7 @@ export function changeDecision(
     if (!before || isTombstone(before)) return refuse({ code: 'not-found' });
     const after = rule(before, ruleContext());
     if (!after.ok) return after;
-    if (after.value !== before) await transaction.write(after.value);
-    applyToStore([after.value]);
+    applyToStore([after.value === before ? before : await transaction.write(after.value)]);
     return accept(conceal(after.value));
   });
 }
