@@ -1,10 +1,10 @@
 import { BLANK_DECISION } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 
-import { startApp } from '@/stores/appStore';
+import { startApp, useAppStore } from '@/stores/appStore';
 import { getDraft, saveDraft, useDraftStore } from '@/stores/drafts/draftStore';
-import { addDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
-import { deleteDecision } from '@/stores/journal/decisionActions';
+import { addDraftPhoto, removeDraftPhoto, writeLetterText } from '@/stores/drafts/letterDraftActions';
+import { addDecisionCycle, deleteDecision } from '@/stores/journal/decisionActions';
 import { auditJournal } from '@/stores/journal/journalStore';
 import { sealDraft } from '@/stores/journal/letterActions';
 
@@ -158,8 +158,44 @@ describe("a backup's draft of a letter that was sealed since", () => {
     expect([draft(), disk.values.has(KEY), filesIn('lisbon', /jpg/).length]).toEqual([undefined, false, 1]);
   });
 
+  test('takes the photos that only its Undo needed with it', async () => {
+    await compose();
+    unwrap(await addDraftPhoto(cycleId, pickedPhoto()));
+    await removeDraftPhoto(cycleId, draft().photos[1].file);
+    const letter = { ...buildDecision({ letter: { text: 'ZEBRA' } }).cycles[0].letter, content: draft() };
+    await quit();
+    disk.seed([{ ...decision, cycles: [{ ...decision.cycles[0], letter }] }]);
+    await launch();
+    expect([draft(), filesIn('lisbon', /jpg/)]).toEqual([undefined, [letter.content.photos[0].file]]);
+  });
+
   test('is kept where it differs', async () => {
     await restoreDraft((text) => text.replace('ZEBRA', 'Other words'));
     expect(draft().text).toBe('Other words');
   });
+});
+
+test("a draft with the same words as another cycle's letter is kept", async () => {
+  await launch({ decisions: [decision], pro: true });
+  await writeLetterText(cycleId, 'Are you happy?');
+  unwrap(await sealDraft(cycleId));
+  const next = unwrap(await addDecisionCycle('lisbon', 365)).cycles.at(-1).id;
+  await writeLetterText(next, 'Are you happy?');
+  await restart();
+  expect(getDraft('letter', next)?.content.text).toBe('Are you happy?');
+});
+
+test('a photo that is added as the app starts is not swept away on its way into the draft', async () => {
+  await compose();
+  await quit();
+  let adding;
+  const stop = useAppStore.subscribe(({ phase }) => {
+    if (phase === 'ready') adding ??= addDraftPhoto(cycleId, pickedPhoto());
+  });
+  // The new file is on the disk, and not yet in the draft, for as long as the start's own work takes.
+  disk.before = ({ kind, target }) => (kind === 'read' && target.endsWith('.jpg') ? pause() : undefined);
+  await launch();
+  stop();
+  unwrap(await adding);
+  expect([draft().photos.length, filesIn('lisbon', /jpg/).length]).toEqual([2, 2]);
 });

@@ -1,15 +1,20 @@
 import type { LetterDraft } from './drafts';
 import { hasSealedLetter, isEmptyLetter, mediaOf } from './letters';
-import type { Cycle, LetterContent, MediaFile, Photo, StoredDecision, VoiceNote } from './records';
+import type { Cycle, LetterContent, MediaFile, Photo, StoredCycle, VoiceNote } from './records';
 import type { Day } from '../days';
 
 export function withContent(draft: LetterDraft, changes: Partial<LetterContent>): LetterDraft {
   return { ...draft, content: { ...draft.content, ...changes } };
 }
 
-/** Every file that the draft still needs, including those that only Undo would bring back. */
-export function draftMedia({ content, removedPhotos = [], earlierTakes = [] }: LetterDraft): MediaFile[] {
-  return [...mediaOf(content), ...removedPhotos.map(({ photo }) => photo), ...earlierTakes];
+/** The files that are out of the letter, and that Undo would bring back. */
+export function setAsideMedia({ removedPhotos = [], earlierTakes = [] }: LetterDraft): MediaFile[] {
+  return [...removedPhotos.map(({ photo }) => photo), ...earlierTakes];
+}
+
+/** Every file that the draft still needs. */
+export function draftMedia(draft: LetterDraft): MediaFile[] {
+  return [...mediaOf(draft.content), ...setAsideMedia(draft)];
 }
 
 export function withPhoto(draft: LetterDraft, photo: Photo, index = Infinity): LetterDraft {
@@ -55,8 +60,8 @@ export function withVoice(draft: LetterDraft, voice: VoiceNote | null): LetterDr
   return { ...withContent(draft, { voice }), earlierTakes: takes.filter(({ file }) => file !== voice?.file) };
 }
 
-/** Whether one of the decision's letters holds just this: the same words, and the same files in the same order. */
-export function isSealedIn({ cycles }: StoredDecision, content: LetterContent): boolean {
+/** Whether one of these cycles' letters holds just this: the same words, and the same files in the same order. */
+export function isSealedIn(cycles: readonly StoredCycle[], content: LetterContent): boolean {
   const filesOf = (held: LetterContent): string =>
     mediaOf(held)
       .map(({ file }) => file)

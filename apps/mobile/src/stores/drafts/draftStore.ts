@@ -3,6 +3,7 @@ import {
   draftName,
   editBasisOf,
   nameOfDraft,
+  setAsideMedia,
   type Draft,
   type DraftKind,
   type Result,
@@ -14,12 +15,11 @@ import { newId } from '@/lib/services';
 
 import { draftStorage, getDraft, useDraftStore } from './draftState';
 import { forgetErasures, markSpent, unsavedDraftNames, writeDraft } from './draftWrites';
-import { sweepLooseMedia } from './mediaSweep';
+import { inLetterOrder, noteLooseMedia, sweepLooseMedia } from './mediaSweep';
 import { isObsolete, spentAmong } from './spentDrafts';
 import { decisionById, reportMissing, useJournalStore } from '../journal/journalStore';
 
 export { getDraft, selectDraft, useDraftStore, type DraftOf } from './draftState';
-export { looseMedia, sweepLooseMedia } from './mediaSweep';
 
 /**
  * A backup copies a draft to a second phone. Under one id, a save on either would make the other's words look
@@ -32,9 +32,12 @@ function withOwnId(draft: Draft): Draft {
   return draft.kind === 'letter' ? { ...draft, letterId: newId() } : draft;
 }
 
-function eraseSpent(draft: Draft): Promise<unknown> {
+async function eraseSpent(draft: Draft): Promise<unknown> {
   const name = nameOfDraft(draft);
-  if (draft.kind === 'letter' && decisionById(draft.decisionId)) markSpent(name, draft.decisionId);
+  if (draft.kind === 'letter' && decisionById(draft.decisionId)) {
+    markSpent(name, draft.decisionId);
+    await noteLooseMedia(draft, setAsideMedia(draft));
+  }
   return writeDraft(name);
 }
 
@@ -43,7 +46,7 @@ function eraseSpent(draft: Draft): Promise<unknown> {
  * older than storage, and stays. Gives back the writes that follow, which the first screen need not wait for.
  */
 export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<void>> {
-  reportMissing(loaded.restored.map(({ decisionId }) => decisionId));
+  reportMissing(loaded.drafts.flatMap(({ kind, decisionId }) => (kind === 'letter' ? decisionId : [])));
   const spent = await spentAmong(loaded.drafts);
   const { drafts: held, faults, restoredCount } = useDraftStore.getState();
   const isNews = (draft: Draft): boolean => !(nameOfDraft(draft) in held) && !spent.includes(draft);
@@ -69,7 +72,7 @@ export async function adoptDrafts(loaded: LoadedDrafts): Promise<() => Promise<v
       ...spent.map(eraseSpent),
     ]);
     await dropObsoleteDrafts();
-    await sweepLooseMedia();
+    await inLetterOrder(sweepLooseMedia);
   };
 }
 

@@ -17,11 +17,12 @@ import {
   type UnfinishedTake,
   type VoiceNote,
 } from '@journal/core';
-import { createQueue, storeMedia } from '@journal/storage';
+import { storeMedia } from '@journal/storage';
 
 import { disk, newId } from '@/lib/services';
 
-import { dropDraft, getDraft, looseMedia, saveDraft, sweepLooseMedia } from './draftStore';
+import { dropDraft, getDraft, saveDraft } from './draftStore';
+import { inLetterOrder, noteLooseMedia, sweepLooseMedia } from './mediaSweep';
 import { attempt } from '../attempt';
 import { useClockStore } from '../clockStore';
 import { cycleById } from '../journal/journalStore';
@@ -30,9 +31,6 @@ type Change = (draft: LetterDraft) => LetterDraft;
 /** A picker's or recorder's file, before it is stored. */
 type Temporary<Media> = Omit<Media, keyof MediaFile> & { uri: string };
 type TemporaryTake = Temporary<VoiceNote> & { extension: string };
-
-/** Changes to a draft's media, and its seal, take turns. */
-export const inLetterOrder = createQueue();
 
 function draftFor(cycleId: string): Result<LetterDraft> {
   const draft = getDraft('letter', cycleId);
@@ -74,7 +72,7 @@ function addMedia(
     const { decisionId } = draft.value;
     const file = `${newId()}.${extension}`;
     const added = await attempt(async () => {
-      await looseMedia.note([{ decisionId, cycleId, file }]);
+      await noteLooseMedia(draft.value, [{ file }]);
       const stored = await storeMedia(disk.files, decisionId, file, uri);
       return amendMedia(cycleId, (latest) => place(latest, stored));
     });
@@ -141,9 +139,7 @@ export function discardLetterDraft(cycleId: string): Promise<void> {
   return inLetterOrder(async () => {
     const draft = getDraft('letter', cycleId);
     if (!draft) return;
-    await looseMedia.note(
-      draftMedia(draft).map(({ file }) => ({ decisionId: draft.decisionId, cycleId, file })),
-    );
+    await noteLooseMedia(draft, draftMedia(draft));
     await dropDraft('letter', cycleId);
     await sweepLooseMedia();
   });

@@ -5,10 +5,11 @@ import {
   isTombstone,
   mediaOf,
   type Draft,
+  type LetterDraft,
   type MediaFile,
   type Result,
 } from '@journal/core';
-import { openLooseMedia, type LooseFile, type MediaUsage } from '@journal/storage';
+import { createQueue, openLooseMedia, type LooseFile, type MediaUsage } from '@journal/storage';
 
 import { disk } from '@/lib/services';
 
@@ -16,7 +17,18 @@ import { draftStorage, getDraft } from './draftState';
 import { attemptWrite } from '../attempt';
 import { transact, wasRecovered } from '../journal/journalStore';
 
-export const looseMedia = openLooseMedia(disk);
+const looseMedia = openLooseMedia(disk);
+
+/** Changes to a draft's media, its seal and the sweep take turns. */
+export const inLetterOrder = createQueue();
+
+/** Call it before files enter or leave the draft. A later sweep removes those that nothing uses. */
+export function noteLooseMedia(
+  { decisionId, cycleId }: LetterDraft,
+  media: readonly Pick<MediaFile, 'file'>[],
+): Promise<void> {
+  return looseMedia.note(media.map(({ file }) => ({ decisionId, cycleId, file })));
+}
 
 /** Asks storage, since memory does not know what a sealed letter holds. What cannot be read may still use the file. */
 async function mediaUsage({ decisionId, cycleId, file }: LooseFile): Promise<MediaUsage> {
@@ -37,7 +49,10 @@ async function mediaUsage({ decisionId, cycleId, file }: LooseFile): Promise<Med
   return usage.ok ? usage.value : 'unsure';
 }
 
-/** Removes the photos and takes that left a draft, or never reached it. A failure waits for the next sweep. */
+/**
+ * Removes the photos and takes that left a draft, or never reached it. A failure waits for the next sweep. Call it in
+ * letter order, since a file that is still on its way into a draft looks unused.
+ */
 export async function sweepLooseMedia(): Promise<void> {
   await attemptWrite(() => looseMedia.sweep(mediaUsage));
 }

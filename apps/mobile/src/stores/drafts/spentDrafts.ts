@@ -1,4 +1,5 @@
-import { accept, isSealedIn, isSpent, isTombstone, type Draft } from '@journal/core';
+import { accept, isSealedIn, isSpent, isTombstone, type Cycle, type Draft } from '@journal/core';
+import { familyOf } from '@journal/sync/merge';
 
 import { decisionById, transact, useJournalStore } from '../journal/journalStore';
 
@@ -8,13 +9,19 @@ export function isObsolete(draft: Draft): boolean {
   return isSpent(draft, decisionById(draft.decisionId));
 }
 
-/** A draft from a backup has another id than the letter that it became, so their contents are compared. */
+/**
+ * A draft from a backup has another id than the letter that it became, so their contents are compared. Only its own
+ * cycle and that one's twins count: the same words may be sent ahead again.
+ */
 async function wasSealedElsewhere(draft: Draft): Promise<boolean> {
-  if (draft.kind !== 'letter' || !decisionById(draft.decisionId)?.cycles.some(({ letter }) => letter))
-    return false;
+  if (draft.kind !== 'letter') return false;
+  const isCandidate = ({ id, letter }: Cycle): boolean =>
+    letter !== null && familyOf(id) === familyOf(draft.cycleId);
+  if (!decisionById(draft.decisionId)?.cycles.some(isCandidate)) return false;
   const sealed = await transact(async (transaction) => {
     const record = await transaction.read(draft.decisionId);
-    return accept(record !== null && !isTombstone(record) && isSealedIn(record, draft.content));
+    const cycles = record && !isTombstone(record) ? record.cycles : [];
+    return accept(isSealedIn(cycles.filter(isCandidate), draft.content));
   });
   return sealed.ok && sealed.value;
 }

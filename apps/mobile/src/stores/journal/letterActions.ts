@@ -1,20 +1,12 @@
-import {
-  draftMedia,
-  mediaOf,
-  openLetter,
-  refuse,
-  sealLetter,
-  type Decision,
-  type Result,
-} from '@journal/core';
+import { mediaOf, openLetter, refuse, sealLetter, type Decision, type Result } from '@journal/core';
 import { missingMedia } from '@journal/storage';
 
 import { disk } from '@/lib/services';
 
 import { attemptWrite } from '../attempt';
 import { changeCycle } from './journalStore';
-import { dropObsoleteDrafts, getDraft, looseMedia, sweepLooseMedia } from '../drafts/draftStore';
-import { inLetterOrder } from '../drafts/letterDraftActions';
+import { dropObsoleteDrafts, getDraft } from '../drafts/draftStore';
+import { inLetterOrder, sweepLooseMedia } from '../drafts/mediaSweep';
 
 /** The draft's media already lies in the decision's folder, so the one write of the record is the seal. */
 async function seal(cycleId: string): Promise<Result<Decision>> {
@@ -25,10 +17,6 @@ async function seal(cycleId: string): Promise<Result<Decision>> {
   );
   if (!missing.ok) return missing;
   if (missing.value.length > 0) return refuse({ code: 'media-missing' });
-
-  // Files that only Undo still needs go after the seal, also where a kill comes between.
-  const unused = draftMedia(draft).filter((media) => !mediaOf(draft.content).includes(media));
-  await looseMedia.note(unused.map(({ file }) => ({ decisionId: draft.decisionId, cycleId, file })));
 
   const sealed = await changeCycle(cycleId, (cycle, context) =>
     sealLetter(cycle, draft.letterId, draft.content, context),
