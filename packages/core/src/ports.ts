@@ -11,6 +11,7 @@ export type IdSource = () => string;
 export interface RuleContext {
   now: Moment;
   limits: PlanLimits;
-  deviceId: string;
+  /** New for each action. Revisions name the edit by it. */
+  editId: string;
   newId: IdSource;
 }

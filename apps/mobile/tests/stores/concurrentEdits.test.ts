@@ -2,11 +2,13 @@ import {
   addCycle,
   answerReview,
   BLANK_LETTER,
+  BLANK_PRESET,
   BLANK_REVIEW,
   editBasisOf,
   editDecision,
   fieldsOf,
   firstReviewDraft,
+  putTemplate,
   recordReview,
   removeCycle,
   rescheduleCycle,
@@ -22,6 +24,7 @@ import { saveDecisionEdit } from '@/stores/journal/decisionActions';
 import { cycleById } from '@/stores/journal/journalStore';
 import { sealDraft, unsealLetter } from '@/stores/journal/letterActions';
 import { lastReviewedCycleId, markLetterRead, saveReview } from '@/stores/journal/reviewActions';
+import { saveTemplate } from '@/stores/library/libraryActions';
 import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, restart } from '../support/app';
@@ -29,7 +32,7 @@ import { clock, cloudOf } from '../support/fakeServices';
 
 let tablet;
 let cycleId;
-const onTablet = (day = '2027-02-05') => ({ ...contextOn(day), deviceId: 'tablet' });
+const onTablet = (day = '2027-02-05') => ({ ...contextOn(day), editId: 'tablet' });
 const saying = (actualOutcome) => ({ ...BLANK_REVIEW, actualOutcome });
 const outcomes = () => decisions()[0].cycles.map(({ review }) => review.actualOutcome);
 
@@ -208,4 +211,17 @@ describe('a letter that is being written when another arrives', () => {
     await letterArrives(letterId);
     expect(getDraft('letter', cycleId).content.text).toBe('Begun, and finished here');
   });
+});
+
+test('a template that is being edited when another edit arrives keeps both texts', async () => {
+  const saying = (context) => ({ id: 'move', name: 'Move', presetFields: { ...BLANK_PRESET, context } });
+  tablet = await new TestDevice('tablet').start();
+  await launch({ pro: true, settings: { cloudSync: true } });
+  const [basis] = unwrap(await saveTemplate(saying('First'))).templates;
+  await syncBoth();
+  await tablet.changeLibrary((held) => unwrap(putTemplate(held, saying('Theirs'), [], onTablet())));
+  await syncBoth();
+
+  const { templates } = unwrap(await saveTemplate(saying('Mine'), basis));
+  expect(templates.map(({ presetFields }) => presetFields.context).sort()).toEqual(['Mine', 'Theirs']);
 });

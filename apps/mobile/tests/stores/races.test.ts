@@ -37,7 +37,7 @@ async function launchBesideTablet() {
   const tablet = await new TestDevice('tablet').start();
   await tablet.save(
     unwrap(
-      editDecision(plain, { ...plain, title: 'Porto' }, { ...contextOn('2027-01-07'), deviceId: 'tablet' }),
+      editDecision(plain, { ...plain, title: 'Porto' }, { ...contextOn('2027-01-07'), editId: 'tablet' }),
     ),
   );
   await tablet.sync(cloudOf().folderOn(tablet.disk));

@@ -32,7 +32,7 @@ const memory = () =>
   JSON.stringify([useJournalStore, useSyncStore, useDraftStore].map((store) => store.getState()));
 
 let tablet;
-const onTablet = (day) => ({ ...contextOn(day), deviceId: 'tablet' });
+const onTablet = (day) => ({ ...contextOn(day), editId: 'tablet' });
 const syncTablet = () => tablet.sync(cloudOf().folderOn(tablet.disk));
 
 async function syncBoth() {

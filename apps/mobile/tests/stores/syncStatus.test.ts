@@ -117,9 +117,7 @@ test('two edits of a record that they take past the size limit both stay, and sy
   const large = buildDecision({ id: 'lisbon', on: '2027-01-01', ...fieldsBy('A') });
   await launchSyncing([large]);
   const tablet = await new TestDevice('tablet').start();
-  await tablet.save(
-    unwrap(editDecision(large, fieldsBy('B'), { ...contextOn('2027-01-06'), deviceId: 'b' })),
-  );
+  await tablet.save(unwrap(editDecision(large, fieldsBy('B'), { ...contextOn('2027-01-06'), editId: 'b' })));
   unwrap(await saveDecisionEdit('lisbon', fieldsBy('C')));
   await tablet.sync(cloudOf().folderOn(tablet.disk));
   await syncNow();

@@ -134,7 +134,7 @@ export function rescheduleCycle(
   if (refusal) return refuse(refusal);
   const dueDate = addDays(cycle.startDate, lengthDays);
   if (dueDate <= context.now.day) return refuse({ code: 'due-not-ahead', field: 'cycleDays' });
-  return accept({ ...cycle, lengthDays, dueDate, revision: nextRevision(cycle.revision, context.deviceId) });
+  return accept({ ...cycle, lengthDays, dueDate, revision: nextRevision(cycle.revision, context.editId) });
 }
 
 /** Applies a cycle's rule inside its decision. An unchanged cycle gives back the same decision. */

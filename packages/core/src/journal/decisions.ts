@@ -71,7 +71,7 @@ export function createDecision(
       createdAt: instant,
       createdOn: day,
       updatedAt: instant,
-      revision: nextRevision({}, context.deviceId),
+      revision: nextRevision({}, context.editId),
       rivalEdits: [],
       cycles: [],
       removedCycleIds: [],
@@ -108,10 +108,10 @@ export function editDecision(
           ...cycle,
           expectation: cycle.expectation.fresh ? cycle.expectation : expectationOf(fields),
           reasoning: reasoningOf(fields),
-          revision: nextRevision(cycle.revision, context.deviceId),
+          revision: nextRevision(cycle.revision, context.editId),
         }
       : cycle,
   );
-  const revision = nextRevision(decision.revision, context.deviceId);
+  const revision = nextRevision(decision.revision, context.editId);
   return accept({ ...decision, ...fields, cycles, revision, updatedAt: context.now.instant });
 }

@@ -49,10 +49,10 @@ function withNote(
   decision: StoredDecision,
   note: Note | undefined,
   changes: Partial<Note>,
-  { deviceId }: RuleContext,
+  { editId }: RuleContext,
 ): Result<StoredDecision> {
   if (!note) return refuse({ code: 'note-gone' });
-  const changed = { ...note, ...changes, revision: nextRevision(note.revision, deviceId) };
+  const changed = { ...note, ...changes, revision: nextRevision(note.revision, editId) };
   return accept({ ...decision, notes: decision.notes.map((each) => (each === note ? changed : each)) });
 }
 
@@ -80,7 +80,7 @@ export function recordNote(
     nextDecisionId: null,
     writtenAt: instant,
     writtenOn: day,
-    revision: nextRevision({}, context.deviceId),
+    revision: nextRevision({}, context.editId),
     deleted: false,
   };
   return accept({ ...decision, notes: [...decision.notes, note] });

@@ -83,7 +83,7 @@ export function recordReview(
   };
   return accept({
     ...cycle,
-    review: { ...first, ...fields, revision: nextRevision(first.revision, context.deviceId) },
+    review: { ...first, ...fields, revision: nextRevision(first.revision, context.editId) },
   });
 }
 

@@ -24,13 +24,13 @@ export function firstMisdated(decisions: readonly Decision[], today: Day): Decis
   return decisions.find(({ cycles }) => cycles.some(isMisdated));
 }
 
-function startToday(cycle: StoredCycle, { now, deviceId }: RuleContext): StoredCycle {
+function startToday(cycle: StoredCycle, { now, editId }: RuleContext): StoredCycle {
   const { letter } = cycle;
   return {
     ...cycle,
     startDate: now.day,
     dueDate: addDays(now.day, cycle.lengthDays),
-    revision: nextRevision(cycle.revision, deviceId),
+    revision: nextRevision(cycle.revision, editId),
     // `sealedAt` stays, because merging knows a letter by it.
     letter: letter && letter.sealedOn > now.day ? { ...letter, sealedOn: now.day } : letter,
   };

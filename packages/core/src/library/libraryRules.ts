@@ -54,26 +54,26 @@ function checkItem(
 function put<Content extends NamedItem>(
   items: (Content & LibraryItem)[],
   content: Content,
-  deviceId: string,
+  editId: string,
 ): (Content & LibraryItem)[] {
   const held = items.find(({ id }) => id === content.id);
-  if (!held) return [...items, { ...content, revision: nextRevision({}, deviceId), deleted: false }];
+  if (!held) return [...items, { ...content, revision: nextRevision({}, editId), deleted: false }];
   const changed = { ...held, ...content };
   if (JSON.stringify(changed) === JSON.stringify(held)) return items;
   return items.map((item) =>
-    item === held ? { ...changed, revision: nextRevision(held.revision, deviceId) } : item,
+    item === held ? { ...changed, revision: nextRevision(held.revision, editId) } : item,
   );
 }
 
 function erase<Item extends LibraryItem>(
   items: Item[],
   id: string,
-  deviceId: string,
+  editId: string,
   blank?: Partial<Item>,
 ): Item[] {
   return items.map((item) =>
     item.id === id && !item.deleted
-      ? { ...item, ...blank, name: '', deleted: true, revision: nextRevision(item.revision, deviceId) }
+      ? { ...item, ...blank, name: '', deleted: true, revision: nextRevision(item.revision, editId) }
       : item,
   );
 }
@@ -88,7 +88,7 @@ export function putLabel(
   kind: LabelKind,
   { id, name }: NamedItem,
   builtInNames: string[],
-  { limits, deviceId }: RuleContext,
+  { limits, editId }: RuleContext,
 ): Result<Library, LibraryRefusalCode> {
   const shelf = LABEL_SHELVES[kind];
   const labels = library[shelf];
@@ -96,25 +96,20 @@ export function putLabel(
   if (refusal) return refuse(refusal);
   const adding = !labels.some((label) => label.id === id);
   if (adding && !hasRoomForLabel(livingItems(labels).length, limits)) return refuse({ code: 'needs-pro' });
-  return accept({ ...library, [shelf]: put(labels, { id, name: tidyName(name) }, deviceId) });
+  return accept({ ...library, [shelf]: put(labels, { id, name: tidyName(name) }, editId) });
 }
 
 /** Decisions keep the id, and are not written to: a label that is gone is simply not shown. */
-export function eraseLabel(
-  library: Library,
-  kind: LabelKind,
-  id: string,
-  { deviceId }: RuleContext,
-): Library {
+export function eraseLabel(library: Library, kind: LabelKind, id: string, { editId }: RuleContext): Library {
   const shelf = LABEL_SHELVES[kind];
-  return { ...library, [shelf]: erase(library[shelf], id, deviceId) };
+  return { ...library, [shelf]: erase(library[shelf], id, editId) };
 }
 
 export function putTemplate(
   library: Library,
   { id, name, presetFields }: TemplateInput,
   builtInNames: string[],
-  { limits, deviceId }: RuleContext,
+  { limits, editId }: RuleContext,
 ): Result<Library, LibraryRefusalCode> {
   const fields = tidyFields({ ...BLANK_DECISION, ...presetFields, title: name });
   const refusal = checkItem(library.templates, { id, name }, builtInNames) ?? checkFields(fields);
@@ -122,13 +117,13 @@ export function putTemplate(
   const adding = !library.templates.some((template) => template.id === id);
   if (adding && !limits.templates) return refuse({ code: 'needs-pro' });
   const content = { id, name: fields.title, presetFields: presetOf(fields) };
-  const templates = put(library.templates, content, deviceId);
+  const templates = put(library.templates, content, editId);
   const room = Math.max(MOST_TEMPLATE_UNITS, JSON.stringify(library.templates).length);
   return JSON.stringify(templates).length > room
     ? refuse({ code: 'library-full' })
     : accept({ ...library, templates });
 }
 
-export function eraseTemplate(library: Library, id: string, { deviceId }: RuleContext): Library {
-  return { ...library, templates: erase(library.templates, id, deviceId, { presetFields: BLANK_PRESET }) };
+export function eraseTemplate(library: Library, id: string, { editId }: RuleContext): Library {
+  return { ...library, templates: erase(library.templates, id, editId, { presetFields: BLANK_PRESET }) };
 }

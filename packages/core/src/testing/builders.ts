@@ -14,7 +14,7 @@ const sharedIds = countingIds('built');
 
 export function contextOn(day: Day, plan: Plan = 'pro', newId: IdSource = sharedIds): RuleContext {
   const now = { instant: `${day}T12:00:00.000Z`, day, time: '12:00', zone: 'UTC' };
-  return { now, limits: PLANS[plan], deviceId: 'device-a', newId };
+  return { now, limits: PLANS[plan], editId: 'edit-a', newId };
 }
 
 export function unwrap<T>(result: Result<T, string>): T {

@@ -13,6 +13,8 @@ import {
   type DecisionFields,
   type EditBasis,
   type Letter,
+  type Library,
+  type OwnTemplate,
   type Result,
   type ReviewDraft,
   type RuleContext,
@@ -22,6 +24,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { termsOf } from './canonical';
 import { familyOf, mergeCycles } from './cycles';
+import { mergeLibraries } from './library';
 import { mergeDecisions } from './records';
 
 // A form can stay open, or its draft can wait, while sync changes what it was begun from. Saving it then ends
@@ -40,7 +43,7 @@ export function editFrom(
   if (!edited.ok || edited.value === decision) return edited;
   // Counted as more edits than arrived, so that it wins.
   const count = Math.max(editCount(decision.revision) - editCount(basis.revision), 0) + 1;
-  const revision = nextRevision(basis.revision, context.deviceId, count);
+  const revision = nextRevision(basis.revision, context.editId, count);
   return accept(mergeDecisions(decision, { ...edited.value, revision }));
 }
 
@@ -92,4 +95,15 @@ export function reviewFrom(
   return own.ok
     ? accept({ ...decision, cycles: mergeCycles([...decision.cycles, own.value], decision.removedCycleIds) })
     : own;
+}
+
+/** Runs `save` on the template as the editor first showed it. An edit that arrived since stays beside it. */
+export function templateFrom<Code extends string>(
+  basis: OwnTemplate,
+  library: Library,
+  save: (library: Library) => Result<Library, Code>,
+): Result<Library, Code> {
+  const templates = library.templates.map((held) => (held.id === basis.id && !held.deleted ? basis : held));
+  const saved = save({ ...library, templates });
+  return saved.ok ? accept(mergeLibraries(library, saved.value)) : saved;
 }

@@ -82,7 +82,7 @@ export class History {
 
   context(phone) {
     const day = addDays('2027-01-06', this.day + phone.clockSkewDays);
-    return { ...contextOn(day, 'pro', this.newId), deviceId: this.newId() };
+    return { ...contextOn(day, 'pro', this.newId), editId: this.newId() };
   }
 
   wait = () => (this.day += 12);

@@ -11,7 +11,7 @@ import {
 } from '@journal/core';
 import { contextOn } from '@journal/core/testing';
 
-export const on = (deviceId, day = '2027-01-06') => ({ ...contextOn(day), deviceId });
+export const on = (editId, day = '2027-01-06') => ({ ...contextOn(day), editId });
 
 const inCycle = (rule) => (decision, context, word, place) =>
   withCycle(decision, decision.cycles[place % decision.cycles.length].id, (cycle) =>

@@ -9,7 +9,13 @@ import { useLabels } from '@/hooks/useLabels';
 import { useI18n } from '@/i18n/useI18n';
 import { useLibraryChange } from '@/screens/library/useLibraryChange';
 import { goBack } from '@/screens/shell/navigation';
-import { deleteTemplate, saveTemplate, templateById, unnamedItem } from '@/stores/library/libraryActions';
+import {
+  deleteTemplate,
+  ownTemplateById,
+  saveTemplate,
+  templateById,
+  unnamedItem,
+} from '@/stores/library/libraryActions';
 import { showToast } from '@/stores/toastStore';
 
 /** Edits one of the user's own. A built-in id starts a copy, and any other id a blank template. */
@@ -24,6 +30,7 @@ export default function TemplateEditorRoute(): ReactNode {
     const name = source ? t('templates.editor.copyOf', { name: source.name }) : '';
     return { ...unnamedItem(), name, presetFields: source?.presetFields ?? BLANK_PRESET };
   });
+  const [basis] = useState(() => ownTemplateById(id));
   const [template, setTemplate] = useState(opened);
   const [deleting, setDeleting] = useState(false);
   const [leaving, setLeaving] = useState<{ repeat: () => void } | null>(null);
@@ -56,7 +63,7 @@ export default function TemplateEditorRoute(): ReactNode {
         busy={busy}
         onPress={() =>
           change(
-            () => saveTemplate(template),
+            () => saveTemplate(template, basis),
             () => finish('saved'),
           )
         }

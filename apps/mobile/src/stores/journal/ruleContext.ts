@@ -9,5 +9,5 @@ const EDIT_ID_LENGTH = 10;
 
 /** Reads the clock itself, so that a rule never acts on a day that a screen still shows. */
 export function ruleContext(): RuleContext {
-  return { now: clock.now(), limits: currentLimits(), deviceId: newId().slice(-EDIT_ID_LENGTH), newId };
+  return { now: clock.now(), limits: currentLimits(), editId: newId().slice(-EDIT_ID_LENGTH), newId };
 }

@@ -16,6 +16,7 @@ import {
   type TemplatedFields,
   type TemplateInput,
 } from '@journal/core';
+import { templateFrom } from '@journal/sync/concurrentEdits';
 import type { TFunction } from 'i18next';
 
 import { t } from '@/i18n';
@@ -41,9 +42,16 @@ export function deleteLabel(kind: LabelKind, id: string): LibraryChange {
   return changeLibrary((library) => accept(eraseLabel(library, kind, id, ruleContext())));
 }
 
-export function saveTemplate(input: TemplateInput): LibraryChange {
+export function ownTemplateById(id: string): OwnTemplate | undefined {
+  return livingItems(useLibraryStore.getState().library.templates).find((template) => template.id === id);
+}
+
+/** `basis` is the template as the editor first showed it. */
+export function saveTemplate(input: TemplateInput, basis?: OwnTemplate): LibraryChange {
   const builtInNames = builtInTemplates(t).map(({ name }) => name);
-  return changeLibrary((library) => putTemplate(library, input, builtInNames, ruleContext()));
+  const save = (library: Library): Result<Library, LibraryRefusalCode> =>
+    putTemplate(library, input, builtInNames, ruleContext());
+  return changeLibrary((library) => (basis ? templateFrom(basis, library, save) : save(library)));
 }
 
 export function deleteTemplate(id: string): LibraryChange {
