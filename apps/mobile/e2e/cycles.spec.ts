@@ -83,7 +83,7 @@ test('a bad custom length gets a message at the field, and the form is kept', as
   }
   await journal.textbox('Number of days').pressSequentially('300');
   await journal.button('Save').click();
-  await expect(journal.text('300-day cycle')).toBeVisible();
+  await expect(journal.text('300-day review')).toBeVisible();
   await expect(journal.text('Move to Lisbon')).toBeVisible();
 });
 
@@ -131,7 +131,7 @@ test('a cycle added under a long review comes into view', async ({ journal }) =>
   await journal.button('Add cycle').click();
   await journal.radio(/^90 days/).click();
   await journal.button('Save').click();
-  await expect(journal.text('90-day cycle')).toBeInViewport();
+  await expect(journal.text('90-day review')).toBeInViewport();
 });
 
 test('Today turns over at midnight, untouched', async ({ journal, page }) => {

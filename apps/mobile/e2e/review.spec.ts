@@ -105,7 +105,7 @@ test('a review is corrected later without moving its day, and Pro is offered ano
 
   await journal.button('Correct this review').click();
   await saveOutcome(journal, 'We stayed');
-  await journal.button('Add another cycle').click();
+  await journal.button('Add another review day').click();
   await expect(journal.radio(/^365 days/)).toBeVisible();
   await page.reload();
   await expect(journal.text('We stayed')).toBeVisible();
@@ -167,6 +167,6 @@ test('Mirror counts soundness against result, and leaves out what was not answer
   await journal.open('/insights/mirror', { decisions });
   await page.getByRole('tab', { name: 'Patterns' }).click();
   await expect(journal.text('From 2 reviews')).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Sound, Went badly: 2' })).toBeVisible();
+  await expect(journal.button('Sound, Went badly: 2')).toBeVisible();
   await expectAccessible(page);
 });

@@ -89,8 +89,8 @@ test('logged late, with three notes and a change of course, too early at 30 days
 
   await page.goto(detail);
   await expect(page.getByRole('listitem')).toHaveText([
-    /60-day cycle.*A lease is signed.*We signed in March/,
-    /30-day cycle.*Too early to tell.*Still looking/,
+    /60-day review.*A lease is signed.*We signed in March/,
+    /30-day review.*Too early to tell.*Still looking/,
     /I changed course.*25 Jan/,
     /Outbid again/,
     /Two viewings/,

@@ -47,7 +47,7 @@ test('Pro adds a second cycle, while the due one still asks for its letter first
   await press(/Add cycle/);
   await press(/^90 days/, 'radio');
   await press('Save');
-  expect(await screen.findByText('90-day cycle')).toBeOnTheScreen();
+  expect(await screen.findByText('90-day review')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Open letter/ })).toBeEnabled();
   expect(screen.getByRole('button', { name: /Start review/ })).toBeDisabled();
 });

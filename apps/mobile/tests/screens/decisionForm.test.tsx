@@ -116,7 +116,7 @@ test('with several cycles, Edit then Next names the one that it changes', async 
   );
   await openApp('/decision/lisbon/edit', { pro: true, decisions: [decision] });
   await press('Next');
-  expect(screen.getByText('This changes the 90-day cycle, now due on 6 Apr 2027.')).toBeOnTheScreen();
+  expect(screen.getByText('This changes the 90-day review, now due on 6 Apr 2027.')).toBeOnTheScreen();
 });
 
 test('a Pro length is not chosen by a Paywall that was closed', async () => {

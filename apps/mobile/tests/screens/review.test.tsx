@@ -52,7 +52,7 @@ test('the review asks what is remembered before it shows what was expected', asy
     regret: null,
     asExpected: 'no',
   });
-  expect(screen.queryByRole('button', { name: 'Add another cycle' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add another review day' })).toBeNull();
 });
 
 test('a full disk at Save review keeps the words, and a retry saves one review', async () => {

@@ -63,11 +63,11 @@ test('a cycle added by mistake is removed with its reminder, and the last one st
   await press('Add cycle');
   await press(/^90 days/, 'radio');
   await press('Save');
-  await screen.findByText('90-day cycle');
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove cycle' })[0]);
+  await screen.findByText('90-day review');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Remove review day' })[0]);
   await press('Remove it');
-  await waitFor(() => expect(screen.queryByText('90-day cycle')).toBeNull());
-  expect(screen.queryByRole('button', { name: 'Remove cycle' })).toBeNull();
+  await waitFor(() => expect(screen.queryByText('90-day review')).toBeNull());
+  expect(screen.queryByRole('button', { name: 'Remove review day' })).toBeNull();
   await waitFor(async () => expect((await reminders.pendingIds()).join()).not.toContain('2027-04'));
 });
 

@@ -33,7 +33,7 @@ test('a new decision is announced at 09:00 on its day, in words that are not its
 
   await updateSettings({ language: 'zh-Hans' });
   await settle();
-  expect([...reminders.pending.values()][0].body).toBe('有 1 个决定可以回顾了。');
+  expect([...reminders.pending.values()][0].body).toBe('有 1 个决定可以复盘了。');
 });
 
 test('opening the letter leaves the follow-up, and saving the review cancels it', async () => {

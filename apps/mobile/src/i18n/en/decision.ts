@@ -40,7 +40,7 @@ export default {
   },
   picker: {
     title: 'When will you look back?',
-    length: 'Cycle length',
+    length: 'Days until the review',
     custom: 'Custom',
     customRange: 'Any length from 1 to {{limit}} days',
     customField: 'Number of days',
@@ -52,12 +52,12 @@ export default {
     passed: 'This day has already come',
     pickDate: 'Pick a date',
     typeDays: 'Type the number of days',
-    changes: 'This changes the {{days}}-day cycle, now due on {{date}}.',
+    changes: 'This changes the {{days}}-day review, now due on {{date}}.',
     earlierWords: 'Start from your earlier words',
     sealLetter: 'Seal a letter?',
     addTitle: 'Look back again',
     changeTitle: 'Change the review day',
-    countedFrom: 'Counted from {{date}}, when this cycle began.',
+    countedFrom: 'Counted from {{date}}, when this review day was first set.',
   },
   detail: {
     title: 'Decision',
@@ -73,7 +73,7 @@ export default {
     unfold: 'Show your expectation',
     unfoldDetail: 'Folded until your review, which asks how sure you remember being.',
     noCycleNotice: '“{{title}}” has no review day.',
-    noCycleDetail: 'This decision has no review day. Add a cycle to look back on it.',
+    noCycleDetail: 'This decision has no review day. Add one to look back on it.',
     cycleAdded: 'Review day added.',
     chosen: 'Chosen',
     onlyTitle: 'So far there is only a title. A line on why you chose this will mean a lot later.',
@@ -82,7 +82,7 @@ export default {
     rivalNote: 'Two edits were made at the same time. This one was kept, so that nothing is lost.',
   },
   cycle: {
-    name: '{{days}}-day cycle',
+    name: '{{days}}-day review',
     openLetter: 'Open letter',
     startReview: 'Start review',
     goToReview: 'Look back on this one',
@@ -96,13 +96,14 @@ export default {
     blankThen: 'Left empty',
     span: 'From {{from}} to {{to}}',
     opened: 'opened {{date}}',
-    remove: 'Remove cycle',
-    removeTitle: 'Remove this cycle?',
-    removeBody: 'The review on {{date}} goes, with its reminders. The decision and its other cycles stay.',
+    remove: 'Remove review day',
+    removeTitle: 'Remove this review day?',
+    removeBody:
+      'The review on {{date}} goes, with its reminders. The decision and its other review days stay.',
     removeConfirm: 'Remove it',
-    removed: 'Cycle removed.',
+    removed: 'Review day removed.',
     strandedLetter:
-      'Another device removed a cycle that you had begun a letter for. Your draft is kept here.',
+      'Another device removed a review day that you had begun a letter for. Your draft is kept here.',
     feltAfter: 'How it felt',
     sound: 'A sound decision at the time?',
     stops: {
@@ -117,11 +118,11 @@ export default {
       'Your device’s date seems to have gone back. A review day counts from today, so a wrong date would open a letter too soon. If it is wrong, correct it in your device’s settings first.',
     confirm: 'The date is right',
     misdated:
-      'A cycle of “{{title}}” begins on {{date}}, which is still ahead. The device’s date was wrong then, or is wrong now.',
+      'A review day of “{{title}}” is counted from {{date}}, which is still ahead. The device’s date was wrong then, or is wrong now.',
     recount: 'Count from today',
     recountBody:
       'If so, its days can be counted from today. A sealed letter stays sealed until the new review day. If not, correct your device’s date instead.',
-    recountLine: '{{days}}-day cycle: {{to}}, in place of {{from}}',
+    recountLine: '{{days}}-day review: {{to}}, in place of {{from}}',
     recountConfirm: 'Yes, count from today',
   },
   remove: {

@@ -23,7 +23,7 @@ export default {
     yes: {
       good: 'A sound decision, and it turned out well.',
       mixed: 'A sound decision, with a mixed result.',
-      poor: 'A sound decision that turned out badly. The result was not all in your hands.',
+      poor: 'A sound decision that turned out badly.',
       unrated: 'You found the decision sound.',
     },
     partly: {

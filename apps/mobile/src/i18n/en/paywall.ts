@@ -9,7 +9,7 @@ export default {
   compared: '{{name}}: {{basic}} on Basic, {{pro}} on Pro',
   limits: {
     decisions: 'Decisions',
-    cyclesPerDecision: 'Cycles per decision',
+    cyclesPerDecision: 'Review days per decision',
     letterCharacters: 'Letter characters',
     letterPhotos: 'Photos per letter',
     voiceSeconds: 'Seconds of voice',
@@ -18,7 +18,7 @@ export default {
   also: 'Also in Pro',
   features: {
     customCycles: {
-      name: 'Longer cycles',
+      name: 'Later review days',
       detail: '{{longestPreset}} days, or any length up to {{longest}}',
     },
     extraReminders: {

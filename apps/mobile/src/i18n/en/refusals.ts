@@ -11,7 +11,7 @@ export default {
   'cycle-fixed': 'This review day can no longer be changed.',
   'due-not-ahead': 'The review day must be after today.',
   'only-cycle': 'A decision keeps at least one review day. You can change the day.',
-  'cycle-in-use': 'This cycle has a letter or a review, so it stays.',
+  'cycle-in-use': 'This review day has a letter or a review, so it stays.',
   'decided-ahead': 'Pick today or an earlier day.',
   'note-empty': 'Write a few words first.',
   'note-gone': 'This note was changed or deleted on another device.',

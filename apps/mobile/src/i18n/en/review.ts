@@ -63,7 +63,7 @@ export default {
     headline: 'Review saved',
     draft: 'You have changes to this review that are not saved.',
     resume: 'Go on correcting',
-    another: 'Add another cycle',
+    another: 'Add another review day',
     decision: 'See the decision',
   },
   batch: {

@@ -22,7 +22,7 @@ export default {
   leftOut:
     '有 {{count}} 封信的照片或语音还没有任何副本。Android 自带的备份只能容纳 25 MB，备份文件则能全部保存。',
   offer: '一个文件，依然封存，换什么手机都能用',
-  uncopied: '有 {{count}} 封封存的信已经 90 天没有备份文件，也没有云同步。',
+  uncopied: '有 {{count}} 封信仍在封存，已经 90 天没有备份，也没有云同步。',
   restore: '恢复备份',
   restoreNote: '备份会与现有内容合并。你会先看到有哪些变化，较新的文字不会被覆盖。',
   checking: '正在检查文件',
@@ -33,13 +33,13 @@ export default {
   unfinished: '上次恢复没有完成。用同一个文件再恢复一次，即可找回其余内容。',
   preview: {
     title: '恢复这份备份？',
-    from: '备份于 {{date}}',
+    from: '备份于{{date}}',
     nothing: '没有需要更改的内容。这份备份里的一切，你的日记里都有了。',
     onlyDeletes: '这份备份只会添加删除记录，让已删除的内容不再出现。',
     nothingLeft: '完好的部分里没有可以添加的内容。',
     newDecisions: '{{count}} 个新决定',
     updatedDecisions: '{{count}} 个有更新',
-    sealedLetters: '{{count}} 封封存的信',
+    sealedLetters: '{{count}} 封信仍在封存',
     sealedNote: '封存的信在到期之前依然封存。',
     repairedLetters: '{{count}} 封信缺少的照片或语音',
     libraryItems: '{{count}} 个标签、情绪或模板',
@@ -72,7 +72,7 @@ export default {
   about: {
     heading: '关于备份',
     holds: '你写下的一切',
-    holdsDetail: '决定、笔记、复盘、信及其照片和语音，还有你自己的标签、情绪和模板。草稿和设置只留在本机。',
+    holdsDetail: '决定、随记、复盘、信及其照片和语音，还有你自己的标签、情绪和模板。草稿和设置只留在本机。',
     sealed: '信依然封存',
     sealedDetail: '只有本应用能打开这个文件，每封信仍要等到它的那一天。',
     moves: '可以带到任何设备',

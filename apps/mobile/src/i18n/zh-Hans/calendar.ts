@@ -15,7 +15,7 @@ export default {
   reviewDay: { previous: '上一个复盘日', next: '下一个复盘日', none: '无' },
   marks: {
     waiting: '{{count}} 项待复盘',
-    sealed: '{{count}} 封待开启的信',
+    sealed: '{{count}} 封信待开启',
     reviewed: '{{count}} 项已复盘',
   },
   key: {

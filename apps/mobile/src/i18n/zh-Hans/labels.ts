@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export default {
   tags: {
     career: '事业',
-    home: '居所',
-    money: '金钱',
+    home: '居住',
+    money: '财务',
     relationship: '感情',
     health: '健康',
     learning: '学习',

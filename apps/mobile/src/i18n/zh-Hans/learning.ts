@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   pastLesson: '以往的心得',
   pastLetter: '重读{{date}}写下的信',
-  decidedOn: '{{date}}决定',
+  decidedOn: '决定于{{date}}',
   sources: { note: '随记', letter: '信' },
   lessons: {
     title: '心得',

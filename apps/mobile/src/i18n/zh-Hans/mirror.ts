@@ -2,7 +2,7 @@ import type en from '../en/mirror';
 import type { Translation } from '../translation';
 
 export default {
-  title: '镜子',
+  title: '今昔对照',
   empty: '还没有可以对照的内容',
   emptyDetail: '完成第一次复盘后，当时的预期会和实际结果并排出现在这里。',
   views: { pairs: '逐条对照', tallies: '整体来看' },
@@ -11,7 +11,7 @@ export default {
   after: '{{days}}后',
   open: '查看全文',
   openNamed: '查看全文：{{title}}，{{date}}',
-  feeling: '心情：{{emotion}}',
+  feeling: '情绪：{{emotion}}',
   asExpected: { yes: '事情如你所料。', partly: '事情部分如你所料。', no: '事情和你预期的不一样。' },
   memory: {
     surer: '记忆中的你比当时更有把握：记得是 {{remembered}}，当时写的是 {{recorded}}。',
@@ -22,7 +22,7 @@ export default {
     yes: {
       good: '决定合理，结果也好。',
       mixed: '决定合理，结果有好有坏。',
-      poor: '决定合理，只是结果不如人意。结果并不全由你掌握。',
+      poor: '决定合理，结果不如人意。',
       unrated: '你认为这个决定是合理的。',
     },
     partly: {

@@ -17,7 +17,7 @@ export default {
   offerBody: '随记已保存。新的决定会有自己的复盘日，两个决定会互相关联。',
   logNext: '记录新的决定',
   ledTo: '改为“{{title}}”',
-  follows: '由“{{title}}”改变而来',
+  follows: '此前的决定：“{{title}}”',
   unlink: '不关联',
   linkFailed: '决定已保存，但未能与之前的决定关联。',
   correct: '修改{{date}}的随记',

@@ -12,7 +12,7 @@ export default {
   compared: '{{name}}：基础版 {{basic}}，Pro {{pro}}',
   limits: {
     decisions: '决定数量',
-    cyclesPerDecision: '每个决定的周期数',
+    cyclesPerDecision: '每个决定的复盘日',
     letterCharacters: '每封信的字数',
     letterPhotos: '每封信的照片数',
     voiceSeconds: '语音秒数',
@@ -21,7 +21,7 @@ export default {
   also: 'Pro 还包括',
   features: {
     customCycles: {
-      name: '更长的周期',
+      name: '更远的复盘日',
       detail: '{{longestPreset}} 天，或自定义至 {{longest}} 天',
     },
     extraReminders: {
@@ -34,7 +34,7 @@ export default {
     },
     fullReports: {
       name: '完整洞察',
-      detail: '偏差报告、图表与开信年鉴',
+      detail: '偏差报告、图表与信件年鉴',
     },
     templates: {
       name: '模板',
@@ -50,7 +50,7 @@ export default {
     },
     ritualWidgets: {
       name: '仪式小组件',
-      detail: '有信可开时，轻轻提示你',
+      detail: '有信可以开启时，轻轻提示你',
     },
   },
   keeping: '即使 Pro 到期，所有决定和信件依然属于你。',
@@ -69,18 +69,18 @@ export default {
   },
   renews: '订阅会自动续期，直到你取消。',
   renewal:
-    '订阅费用从你的商店账户扣除，并按相同的周期和价格自动续期。如需停止，请在当前周期结束至少 24 小时前，到商店账户中取消。',
-  upgrade: '购买终身版不会取消订阅，请到商店账户中取消。',
+    '订阅费用从你的商店账号扣除，并按相同的周期和价格自动续期。如需停止，请在当前周期结束至少 24 小时前，到商店账号中取消。',
+  upgrade: '购买终身版不会取消订阅，请到商店账号中取消。',
   overLimit: '基础版 · {{used}} 个决定都已保留，新建需要 Pro',
   subscription: {
-    renewing: '你的订阅会自动续期，直到你取消。下次续期日期可在商店账户中查看。',
+    renewing: '你的订阅会自动续期，直到你取消。下次续期日期可在商店账号中查看。',
     ending: '你的订阅不会再续期。在已付费的周期结束前，你仍可使用 Pro。',
     ended: '你的订阅已失效。所有决定和信件依然属于你。',
-    unneeded: '你已拥有终身版，但还有一项订阅在自动续期。请到商店账户中取消。',
+    unneeded: '你已拥有终身版，但还有一项订阅在自动续期。请到商店账号中取消。',
     dated: {
-      renewing: '你的订阅将于 {{date}}续期。',
-      ending: '你的订阅将于 {{date}}到期，不会再续期。',
-      ended: '你的订阅已于 {{date}}到期。所有决定和信件依然属于你。',
+      renewing: '你的订阅将于{{date}}续期。',
+      ending: '你的订阅将于{{date}}到期，不会再续期。',
+      ended: '你的订阅已于{{date}}到期。所有决定和信件依然属于你。',
     },
   },
   links: {
@@ -97,7 +97,7 @@ export default {
     restored: '已恢复 Pro。',
     pending: '购买正在等待批准。',
     cancelled: '已取消购买，一切照旧。',
-    refused: '商店未通过这次购买，一切照旧。',
+    refused: '商店未能完成这次购买，一切照旧。',
     'nothing-to-restore': '没有找到仍然有效的购买。',
     unreachable: '商店没有响应，请检查网络后重试。',
   },

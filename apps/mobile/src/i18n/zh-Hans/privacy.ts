@@ -16,7 +16,7 @@ export default {
     },
     sync: {
       heading: '云同步',
-      text: '同步默认关闭。开启后，日记（包括封存的信）会复制到你自己的 iCloud 或 Google 云端硬盘的隐藏文件夹，适用 Apple 或 Google 的条款。应用看不到那里的其他内容。',
+      text: '同步默认关闭。开启后，日记（包括封存的信）会复制到你自己的 iCloud 或 Google Drive 的隐藏文件夹，适用 Apple 或 Google 的条款。应用看不到那里的其他内容。',
     },
     backups: {
       heading: '备份与导出',
@@ -36,7 +36,7 @@ export default {
     },
     limits: {
       heading: '封存不是加密',
-      text: '封存是你对自己的约定，而不是加密。更改设备日期就能开信；应用锁保护的是界面，而不是文件。',
+      text: '封存是你对自己的约定，而不是加密。更改设备日期就能开启信件；应用锁保护的是界面，而不是文件。',
     },
     contact: {
       heading: '如有疑问',

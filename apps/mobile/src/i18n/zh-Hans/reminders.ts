@@ -6,7 +6,7 @@ export default {
   words: {
     due: {
       title: '复盘日',
-      body: '有 {{count}} 个决定可以回顾了。',
+      body: '有 {{count}} 个决定可以复盘了。',
     },
     important: {
       title: '复盘日',
@@ -18,7 +18,7 @@ export default {
     },
     missed: {
       title: '等你准备好',
-      body: '还有 {{count}} 个决定等着你回顾。',
+      body: '还有 {{count}} 个决定等着你复盘。',
     },
     before: {
       title: '复盘日快到了',

@@ -6,7 +6,7 @@ export default {
   quarter: '{{year}}年第{{quarter}}季度',
   wholeYear: '{{year}}年全年',
   empty: '还没有报告',
-  emptyDetail: '第一次复盘或开信后，就会有当季和当年的报告。',
+  emptyDetail: '第一次复盘或开启信件后，就会有当季和当年的报告。',
   byReviewDay: '复盘按写下的那一天归类，与到期日无关；仍然逾期的按到期日归类。',
   opened: '开启 {{count}} 封信',
   highlights: { satisfaction: '最满意', regret: '最后悔' },

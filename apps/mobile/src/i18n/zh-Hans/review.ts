@@ -9,7 +9,7 @@ export default {
   lessonPrompt: '给当时做决定的自己回一封信。',
   remembered: {
     name: '记忆中的信心',
-    question: '你记得自己当时有多确定？',
+    question: '你记得自己当时有多大把握？',
     fixed: '翻开之后，记忆中的信心就不能再改了。',
     clear: '清除记忆中的信心',
   },
@@ -34,7 +34,7 @@ export default {
     whenNext: '有些决定需要更久才见分晓。',
     chooseDay: '选一天再回头看',
     nextLook: '你会在{{date}}再回头看。',
-    comeBack: '等到能下结论时，修改这份复盘，补上评分即可。',
+    comeBack: '等到能下结论时，修改这次复盘，补上评分即可。',
   },
   asExpected: '事情如你所料吗？',
   satisfaction: { low: '很不满意', high: '非常满意' },
@@ -64,9 +64,9 @@ export default {
   saved: {
     title: '当时与现在',
     headline: '复盘已保存',
-    draft: '这份复盘有尚未保存的修改。',
+    draft: '这次复盘有尚未保存的修改。',
     resume: '继续修改',
-    another: '再添加一个周期',
+    another: '再添加一个复盘日',
     decision: '查看这个决定',
   },
   batch: {

@@ -21,6 +21,6 @@ export default {
   decided: { headline: '一个留待复盘的决定', from: '决定于', to: '复盘日' },
   sealed: { headline: '写给未来自己的信', from: '封存于', to: '开启日' },
   opened: { headline: '来自过去自己的信', from: '封存于', to: '开启于' },
-  interim: { headline: '现在下结论还太早', from: '决定于', to: '回看于' },
+  interim: { headline: '现在下结论还太早', from: '决定于', to: '复盘于' },
   reviewed: { headline: '{{count}} 天后，回头看', from: '决定于', to: '复盘于' },
 } satisfies Translation<typeof en>;

@@ -2,7 +2,7 @@ import type en from '../en/shell';
 import type { Translation } from '../translation';
 
 export default {
-  notFound: '这个地址没有内容。',
+  notFound: '找不到这个页面。',
   loadFailed: {
     title: '无法读取你的日记',
     body: '没有任何内容被更改或删除。请重试，或重新启动设备。',

@@ -15,7 +15,7 @@ export default {
     steps: {
       decide: '写下你的选择和预期。',
       seal: '给未来的自己封存一封信。',
-      open: '到了复盘日，拆开它，看看后来怎样了。',
+      open: '到了复盘日，开启它，看看后来怎样了。',
     },
   },
   hero: {
@@ -27,8 +27,8 @@ export default {
     openLetter: '开启你的信',
     writeReview: '写下复盘',
     dayUnit: '天',
-    untilLetter: '距离拆信',
-    untilReview: '距离下一次复盘',
+    untilLetter: '距离信件开启',
+    untilReview: '距离下次复盘',
     caughtUp: '都复盘完了',
     caughtUpDetail: '每个决定都已回头看过。',
   },
@@ -41,7 +41,7 @@ export default {
     clearSearch: '清除文字',
     status: '状态',
     filters: { all: '全部', due: '待复盘', scheduled: '已安排', reviewed: '已复盘' },
-    noMatch: '没有符合的决定',
+    noMatch: '没有符合的结果',
     noMatchDetail: '换个词，或减少筛选条件。封存的信不会被搜索。',
     showAll: '显示全部',
   },

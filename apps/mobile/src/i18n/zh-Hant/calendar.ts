@@ -15,7 +15,7 @@ export default {
   reviewDay: { previous: '上一個回顧日', next: '下一個回顧日', none: '無' },
   marks: {
     waiting: '{{count}} 項待回顧',
-    sealed: '{{count}} 封待開啟的信',
+    sealed: '{{count}} 封信待開啟',
     reviewed: '{{count}} 項已回顧',
   },
   key: {

@@ -97,13 +97,13 @@ export default {
       detail: '可產生分享卡片',
     },
     yearbook: {
-      title: '開信年鑑',
+      title: '信件年鑑',
       detail: '每一年開啟的信',
     },
   },
   pro: {
-    locked: '此頁面屬於 Pro',
-    lockedDetail: '概覽、偏誤速覽、後悔清單和鏡子永遠免費。',
+    locked: '此功能為 Pro 專屬',
+    lockedDetail: '概覽、偏誤速覽、後悔清單和今昔對照永遠免費。',
     see: '了解 Pro',
   },
   full: {

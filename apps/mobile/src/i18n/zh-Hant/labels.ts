@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export default {
   tags: {
     career: '事業',
-    home: '居所',
-    money: '金錢',
+    home: '居住',
+    money: '財務',
     relationship: '感情',
     health: '健康',
     learning: '學習',

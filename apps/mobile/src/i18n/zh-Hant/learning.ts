@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   pastLesson: '過去的心得',
   pastLetter: '重讀{{date}}寫下的信',
-  decidedOn: '{{date}}決定',
+  decidedOn: '決定於{{date}}',
   sources: { note: '隨記', letter: '信' },
   lessons: {
     title: '心得',

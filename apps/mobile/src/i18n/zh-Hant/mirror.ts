@@ -2,7 +2,7 @@ import type en from '../en/mirror';
 import type { Translation } from '../translation';
 
 export default {
-  title: '鏡子',
+  title: '今昔對照',
   empty: '還沒有可以對照的內容',
   emptyDetail: '完成第一次回顧後，當時的預期會和實際結果並排出現在這裡。',
   views: { pairs: '逐項對照', tallies: '整體來看' },
@@ -11,7 +11,7 @@ export default {
   after: '{{days}}後',
   open: '查看全文',
   openNamed: '查看全文：{{title}}，{{date}}',
-  feeling: '心情：{{emotion}}',
+  feeling: '情緒：{{emotion}}',
   asExpected: { yes: '事情如你所料。', partly: '事情部分如你所料。', no: '事情和你預期的不一樣。' },
   memory: {
     surer: '記憶中的你比當時更有把握：記得是 {{remembered}}，當時寫的是 {{recorded}}。',
@@ -22,7 +22,7 @@ export default {
     yes: {
       good: '決定合理，結果也好。',
       mixed: '決定合理，結果有好有壞。',
-      poor: '決定合理，只是結果不如人意。結果並不全由你掌握。',
+      poor: '決定合理，結果不如人意。',
       unrated: '你認為這個決定是合理的。',
     },
     partly: {

@@ -17,7 +17,7 @@ export default {
   offerBody: '隨記已儲存。新的決定會有自己的回顧日，兩個決定會互相連結。',
   logNext: '記錄新的決定',
   ledTo: '改為「{{title}}」',
-  follows: '由「{{title}}」改變而來',
+  follows: '先前的決定：「{{title}}」',
   unlink: '不連結',
   linkFailed: '決定已儲存，但未能與先前的決定連結。',
   correct: '修改{{date}}的隨記',

@@ -12,7 +12,7 @@ export default {
   compared: '{{name}}：基本版 {{basic}}，Pro {{pro}}',
   limits: {
     decisions: '決定數量',
-    cyclesPerDecision: '每個決定的週期數',
+    cyclesPerDecision: '每個決定的回顧日',
     letterCharacters: '每封信的字數',
     letterPhotos: '每封信的照片數',
     voiceSeconds: '語音秒數',
@@ -21,7 +21,7 @@ export default {
   also: 'Pro 還包括',
   features: {
     customCycles: {
-      name: '更長的週期',
+      name: '更遠的回顧日',
       detail: '{{longestPreset}} 天，或自訂至 {{longest}} 天',
     },
     extraReminders: {
@@ -34,7 +34,7 @@ export default {
     },
     fullReports: {
       name: '完整洞察',
-      detail: '偏誤報告、圖表與開信年鑑',
+      detail: '偏誤報告、圖表與信件年鑑',
     },
     templates: {
       name: '範本',
@@ -50,7 +50,7 @@ export default {
     },
     ritualWidgets: {
       name: '儀式小工具',
-      detail: '有信可開時，輕輕提示你',
+      detail: '有信可以開啟時，輕輕提示你',
     },
   },
   keeping: '即使 Pro 到期，所有決定和信件依然屬於你。',
@@ -78,9 +78,9 @@ export default {
     ended: '你的訂閱已失效。所有決定和信件依然屬於你。',
     unneeded: '你已擁有終身版，但還有一項訂閱在自動續訂。請到商店帳號中取消。',
     dated: {
-      renewing: '你的訂閱將於 {{date}}續訂。',
-      ending: '你的訂閱將於 {{date}}到期，不會再續訂。',
-      ended: '你的訂閱已於 {{date}}到期。所有決定和信件依然屬於你。',
+      renewing: '你的訂閱將於{{date}}續訂。',
+      ending: '你的訂閱將於{{date}}到期，不會再續訂。',
+      ended: '你的訂閱已於{{date}}到期。所有決定和信件依然屬於你。',
     },
   },
   links: {
@@ -90,14 +90,14 @@ export default {
   },
   linkFailed: '無法開啟這個頁面。',
   noStore: '這部裝置上無法購買 Pro。請確認商店已登入，並且允許購買。',
-  restore: '回復購買項目',
+  restore: '恢復購買項目',
   loading: '正在連線至商店…',
   ends: {
     purchased: '已解鎖 Pro。',
-    restored: '已回復 Pro。',
+    restored: '已恢復 Pro。',
     pending: '購買正在等待核准。',
     cancelled: '已取消購買，一切照舊。',
-    refused: '商店未通過這次購買，一切照舊。',
+    refused: '商店未能完成這次購買，一切照舊。',
     'nothing-to-restore': '找不到仍然有效的購買項目。',
     unreachable: '商店沒有回應，請檢查網路後再試一次。',
   },

@@ -17,7 +17,7 @@ export default {
     },
     sync: {
       heading: '雲端同步',
-      text: '同步預設為關閉。開啟後，日記（包括封存的信）會複製到你自己的 iCloud 或 Google 雲端硬碟的隱藏資料夾，適用 Apple 或 Google 的條款。App 看不到那裡的其他內容。',
+      text: '同步預設為關閉。開啟後，日記（包括封存的信）會複製到你自己的 iCloud 或 Google Drive 的隱藏資料夾，適用 Apple 或 Google 的條款。App 看不到那裡的其他內容。',
     },
     backups: {
       heading: '備份與匯出',
@@ -37,7 +37,7 @@ export default {
     },
     limits: {
       heading: '封存不是加密',
-      text: '封存是你對自己的約定，而不是加密。更改裝置日期就能開信；App 鎖定保護的是畫面，而不是檔案。',
+      text: '封存是你對自己的約定，而不是加密。更改裝置日期就能開啟信件；App 鎖定保護的是畫面，而不是檔案。',
     },
     contact: {
       heading: '如有疑問',

@@ -41,7 +41,7 @@ export default {
   failed: '部分提醒未能設定，下次打開 App 時會再試一次。',
   browser: '瀏覽器關閉時無法提醒你。請保持此分頁開啟，或把回顧日加入行事曆。',
   allow: '允許通知',
-  openSettings: '打開系統設定',
+  openSettings: '開啟系統設定',
   hibernation:
     'Android 會暫停數月未使用的應用程式，提醒也會隨之停止。請為本 App 關閉「暫停未使用應用程式的活動」，讓遠期的回顧日仍能提醒你。',
   next: '下一次提醒',

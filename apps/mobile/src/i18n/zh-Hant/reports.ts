@@ -6,7 +6,7 @@ export default {
   quarter: '{{year}}年第{{quarter}}季',
   wholeYear: '{{year}}年全年',
   empty: '還沒有報告',
-  emptyDetail: '第一次回顧或開信後，就會有當季和當年的報告。',
+  emptyDetail: '第一次回顧或開啟信件後，就會有當季和當年的報告。',
   byReviewDay: '回顧依寫下的那一天歸類，與到期日無關；仍然逾期的依到期日歸類。',
   opened: '開啟 {{count}} 封信',
   highlights: { satisfaction: '最滿意', regret: '最後悔' },

@@ -9,7 +9,7 @@ export default {
   lessonPrompt: '給當時做決定的自己回一封信。',
   remembered: {
     name: '記憶中的信心',
-    question: '你記得自己當時有多確定？',
+    question: '你記得自己當時有多少把握？',
     fixed: '翻開之後，記憶中的信心就不能再改了。',
     clear: '清除記憶中的信心',
   },
@@ -34,7 +34,7 @@ export default {
     whenNext: '有些決定需要更久才見分曉。',
     chooseDay: '選一天再回頭看',
     nextLook: '你會在{{date}}再回頭看。',
-    comeBack: '等到能下結論時，修改這份回顧，補上評分即可。',
+    comeBack: '等到能下結論時，修改這次回顧，補上評分即可。',
   },
   asExpected: '事情如你所料嗎？',
   satisfaction: { low: '很不滿意', high: '非常滿意' },
@@ -64,9 +64,9 @@ export default {
   saved: {
     title: '當時與現在',
     headline: '回顧已儲存',
-    draft: '這份回顧有尚未儲存的修改。',
+    draft: '這次回顧有尚未儲存的修改。',
     resume: '繼續修改',
-    another: '再新增一個週期',
+    another: '再新增一個回顧日',
     decision: '查看這個決定',
   },
   batch: {

@@ -21,6 +21,6 @@ export default {
   decided: { headline: '一個留待回顧的決定', from: '決定於', to: '回顧日' },
   sealed: { headline: '寫給未來自己的信', from: '封存於', to: '開啟日' },
   opened: { headline: '來自過去自己的信', from: '封存於', to: '開啟於' },
-  interim: { headline: '現在下結論還太早', from: '決定於', to: '回看於' },
+  interim: { headline: '現在下結論還太早', from: '決定於', to: '回顧於' },
   reviewed: { headline: '{{count}} 天後，回頭看', from: '決定於', to: '回顧於' },
 } satisfies Translation<typeof en>;

@@ -2,7 +2,7 @@ import type en from '../en/shell';
 import type { Translation } from '../translation';
 
 export default {
-  notFound: '這個位址沒有內容。',
+  notFound: '找不到這個頁面。',
   loadFailed: {
     title: '無法讀取你的日記',
     body: '沒有任何內容被更改或刪除。請再試一次，或重新啟動裝置。',

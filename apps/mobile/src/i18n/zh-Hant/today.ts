@@ -15,7 +15,7 @@ export default {
     steps: {
       decide: '寫下你的選擇和預期。',
       seal: '給未來的自己封存一封信。',
-      open: '到了回顧日，拆開它，看看後來怎麼樣了。',
+      open: '到了回顧日，開啟它，看看後來怎麼樣了。',
     },
   },
   hero: {
@@ -27,8 +27,8 @@ export default {
     openLetter: '開啟你的信',
     writeReview: '寫下回顧',
     dayUnit: '天',
-    untilLetter: '距離拆信',
-    untilReview: '距離下一次回顧',
+    untilLetter: '距離信件開啟',
+    untilReview: '距離下次回顧',
     caughtUp: '都回顧完了',
     caughtUpDetail: '每個決定都已回頭看過。',
   },
@@ -41,7 +41,7 @@ export default {
     clearSearch: '清除文字',
     status: '狀態',
     filters: { all: '全部', due: '待回顧', scheduled: '已安排', reviewed: '已回顧' },
-    noMatch: '沒有符合的決定',
+    noMatch: '沒有符合的結果',
     noMatchDetail: '換個詞，或減少篩選條件。封存的信不會被搜尋。',
     showAll: '顯示全部',
   },

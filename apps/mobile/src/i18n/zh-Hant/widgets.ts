@@ -5,7 +5,7 @@ export default {
   countdown: {
     'letters-ready': { heading: '可以開啟', unit: '封信' },
     'reviews-due': { heading: '該回頭看看了', unit: '次回顧' },
-    'days-to-letter': { heading: '距離拆信', unit: '天' },
+    'days-to-letter': { heading: '距離信件開啟', unit: '天' },
     'days-to-review': { heading: '距離下次回顧', unit: '天' },
   },
   nextDay: '下一個回顧日',
@@ -21,7 +21,7 @@ export default {
     howToAdd: '倒數、下一個回顧日、未來 7 天。長按主畫面即可加入。',
     onPhones: '倒數、下一個回顧日、未來 7 天。可在 iPhone 和 Android App 中使用。',
     ritual: '儀式小工具',
-    ritualDetail: '換上你選的外觀。在 iPhone 上，有信可拆時還會顯示即時動態。',
+    ritualDetail: '換上你選的外觀。在 iPhone 上，有信可以開啟時還會顯示即時動態。',
     privacy: '小工具只顯示日期和數量，不會顯示標題或信件內容。',
   },
 } satisfies Translation<typeof en>;
