@@ -1,8 +1,7 @@
 import {
-  dayOfDecision,
   groupByStatus,
   hasLabel,
-  newestDecisionsFirst,
+  listDecisions,
   STATUS_FILTERS,
   withYearHeadings,
   type StatusFilter,
@@ -33,15 +32,12 @@ export default function AllDecisionsRoute(): ReactNode {
   const { query, tag, box, tagFilter, clear } = useSearchFilters(decisions);
 
   const listed = useMemo(
-    () => newestDecisionsFirst(tag ? decisions.filter(({ tagIds }) => hasLabel(tagIds, tag)) : decisions),
-    [decisions, tag],
+    () => listDecisions(tag ? decisions.filter(({ tagIds }) => hasLabel(tagIds, tag)) : decisions, today),
+    [decisions, tag, today],
   );
   const { found, passageOf } = useDecisionSearch(listed, query);
-  const groups = useMemo(() => groupByStatus(found ?? [], today), [found, today]);
-  const lines = useMemo(
-    () => withYearHeadings(groups[status], ({ decision }) => dayOfDecision(decision)),
-    [groups, status],
-  );
+  const groups = useMemo(() => groupByStatus(found ?? []), [found]);
+  const lines = useMemo(() => withYearHeadings(groups[status], ({ day }) => day), [groups, status]);
 
   function handleShowAll(): void {
     clear();

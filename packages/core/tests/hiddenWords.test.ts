@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS, dueQueue, tallyMirror } from '../src';
+import { BUILT_IN_EMOTIONS, BUILT_IN_TAGS, dueQueue, listDecisions, tallyMirror } from '../src';
 import * as insights from '../src/insights';
 import * as learning from '../src/learning';
 import * as search from '../src/search';
@@ -31,9 +31,9 @@ function allShown(decisions, query, context) {
   const terms = search.termsOf(query, fold);
   const lessons = learning.lessonsOf(decisions);
   const reviewed = insights.reviewedEntries(decisions);
-  const found = search.searchIndex(search.indexDecisions(decisions, context), terms);
+  const found = search.searchIndex(search.indexDecisions(listDecisions(decisions, today), context), terms);
   const shown = [
-    found.map((decision) => [decision.id, search.matchedPassage(decision, terms, context)]),
+    found.map(({ decision }) => [decision.id, search.matchedPassage(decision, terms, context)]),
     lessons,
     search.searchIndex(learning.indexLessons(lessons, tags, fold), terms),
     learning.lessonForTitle(learning.indexTitles(lessons, fold), query),

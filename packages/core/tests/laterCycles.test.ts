@@ -6,6 +6,7 @@ import {
   editDecision,
   editedFields,
   groupByStatus,
+  listDecisions,
   isDoubtfulDay,
   keptFields,
   recountCycles,
@@ -62,7 +63,9 @@ test('a cycle can be removed unless it is the only one, or has a letter or a rev
 
 test('a decision that a merge left with no cycle is still listed, and Basic can add one', () => {
   const bare = { ...january, cycles: [] };
-  expect(groupByStatus([bare], '2027-01-06').all).toEqual([{ decision: bare, cycle: undefined }]);
+  expect(groupByStatus(listDecisions([bare], '2027-01-06')).all).toMatchObject([
+    { decision: bare, cycle: undefined },
+  ]);
   expect(addCycle(bare, 30, contextOn('2027-01-07', 'basic')).ok).toBe(true);
 });
 

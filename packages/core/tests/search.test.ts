@@ -3,6 +3,7 @@ import {
   conceal,
   dayOfDecision,
   groupByStatus,
+  listDecisions,
   newestDecisionsFirst,
   withYearHeadings,
 } from '../src';
@@ -17,7 +18,10 @@ const context = {
 beforeAll(async () => void (context.fold = await loadFold()));
 
 const search = (decisions, query, today = context.today) =>
-  searchIndex(indexDecisions(decisions, { ...context, today }), termsOf(query, context.fold));
+  searchIndex(
+    indexDecisions(listDecisions(decisions, today), { ...context, today }),
+    termsOf(query, context.fold),
+  ).map(({ decision }) => decision);
 const finds = (story, query) => search([conceal(buildDecision(story))], query).length === 1;
 
 test.each([
@@ -106,15 +110,14 @@ test('follows an edit made after the index was built', () => {
 
 test('lists each decision once, newest first, under the cycle that needs attention', () => {
   const reviewed = buildDecision({ title: 'again', on: '2026-01-01', review: {} });
-  const decisions = newestDecisionsFirst([
+  const decisions = [
     unwrap(addCycle(reviewed, 90, contextOn('2027-01-01'))),
     buildDecision({ title: 'overdue', on: '2026-11-01' }),
     buildDecision({ title: 'done', on: '2026-06-01', review: {} }),
-  ]);
-  const titles = Object.entries(groupByStatus(decisions, '2027-01-06')).map(([status, entries]) => [
-    status,
-    entries.map(({ decision }) => decision.title),
-  ]);
+  ];
+  const titles = Object.entries(groupByStatus(listDecisions(decisions, '2027-01-06'))).map(
+    ([status, entries]) => [status, entries.map(({ decision }) => decision.title)],
+  );
   expect(Object.fromEntries(titles)).toEqual({
     all: ['overdue', 'done', 'again'],
     due: ['overdue'],

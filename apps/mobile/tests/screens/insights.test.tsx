@@ -1,9 +1,12 @@
 import { NO_ENTITLEMENT } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 
 import { useEntitlementStore } from '@/stores/billing/entitlementStore';
+import { saveLabel } from '@/stores/library/libraryActions';
+import { updateSettings } from '@/stores/settingsStore';
 
 import { openApp } from '../support/openApp';
 
@@ -25,6 +28,38 @@ test('with fewer than three reviews, Insights says what it waits for', async () 
   await openApp('/insights', { decisions });
   expect(screen.getByText('Review 3 decisions to see patterns.')).toBeOnTheScreen();
   expect(screen.queryByText('Overconfidence')).toBeNull();
+});
+
+test('a finished quarter speaks of the past, and a figure shows what it rests on', async () => {
+  const rated = buildDecision({ on: '2026-10-01', tagIds: ['career'], review: { satisfaction: 5 } });
+  const unrated = buildDecision({ on: '2026-10-01', tagIds: ['career'], review: {} });
+  const regretted = buildDecision({
+    on: '2026-06-01',
+    confidence: 5,
+    review: { satisfaction: 1, regret: 5 },
+  });
+  await openApp('/insights/report/2026-Q4', { decisions: [rated, unrated, regretted], pro: true });
+  expect(screen.getByText('Patterns take 3 reviews, and this period had 2.')).toBeOnTheScreen();
+
+  await act(async () => router.push('/insights/report/2026'));
+  expect(button(/^Overconfidence/)).toHaveTextContent(/^OverconfidenceToo few ratings for a rate1 of 1\W?$/);
+  expect(screen.getByText('None noted on the 1 regretted decision')).toBeOnTheScreen();
+
+  await act(async () => router.push('/insights/full'));
+  await fireEvent.press(screen.getByRole('tab', { name: 'Tags' }));
+  expect(screen.getByText('2 reviews, 1 rated')).toBeOnTheScreen();
+});
+
+test('an own tag and a built-in one are one tag in a language that gives them one name', async () => {
+  await openApp('/decisions', {
+    decisions: [['career'], ['own']].map((tagIds) => buildDecision({ tagIds })),
+  });
+  await act(async () => void (await saveLabel('tag', { id: 'own', name: '事业' })));
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+
+  await act(async () => void (await updateSettings({ language: 'zh-Hans' })));
+  await fireEvent.press(screen.getByRole('checkbox', { name: '事业' }));
+  expect(screen.getAllByRole('button', { name: /^Move to Lisbon/ })).toHaveLength(2);
 });
 
 test.each(['full', 'charts', 'reports', 'yearbook', 'report/2026', 'report/2026/share'])(

@@ -40,17 +40,21 @@ function labelPassages(decision: Decision, { tags, emotions }: SearchContext): P
   ];
 }
 
-export function indexDecisions(decisions: readonly Decision[], context: SearchContext): Indexed<Decision>[] {
+export function indexDecisions<Item extends { decision: Decision }>(
+  items: readonly Item[],
+  context: SearchContext,
+): Indexed<Item>[] {
   const { fold, today } = context;
   const [tags, emotions] = [foldedNames(context.tags, fold), foldedNames(context.emotions, fold)];
-  return decisions.map((decision) => {
+  return items.map((item) => {
+    const { decision } = item;
     let labels = '';
     for (const id of decision.tagIds) labels += `${tags.get(id) ?? ''}\n`;
     for (const id of decision.emotionIds) labels += `${emotions.get(id) ?? ''}\n`;
     for (const { review } of decision.cycles) {
       if (review?.emotionId) labels += `${emotions.get(review.emotionId) ?? ''}\n`;
     }
-    return { item: decision, text: foldedTextOf(decision, today, fold), labels };
+    return { item, text: foldedTextOf(decision, today, fold), labels };
   });
 }
 

@@ -17,7 +17,7 @@ export function foldedNames(labels: readonly Label[], fold: Fold): Map<string, s
 export function searchIndex<Item>(index: readonly Indexed<Item>[], terms: readonly string[]): Item[] {
   let found = index;
   for (const term of terms) {
-    found = found.filter((entry) => entry.text.includes(term) || entry.labels.includes(term));
+    found = found.filter((entry) => entry.labels.includes(term) || entry.text.includes(term));
   }
   return found.map((entry) => entry.item);
 }

@@ -43,23 +43,36 @@ export interface DecisionEntry {
   cycle: Cycle | undefined;
 }
 
+/** A decision's row under each filter, worked out once so that a keystroke of search only has to pick rows. */
+export interface ListedDecision extends Partial<Record<StatusFilter, DatedEntry>> {
+  decision: Decision;
+}
+
+interface DatedEntry extends DecisionEntry {
+  day: Day;
+}
+
 /** A decision is under each status that one of its cycles has, with that cycle. Overdue counts as due. */
-export function groupByStatus(
-  decisions: readonly Decision[],
-  today: Day,
-): Record<StatusFilter, DecisionEntry[]> {
-  const groups: Record<StatusFilter, DecisionEntry[]> = { all: [], due: [], scheduled: [], reviewed: [] };
-  const groupOf = { ...groups, overdue: groups.due };
-  for (const decision of decisions) {
+export function listDecisions(decisions: readonly Decision[], today: Day): ListedDecision[] {
+  return newestDecisionsFirst(decisions).map((decision) => {
     const cycles = decision.cycles.length > 1 ? [...decision.cycles].sort(byAttention) : decision.cycles;
-    const first = { decision, cycle: cycles[0] };
-    groups.all.push(first);
-    // Search runs this at each keystroke, and without a JIT an iterator for each decision doubles its time.
-    for (let place = 0, cycle = cycles[0]; cycle; cycle = cycles[++place]) {
-      const group = groupOf[statusOf(cycle, today)];
-      if (place === 0) group.push(first);
-      else if (group.at(-1)?.decision !== decision) group.push({ decision, cycle });
+    const day = dayOfDecision(decision);
+    const listed: ListedDecision = { decision, all: { decision, cycle: cycles[0], day } };
+    for (const cycle of cycles) {
+      const status = statusOf(cycle, today);
+      listed[status === 'overdue' ? 'due' : status] ??= { decision, cycle, day };
     }
+    return listed;
+  });
+}
+
+export function groupByStatus(listed: readonly ListedDecision[]): Record<StatusFilter, DatedEntry[]> {
+  const groups: Record<StatusFilter, DatedEntry[]> = { all: [], due: [], scheduled: [], reviewed: [] };
+  for (const { all, due, scheduled, reviewed } of listed) {
+    if (all) groups.all.push(all);
+    if (due) groups.due.push(due);
+    if (scheduled) groups.scheduled.push(scheduled);
+    if (reviewed) groups.reviewed.push(reviewed);
   }
   return groups;
 }

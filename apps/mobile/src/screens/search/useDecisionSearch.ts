@@ -1,4 +1,4 @@
-import { isBlank, type Decision } from '@journal/core';
+import { isBlank, type Decision, type ListedDecision } from '@journal/core';
 import {
   foldedTextOf,
   indexDecisions,
@@ -15,15 +15,15 @@ import { useToday } from '@/hooks/useToday';
 
 interface DecisionSearch {
   /** Null while a query waits for the index. */
-  found: readonly Decision[] | null;
+  found: readonly ListedDecision[] | null;
   passageOf(decision: Decision): MatchedPassage | null;
 }
 
-export function useDecisionSearch(decisions: readonly Decision[], query: string): DecisionSearch {
+export function useDecisionSearch(decisions: readonly ListedDecision[], query: string): DecisionSearch {
   const today = useToday();
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
-  const fold = useSearchFold(decisions, (decision, loaded) => foldedTextOf(decision, today, loaded));
+  const fold = useSearchFold(decisions, ({ decision }, loaded) => foldedTextOf(decision, today, loaded));
   const context = useMemo(() => fold && { fold, today, tags, emotions }, [fold, today, tags, emotions]);
   const index = useMemo(() => context && indexDecisions(decisions, context), [decisions, context]);
 
