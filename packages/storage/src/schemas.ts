@@ -1,6 +1,7 @@
 import {
   LANGUAGES,
   NOTICES,
+  TAKE_RECOVERIES,
   type Draft,
   type Entitlement,
   type JournalRecord,
@@ -160,6 +161,8 @@ export const isDraft = guardOf<Draft>(
       unfinishedTake: v.optional(
         v.object({ files: v.array(text), limitSeconds: count, waveform: v.array(count) }),
       ),
+      takeRecovery: v.optional(v.picklist(TAKE_RECOVERIES)),
+      addingPhotos: v.optional(v.boolean()),
     }),
     v.object({
       kind: v.literal('review'),

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
+import type * as recordedTake from './audio/recordedTake';
 import { systemBackupFolder as platformBackupFolder } from './backup/systemBackupFolder';
 import { createBilling } from './billing/billing';
 import { systemCalendar as platformCalendar } from './calendar/systemCalendar';
@@ -53,6 +54,9 @@ export { authenticator } from './security/authenticator';
 export { keepAwake } from './device/keepAwake';
 export { network } from './device/network';
 export { sweepSharedFiles } from './sharing/shareFile';
+/** Only a start after a kill needs it, so the audio code stays off every other. */
+export const recoverTake: typeof recordedTake.recoverTake = async (take, store) =>
+  (await import('./audio/recordedTake')).recoverTake(take, store);
 export const newId: IdSource = randomUUID;
 export const systemLanguageTag = (): string => getLocales()[0].languageTag;
 /** A timer and not a frame, because frames stop when the app leaves the screen. */

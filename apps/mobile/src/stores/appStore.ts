@@ -10,6 +10,7 @@ import { refreshClock, watchClock } from './clockStore';
 import { loadDevice } from './deviceStore';
 import { draftStorage } from './drafts/draftState';
 import { adoptDrafts } from './drafts/draftStore';
+import { recoverTakes } from './drafts/takeRecovery';
 import { loadDueDecisions } from './journal/dueIndex';
 import { holdTransactionsFor, loadJournal, repairJournal } from './journal/journalStore';
 import { watchLatestDay } from './latestDayStore';
@@ -70,6 +71,8 @@ async function start(): Promise<void> {
   const loading = loadEverything();
   holdTransactionsFor(loading);
   const storeDrafts = await loading.then(adoptDrafts).catch(() => null);
+  // One that fails is tried again at the next start.
+  if (storeDrafts && useAppStore.getState().phase !== 'ready') await recoverTakes().catch(() => undefined);
   stopApp();
   if (!storeDrafts) return useAppStore.setState({ phase: 'failed' });
   stops = [

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getDraft, saveDraft } from '@/stores/drafts/draftStore';
 
-import { decisions, seedSlot } from '../support/app';
+import { decisions, quit, seedSlot } from '../support/app';
 import { disk } from '../support/fakeServices';
 import { device, nativeModules } from '../support/jestDevice';
 import { uriOf } from '../support/native/memoryFiles';
@@ -107,6 +107,29 @@ test('photos chosen for another letter are left for it', async () => {
   seedSlot('photo-pick', 'another-cycle');
   await openCompose();
   expect(device.undeliveredPick).toHaveLength(1);
+});
+
+test('after a kill during an import, Compose says once that the rest were not added', async () => {
+  const key = `draft/letter:${cycleId}`;
+  let atTheKill;
+  decoding = async (number) => number === 2 && (atTheKill = disk.values.get(key));
+  device.nextPick = named('a.jpeg', 'b.jpeg', 'c.jpeg');
+  await openCompose({ pro: true });
+  await press('Add photo');
+  await screen.findByText('3 of 9 added');
+  expect(screen.queryByText(/were not added/)).toBeNull();
+
+  async function startAgain(prepare = () => {}) {
+    await screen.unmount();
+    await quit();
+    prepare();
+    await openApp(COMPOSE);
+    await screen.findByText('1 of 9 added');
+  }
+  await startAgain(() => disk.values.set(key, atTheKill));
+  expect(await screen.findByText(/The rest were not added/)).toBeOnTheScreen();
+  await startAgain();
+  expect(screen.queryByText(/were not added/)).toBeNull();
 });
 
 describe('sealing while nine photos are being added', () => {

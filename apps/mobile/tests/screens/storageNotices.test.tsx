@@ -3,7 +3,10 @@ import { dueIndexOf, recordKey } from '@journal/storage';
 import { slotRow } from '@journal/storage/testing';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { seed } from '../support/app';
+import { writeLetterText } from '@/stores/drafts/letterDraftActions';
+
+import { launch, quit, seed } from '../support/app';
+import { damageRecord, fail } from '../support/damage';
 import { disk } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
@@ -17,6 +20,31 @@ test('a decision that stays unreadable can be discarded, after trying again', as
   await press('Discard');
   expect(await screen.findByText(/No decisions yet/)).toBeOnTheScreen();
   expect(disk.values.has(recordKey('cut-short'))).toBe(false);
+});
+
+describe("a letter's draft whose decision", () => {
+  const lisbon = buildDecision({ id: 'lisbon' });
+  const cycleId = lisbon.cycles[0].id;
+
+  async function openAfter(spoil, url) {
+    await launch({ decisions: [lisbon] });
+    await writeLetterText(cycleId, 'Dear me, be brave');
+    await quit();
+    spoil();
+    await openApp(url);
+  }
+
+  test('is lost can be read from Today, and copied', async () => {
+    await openAfter(() => damageRecord('lisbon'), '/');
+    await press('Read your draft');
+    expect(await screen.findByText('Dear me, be brave')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Copy text' })).toBeOnTheScreen();
+  });
+
+  test('does not answer stays hidden, because it may have been sealed', async () => {
+    await openAfter(() => fail('read', /^decision\//), `/cycle/${cycleId}/draft`);
+    expect(screen.queryByText('Dear me, be brave')).toBeNull();
+  });
 });
 
 test('a link to a finished decision waits for the whole journal, and never calls it gone', async () => {

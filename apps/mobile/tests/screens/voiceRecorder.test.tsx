@@ -6,7 +6,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getDraft } from '@/stores/drafts/draftStore';
 
 import { quit } from '../support/app';
-import { appPresence, disk, wakeLocks } from '../support/fakeServices';
+import { appPresence, clock, disk, wakeLocks } from '../support/fakeServices';
 import { touch } from '../support/finger';
 import { audio, device } from '../support/jestDevice';
 import { openApp } from '../support/openApp';
@@ -290,7 +290,7 @@ test('a good take can be had back after two slips of the finger', async () => {
 
 describe('after a kill during a take', () => {
   /** Unmounting would end the take in good order, so the disk is put back as it was at the kill. */
-  async function killAndReturn() {
+  async function killAndReturn(day = '2027-01-06', page = 'compose') {
     await act(() => disk.files.folders());
     const copy = (map) =>
       [...map].map(([key, value]) => [key, value instanceof Map ? new Map(value) : value]);
@@ -302,7 +302,8 @@ describe('after a kill during a take', () => {
       map.clear();
       for (const entry of entries) map.set(...entry);
     }
-    await openApp(`/cycle/${cycleId}/compose`);
+    clock.set(day);
+    await openApp(`/cycle/${cycleId}/${page}`);
   }
 
   test('it is said to be lost, and the earlier take stays', async () => {
@@ -328,6 +329,19 @@ describe('after a kill during a take', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(note().seconds).toBe(20);
+    await expectNothingLeftBehind();
+  });
+
+  test('it is kept also where the review day has come, with its own date and the take before it', async () => {
+    await compose();
+    await recordTake(7, '0:07');
+    await recordHandsFree(20, '0:20');
+    await pause();
+    await killAndReturn('2027-02-05', 'draft');
+
+    expect(await screen.findByText(/closed during your take. It is kept/)).toBeOnTheScreen();
+    expect([note().seconds, getDraft('letter', cycleId).writtenOn]).toEqual([20, '2027-01-06']);
+    expect(screen.getByText('0:07', { includeHiddenElements: true })).toBeOnTheScreen();
     await expectNothingLeftBehind();
   });
 });

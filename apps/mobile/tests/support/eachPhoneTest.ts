@@ -1,4 +1,4 @@
-import { disk } from './fakeServices';
+import { disk, recorder } from './fakeServices';
 import { audio, device, resetDevice, temporaryPaths } from './jestDevice';
 import { parentOf, pathOf, uriOf } from './native/memoryFiles';
 
@@ -21,6 +21,9 @@ disk.temporary = {
     for (const path of temporaryPaths()) yield [uriOf(path), files.read(path)];
   },
 };
+
+recorder.recoverTake = async (take, store) =>
+  (await import('@/lib/audio/recordedTake')).recoverTake(take, store);
 
 beforeEach(() => {
   resetDevice();

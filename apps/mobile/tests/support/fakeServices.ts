@@ -29,6 +29,9 @@ export const backupFiles = createFakeBackupFiles(disk);
 export const billing = createFakeBilling(disk, clock);
 export { yieldToUi as afterPaint } from '@journal/storage';
 export const sweepSharedFiles = async () => undefined;
+/** Screen tests put the real one here, which needs the native stand-ins. */
+export const recorder = { recoverTake: async () => 'lost' };
+export const recoverTake = (take, store) => recorder.recoverTake(take, store);
 export const system = { languageTag: 'en-US' };
 export const systemLanguageTag = () => system.languageTag;
 

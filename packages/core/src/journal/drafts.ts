@@ -59,6 +59,10 @@ export interface UnfinishedTake {
   waveform: number[];
 }
 
+/** What became of an unfinished take. `notJoined` kept its parts as separate takes. */
+export const TAKE_RECOVERIES = ['recovered', 'notJoined', 'partlyLost', 'lost'] as const;
+export type TakeRecovery = (typeof TAKE_RECOVERIES)[number];
+
 export interface LetterDraft {
   kind: 'letter';
   decisionId: string;
@@ -73,6 +77,10 @@ export interface LetterDraft {
   /** Takes that were replaced, removed or discarded, kept until the seal. The latest is last. */
   earlierTakes?: VoiceNote[];
   unfinishedTake?: UnfinishedTake;
+  /** Until Compose has told the user. */
+  takeRecovery?: TakeRecovery;
+  /** Picked photos are being added. Where it is found after a start, a kill kept the rest out. */
+  addingPhotos?: boolean;
 }
 
 /** The cycle as a first review was begun on it. Sync may change its length, or give its id to another letter. */

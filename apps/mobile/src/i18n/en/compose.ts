@@ -43,6 +43,7 @@ export default {
     later: 'Move later',
     missing: 'Missing',
     notAPhoto: 'That file could not be read as a photo. Choose another one.',
+    interrupted: 'The app closed while photos were being added. The rest were not added; pick them again.',
     pickFailed: 'That could not be added. Choose a photo, and check that your device has free space.',
     take: 'Take a photo',
     cameraRefused: 'The camera is turned off for this app. Allow it in your device settings to take a photo.',
@@ -88,6 +89,8 @@ export default {
     read: 'Read your draft',
     title: 'Your draft',
     detail: 'Never sealed, and kept on this device.',
+    orphaned: 'A letter that you were writing is kept, but its decision could not be read.',
+    orphanDetail: 'Sync or a backup can bring its decision back. Or copy the words into a new letter.',
   },
   sealed: {
     title: 'Your letter is sealed',

@@ -44,6 +44,7 @@ export default {
     later: '往后移',
     missing: '已丢失',
     notAPhoto: '这个文件无法作为照片读取，请另选一张。',
+    interrupted: '添加照片时应用被关闭，其余照片没有添加，请重新选择。',
     pickFailed: '没能添加。请选择照片，并确认设备还有可用空间。',
     take: '拍照',
     cameraRefused: '本应用没有相机权限。请在设备的设置中允许后再拍照。',
@@ -85,6 +86,8 @@ export default {
     read: '阅读草稿',
     title: '你的草稿',
     detail: '未曾封存，保存在这台设备上。',
+    orphaned: '你正在写的一封信已保留，但它所属的决定无法读取。',
+    orphanDetail: '同步或备份可以找回它所属的决定。你也可以把文字复制到一封新的信里。',
   },
   sealed: {
     title: '信已封存',

@@ -44,6 +44,7 @@ export default {
     later: '往後移',
     missing: '已遺失',
     notAPhoto: '這個檔案無法當作照片讀取，請另選一張。',
+    interrupted: '加入照片時 App 被關閉，其餘照片沒有加入，請重新選擇。',
     pickFailed: '無法加入。請選擇照片，並確認裝置還有可用空間。',
     take: '拍照',
     cameraRefused: '這個 App 沒有相機權限。請在裝置的設定中允許後再拍照。',
@@ -85,6 +86,8 @@ export default {
     read: '閱讀草稿',
     title: '你的草稿',
     detail: '未曾封存，保存在這部裝置上。',
+    orphaned: '你正在寫的一封信已保留，但它所屬的決定無法讀取。',
+    orphanDetail: '同步或備份可以找回它所屬的決定。你也可以把文字複製到一封新的信裡。',
   },
   sealed: {
     title: '信已封存',

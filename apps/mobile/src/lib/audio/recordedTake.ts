@@ -1,4 +1,4 @@
-import { keptSeconds, waveformOf, type UnfinishedTake } from '@journal/core';
+import { keptSeconds, waveformOf, type TakeRecovery, type UnfinishedTake } from '@journal/core';
 
 import { RECORDING_EXTENSION } from './recorderDevice';
 import { recoverFiles } from './takeRecorder';
@@ -31,12 +31,28 @@ export function takesOf(
   });
 }
 
-/** What can be kept of a take that the app was killed during. */
-export async function recoverTake({
-  files,
-  waveform,
-  limitSeconds,
-}: UnfinishedTake): Promise<{ takes: VoiceTake[]; complete: boolean }> {
+/** Gives whether the take was stored. */
+type StoreTake = (take: VoiceTake) => Promise<boolean>;
+
+/** The first part goes in last, so that it is the one in the letter. Gives how many were stored. */
+export async function storeTakes(takes: readonly VoiceTake[], store: StoreTake): Promise<number> {
+  let stored = 0;
+  for (const take of [...takes].reverse()) {
+    if (await store(take)) stored++;
+    else discardTemporary(take.uri);
+  }
+  return stored;
+}
+
+/** Stores what can be played of a take that the app was killed during. */
+export async function recoverTake(
+  { files, waveform, limitSeconds }: UnfinishedTake,
+  store: StoreTake,
+): Promise<TakeRecovery> {
   const found = await recoverFiles(files);
-  return { takes: takesOf(found.files, waveform, limitSeconds), complete: found.complete };
+  const takes = takesOf(found.files, waveform, limitSeconds);
+  const stored = await storeTakes(takes, store);
+  if (stored === 0) return 'lost';
+  if (!found.complete || stored < takes.length) return 'partlyLost';
+  return stored > 1 ? 'notJoined' : 'recovered';
 }

@@ -1,4 +1,4 @@
-import { BLANK_LETTER, type Day, type Decision } from '@journal/core';
+import { BLANK_LETTER, type CycleEntry, type Day } from '@journal/core';
 import type { ReactNode } from 'react';
 
 import { LetterPaper } from '@/components/letter';
@@ -7,12 +7,9 @@ import { useSkin } from '@/hooks/useSkin';
 import { selectDraft, useDraftStore } from '@/stores/drafts/draftStore';
 import { useScheme } from '@/theme';
 
-interface DraftPreviewProps {
-  decision: Decision;
-  /** One that was removed has no day. */
-  cycle: { id: string; dueDate?: Day };
-  /** The day that it would be sealed on. Without one, it bears the day on which it was written. */
-  datedOn?: Day;
+interface DraftPreviewProps extends CycleEntry {
+  /** The day that it would be sealed on. */
+  datedOn: Day;
 }
 
 /** A draft as a finished letter. Like a letter, it cannot be captured. */
@@ -26,7 +23,7 @@ export default function DraftPreview({ decision, cycle, datedOn }: DraftPreviewP
       decisionId={decision.id}
       content={draft?.content ?? BLANK_LETTER}
       paper={paper}
-      sealedOn={datedOn ?? draft?.writtenOn}
+      sealedOn={datedOn}
       dueDate={cycle.dueDate}
     />
   );

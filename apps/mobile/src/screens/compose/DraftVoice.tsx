@@ -35,7 +35,7 @@ export default function DraftVoice({
   const { voiceSeconds } = useLimits();
   const note = useLetterDraft(cycle.id, 'voice');
   const earlier = useSetAside(cycle.id, 'earlierTakes') ?? [];
-  const takes = useTakeOutcomes(cycle.id, onProblem, onRecordingChange);
+  const takes = useTakeOutcomes(cycle.id, onProblem);
   const recorder = useFocusOnRemoval(note ? 1 : 0);
 
   async function change(changing: Promise<Result<void>>, done: string): Promise<void> {

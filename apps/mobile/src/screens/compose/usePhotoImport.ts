@@ -13,6 +13,7 @@ import { addDraftPhoto } from '@/stores/drafts/letterDraftActions';
 import {
   getPhotoImport,
   importPhotos,
+  reportInterruptedImport,
   selectPhotoImport,
   usePhotoImportStore,
   type PhotoRefusalCode,
@@ -67,6 +68,7 @@ export function usePhotoImport(cycleId: string, onProblem: ReportProblem): Photo
 
   const resume = useEffectEvent(() => run(() => receive(interruptedPick(), t('compose.photos.pickFailed'))));
   useEffect(() => {
+    void reportInterruptedImport(cycleId);
     void wasPickerOpenedFor(cycleId).then((opened) => opened && resume());
   }, [cycleId]);
 

@@ -6,22 +6,22 @@ import { Banner } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { useDraftStore } from '@/stores/drafts/draftStore';
 
-import DraftPreview from '../compose/DraftPreview';
+import UnsealedLetter from '../compose/UnsealedLetter';
 
 /** Keeps readable a letter that was being written here while another device removed its cycle. */
 export default function StrandedLetters({ decision }: { decision: Decision }): ReactNode {
   const { t } = useI18n();
   const [reading, setReading] = useState(false);
-  const cycleIds = useDraftStore(
+  const stranded = useDraftStore(
     useShallow(({ drafts }) =>
       Object.values(drafts).flatMap((draft) =>
         draft.kind === 'letter' && draft.decisionId === decision.id && !isEmptyLetter(draft.content)
-          ? draft.cycleId
+          ? draft
           : [],
       ),
     ),
-  ).filter((cycleId) => !decision.cycles.some(({ id }) => id === cycleId));
-  if (cycleIds.length === 0) return null;
+  ).filter(({ cycleId }) => !decision.cycles.some(({ id }) => id === cycleId));
+  if (stranded.length === 0) return null;
 
   return (
     <>
@@ -34,7 +34,7 @@ export default function StrandedLetters({ decision }: { decision: Decision }): R
           onPress: () => setReading(!reading),
         }}
       />
-      {reading && cycleIds.map((id) => <DraftPreview key={id} decision={decision} cycle={{ id }} />)}
+      {reading && stranded.map((draft) => <UnsealedLetter key={draft.cycleId} draft={draft} />)}
     </>
   );
 }

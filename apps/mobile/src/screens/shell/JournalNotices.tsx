@@ -1,4 +1,5 @@
 import { LIBRARY_SLOT, SETTINGS_SLOT } from '@journal/storage';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
@@ -9,6 +10,7 @@ import { canDiscard } from '@/stores/journal/discardActions';
 import { dismissRestoredNotice, useJournalStore } from '@/stores/journal/journalStore';
 
 import UnreadDecisionsNotice from './UnreadDecisionsNotice';
+import { useOrphanedLetters } from '../compose/useOrphanedLetters';
 
 function subjectOf(slotName: string): 'settings' | 'library' | 'other' {
   if (slotName === SETTINGS_SLOT.name) return 'settings';
@@ -23,6 +25,7 @@ export default function JournalNotices(): ReactNode {
   const draftFaults = useDraftStore((state) => state.faults);
   const restoredDrafts = useDraftStore((state) => state.restoredCount);
   const slotFaults = useAppStore((state) => state.slotFaults);
+  const orphaned = useOrphanedLetters();
   const unread = faults.filter(canDiscard).length;
   const newer = faults.filter(({ cause }) => cause === 'newer').length;
   const retry = { label: t('common.retry'), onPress: () => void startApp() };
@@ -41,6 +44,18 @@ export default function JournalNotices(): ReactNode {
 
   return (
     <>
+      {/* Ahead of the offer to discard, which would erase them. */}
+      {orphaned.map(({ cycleId }) => (
+        <Banner
+          key={cycleId}
+          icon="document-text-outline"
+          message={t('compose.unsealed.orphaned')}
+          action={{
+            label: t('compose.unsealed.read'),
+            onPress: () => router.push(`/cycle/${cycleId}/draft`),
+          }}
+        />
+      ))}
       {unread > 0 && <UnreadDecisionsNotice count={unread} />}
       {faults.some(({ id }) => id === '') && (
         <Banner icon="warning-outline" message={t('shell.unlisted')} action={retry} />

@@ -14,7 +14,6 @@ import {
   type MediaFile,
   type Photo,
   type Result,
-  type UnfinishedTake,
   type VoiceNote,
 } from '@journal/core';
 import { storeMedia } from '@journal/storage';
@@ -145,8 +144,11 @@ export function discardLetterDraft(cycleId: string): Promise<void> {
   });
 }
 
-/** Undefined once the take has ended. */
-export async function noteUnfinishedTake(cycleId: string, take: UnfinishedTake | undefined): Promise<void> {
-  if (take === getDraft('letter', cycleId)?.unfinishedTake) return;
-  await amend(cycleId, (draft) => ({ ...draft, unfinishedTake: take }));
+type Notes = Pick<LetterDraft, 'unfinishedTake' | 'takeRecovery' | 'addingPhotos' | 'writtenOn'>;
+
+/** Keeps what the next start needs to know if the app is killed. Clearing a note never makes a draft. */
+export async function noteInDraft(cycleId: string, notes: Notes): Promise<void> {
+  const held = getDraft('letter', cycleId);
+  if (Object.entries(notes).every(([name, value]) => held?.[name as keyof Notes] === value)) return;
+  await amend(cycleId, (draft) => ({ ...draft, ...notes }));
 }

@@ -2,7 +2,10 @@ import type { Refusal, RefusalCode, Result } from '@journal/core';
 import { createQueue } from '@journal/storage';
 import { create } from 'zustand';
 
-export type PhotoRefusalCode = RefusalCode | 'not-a-photo';
+import { getDraft } from './draftState';
+import { noteInDraft } from './letterDraftActions';
+
+export type PhotoRefusalCode = RefusalCode | 'not-a-photo' | 'import-interrupted';
 export type PhotoRefusal = Refusal<PhotoRefusalCode>;
 
 export interface PhotoProgress {
@@ -39,6 +42,13 @@ export function clearPhotoRefusal(cycleId: string): void {
   if (getPhotoImport(cycleId).refusal) update(cycleId, { refusal: null });
 }
 
+/** For Compose as it opens. It says once that a kill kept picked photos out. */
+export async function reportInterruptedImport(cycleId: string): Promise<void> {
+  if (!getDraft('letter', cycleId)?.addingPhotos || getPhotoImport(cycleId).progress) return;
+  update(cycleId, { refusal: { code: 'import-interrupted' } });
+  await noteInDraft(cycleId, { addingPhotos: undefined });
+}
+
 /** One at a time across all letters, so that only one picture is ever decoded in memory. */
 export async function importPhotos<Picked>(
   cycleId: string,
@@ -48,14 +58,17 @@ export async function importPhotos<Picked>(
   const total = picked.length;
   if (total === 0) return;
   update(cycleId, { progress: { number: 1, total }, refusal: null });
+  const noted = noteInDraft(cycleId, { addingPhotos: true });
   await afterPhotoImports(async () => {
     try {
+      await noted;
       for (const [index, photo] of picked.entries()) {
         update(cycleId, { progress: { number: index + 1, total } });
         const added = await add(photo);
         if (!added.ok) update(cycleId, { refusal: added.refusal });
       }
     } finally {
+      await noteInDraft(cycleId, { addingPhotos: undefined });
       update(cycleId, { progress: null });
     }
   });
