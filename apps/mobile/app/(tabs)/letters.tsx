@@ -24,7 +24,8 @@ export default function LettersRoute(): ReactNode {
   const { t } = useI18n();
   const decisions = useDecisions();
   const box = useMemo(() => letterBoxOf(decisions), [decisions]);
-  const [chosen, setChosen] = useState<Shelf>('sealed');
+  const [picked, setPicked] = useState<Shelf>();
+  const chosen = picked ?? SHELVES.find((id) => box[id].length > 0) ?? 'sealed';
   // The tab and the pill answer at once, and a shelf of drawn envelopes follows.
   const shelf = useDeferredValue<Shelf | null>(chosen, null);
 
@@ -48,7 +49,7 @@ export default function LettersRoute(): ReactNode {
             label={t('letterBox.shelves')}
             options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
             selected={[chosen]}
-            onPress={setChosen}
+            onPress={setPicked}
           />
         </ScrollView>
       </View>

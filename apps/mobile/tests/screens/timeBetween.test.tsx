@@ -133,3 +133,26 @@ test.each([
   await press('Read your draft');
   expect(await screen.findByText('Dear me')).toBeOnTheScreen();
 });
+
+test.each([
+  ['its letter', { letter: { text: 'Hello' } }],
+  ['its review', {}],
+])('a due row that leads to %s is two taps from a note, and nothing is opened', async (_, story) => {
+  await openApp('/', { decisions: [buildDecision({ on: '2026-12-07', ...story })] });
+  await press(/^Move to Lisbon/);
+  await press('Add a note');
+  await type('Note', 'Not ready to look yet');
+  await press('Save note');
+  expect(await screen.findByText('Note saved.')).toBeOnTheScreen();
+  const [decision] = decisions();
+  expect(notesOf(decision)).toMatchObject([{ text: 'Not ready to look yet' }]);
+  expect(decision.cycles[0].review).toBeNull();
+  expect(decision.cycles[0].letter?.state).not.toBe('opened');
+});
+
+test('Letter Box opens on a shelf that holds something', async () => {
+  await openApp('/letters', {
+    decisions: [buildDecision({ on: '2026-12-07', letter: { text: 'Hello from December' }, opened: true })],
+  });
+  expect(await screen.findByText('Hello from December')).toBeOnTheScreen();
+});

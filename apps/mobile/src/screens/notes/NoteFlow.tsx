@@ -12,7 +12,7 @@ interface NoteFlowProps {
   decision: Decision;
   /** The note to correct. Without it, a new one is written. */
   note?: Note;
-  onSaved: () => void;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
@@ -22,7 +22,7 @@ export default function NoteFlow({ decision, note, onSaved, onClose }: NoteFlowP
   const [courseChangeId, setCourseChangeId] = useState<string>();
 
   function handleSaved(saved: Note | undefined): void {
-    onSaved();
+    onSaved?.();
     if (saved?.kind === 'changedCourse' && note?.kind !== 'changedCourse') return setCourseChangeId(saved.id);
     showToast(t('notes.saved'));
     onClose();

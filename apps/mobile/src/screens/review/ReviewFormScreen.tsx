@@ -18,6 +18,7 @@ import { useScheme } from '@/theme';
 
 import { useReviewDraft } from './useReviewDraft';
 import { useReviewLetter } from './useReviewLetter';
+import NoteButton from '../notes/NoteButton';
 
 interface ReviewFormScreenProps {
   entry: CycleEntry;
@@ -91,8 +92,15 @@ export default function ReviewFormScreen({
     </>
   );
 
+  const tools = (
+    <>
+      {!reviewAtStart && <NoteButton decision={decision} />}
+      {letter.shortcut}
+    </>
+  );
+
   return (
-    <Screen title={title} onBack={onBack} footer={footer} trailing={letter.shortcut}>
+    <Screen title={title} onBack={onBack} footer={footer} trailing={tools}>
       {progress}
       <DecisionHeading title={decision.title}>
         <Text variant="meta">{cycleName(cycle, words)}</Text>

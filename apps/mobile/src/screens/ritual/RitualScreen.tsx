@@ -13,6 +13,7 @@ import { useScheme } from '@/theme';
 
 import OpenedLetter from '../letter/OpenedLetter';
 import MarkLetterRead from './MarkLetterRead';
+import NoteButton from '../notes/NoteButton';
 import RefusedScreen from '../shell/RefusedScreen';
 
 interface RitualScreenProps {
@@ -65,11 +66,13 @@ export default function RitualScreen({
 
   const age = daysBetween(letter.sealedOn, today);
   const reviewRefusal = checkCanReview(cycle, today);
+  const noteButton = letter.state === 'sealed' ? <NoteButton decision={decision} tint={stage.faded} /> : null;
 
   return (
     <Ritual
       key={cycleId}
       {...frame}
+      accessory={frame.accessory ?? noteButton}
       startsOpen={rereading && letter.state === 'opened'}
       heading={
         age > 0
