@@ -4,7 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguageSwitch, Welcome } from '@/components/onboarding';
-import { Button, MenuGroup, Text } from '@/components/ui';
+import { Banner, Button, MenuGroup, Text } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
 import { useSettings } from '@/hooks/useSettings';
 import { useI18n } from '@/i18n/useI18n';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
@@ -17,6 +18,7 @@ export default function OnboardingRoute(): ReactNode {
   const { watch } = useRefusalHandler();
   const insets = useSafeAreaInsets();
   const { onboarded } = useSettings();
+  const count = useDecisions().length;
   if (onboarded) return <Redirect href="/" />;
 
   function handleStart(): void {
@@ -34,16 +36,25 @@ export default function OnboardingRoute(): ReactNode {
           <MenuGroup>
             <CloudSyncSwitch />
           </MenuGroup>
+          {count > 0 && (
+            <Banner
+              tone="action"
+              icon="checkmark-circle-outline"
+              message={t('onboarding.restored', { count })}
+            />
+          )}
           <Button label={t('onboarding.start')} onPress={handleStart} />
           <Text variant="caption" className="text-center">
             {t('onboarding.note')}
           </Text>
-          <Button
-            variant="quiet"
-            size="small"
-            label={t('backup.restore')}
-            onPress={() => router.push('/settings/backup')}
-          />
+          {count === 0 && (
+            <Button
+              variant="quiet"
+              size="small"
+              label={t('backup.restore')}
+              onPress={() => router.push('/settings/backup')}
+            />
+          )}
         </View>
       </ScrollView>
     </View>

@@ -30,12 +30,14 @@ test('a journal moves to a new install in another zone, and its letter waits for
   const fresh = new Journal(await context.newPage());
   await fresh.open('/');
   await fresh.button('Restore a backup').click();
-  await expect(fresh.text('No backup made yet')).toBeVisible();
+  await expect(fresh.text('How it works')).toBeVisible();
+  await expect(fresh.button('Save a backup')).toHaveCount(0);
   await chooseBackup(fresh, await readFile(await download.path()));
   await expect(fresh.text('8 new decisions')).toBeVisible();
   await expect(fresh.text('4 sealed letters')).toBeVisible();
   await fresh.button('Restore').click();
   await fresh.button('Done').click();
+  await expect(fresh.text('Your journal is back, with 8 decisions.')).toBeVisible();
   await fresh.button('Get started').click();
 
   await fresh.reopenOn('2027-02-04', '/cycle/nine-photos-1/ritual');
