@@ -55,8 +55,8 @@ export default function TodayRoute(): ReactNode {
   const empty = decisions.length === 0;
   const [heroBottom, setHeroBottom] = useState(0);
   const [pageHeight, setPageHeight] = useState(Infinity);
-  // With large text or on a small phone, the floating button would lie over the hero's own.
-  const docked = groups.due.length > 0 && heroBottom > pageHeight - CREATE_BUTTON_CLEARANCE;
+  // With large text or on a small phone, the floating button would lie over the hero.
+  const docked = heroBottom > pageHeight - CREATE_BUTTON_CLEARANCE;
   const createButton = <CreateButton docked={docked} onPress={handleCreate} />;
 
   function renderLine({ item }: { item: Line }): ReactElement {

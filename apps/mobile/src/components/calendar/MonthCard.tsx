@@ -20,7 +20,7 @@ interface MonthCardProps extends GridState {
 export default function MonthCard(props: MonthCardProps): ReactNode {
   const { t } = useI18n();
   return (
-    <MonthPage month={monthOf(props.selected)} weeks={6} {...props}>
+    <MonthPage month={monthOf(props.selected)} {...props}>
       <View
         aria-hidden
         className="mx-2 flex-row flex-wrap justify-center gap-x-4 border-t border-line py-2.5"

@@ -7,7 +7,6 @@ import { deferred } from '@/components/shell/deferred';
 import { Card, IconButton, Text, type IconName } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { weekStart } from '@/lib/device/weekStart';
-import { cn } from '@/theme';
 
 import { GridContext, type GridState } from './gridContext';
 import MonthTitle from './MonthTitle';
@@ -19,12 +18,11 @@ const A_SUNDAY = '2023-01-01';
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 /** Under this width, seven full-size days fit only if the card reaches into the gutter. */
 const ROOMY_WIDTH = 360;
-const WEEK_HEIGHT = 48;
+/** Six weeks, so that nothing jumps when the grid's code arrives or the page turns. */
+const GRID_ROOM = { minHeight: 6 * 48 };
 
 interface MonthPageProps extends GridState {
   month: Month;
-  /** The room that is kept for the grid, so that nothing jumps when its code arrives or the page turns. */
-  weeks?: number;
   /** Under the grid. */
   children?: ReactNode;
   onTurn: (months: number) => void;
@@ -33,7 +31,6 @@ interface MonthPageProps extends GridState {
 
 export default function MonthPage({
   month,
-  weeks = 5,
   children,
   onTurn,
   onPickMonth,
@@ -81,11 +78,8 @@ export default function MonthPage({
       </View>
       <GridContext value={grid}>
         <SwipeArea onSwipe={onTurn}>
-          <View style={{ minHeight: weeks * WEEK_HEIGHT }}>
-            {/* A picker keeps room for six weeks, or its sheet would move the arrows from under the finger. */}
-            <View className={cn(grid.range && 'min-h-72')}>
-              <MonthGrid month={month} weekStart={firstWeekday} />
-            </View>
+          <View style={GRID_ROOM}>
+            <MonthGrid month={month} weekStart={firstWeekday} />
           </View>
         </SwipeArea>
       </GridContext>

@@ -45,8 +45,8 @@ export default function SealSheet({
       <View className="items-center py-2">
         <Envelope skin={skin} width={168} />
       </View>
-      <LetterInventory content={content} adding={adding} />
       <Text className="text-center">{t('compose.confirm.promise', { date: day(dueDate, 'weekday') })}</Text>
+      <LetterInventory content={content} adding={adding} />
     </Sheet>
   );
 }

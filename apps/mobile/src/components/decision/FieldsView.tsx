@@ -40,6 +40,8 @@ interface FieldsViewProps {
   hideExpectation?: boolean;
   /** Stands in for the expectation while it is hidden. */
   cover?: ReactNode;
+  /** Dates the expectation, where a later cycle has one of its own. */
+  expectedOn?: string;
 }
 
 const isEmpty = (fields: KeptFields, name: KeptName): boolean =>
@@ -56,6 +58,7 @@ export default function FieldsView({
   only,
   hideExpectation = false,
   cover,
+  expectedOn,
 }: FieldsViewProps): ReactNode {
   const { t } = useI18n();
   const chosen = fields.options[fields.chosenOption ?? -1];
@@ -65,7 +68,10 @@ export default function FieldsView({
   const contents: Record<KeptName, [label: string, value: string | number | null | undefined]> = {
     chosenOption: [t('decision.detail.chosen'), chosen],
     rationale: [t('common.fields.rationale'), fields.rationale],
-    expectedOutcome: [t('common.fields.expectedOutcome'), fields.expectedOutcome],
+    expectedOutcome: [
+      t('common.fields.expectedOutcome') + (expectedOn ? ` · ${expectedOn}` : ''),
+      fields.expectedOutcome,
+    ],
     confidence: [t('common.fields.confidence'), fields.confidence],
     options: [
       t(chosen ? 'decision.detail.alsoConsidered' : 'common.fields.options'),

@@ -28,7 +28,7 @@ export default function InlineButton({
         aria-label={label}
         accessibilityHint={pro ? t('common.pro') : undefined}
         {...props}
-        className="min-h-11 min-w-11 shrink flex-row items-center gap-1.5"
+        className="min-h-11 min-w-11 shrink flex-row items-center gap-1.5 py-2"
       >
         {icon && <Icon name={icon} size={16} color="action" />}
         <Text variant="label" className="shrink font-medium text-action">

@@ -16,7 +16,7 @@ export default function OwnLabelRow({ name, onRename, onDelete }: OwnLabelRowPro
   return (
     <View className="min-h-14 flex-row items-center py-1 pl-4 pr-1">
       <Text className="min-w-0 flex-1">{name}</Text>
-      <IconButton icon="pencil-outline" size={20} label={t('library.rename', { name })} onPress={onRename} />
+      <IconButton icon="create-outline" size={20} label={t('library.rename', { name })} onPress={onRename} />
       <IconButton icon="trash-outline" size={20} label={t('library.delete', { name })} onPress={onDelete} />
     </View>
   );

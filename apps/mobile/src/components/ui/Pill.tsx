@@ -6,6 +6,13 @@ import { cn } from '@/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
+/** A choice is tinted like a chosen tile, so that several together do not outweigh the screen's main button. */
+const LOOKS = {
+  off: { box: 'border border-line bg-card px-3.5', text: 'text-muted' },
+  chosen: { box: 'border-2 border-action bg-action-tint px-[13px] py-[3px]', text: 'text-action' },
+  current: { box: 'border border-action bg-action px-3.5', text: 'text-on-action' },
+};
+
 interface PillProps {
   label: string;
   selected: boolean;
@@ -17,7 +24,7 @@ interface PillProps {
 
 export default function Pill({ label, selected, role = 'checkbox', count, onPress }: PillProps): ReactNode {
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
-  const text = selected ? 'text-on-action' : 'text-muted';
+  const { box, text } = LOOKS[!selected ? 'off' : role === 'tab' ? 'current' : 'chosen'];
 
   // The target is 44 high; the pill inside it is slimmer.
   return (
@@ -30,8 +37,8 @@ export default function Pill({ label, selected, role = 'checkbox', count, onPres
       <View
         className={cn(
           // In a strip that scrolls sideways, nothing else would make a long label wrap.
-          'min-h-9 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1',
-          selected ? 'border-action bg-action' : 'border-line bg-card',
+          'min-h-9 max-w-72 flex-row items-center justify-center gap-1.5 rounded-full py-1',
+          box,
         )}
       >
         <Text variant="label" className={cn('shrink font-medium', text)}>

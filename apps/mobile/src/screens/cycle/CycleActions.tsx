@@ -30,7 +30,7 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
   const [newDays, setNewDays] = useState<string | null>(null);
   const [removing, setRemoving] = useState(false);
 
-  const go = (page: 'compose' | 'draft' | 'review?to=correct' | 'share') => () =>
+  const go = (page: 'compose' | 'draft' | 'review' | 'review?to=correct' | 'share') => () =>
     router.push(`/cycle/${cycle.id}/${page}`);
 
   return (
@@ -67,7 +67,12 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
             onPress: go('draft'),
           },
           cycle.review !== null && {
-            icon: 'pencil-outline',
+            icon: 'git-compare-outline',
+            label: t('review.saved.title'),
+            onPress: go('review'),
+          },
+          cycle.review !== null && {
+            icon: 'create-outline',
             label: t('decision.cycle.correct'),
             onPress: go('review?to=correct'),
           },

@@ -36,6 +36,7 @@ export default function DecisionSummary({ decision, children, onEdit }: Decision
   const { folded, unfold } = useFoldedExpectation(decision);
   const written = useFocusOnRemoval(Number(folded));
   const late = daysWrittenLate(decision);
+  const predictedAgain = decision.cycles.some(({ expectation }) => expectation.fresh);
   const decided = t('decision.form.decidedOn', { date: day(dayOfDecision(decision)) });
 
   return (
@@ -61,6 +62,7 @@ export default function DecisionSummary({ decision, children, onEdit }: Decision
             fields={decision}
             emotions={emotions}
             hideExpectation={folded}
+            expectedOn={predictedAgain ? day(decision.createdOn) : undefined}
             cover={<FoldedExpectation onUnfold={unfold} />}
           />
           {!hasDetails(decision) && (

@@ -52,7 +52,7 @@ export default function NoteItem({
         {(note.writtenOn === today || begunCorrection) && (
           <IconButton
             {...tool}
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('notes.correct', { date })}
             onPress={onCorrect}
           />
@@ -66,7 +66,7 @@ export default function NoteItem({
         />
       </TimelineHeading>
       <Passage text={note.text} />
-      {!hideConfidence && <RatingDots inline label={t('notes.confidence')} value={note.confidence} />}
+      {!hideConfidence && <RatingDots inline label={t('common.fields.confidence')} value={note.confidence} />}
       {next && (
         <InlineButton
           icon="arrow-forward"
