@@ -14,11 +14,16 @@ export function isCopied(sealedAt: Instant, { fileUntil, cloudUntil }: Copies): 
   return cloudUntil === 'all' || [fileUntil, cloudUntil].some((until) => until !== null && sealedAt <= until);
 }
 
-/** The time of the last seal, which is how far a backup of these decisions reaches whatever the clock says. */
-export function lastSealedAt(decisions: readonly Decision[]): Instant | null {
+/**
+ * The time of the last seal, which is how far a backup of these decisions reaches. One after `now` was made under a
+ * wrong clock, and would make every letter sealed until then look copied.
+ */
+export function lastSealedAt(decisions: readonly Decision[], now: Instant): Instant | null {
   let last: Instant | null = null;
   for (const { cycles } of decisions) {
-    for (const { letter } of cycles) if (letter && letter.sealedAt > (last ?? '')) last = letter.sealedAt;
+    for (const { letter } of cycles) {
+      if (letter && letter.sealedAt > (last ?? '') && letter.sealedAt <= now) last = letter.sealedAt;
+    }
   }
   return last;
 }

@@ -24,8 +24,12 @@ export interface RestorePreview {
   destroyedLetters: number;
   /** Letters already here that get a missing photo or voice note back. */
   repairedLetters: number;
+  /** Letters that arrive without a photo or voice note: the file never had it, or the user accepts its loss. */
+  incompleteLetters: number;
   libraryItems: number;
   changesAnything: boolean;
+  /** Damage has cost something, so the user should keep the file and look for another copy. */
+  partial: boolean;
   /** About how much space it takes. */
   bytes: number;
   /** Null for an intact file. `lostRecords` is null where the file no longer says how many it had. */
@@ -71,8 +75,11 @@ export function previewRestore(
   const all = batches.flatMap(({ changes }) => changes);
   const taken = all.filter((change) => isTaken(inspection, change, options));
   const ofKind = (...kinds: Change['kind'][]): Change[] => taken.filter(({ kind }) => kinds.includes(kind));
-  const repaired = ({ id, lacking }: Change): number =>
-    lacking.filter((files) => files.some((file) => mediaOffset(inspection, id, file) !== null)).length;
+  const lettersWith = (changes: Change[], found: boolean): number =>
+    sumBy(changes, ({ id, lacking }) => {
+      const matches = (file: MediaFile): boolean => (mediaOffset(inspection, id, file) !== null) === found;
+      return lacking.filter((files) => files.some(matches)).length;
+    });
   const items = changedItems(heldLibrary, library);
   const bytes = sumBy(taken, (change) => bytesOfChange(inspection, change));
   const damage = {
@@ -87,9 +94,11 @@ export function previewRestore(
     sealedLetters: sumBy(ofKind('new', 'updated'), (change) => change.sealedLetters),
     deletedDecisions: ofKind('deleted').length,
     destroyedLetters: sumBy(ofKind('deleted'), (change) => change.sealedLetters),
-    repairedLetters: sumBy(ofKind('media'), repaired),
+    repairedLetters: lettersWith(ofKind('media'), true),
+    incompleteLetters: lettersWith(ofKind('new', 'updated'), false),
     libraryItems: items.filter(({ deleted }) => !deleted).length,
     changesAnything: bytes > 0 || items.length > 0,
+    partial: !library || damage.lostRecords !== 0 || damage.incompleteDecisions > 0,
     bytes,
     damage: damaged || damage.incompleteDecisions > 0 ? damage : null,
   };

@@ -8,7 +8,14 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { BackupError } from './errors';
 import { ChunkWriter } from './file/chunkWriter';
 import { CHUNK_KINDS, FILE_LIMITS } from './file/layout';
-import { encodeLine, encodeLines, encodeMedia, mediaPath, SUMMARY_FORMAT } from './file/payloads';
+import {
+  encodeLine,
+  encodeLines,
+  encodeMedia,
+  mediaPath,
+  MOST_MEDIA_BYTES,
+  SUMMARY_FORMAT,
+} from './file/payloads';
 import { createCheckpoint, type Job } from './job';
 import { letterMediaOf, listLetterMedia, type LetterMedia } from './letterMedia';
 import type { Cipher, WriteBytes } from './ports';
@@ -17,7 +24,7 @@ import { readRecords } from './readRecords';
 export interface SaveReport {
   /** Records that this device could not read, and that the file therefore lacks. */
   unreadRecords: number;
-  /** Letters with a photo or voice note that this device does not have. */
+  /** Letters with a photo or voice note that this device does not have, or that is too large for the file. */
   incompleteLetters: number;
 }
 
@@ -48,11 +55,14 @@ async function writeRecords(writer: ChunkWriter, records: JournalRecord[]): Prom
   }
 }
 
-/** Gives false where one of the letter's files is missing, or is not the size that it was sealed with. */
+/** Gives false where one of the letter's files is missing, too large, or not the size that it was sealed with. */
 async function writeMedia(writer: ChunkWriter, local: LocalJournal, letter: LetterMedia): Promise<boolean> {
   let complete = true;
   for (const { file, bytes } of letter.files) {
-    const held = await local.files.readBytes(letter.decisionId, file).catch(() => null);
+    const held =
+      bytes > MOST_MEDIA_BYTES
+        ? null
+        : await local.files.readBytes(letter.decisionId, file).catch(() => null);
     const content = held?.length === bytes ? held : new Uint8Array();
     complete &&= content === held;
     await writer.add(CHUNK_KINDS.media, encodeMedia(mediaPath(letter.decisionId, file), content));

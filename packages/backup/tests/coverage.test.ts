@@ -5,6 +5,7 @@ import { countLongUncopied, lastSealedAt } from '../src/coverage';
 
 const sealedOn = (on, story) =>
   conceal(buildDecision({ on, cycleDays: 365, letter: { text: 'Hi' }, ...story }));
+const JUNE = '2027-06-01T12:00:00.000Z';
 const NONE = { fileUntil: null, cloudUntil: null };
 const january = sealedOn('2027-01-06');
 const march = sealedOn('2027-03-01');
@@ -13,8 +14,20 @@ test.each([
   ['after 89 days', '2027-04-05', NONE, null, 0],
   ['after 90 days', '2027-04-06', NONE, null, 1],
   ['with both old enough', '2027-06-01', NONE, null, 2],
-  ['with a backup between the seals', '2027-06-01', { ...NONE, fileUntil: lastSealedAt([january]) }, null, 1],
-  ['with a backup of both', '2027-06-01', { ...NONE, fileUntil: lastSealedAt([march, january]) }, null, 0],
+  [
+    'with a backup between the seals',
+    '2027-06-01',
+    { ...NONE, fileUntil: lastSealedAt([january], JUNE) },
+    null,
+    1,
+  ],
+  [
+    'with a backup of both',
+    '2027-06-01',
+    { ...NONE, fileUntil: lastSealedAt([march, january], JUNE) },
+    null,
+    0,
+  ],
   ['with sync working', '2027-06-01', { ...NONE, cloudUntil: 'all' }, null, 0],
   [
     'with sync stuck since February',

@@ -100,7 +100,7 @@ test('a missing or cut photo comes back, and its record is not written', async (
   expect(incompleteIds(device)).toEqual([]);
 });
 
-test('a photo that was missing when saving is reported then, and is not damage later', async () => {
+test('a photo that was missing when saving is reported then and when restoring, and is not damage', async () => {
   const old = await deviceWith(sampleRecords());
   await old.files.remove('full', 'a.jpg');
   const { now } = contextOn('2027-01-06');
@@ -109,8 +109,20 @@ test('a photo that was missing when saving is reported then, and is not damage l
     incompleteLetters: 1,
   });
   const fresh = await deviceWith();
-  expect(await restore(fresh, await save(old))).toMatchObject({ newDecisions: 4, damage: null });
+  expect(await restore(fresh, await save(old))).toMatchObject({
+    newDecisions: 4,
+    incompleteLetters: 1,
+    damage: null,
+  });
   expect(await restore(fresh, await save(old))).toMatchObject({ changesAnything: false });
+});
+
+test('a photo that is too large for the file costs only itself', async () => {
+  const huge = buildDecision({ id: 'huge', letter: { text: 'Kept', photos: [photo('huge.png', 2 ** 24)] } });
+  const file = await save(await deviceWith([...sampleRecords(), huge]));
+  const fresh = await deviceWith();
+  expect(await restore(fresh, file)).toMatchObject({ newDecisions: 5, incompleteLetters: 1 });
+  expect(incompleteIds(fresh)).toEqual(['huge']);
 });
 
 test('a record that is damaged here, with no spare copy, is healed', async () => {

@@ -2,9 +2,11 @@ import { buildDecision } from '@journal/core/testing';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { refreshBackupFolder } from '@/stores/backup/followMedia';
+import { makeBackup } from '@/stores/backup/saveActions';
 
+import { decisions, launch, quit } from '../support/app';
 import { setSystemBackupFolder } from '../support/fakeBackupFiles';
-import { backupFiles, disk } from '../support/fakeServices';
+import { backupFiles, disk, resetPhone } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -33,6 +35,34 @@ test('only a backup in a folder is called saved, and it ends the count of media 
   expect(await screen.findByText(/^Nothing to change/)).toBeOnTheScreen();
   await press('Done');
   expect(backupFiles.openFiles).toBe(0);
+});
+
+test('a file that was cut short gives no half letter unasked, and says afterwards what was left out', async () => {
+  await disk.files.writeText('lisbon', 'p.jpg', 'J'.repeat(5000));
+  const photos = [{ file: 'p.jpg', bytes: 5000, width: 4, height: 3 }];
+  await launch({
+    decisions: [buildDecision({ id: 'lisbon', letter: { photos } }), buildDecision({ id: 'house' })],
+  });
+  await makeBackup('share');
+  const cutShort = backupFiles.shared[0].bytes.slice(0, -1000);
+  await quit();
+  resetPhone();
+  backupFiles.picked = cutShort;
+  await openApp('/settings/backup', {});
+
+  await press('Restore a backup');
+  await press('Restore');
+  expect(await screen.findByText('Backup partly restored')).toBeOnTheScreen();
+  expect(screen.getByText(/1 decision was left out/)).toBeOnTheScreen();
+  expect(decisions().map(({ id }) => id)).toEqual(['house']);
+  await press('Done');
+
+  await press('Restore a backup');
+  await fireEvent.press(await screen.findByRole('switch', { name: /^Include incomplete letters/ }));
+  await press('Restore');
+  await screen.findByText('Backup partly restored');
+  expect(screen.getByText('1 letter lacks a photo or voice note')).toBeOnTheScreen();
+  expect(decisions()).toHaveLength(2);
 });
 
 test('Today offers a backup for a letter that has had no copy for 90 days, until it is dismissed', async () => {

@@ -1,3 +1,4 @@
+import { isCopied } from '@journal/backup/coverage';
 import { sourceOf } from '@journal/backup/testing';
 import { buildDecision, unwrap } from '@journal/core/testing';
 
@@ -72,6 +73,26 @@ test('a backup that is cancelled or has no room shares nothing and counts for no
     { code: 'no-space', limit: 5 },
   ]);
   expect([backupFiles.shared, history().madeOn]).toEqual([[], null]);
+});
+
+test('a folder on the phone itself needs free space first, and one on a card cannot be asked', async () => {
+  await launchWithLetter();
+  backupFiles.free = 1e6;
+  expect([(await makeBackup('folder')).refusal, backupFiles.inFolder]).toEqual([
+    { code: 'no-space', limit: 5 },
+    [],
+  ]);
+  backupFiles.folderOnDevice = false;
+  unwrap(await makeBackup('folder'));
+});
+
+test('a letter sealed under a clock that was ahead does not make later letters count as backed up', async () => {
+  const ahead = buildDecision({ on: '2030-01-06', letter: { text: 'From a wrong clock' } });
+  await launchWithLetter({ decisions: [ahead] });
+  unwrap(await makeBackup('share'));
+  const copies = { fileUntil: history().fileUntil, cloudUntil: null };
+  const { sealedAt } = decisions().find(({ id }) => id === 'lisbon').cycles[0].letter;
+  expect([isCopied(sealedAt, copies), isCopied('2027-03-01T12:00:00.000Z', copies)]).toEqual([true, false]);
 });
 
 test('with the app lock on, saving asks for the owner', async () => {

@@ -9,7 +9,14 @@ export function createFakeBackupFiles(disk) {
   };
   const files = {
     reset() {
-      Object.assign(files, { free: Infinity, picked: null, openFiles: 0, shared: [], inFolder: [] });
+      Object.assign(files, {
+        free: Infinity,
+        picked: null,
+        openFiles: 0,
+        shared: [],
+        inFolder: [],
+        folderOnDevice: true,
+      });
     },
     freeSpace: async () => files.free,
     async pick() {
@@ -18,7 +25,7 @@ export function createFakeBackupFiles(disk) {
       return { ...sourceOf(files.picked), close: () => files.openFiles-- };
     },
     share: (name, fill) => writeInto(files.shared)(name, fill),
-    pickFolder: async () => writeInto(files.inFolder),
+    pickFolder: async () => ({ write: writeInto(files.inFolder), onDevice: files.folderOnDevice }),
     async stage(bytes) {
       disk.temporary.set('staged', bytes.slice());
       return 'staged';

@@ -37,6 +37,7 @@ const ARRIVING_RECORD: Format<JournalRecord> = { ...RECORD_FORMAT, isValid: isAc
 
 const LINE_FEED = 0x0a;
 const MOST_PATH_BYTES = 512;
+export const MOST_MEDIA_BYTES = FILE_LIMITS.chunkBytes - MOST_PATH_BYTES;
 
 const encodeText = (text: string): Uint8Array => new TextEncoder().encode(text);
 const decodeText = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);

@@ -15,6 +15,7 @@ const LINES = [
   { name: 'newDecisions', icon: 'add-circle-outline', tone: 'action' },
   { name: 'updatedDecisions', icon: 'create-outline', tone: 'info' },
   { name: 'sealedLetters', icon: 'mail-outline', tone: 'accent' },
+  { name: 'incompleteLetters', icon: 'image-outline', tone: 'notice' },
   { name: 'repairedLetters', icon: 'images-outline', tone: 'info' },
   { name: 'libraryItems', icon: 'pricetags-outline', tone: 'info' },
 ] as const;

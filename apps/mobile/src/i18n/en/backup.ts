@@ -16,9 +16,9 @@ export default {
     unreadRecords_one: '{{count}} decision could not be read on this device, and is not in it.',
     unreadRecords_other: '{{count}} decisions could not be read on this device, and are not in it.',
     incompleteLetters_one:
-      '{{count}} letter lacks a photo or voice note on this device, and so in the backup. Keep your older backups.',
+      '{{count}} letter is in it without a photo or voice note, which is missing here or over 16 MB. Keep your older backups.',
     incompleteLetters_other:
-      '{{count}} letters lack a photo or voice note on this device, and so in the backup. Keep your older backups.',
+      '{{count}} letters are in it without a photo or voice note, which is missing here or over 16 MB. Keep your older backups.',
   },
   leftOut_one:
     "{{count}} letter has photos or voice that are in no copy. Android's own backup takes only 25 MB; a backup file holds it all.",
@@ -34,6 +34,7 @@ export default {
   confirm: 'Restore',
   restoring: 'Restoring',
   restored: 'Backup restored',
+  partlyRestored: 'Backup partly restored',
   stopped: 'Stopped. What came back so far is whole. Restore again to finish.',
   unfinished: 'A restore did not finish. Restore the same file again to bring back the rest.',
   preview: {
@@ -41,7 +42,7 @@ export default {
     from: 'Made on {{date}}',
     nothing: 'Nothing to change. Your journal already has everything in this backup.',
     onlyDeletes: 'This backup adds only a note of what was deleted, so that it does not come back.',
-    nothingLeft: 'The intact part adds nothing to your journal.',
+    nothingLeft: 'Nothing that is whole in this file is new to your journal.',
     newDecisions_one: '{{count}} new decision',
     newDecisions_other: '{{count}} new decisions',
     updatedDecisions: '{{count}} updated',
@@ -50,6 +51,8 @@ export default {
     sealedNote: 'Sealed letters stay sealed until their day.',
     repairedLetters_one: 'Missing photos or voice for {{count}} letter',
     repairedLetters_other: 'Missing photos or voice for {{count}} letters',
+    incompleteLetters_one: '{{count}} letter lacks a photo or voice note',
+    incompleteLetters_other: '{{count}} letters lack a photo or voice note',
     libraryItems_one: '{{count}} tag, emotion or template',
     libraryItems_other: '{{count}} tags, emotions or templates',
     deletedDecisions_one: '{{count}} decision deleted',
@@ -66,6 +69,13 @@ export default {
       'This file is damaged or cut short, and {{count}} decision in it cannot be read. What is listed below can still be restored.',
     lost_other:
       'This file is damaged or cut short, and {{count}} decisions in it cannot be read. What is listed below can still be restored.',
+    notRestored_one: '{{count}} decision could not be read.',
+    notRestored_other: '{{count}} decisions could not be read.',
+    leftOut_one:
+      '{{count}} decision was left out. To have its words, restore again with “Include incomplete letters”.',
+    leftOut_other:
+      '{{count}} decisions were left out. To have their words, restore again with “Include incomplete letters”.',
+    tryAnother: 'The file is damaged. Another copy of it, or the device that made it, can bring the rest.',
     include: 'Include incomplete letters',
     incomplete_one:
       "{{count}} decision's letter lost a photo or voice note. It is left out unless you turn this on. Try another copy of the file first.",

@@ -17,7 +17,8 @@ export default {
     download: '备份已生成。请在下载内容中查找 {{name}}。',
     notKept: '我没有保存它',
     unreadRecords: '有 {{count}} 个决定在本机无法读取，不在这份备份里。',
-    incompleteLetters: '有 {{count}} 封信在本机缺少照片或语音，备份里同样缺少。请保留以前的备份。',
+    incompleteLetters:
+      '备份里有 {{count}} 封信缺少照片或语音，因为文件不在本机或超过 16 MB。请保留以前的备份。',
   },
   leftOut:
     '有 {{count}} 封信的照片或语音还没有任何副本。Android 自带的备份只能容纳 25 MB，备份文件则能全部保存。',
@@ -29,6 +30,7 @@ export default {
   confirm: '恢复',
   restoring: '正在恢复',
   restored: '备份已恢复',
+  partlyRestored: '备份已部分恢复',
   stopped: '已停止。已恢复的内容是完整的，再恢复一次即可完成。',
   unfinished: '上次恢复没有完成。用同一个文件再恢复一次，即可找回其余内容。',
   preview: {
@@ -42,6 +44,7 @@ export default {
     sealedLetters: '{{count}} 封信仍在封存',
     sealedNote: '封存的信在到期之前依然封存。',
     repairedLetters: '{{count}} 封信缺少的照片或语音',
+    incompleteLetters: '{{count}} 封信缺少照片或语音',
     libraryItems: '{{count}} 个标签、情绪或模板',
     deletedDecisions: '删除 {{count}} 个决定',
     deletedThere: '在生成这份备份的设备上已被删除。',
@@ -50,6 +53,9 @@ export default {
   damage: {
     some: '这个文件已损坏或不完整。下面列出的内容仍可恢复。',
     lost: '这个文件已损坏或不完整，其中 {{count}} 个决定无法读取。下面列出的内容仍可恢复。',
+    notRestored: '有 {{count}} 个决定无法读取。',
+    leftOut: '有 {{count}} 个决定没有恢复。想找回其中的文字，请打开“包括不完整的信”再恢复一次。',
+    tryAnother: '这个文件已损坏。用它的其他副本，或在原来的设备上重新备份，可以找回其余内容。',
     include: '包括不完整的信',
     incomplete: '有 {{count}} 个决定的信丢失了照片或语音，打开此项才会恢复。建议先试试这个文件的其他副本。',
   },

@@ -17,7 +17,8 @@ export default {
     download: '備份已製作完成。請在下載項目中尋找 {{name}}。',
     notKept: '我沒有保留它',
     unreadRecords: '有 {{count}} 個決定在本機無法讀取，不在這份備份裡。',
-    incompleteLetters: '有 {{count}} 封信在本機缺少照片或語音，備份裡同樣缺少。請保留以前的備份。',
+    incompleteLetters:
+      '備份裡有 {{count}} 封信缺少照片或語音，因為檔案不在本機或超過 16 MB。請保留以前的備份。',
   },
   leftOut:
     '有 {{count}} 封信的照片或語音還沒有任何副本。Android 本身的備份只能容納 25 MB，備份檔則能全部保存。',
@@ -29,6 +30,7 @@ export default {
   confirm: '還原',
   restoring: '正在還原',
   restored: '備份已還原',
+  partlyRestored: '備份已部分還原',
   stopped: '已停止。已還原的內容是完整的，再還原一次即可完成。',
   unfinished: '上次還原沒有完成。用同一個檔案再還原一次，即可找回其餘內容。',
   preview: {
@@ -42,6 +44,7 @@ export default {
     sealedLetters: '{{count}} 封信仍在封存',
     sealedNote: '封存的信在到期之前依然封存。',
     repairedLetters: '{{count}} 封信缺少的照片或語音',
+    incompleteLetters: '{{count}} 封信缺少照片或語音',
     libraryItems: '{{count}} 個標籤、情緒或範本',
     deletedDecisions: '刪除 {{count}} 個決定',
     deletedThere: '在製作這份備份的裝置上已被刪除。',
@@ -50,6 +53,9 @@ export default {
   damage: {
     some: '這個檔案已損毀或不完整。下面列出的內容仍可還原。',
     lost: '這個檔案已損毀或不完整，其中 {{count}} 個決定無法讀取。下面列出的內容仍可還原。',
+    notRestored: '有 {{count}} 個決定無法讀取。',
+    leftOut: '有 {{count}} 個決定沒有還原。想找回其中的文字，請開啟「包含不完整的信」再還原一次。',
+    tryAnother: '這個檔案已損毀。用它的其他副本，或在原來的裝置上重新備份，可以找回其餘內容。',
     include: '包含不完整的信',
     incomplete: '有 {{count}} 個決定的信遺失了照片或語音，開啟此項才會還原。建議先試試這個檔案的其他副本。',
   },

@@ -3,8 +3,12 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { BACKUP_MIME_TYPE, type BackupFiles, type PickedBackup, type WriteBackup } from './backupFilesPort';
+import { BACKUP_MIME_TYPE, type BackupFiles, type BackupTarget, type PickedBackup } from './backupFilesPort';
 import { shareFile, sharedFolder } from '../sharing/shareFile';
+
+/** Android's addresses for a folder in the phone's own storage, or in its Downloads. */
+const DEVICE_FOLDER =
+  /^content:\/\/com\.android\.(externalstorage\.documents\/tree\/primary|providers\.downloads\.)/;
 
 /** One name for each use, in the folder that every start empties, so that a kill leaves nothing for long. */
 function temporaryFile(name: string): File {
@@ -43,10 +47,13 @@ async function pick(): Promise<PickedBackup | null> {
   };
 }
 
-async function pickFolder(): Promise<WriteBackup | null> {
+async function pickFolder(): Promise<BackupTarget | null> {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    return async (name, fill) => streamInto(folder.createFile(name, BACKUP_MIME_TYPE), fill);
+    return {
+      write: async (name, fill) => streamInto(folder.createFile(name, BACKUP_MIME_TYPE), fill),
+      onDevice: DEVICE_FOLDER.test(folder.uri),
+    };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
     throw error;

@@ -9,6 +9,12 @@ export interface PickedBackup extends ByteSource {
 /** Streams a new file. A failure leaves nothing behind. */
 export type WriteBackup = (name: string, fill: (write: WriteBytes) => Promise<void>) => Promise<void>;
 
+export interface BackupTarget {
+  write: WriteBackup;
+  /** It shares the app's free space. The system does not tell that of a card or a drive. */
+  onDevice: boolean;
+}
+
 export interface BackupFiles {
   /** In bytes, where the app keeps its own files. */
   freeSpace(): Promise<number>;
@@ -17,6 +23,6 @@ export interface BackupFiles {
   /** Ends in the share sheet, or a download. Neither tells whether the file was kept. */
   share: WriteBackup;
   /** Android only. Gives null where the user cancelled. */
-  pickFolder: (() => Promise<WriteBackup | null>) | null;
+  pickFolder: (() => Promise<BackupTarget | null>) | null;
   stage: StageFile;
 }

@@ -1,7 +1,7 @@
 import type { Inspection, RestorePreview } from '@journal/backup';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { DamageNotice, JobProgress, RestoreCounts } from '@/components/backup';
+import { DamageNotice, JobProgress, LeftBehindNotice, RestoreCounts } from '@/components/backup';
 import { Sheet } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
@@ -27,6 +27,7 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
     [inspection, includeIncomplete],
   );
   const busy = progress !== null;
+  const doneTitle = t(preview.partial ? 'backup.partlyRestored' : 'backup.restored');
   const handleClose = (): void => onClose(restored !== null);
 
   function handleRestore(): void {
@@ -35,14 +36,14 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
       const result = await runRestore(inspection, { includeIncomplete }, job);
       if (!result.ok) return setError(refusalMessage(result.refusal) ?? t('backup.stopped'));
       setRestored(preview);
-      announce(t('backup.restored'));
+      announce(doneTitle);
     });
   }
 
   return (
     <Sheet
       visible
-      title={t(restored ? 'backup.restored' : 'backup.preview.title')}
+      title={restored ? doneTitle : t('backup.preview.title')}
       onClose={busy ? cancel : handleClose}
       error={error}
       primary={
@@ -53,6 +54,9 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
     >
       {!restored && !busy && preview.damage && (
         <DamageNotice {...preview.damage} included={includeIncomplete} onInclude={setIncludeIncomplete} />
+      )}
+      {restored?.partial && restored.damage && (
+        <LeftBehindNotice {...restored.damage} included={includeIncomplete} />
       )}
       {busy && <JobProgress label={t('backup.restoring')} share={progress} onCancel={cancel} />}
       <RestoreCounts preview={preview} done={restored !== null} />

@@ -11,7 +11,7 @@ import {
 import { lastSealedAt } from '@journal/backup/coverage';
 import { accept, refuse } from '@journal/core';
 
-import { backupFiles, cipher } from '@/lib/services';
+import { backupFiles, cipher, clock } from '@/lib/services';
 
 import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
 import { updateHistory, useBackupStore } from './backupStore';
@@ -47,12 +47,12 @@ export function runRestore(
     const noSpace = await checkSpace(preview.bytes);
     if (noSpace) return refuse(noSpace);
 
-    const hadLetters = lastSealedAt(local.view().decisions) !== null;
+    const hadLetters = local.view().decisions.some(({ cycles }) => cycles.some(({ letter }) => letter));
     await updateHistory({ restoring: true });
     await restoreBackup({ local, inspection, stage: backupFiles.stage, idle: journalIdle, ...options }, job);
     // Only where every letter came from this file is the file known to hold them all.
-    const covered = !hadLetters &&
-      !preview.damage && { madeOn: preview.madeOn, fileUntil: lastSealedAt(local.view().decisions) };
+    const fileUntil = lastSealedAt(local.view().decisions, clock.now().instant);
+    const covered = !hadLetters && !preview.damage && { madeOn: preview.madeOn, fileUntil };
     await updateHistory({ restoring: false, ...covered });
     return accept(preview);
   });

@@ -33,20 +33,22 @@ export function makeBackup(
     const owner = await confirmOwner(t('backup.lockReason'));
     if (owner !== 'passed') return refuse({ code: owner === 'cancelled' ? 'cancelled' : 'not-owner' });
 
-    // A folder may be on a card or a drive, whose free space the system does not tell.
-    const noSpace = destination === 'share' && (await checkSpace(await estimateBackup(local, job)));
+    const target =
+      destination === 'share'
+        ? { write: backupFiles.share, onDevice: true }
+        : await backupFiles.pickFolder?.();
+    if (!target) return refuse({ code: 'cancelled' });
+    const noSpace = target.onDevice && (await checkSpace(await estimateBackup(local, job)));
     if (noSpace) return refuse(noSpace);
-    const writeBackup = destination === 'share' ? backupFiles.share : await backupFiles.pickFolder?.();
-    if (!writeBackup) return refuse({ code: 'cancelled' });
 
     const now = clock.now();
     const name = `decision-journal-${now.day}.djbackup`;
     let report!: SaveReport;
-    await writeBackup(name, async (write) => {
+    await target.write(name, async (write) => {
       report = await saveBackup({ local, cipher, write, now }, job);
     });
     const { madeOn = null, fileUntil = null } = useBackupStore.getState().history ?? {};
-    await updateHistory({ madeOn: now.day, fileUntil: lastSealedAt(decisions) });
+    await updateHistory({ madeOn: now.day, fileUntil: lastSealedAt(decisions, now.instant) });
     const unreadRecords = report.unreadRecords + useJournalStore.getState().faults.length;
     return accept({
       ...report,
