@@ -7,8 +7,12 @@ const LONGEST_LINE = 250_000;
 
 const asEntity = (character: string): string => `&#${character.charCodeAt(0)};`;
 
+/** Most text has nothing to escape, and one test is quicker than four replacements. */
+const NEEDS_ESCAPE = /[\\`*_[\]<>#|~$&\0\n\r\u2028\u2029]|^[-+=\s]|^\d+[.)]|\s$/;
+
 /** For a heading or a list item, which must stay on one line. */
 export function escapeLine(text: string): string {
+  if (!NEEDS_ESCAPE.test(text)) return text;
   return text
     .replace(/[\\`*_[\]<>#|~$]|&(?=[#\w])/g, '\\$&')
     .replace(/^[-+=]/, '\\$&')
@@ -18,12 +22,13 @@ export function escapeLine(text: string): string {
 
 /** Two spaces end a line where the user ended it. */
 export function escapeText(text: string): string {
+  if (!text.includes('\n')) return escapeLine(text);
   const lines = text.split('\n').map(escapeLine);
   return lines.map((line, index) => (line && lines[index + 1] ? `${line}  ` : line)).join('\n');
 }
 
 export function unescapeLine(line: string): string {
-  if (line.length > LONGEST_LINE) return line;
+  if (line.length > LONGEST_LINE || !/[\\&]/.test(line)) return line;
   return line.replace(
     /`[^`]+`|\\([!-/:-@[-`{-~])|&#(\d{1,7});|&(\w{2,4});/g,
     (whole, escaped?: string, code?: string, name?: string) => {

@@ -1,25 +1,44 @@
-import { readImport } from '../src/import';
+import { PLANS } from '@journal/core';
 
-export function read(name, content) {
+import { planImport, readImport } from '../src/import';
+
+export function read(name, content, choices) {
   const bytes = Buffer.from(content);
-  return readImport({ name, size: bytes.length, bytes: async () => bytes });
+  const file = {
+    name,
+    size: bytes.length,
+    bytes: async () => bytes,
+    head: async (length) => bytes.subarray(0, length),
+  };
+  return readImport(file, { today: '2027-01-06', ...choices });
 }
 
-/** The six import fields of each decision in a file, and the rest of the reading. */
-export async function readOk(name, content) {
-  const result = await read(name, content);
+/** All that a file holds, with each decision's fields apart from its place. */
+export async function readOk(name, content, choices) {
+  const result = await read(name, content, choices);
   if (!result.ok) throw new Error(`Refused: ${result.refusal.code}`);
-  return { ...result.value, decisions: result.value.rows.map(({ row, ...fields }) => fields) };
+  return { ...result.value, decisions: result.value.rows.map(({ file, row, ...fields }) => fields) };
 }
 
 export const decision = (fields) => ({
   context: '',
   options: [],
+  chosenOption: null,
   rationale: '',
   expectedOutcome: '',
+  confidence: null,
+  importance: 'normal',
+  tags: [],
+  emotions: [],
+  decidedOn: null,
   cycleDays: 30,
   ...fields,
 });
+
+export const plan = (parsed, decisions, limits = PLANS.pro, ticked = []) =>
+  planImport(parsed, { decisions, limits, labels: { tag: [], emotion: [] } }, new Set(ticked));
+
+export const titlesOf = ({ rows }) => rows.map(({ title }) => title);
 
 export const placesOf = ({ skipped }) =>
   skipped.map(({ row, code }) => [row, code]).sort(([a], [b]) => a - b);

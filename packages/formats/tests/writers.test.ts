@@ -1,4 +1,4 @@
-import { BLANK_DECISION, checkFields, tidyFields } from '@journal/core';
+import { BLANK_DECISION, checkFields, fieldsOf, tidyFields } from '@journal/core';
 import { buildDecision } from '@journal/core/testing';
 import * as fc from 'fast-check';
 import ICAL from 'ical.js';
@@ -6,13 +6,15 @@ import JSZip from 'jszip';
 import { Lexer } from 'marked';
 import Papa from 'papaparse';
 
-import { readOk } from './support';
+import { decision, readOk } from './support';
 import {
   csvRows,
   decisionBlocks,
   imagePages,
   pdfParts,
-  photoPath,
+  photoWidthShare,
+  joinLabels,
+  mediaPath,
   writeHtml,
   writeIcs,
   writeMarkdown,
@@ -20,11 +22,15 @@ import {
 } from '../src/export';
 
 const words = {
-  captions: new Proxy({ details: 'Journal details' }, { get: (own, name) => own[name] ?? name }),
+  captions: new Proxy(
+    { details: 'Journal details', importance: 'High importance', tagIds: 'Tags' },
+    { get: (own, name) => own[name] ?? name },
+  ),
   day: String,
   fact: (caption, value) => `${caption}: ${value}`,
-  labels: () => '',
-  cycle: ({ dueDate }) => dueDate,
+  rating: (value) => `${value} of 5`,
+  labels: (_, ids) => joinLabels(ids, ', '),
+  cycle: ({ lengthDays }) => `${lengthDays}-day cycle: soon · Scheduled`,
 };
 
 const MARKUP = [
@@ -47,23 +53,24 @@ const fields = fc
   .record({
     title: text,
     context: text,
-    options: fc.array(text, { maxLength: 4 }),
+    options: fc.uniqueArray(text, { maxLength: 4, selector: (option) => option.trim() }),
     rationale: text,
     expectedOutcome: text,
+    chosenOption: fc.option(fc.nat(3)),
+    confidence: fc.option(fc.integer({ min: 1, max: 5 })),
+    importance: fc.constantFrom('normal', 'high'),
+    decidedOn: fc.constantFrom('2026-03-04', '2027-01-06'),
+    tagIds: fc.array(text.map((name) => name.replace(/\s+/g, ' ').trim()).filter(Boolean), { maxLength: 3 }),
   })
   .map((typed) => tidyFields({ ...BLANK_DECISION, ...typed }))
   .filter((tidy) => !checkFields(tidy));
 const journal = fc
   .array(fc.tuple(fields, fc.integer({ min: 1, max: 3650 })), { minLength: 1, maxLength: 3 })
   .map((each) => each.map(([typed, cycleDays]) => buildDecision({ ...typed, cycleDays })));
-const sixFields = ({ title, context, options, rationale, expectedOutcome, cycles }) => ({
-  title,
-  context,
-  options,
-  rationale,
-  expectedOutcome,
-  cycleDays: cycles[0].lengthDays,
-});
+const fileFields = (held) => {
+  const { tagIds, emotionIds, templateId, ...named } = fieldsOf(held);
+  return decision({ ...named, tags: tagIds, cycleDays: held.cycles[0].lengthDays });
+};
 
 const toCsv = (decisions) => csvRows(decisions, words, '2027-01-06', { note: '' });
 const toMarkdown = (decisions) =>
@@ -76,12 +83,12 @@ test.each([
   ['csv', toCsv],
   ['md', toMarkdown],
 ])(
-  'any text comes back equal from .%s',
+  'any decision comes back equal from .%s',
   (extension, write) =>
     fc.assert(
       fc.asyncProperty(journal, async (decisions) => {
         const reading = await readOk(`a.${extension}`, write(decisions));
-        expect(reading.decisions).toEqual(decisions.map(sixFields));
+        expect(reading.decisions).toEqual(decisions.map(fileFields));
         expect(reading.skipped).toEqual([]);
       }),
       { numRuns: 500 },
@@ -118,7 +125,7 @@ test('the printed page escapes text and holds its photos', async () => {
   const bytes = Uint8Array.from({ length: 10_000 }, (_, at) => at);
   const blocks = [
     { kind: 'title', text: '</title><script>' },
-    { kind: 'photo', photo: {}, text: '" onerror="' },
+    { kind: 'photo', media: {}, text: '" onerror="' },
   ];
   const html = await writeHtml(blocks, 'en', async () => bytes);
   expect(html).not.toMatch(/<script|" onerror/);
@@ -142,7 +149,7 @@ test('an independent reader finds all-day events in the calendar', () => {
   expect(Math.max(...calendar.split('\r\n').map((line) => Buffer.byteLength(line)))).toBeLessThanOrEqual(75);
 });
 
-test('a ZIP reads each entry only after the one before is written', async () => {
+test('a ZIP reads each entry only after the one before is written, and dates it in local time', async () => {
   const [written, writtenAtRead] = [[], []];
   const entries = [1, 2, 3].map((value) => ({
     name: `photos/${value}.jpg`,
@@ -151,16 +158,24 @@ test('a ZIP reads each entry only after the one before is written', async () => 
       return new Uint8Array(100_000).fill(value);
     },
   }));
-  await writeZip(entries, async (bytes) => void written.push(bytes.slice()));
+  await writeZip(
+    entries,
+    { day: '2027-01-06', time: '23:30', instant: '2027-01-07T04:30:00.000Z' },
+    async (bytes) => void written.push(bytes.slice()),
+  );
 
   expect(writtenAtRead).toEqual([0, 1, 2]);
   const zip = await JSZip.loadAsync(Buffer.concat(written), { checkCRC32: true });
   expect(Object.keys(zip.files)).toEqual(entries.map(({ name }) => name));
   expect((await zip.file('photos/3.jpg').async('uint8array')).at(-1)).toBe(3);
+  // The first entry's time of day, as the format packs it.
+  expect(Buffer.concat(written).readUInt16LE(10)).toBe((23 << 11) | (30 << 5));
 });
 
 test("a photo's path stays inside its folder", () => {
-  expect(photoPath({ decisionId: '..', photo: { file: '../a b.jpg' } })).toBe('photos/_./_._a_b.jpg');
+  expect(mediaPath({ kind: 'photo', decisionId: '..', media: { file: '../a b.jpg' } })).toBe(
+    'photos/_./_._a_b.jpg',
+  );
 });
 
 test('image pages lose no text, split no emoji and never end on a heading', () => {
@@ -183,7 +198,35 @@ test('image pages lose no text, split no emoji and never end on a heading', () =
 test('a PDF is parted between decisions once its photos pass 12 MB', () => {
   const heavy = [
     { kind: 'title', text: 'A' },
-    { kind: 'photo', photo: { bytes: 5_000_000 } },
+    { kind: 'photo', media: { bytes: 5_000_000 } },
   ];
   expect(pdfParts([heavy, heavy, heavy]).map(({ length }) => length)).toEqual([4, 2]);
+});
+
+test('one decision with 900 photos is divided too, and its title heads each part', () => {
+  const letter = [
+    { kind: 'heading', text: 'Letter' },
+    ...Array(9).fill({ kind: 'photo', media: { bytes: 400_000 } }),
+  ];
+  const parts = pdfParts([[{ kind: 'title', text: 'A' }, ...Array(100).fill(letter).flat()]]);
+  const photos = parts.map((part) => part.filter(({ kind }) => kind === 'photo').length);
+
+  expect(Math.max(...photos)).toBeLessThanOrEqual(30);
+  expect(photos.reduce((sum, count) => sum + count)).toBe(900);
+  for (const part of parts) expect([part[0].text, part.at(-1).kind]).toEqual(['A', 'photo']);
+});
+
+test('a spreadsheet set to semicolons finds no formula in a title', () => {
+  const [, row] = toCsv([buildDecision({ title: 'Rent;=1+1;ok' })]).split('\r\n');
+  expect(row).toMatch(/^"Rent;=1\+1;ok",/);
+  expect(row.replace(/"[^"]*"/g, '')).toMatch(/^,+$/);
+});
+
+test('a photo too tall for a page is drawn narrower, and a wide one at full width', () => {
+  const shares = [
+    [1170, 2532],
+    [8000, 1000],
+    [1080, 11_000],
+  ].map(([width, height]) => photoWidthShare({ width, height }));
+  expect(shares).toEqual([1, 1, expect.closeTo(0.34)]);
 });

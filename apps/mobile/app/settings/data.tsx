@@ -5,8 +5,7 @@ import { Screen } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { goBack } from '@/screens/shell/navigation';
 
-// One piece, loaded on first use. Code shared by two such pieces would join a browser's start bundle.
-const DataSections = deferred(async () => (await import('@/screens/data/DataSections')).default);
+const DataSections = deferred(async () => (await import('@/screens/data')).DataSections);
 
 export default function DataRoute(): ReactNode {
   const { t } = useI18n();

@@ -1,23 +1,27 @@
-import { statusOf, type Day, type LabelKind, type Language, type Library } from '@journal/core';
-import type { Caption, ExportWords } from '@journal/formats/export';
+import { statusOf, type Answer, type Day, type LabelKind, type Language, type Library } from '@journal/core';
+import { joinLabels, type Caption, type ExportWords } from '@journal/formats/export';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { formatDay } from './dates';
 import { i18n, t } from './index';
 
+const withoutQuestionMark = (question: string): string => question.replace(/[?？]$/, '');
+
 function captions(): Record<Caption, string> {
   return {
-    ...t('common.fields', { returnObjects: true }),
-    details: t('formats.details'),
-    letter: t('formats.letter'),
-    review: t('formats.review'),
-    decided: t('decision.cycle.stops.decided'),
-    chosen: t('decision.detail.chosen'),
-    important: t('decision.form.important'),
-    rivalEdit: t('decision.detail.rivalTitle'),
-    expectedThen: t('decision.cycle.expectedThen'),
-    feltAfter: t('decision.cycle.feltAfter'),
-    remembered: t('review.remembered.name'),
-    sound: t('decision.cycle.sound').replace(/[?？]$/, ''),
+    ...t('formats.fields', { returnObjects: true }),
+    ...t('formats.sections', { returnObjects: true }),
+    importance: t('formats.important'),
+    satisfaction: t('common.fields.satisfaction'),
+    regret: t('common.fields.regret'),
+    emotionId: t('decision.cycle.feltAfter'),
+    rememberedConfidence: t('review.remembered.name'),
+    soundness: withoutQuestionMark(t('decision.cycle.sound')),
+    asExpected: withoutQuestionMark(t('review.asExpected')),
+    interim: t('review.interim.label'),
+    changedCourse: t('notes.changedCourse'),
+    confidenceNow: t('notes.confidence'),
+    blank: t('decision.cycle.blankThen'),
   };
 }
 
@@ -26,17 +30,10 @@ function labelNames(kind: 'tags' | 'emotions', library: Library): Map<string, st
   return new Map([...Object.entries(t(`labels.${kind}`, { returnObjects: true })), ...own]);
 }
 
-/** A long export asks for the same few phrases thousands of times, and translating is slow. */
-function once<Args extends (string | number)[]>(
-  phrase: (...args: Args) => string,
-): (...args: Args) => string {
-  const said = new Map<string, string>();
-  return (...args) => {
-    const key = args.join('\0');
-    const text = said.get(key) ?? phrase(...args);
-    said.set(key, text);
-    return text;
-  };
+/** Translates once and fills in the values itself, since a long export has thousands of each phrase. */
+function phrase(key: 'cycle' | 'letterDates'): (values: Record<string, string | number>) => string {
+  const pieces = t(`formats.${key}`, { skipInterpolation: true }).split(/\{\{|\}\}/);
+  return (values) => pieces.reduce((text, piece, index) => text + (index % 2 ? values[piece] : piece));
 }
 
 export function exportWords(library: Library, today: Day): ExportWords {
@@ -46,30 +43,37 @@ export function exportWords(library: Library, today: Day): ExportWords {
     emotion: labelNames('emotions', library),
   };
   const [colon, comma] = [t('formats.colon'), t('formats.comma')];
-  const day = once((each: Day) => formatDay(each, language));
-  const cycle = once((days: number, from: Day, to: Day, status: ReturnType<typeof statusOf>) =>
-    t('formats.cycle', { days, from: day(from), to: day(to), status: t(`common.status.${status}`) }),
-  );
-  const letterDates = once((sealed: Day, opened: Day) =>
-    t('formats.letterDates', { sealed: day(sealed), opened: day(opened) }),
-  );
+  const [cycle, letterDates] = [phrase('cycle'), phrase('letterDates')];
+  const statuses = t('common.status', { returnObjects: true });
+  const day = memoize((each: Day) => formatDay(each, language));
+  const voice = memoize((seconds: number) => t('formats.voice', { seconds }));
+  const photoAbsent = memoize((photo: string) => t('formats.photoAbsent', { photo }));
+  const voiceAbsent = memoize((name: string) => t('formats.voiceAbsent', { voice: name }));
 
   return {
     language,
     day,
     captions: captions(),
     fact: (caption, value) => caption + colon + value,
-    rating: once((value: number) => t('common.outOfFive', { value })),
-    soundness: (answer) => t(`review.soundness.${answer}`),
+    rating: memoize((value: number) => t('formats.rating', { value })),
+    answer: memoize((answer: Answer) => t(`review.soundness.${answer}`)),
     labels: (kind, ids) =>
-      ids
-        .map((id) => names[kind].get(id))
-        .filter(Boolean)
-        .join(comma),
-    cycle: (each) => cycle(each.lengthDays, each.startDate, each.dueDate, statusOf(each, today)),
-    letterDates: ({ sealedOn, openedOn }) => letterDates(sealedOn, openedOn),
-    photo: (number) => t('share.photo', { number }),
-    photoAbsent: (photo) => t('formats.photoAbsent', { photo }),
-    voiceAbsent: (seconds) => t('formats.voiceAbsent', { seconds: Math.round(seconds) }),
+      ids.length === 0
+        ? ''
+        : joinLabels(
+            ids.flatMap((id) => names[kind].get(id) || []),
+            comma,
+          ),
+    cycle: (each) =>
+      cycle({
+        days: each.lengthDays,
+        from: day(each.startDate),
+        to: day(each.dueDate),
+        status: statuses[statusOf(each, today)],
+      }),
+    letterDates: ({ sealedOn, openedOn }) => letterDates({ sealed: day(sealedOn), opened: day(openedOn) }),
+    photo: memoize((number: number) => t('share.photo', { number })),
+    voice: (seconds) => voice(Math.round(seconds)),
+    absent: ({ kind, text }) => (kind === 'photo' ? photoAbsent(text) : voiceAbsent(text)),
   };
 }

@@ -1,4 +1,4 @@
-import { withPickedFile } from '@/lib/files/pickFile';
+import { withPickedFiles } from '@/lib/files/pickFile';
 import { streamedFile } from '@/lib/files/streamedFile';
 import { copyPrivately } from '@/lib/sharing/clipboard';
 import { offerPdf } from '@/lib/sharing/offerPdf';
@@ -7,12 +7,19 @@ import { device, nativeModules, temporaryTexts } from '../support/jestDevice';
 
 const bytesOf = (text) => Uint8Array.from(Buffer.from(text));
 
-test("the picker's copy is read and then removed, and cancelling reads nothing", async () => {
-  device.nextPick = [{ name: 'a.csv', bytes: bytesOf('ab') }];
-  const read = async ({ name, size, bytes }) => [name, size, await bytes()];
-  expect(await withPickedFile(read)).toEqual(['a.csv', 2, bytesOf('ab')]);
+test("the picker's copies are read and then removed, and cancelling reads nothing", async () => {
+  device.nextPick = [
+    { name: 'a.csv', bytes: bytesOf('ab') },
+    { name: 'b.md', bytes: bytesOf('cde') },
+  ];
+  const read = (files) =>
+    Promise.all(files.map(async ({ name, size, bytes, head }) => [name, size, await bytes(), await head(1)]));
+  expect(await withPickedFiles(read)).toEqual([
+    ['a.csv', 2, bytesOf('ab'), bytesOf('a')],
+    ['b.md', 3, bytesOf('cde'), bytesOf('c')],
+  ]);
   expect(temporaryTexts()).toEqual([]);
-  expect(await withPickedFile(read)).toBeNull();
+  expect(await withPickedFiles(read)).toBeNull();
 });
 
 test('a streamed file holds its pieces in order, and a failed one leaves nothing', async () => {

@@ -2,13 +2,13 @@ import { buildDecision } from '@journal/core/testing';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { OverlayHost } from '@/components/ui';
-import { withPickedFile } from '@/lib/files/pickFile';
+import { withPickedFiles } from '@/lib/files/pickFile';
 import { offerPdf } from '@/lib/sharing/offerPdf';
 import DataSections from '@/screens/data/DataSections';
 
 import { decisions, launch } from '../support/app';
 
-jest.mock('@/lib/files/pickFile', () => ({ withPickedFile: jest.fn() }));
+jest.mock('@/lib/files/pickFile', () => ({ withPickedFiles: jest.fn() }));
 jest.mock('@/lib/sharing/offerPdf', () => ({ offerPdf: jest.fn(async () => undefined) }));
 
 const press = async (name) =>
@@ -27,8 +27,8 @@ test('notes are previewed and imported, and a large journal is printed in parts'
   });
   jest.useRealTimers();
   const bytes = Buffer.from('# Sell the car\n\n## Options\n\n- Sell\n- Keep');
-  withPickedFile.mockImplementation((read) =>
-    read({ name: 'a.md', size: bytes.length, bytes: async () => bytes }),
+  withPickedFiles.mockImplementation((read) =>
+    read([{ name: 'a.md', size: bytes.length, bytes: async () => bytes }]),
   );
 
   await press('Import a file');

@@ -1,4 +1,4 @@
-import { addCycle, fieldsOf } from '@journal/core';
+import { addCycle, editDecision, fieldsOf, recordNote } from '@journal/core';
 import { passagesOf } from '@journal/core/search';
 import { buildDecision, contextOn, unwrap } from '@journal/core/testing';
 import { readImport } from '@journal/formats/import';
@@ -28,6 +28,11 @@ async function storedPhoto(decisionId, file, content) {
   return { file, bytes: content.length, width: 4, height: 3 };
 }
 
+async function storedVoice(decisionId, file, content) {
+  await disk.files.writeText(decisionId, file, content);
+  return { file, bytes: content.length, seconds: 12, waveform: [50] };
+}
+
 /** Every export that holds decisions, as text. A ZIP is not compressed, so its contents show. */
 async function allExports() {
   const chunks = [];
@@ -48,9 +53,17 @@ async function readBack(name, text) {
 }
 
 test('no export or search has a trace of a sealed letter, and each has the opened one and the review', async () => {
-  const sealed = { text: 'ZEBRA', photos: [await storedPhoto('a', 'ZEBRA.jpg', 'ZEBRA!')] };
+  const sealed = {
+    text: 'ZEBRA',
+    photos: [await storedPhoto('a', 'ZEBRA.jpg', 'ZEBRA!')],
+    voice: await storedVoice('a', 'ZEBRA.m4a', 'ZEBRA!'),
+  };
   const missing = { file: 'gone.jpg', bytes: 9, width: 4, height: 3 };
-  const opened = { text: 'Be brave.', photos: [await storedPhoto('d', 'sea.jpg', 'PIXELS'), missing] };
+  const opened = {
+    text: 'Be brave.',
+    photos: [await storedPhoto('d', 'sea.jpg', 'PIXELS'), missing],
+    voice: await storedVoice('d', 'me.m4a', 'SOUND'),
+  };
   await launch({
     pro: true,
     decisions: [
@@ -78,6 +91,8 @@ test('no export or search has a trace of a sealed letter, and each has the opene
   expect(unwrap(exportIcs()).text).not.toContain('ZEBRA');
   expect(exports.pdf).toContain(btoa('PIXELS'));
   expect(exports.markdown).toContain('Photo 1 not included.');
+  expect(exports.pdf).toContain('Voice note (12 s) not included.');
+  for (const part of ['[Voice note (12 s)](voice/d/me.m4a)', 'SOUND']) expect(exports.zip).toContain(part);
   for (const part of ['![Photo 1](photos/d/sea.jpg)', 'PIXELS', 'Photo 2 not included.'])
     expect(exports.zip).toContain(part);
 });
@@ -105,7 +120,7 @@ test.each(['en', 'zh-Hans', 'zh-Hant'])(
     const { markdown, csv, pdf } = await allExports();
 
     expect(csv).toMatch(
-      /^\ufefftitle,context,options,rationale,expectedOutcome,cycleDays,.*\r\n"'=SUM\(A1\)",/,
+      /^\ufeff"title","context","options","rationale","expectedOutcome","cycleDays",.*\r\n"'=SUM\(A1\)",/,
     );
     expect(pdf + markdown).not.toContain('<script>');
     for (const [name, text, leftOut] of [
@@ -117,9 +132,74 @@ test.each(['en', 'zh-Hans', 'zh-Hant'])(
       expect(skipped.map(({ code }) => code)).toEqual(leftOut);
     }
     const labels = Object.keys(sixFields[0]).map((field) => t(`common.fields.${field}`));
-    expect((await readBack('a.csv', `${labels}\nA`)).unusedColumns).toEqual([]);
+    const { columns } = (await readBack('a.csv', `${labels}\nA`)).files[0].layout;
+    expect(columns.map(({ role }) => role)).toEqual(Object.keys(sixFields[0]));
   },
 );
+
+test('every export has the notes, the day, an interim review, "as expected?" and what each cycle kept', async () => {
+  const on = contextOn('2026-12-02');
+  const early = buildDecision({
+    on: '2026-11-01',
+    decidedOn: '2026-10-17',
+    context: 'First thoughts.',
+    review: { interim: true },
+  });
+  const noted = unwrap(
+    recordNote(early, { kind: 'changedCourse', text: 'Porto instead.', confidence: 2 }, null, on),
+  );
+  const edited = unwrap(editDecision(noted, { ...fieldsOf(noted), context: 'Second thoughts.' }, on));
+  const again = unwrap(addCycle(edited, 90, on, { outcome: 'A fresh guess.', confidence: 3 }));
+  const answered = buildDecision({ on: '2026-11-02', review: { asExpected: 'partly' } });
+  await launch({
+    pro: true,
+    decisions: [again, answered, { ...buildDecision({ title: 'No cycle' }), cycles: [] }],
+  });
+  const { csv, ...written } = await allExports();
+
+  const everywhere = [
+    'Porto instead.',
+    'I changed course',
+    'Confidence now: 2 of 5',
+    'First thoughts.',
+    'Second thoughts.',
+    'A fresh guess.',
+    'No cycle',
+  ];
+  for (const text of Object.values(written)) {
+    for (const words of [
+      ...everywhere,
+      'Decided on: 17 Oct 2026',
+      'Too early to tell',
+      'as you expected: Partly',
+    ])
+      expect(text).toContain(words);
+  }
+  for (const words of [...everywhere, '"2026-10-17"', '"yes","First thoughts."', '"partly","no"'])
+    expect(csv).toContain(words);
+  const { rows, skipped } = await readBack('a.md', written.markdown);
+  expect(rows[0].context).toBe('Second thoughts.');
+  expect(skipped.map(({ code }) => code)).toEqual([
+    'note',
+    'earlier-text',
+    'review',
+    'earlier-text',
+    'review',
+  ]);
+});
+
+test('a long image of chosen decisions has no others, and counts only their sealed letters', async () => {
+  await launch({
+    pro: true,
+    decisions: [
+      buildDecision({ id: 'a', title: 'Chosen one' }),
+      buildDecision({ title: 'Other', letter: { text: 'x' } }),
+    ],
+  });
+  const drawn = JSON.stringify(unwrap(await exportLongImage(undefined, new Set(['a']))).pages);
+  expect(drawn).toContain('Chosen one');
+  expect(drawn).not.toMatch(/Other|sealed/);
+});
 
 test('a journal of several batches is one CSV with one header', async () => {
   await launch({

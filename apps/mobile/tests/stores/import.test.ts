@@ -1,9 +1,10 @@
-import { PLANS } from '@journal/core';
+import { byUrgency, cycleEntries, newestDecisionsFirst, PLANS } from '@journal/core';
 import { buildDecision, unwrap } from '@journal/core/testing';
 import { readImport } from '@journal/formats/import';
 
-import { sampleImportFile } from '@/stores/data/exportActions';
+import { exportMarkdown, sampleImportFile } from '@/stores/data/exportActions';
 import { previewImport, runImport } from '@/stores/data/importActions';
+import { useLibraryStore } from '@/stores/library/libraryStore';
 import { followJournal } from '@/stores/surfaces/followJournal';
 
 import { decisions, launch, logDecision, restart, settle } from '../support/app';
@@ -35,6 +36,36 @@ test('on Basic an import stops at the cap, and reports every row that it left', 
     confidence: null,
     cycles: [{ startDate: '2027-01-06', dueDate: '2027-04-06', letter: null, review: null }],
   });
+});
+
+test("forty rows are listed and exported in the file's order", async () => {
+  await launch({ pro: true });
+  const parsed = await numbered(40);
+  await runImport(parsed);
+  await restart();
+
+  const titlesOf = (list) => list.map(({ title }) => title);
+  const inFile = titlesOf(parsed.rows);
+  const due = cycleEntries([...decisions()].reverse(), () => true).sort(byUrgency);
+  expect(titlesOf(newestDecisionsFirst(decisions()))).toEqual(inFile);
+  expect(titlesOf(due.map(({ decision }) => decision))).toEqual(inFile);
+  expect(unwrap(await exportMarkdown()).text.match(/Row \d+/g)).toEqual(inFile);
+});
+
+test('tags are found by name in any language, and those that Basic has no room for go into the context', async () => {
+  await launch();
+  const names = Array.from({ length: 11 }, (_, at) => `Tag${at}`);
+  const parsed = await readCsv(`title,tags\nA,"career, 健康, ${names}"`);
+  expect((await runImport(parsed)).notices).toMatchObject([
+    { code: 'moved', field: 'tagIds', value: 'Tag10' },
+  ]);
+
+  const own = useLibraryStore.getState().library.tags;
+  expect(own.map(({ name }) => name)).toEqual(names.slice(0, 10));
+  expect(decisions()).toMatchObject([
+    { context: 'Tag10', tagIds: ['career', 'health', ...own.map(({ id }) => id)] },
+  ]);
+  expect(reasons(await runImport(parsed))).toEqual(['2 duplicate']);
 });
 
 test('the cap and doubles are checked again when the rows are saved', async () => {

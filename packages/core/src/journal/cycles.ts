@@ -39,7 +39,8 @@ export function byUrgency(a: CycleEntry, b: CycleEntry): number {
   return (
     compareText(a.cycle.dueDate, b.cycle.dueDate) ||
     Number(b.decision.importance === 'high') - Number(a.decision.importance === 'high') ||
-    compareText(a.decision.createdAt, b.decision.createdAt)
+    compareText(a.decision.createdAt, b.decision.createdAt) ||
+    compareText(a.decision.id, b.decision.id)
   );
 }
 

@@ -1,6 +1,6 @@
-import { countCharacters, firstCharacters } from '@journal/core';
+import { countCharacters, firstCharacters, type Photo } from '@journal/core';
 
-import type { Block, TextKind } from './blocks';
+import type { TextKind, VisibleBlock as Block } from './blocks';
 
 /** The long image's type, in points. Pages are cut by estimate, so the picture must be drawn with these. */
 export const IMAGE_TYPE: Record<TextKind, { fontSize: number; lineHeight: number; marginTop: number }> = {
@@ -16,9 +16,9 @@ export const IMAGE_TYPE: Record<TextKind, { fontSize: number; lineHeight: number
 /** With its frame, about 4,000 pixels on a phone. iOS draws a much taller view as a blank. */
 const PAGE_HEIGHT = 1200;
 const TEXT_WIDTH = 260;
-const TALLEST_PHOTO = 350;
+const TALLEST_PHOTO = 900;
 const PIECE = { characters: 400, lines: 20 };
-const LEADS: readonly string[] = ['title', 'heading', 'label'];
+const HEADINGS: readonly string[] = ['title', 'heading', 'label'];
 
 /** What one printed document may hold, so that it and its photos fit in a phone's memory. */
 const PDF_PART_BYTES = 12_000_000;
@@ -30,9 +30,14 @@ function emsOf(line: string): number {
   return countCharacters(wide) + 0.58 * (line.length - wide.length);
 }
 
+/** The share of the page's width that a photo takes. One too tall for a page is drawn narrower, never cut. */
+export function photoWidthShare({ width, height }: Photo): number {
+  return Math.min(1, (TALLEST_PHOTO * width) / (TEXT_WIDTH * height));
+}
+
 function heightOf(block: Block): number {
   if (block.kind === 'photo')
-    return Math.min(TALLEST_PHOTO, (TEXT_WIDTH * block.photo.height) / block.photo.width) + 20;
+    return Math.min(TALLEST_PHOTO, (TEXT_WIDTH * block.media.height) / block.media.width) + 20;
   const { fontSize, lineHeight, marginTop } = IMAGE_TYPE[block.kind];
   const lines = block.text.split('\n').map((line) => Math.ceil((emsOf(line) * fontSize) / TEXT_WIDTH) || 1);
   return marginTop + lineHeight * lines.reduce((sum, count) => sum + count);
@@ -54,6 +59,11 @@ function piecesOf(block: Block): Block[] {
   return pieces;
 }
 
+/** A heading moves to the next page with what it heads. */
+function takeTrailingHeadings(page: Block[]): Block[] {
+  return page.splice(page.findLastIndex(({ kind }) => !HEADINGS.includes(kind)) + 1 || page.length);
+}
+
 export function imagePages(blocks: readonly Block[]): Block[][] {
   let page: Block[] = [];
   let used = 0;
@@ -62,15 +72,12 @@ export function imagePages(blocks: readonly Block[]): Block[][] {
     piecesOf(block).forEach((piece, index) => {
       const height = heightOf(piece);
       if (used + height > PAGE_HEIGHT && page.length > 0) {
-        // A heading moves on with what it heads.
-        const carried = page.splice(
-          page.findLastIndex(({ kind }) => !LEADS.includes(kind)) + 1 || page.length,
-        );
+        const carried = takeTrailingHeadings(page);
         pages.push((page = carried));
-        used = carried.reduce((sum, lead) => sum + heightOf(lead), 0);
+        used = carried.reduce((sum, heading) => sum + heightOf(heading), 0);
       }
       const before = page.at(-1);
-      if (index > 0 && before && !LEADS.includes(before.kind)) before.text += piece.text;
+      if (index > 0 && before && !HEADINGS.includes(before.kind)) before.text += piece.text;
       else page.push(piece);
       used += height;
     });
@@ -78,22 +85,28 @@ export function imagePages(blocks: readonly Block[]): Block[][] {
   return pages;
 }
 
-/** Takes each decision's blocks, and never parts them. */
+const printedBytes = (block: Block): number =>
+  block.kind === 'photo' ? block.media.bytes : block.text.length * PRINTED_BYTES_PER_CHARACTER;
+
+/** Takes each decision's blocks. Only one too large for a part is divided, and its title heads each piece. */
 export function pdfParts(decisions: readonly Block[][]): Block[][] {
-  const parts: Block[][][] = [];
-  let used = Infinity;
+  let part: Block[] = [];
+  let used = 0;
+  const parts = [part];
   for (const blocks of decisions) {
-    const bytes = blocks.reduce(
-      (sum, block) =>
-        sum + (block.kind === 'photo' ? block.photo.bytes : block.text.length * PRINTED_BYTES_PER_CHARACTER),
-      0,
-    );
-    if (used + bytes > PDF_PART_BYTES) {
-      parts.push([]);
+    const bytes = blocks.reduce((sum, block) => sum + printedBytes(block), 0);
+    if (used > 0 && used + bytes > PDF_PART_BYTES) {
+      parts.push((part = []));
       used = 0;
     }
-    parts.at(-1)?.push(blocks);
-    used += bytes;
+    for (const block of blocks) {
+      if (used + printedBytes(block) > PDF_PART_BYTES && part.some(({ kind }) => !HEADINGS.includes(kind))) {
+        parts.push((part = [...blocks.slice(0, 1), ...takeTrailingHeadings(part)]));
+        used = 0;
+      }
+      part.push(block);
+      used += printedBytes(block);
+    }
   }
-  return parts.map((part) => part.flat());
+  return parts;
 }

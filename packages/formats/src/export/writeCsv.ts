@@ -1,41 +1,92 @@
-import { statusOf, type CycleEntry, type Day, type Decision } from '@journal/core';
+import {
+  dayOfDecision,
+  keptFields,
+  notesOf,
+  statusOf,
+  type Cycle,
+  type Day,
+  type Decision,
+} from '@journal/core';
 import Papa from 'papaparse';
 
-import { FORMULA, joinOptions } from '../csvCells';
 import type { ExportWords } from './blocks';
-import type { ImportRow } from '../import/parsedImport';
+import { FORMULA, joinOptions } from '../csvCells';
+import { HISTORY_COLUMNS, type FileField, type HistoryColumn } from '../fileFields';
 
 /** Without it, Excel does not read the file as UTF-8. */
 const BOM = '\ufeff';
 
-type Cells = Record<string, string | number | null | undefined>;
+type Cell = string | number | null | undefined;
+type Cells<Column extends string> = Record<Column, Cell>;
 
-function csvOf(rows: Cells[], header: boolean): string {
-  return `${header ? BOM : ''}${Papa.unparse(rows, { header, escapeFormulae: FORMULA })}\r\n`;
+/** Each field's column, in the order in which they were released. */
+const FIELD_COLUMNS: Record<FileField | 'cycleNumber', string> = {
+  title: 'title',
+  context: 'context',
+  options: 'options',
+  rationale: 'rationale',
+  expectedOutcome: 'expectedOutcome',
+  cycleDays: 'cycleDays',
+  cycleNumber: 'cycleNumber',
+  decidedOn: 'decidedOn',
+  chosenOption: 'chosenOption',
+  confidence: 'confidence',
+  importance: 'importance',
+  tagIds: 'tags',
+  emotionIds: 'emotions',
+};
+const COLUMNS = { ...FIELD_COLUMNS, ...Object.fromEntries(HISTORY_COLUMNS.map((name) => [name, name])) };
+const KEYS = Object.keys(COLUMNS) as (FileField | HistoryColumn)[];
+
+/** Every filled cell is quoted, or a spreadsheet set to semicolons would split `a;=1+1` into a live formula. */
+function csvOf(rows: Cell[][]): string {
+  return `${Papa.unparse(rows, { quotes: true, escapeFormulae: FORMULA })}\r\n`;
 }
 
-function importCells(row: Omit<ImportRow, 'row'>): Cells {
-  const { title, context, options, rationale, expectedOutcome, cycleDays } = row;
-  return { title, context, options: joinOptions(options), rationale, expectedOutcome, cycleDays };
-}
-
-function cycleCells({ decision, cycle }: CycleEntry, words: ExportWords, today: Day): Cells {
-  const { letter, review } = cycle;
-  const opened = letter?.state === 'opened' ? letter : null;
+function fieldCells(decision: Decision, words: ExportWords): Cells<Exclude<FileField, 'cycleDays'>> {
   return {
-    ...importCells({ ...decision, cycleDays: cycle.lengthDays }),
-    cycleNumber: decision.cycles.indexOf(cycle) + 1,
-    decidedOn: decision.createdOn,
+    title: decision.title,
+    context: decision.context,
+    options: joinOptions(decision.options),
     chosenOption: decision.options[decision.chosenOption ?? -1],
+    rationale: decision.rationale,
+    expectedOutcome: decision.expectedOutcome,
     confidence: decision.confidence,
     importance: decision.importance,
-    tags: words.labels('tag', decision.tagIds),
-    emotions: words.labels('emotion', decision.emotionIds),
+    tagIds: words.labels('tag', decision.tagIds),
+    emotionIds: words.labels('emotion', decision.emotionIds),
+    decidedOn: dayOfDecision(decision),
+  };
+}
+
+function notesCell(decision: Decision, words: ExportWords): string {
+  const { captions } = words;
+  const notes = notesOf(decision).map(({ kind, text, confidence, writtenOn }) => {
+    const rated = confidence !== null && words.fact(captions.confidenceNow, words.rating(confidence));
+    const facts = [writtenOn, kind === 'changedCourse' && captions.changedCourse, rated];
+    return `${facts.filter(Boolean).join(' · ')}\n${text}`;
+  });
+  return notes.join('\n\n');
+}
+
+type CycleColumn = Exclude<HistoryColumn, 'cycleNumber' | 'datedNotes' | 'note'> | 'cycleDays';
+
+function cycleCells(decision: Decision, cycle: Cycle, words: ExportWords, today: Day): Cells<CycleColumn> {
+  const { letter, review } = cycle;
+  const opened = letter?.state === 'opened' ? letter : null;
+  const kept = keptFields(decision, cycle);
+  return {
+    cycleDays: cycle.lengthDays,
     startDate: cycle.startDate,
     dueDate: cycle.dueDate,
     status: statusOf(cycle, today),
-    expectedThen: cycle.expectation.outcome,
-    confidenceThen: cycle.expectation.confidence,
+    expectedThen: kept.expectedOutcome,
+    confidenceThen: kept.confidence,
+    contextThen: kept.context,
+    optionsThen: joinOptions(kept.options),
+    chosenOptionThen: kept.options[kept.chosenOption ?? -1],
+    rationaleThen: kept.rationale,
+    emotionsThen: words.labels('emotion', kept.emotionIds),
     letterOpenedOn: opened?.openedOn,
     letterText: opened?.content.text,
     reviewedOn: review?.reviewedOn,
@@ -46,12 +97,14 @@ function cycleCells({ decision, cycle }: CycleEntry, words: ExportWords, today: 
     reviewEmotion: review?.emotionId && words.labels('emotion', [review.emotionId]),
     rememberedConfidence: review?.rememberedConfidence,
     soundness: review?.soundness,
+    asExpected: review?.asExpected,
+    interim: review && (review.interim ? 'yes' : 'no'),
   };
 }
 
 /**
- * A row for each cycle. Only a file's first batch has an `opening`: it gets the header, and its first row ends
- * in the note of what the export leaves out.
+ * A row for each cycle, and one for a decision that has none. Only a file's first batch has an `opening`: it
+ * gets the header, and its first row has the note of what the export leaves out.
  */
 export function csvRows(
   decisions: readonly Decision[],
@@ -59,12 +112,32 @@ export function csvRows(
   today: Day,
   opening: { note: string } | null,
 ): string {
-  const rows = decisions
-    .flatMap((decision) => decision.cycles.map((cycle) => cycleCells({ decision, cycle }, words, today)))
-    .map((cells, index) => ({ ...cells, note: index === 0 ? opening?.note : '' }));
-  return csvOf(rows, opening !== null);
+  const rows: Cell[][] = opening ? [Object.values(COLUMNS)] : [];
+  for (const decision of decisions) {
+    const fields = fieldCells(decision, words);
+    (decision.cycles.length > 0 ? decision.cycles : [null]).forEach((cycle, index) => {
+      const cells: Partial<Cells<FileField | HistoryColumn>> = {
+        ...fields,
+        ...(cycle && cycleCells(decision, cycle, words, today)),
+        cycleNumber: cycle && index + 1,
+        datedNotes: index === 0 ? notesCell(decision, words) : null,
+        note: rows.length === 1 ? opening?.note : null,
+      };
+      rows.push(KEYS.map((key) => cells[key]));
+    });
+  }
+  return (opening ? BOM : '') + csvOf(rows);
 }
 
-export function writeImportCsv(rows: Omit<ImportRow, 'row'>[]): string {
-  return csvOf(rows.map(importCells), true);
+type SampleRow = Pick<Decision, 'title' | 'context' | 'options' | 'rationale' | 'expectedOutcome'> & {
+  cycleDays: number;
+};
+
+/** A small table to fill in and import. */
+export function writeImportCsv(rows: readonly SampleRow[]): string {
+  const names = ['title', 'context', 'options', 'rationale', 'expectedOutcome', 'cycleDays'] as const;
+  const cells = rows.map((row) =>
+    names.map((name) => (name === 'options' ? joinOptions(row.options) : row[name])),
+  );
+  return BOM + csvOf([[...names], ...cells]);
 }

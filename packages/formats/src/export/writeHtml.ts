@@ -1,6 +1,6 @@
 import { backdropColorOf } from '@journal/core';
 
-import type { Block, PhotoBlock } from './blocks';
+import type { PhotoBlock, VisibleBlock } from './blocks';
 
 const TAGS = { cover: 'h1', title: 'h2', heading: 'h3', label: 'h4', text: 'p', item: 'p', note: 'p' };
 const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
@@ -31,8 +31,8 @@ function base64Of(bytes: Uint8Array): string {
   return text;
 }
 
-function imageTag({ text, photo }: PhotoBlock, bytes: Uint8Array): string {
-  const backdrop = backdropColorOf(photo);
+function imageTag({ text, media }: PhotoBlock, bytes: Uint8Array): string {
+  const backdrop = backdropColorOf(media);
   const [type, style] = backdrop ? ['png', ` style="background: ${backdrop}"`] : ['jpeg', ''];
   return `<img alt="${escapeHtml(text)}"${style} src="data:image/${type};base64,${base64Of(bytes)}">`;
 }
@@ -41,7 +41,7 @@ type ReadPhoto = (block: PhotoBlock) => Promise<Uint8Array>;
 
 /** A page to print. Its photos are inside it, because printing on iOS cannot read files. */
 export async function writeHtml(
-  blocks: readonly Block[],
+  blocks: readonly VisibleBlock[],
   language: string,
   readPhoto: ReadPhoto,
 ): Promise<string> {

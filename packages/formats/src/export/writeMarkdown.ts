@@ -1,21 +1,41 @@
 import { escapeLine, escapeText } from '../markdownText';
-import type { Block, PhotoBlock } from './blocks';
+import type { Block, MediaBlock } from './blocks';
 
 const PREFIXES = { cover: '# ', title: '## ', heading: '### ', label: '#### ', item: '- ', note: '' };
+const FOLDERS = { photo: 'photos', voice: 'voice' };
 
 /** Made of ids alone, so that no title can become a path. */
-export function photoPath({ decisionId, photo }: PhotoBlock): string {
+export function mediaPath({ kind, decisionId, media }: MediaBlock): string {
   const safe = (name: string): string => name.replace(/[^\w.-]|^\./g, '_');
-  return `photos/${safe(decisionId)}/${safe(photo.file)}`;
+  return `${FOLDERS[kind]}/${safe(decisionId)}/${safe(media.file)}`;
 }
 
 function markdownOf(block: Block): string {
-  if (block.kind === 'photo') return `![${escapeLine(block.text)}](${photoPath(block)})`;
-  return block.kind === 'text' ? escapeText(block.text) : PREFIXES[block.kind] + escapeLine(block.text);
+  switch (block.kind) {
+    case 'text':
+      return escapeText(block.text);
+    case 'heading':
+    case 'label':
+      // These are the app's own captions, which hold no markup.
+      return PREFIXES[block.kind] + block.text;
+    case 'photo':
+    case 'voice':
+      return `${block.kind === 'photo' ? '!' : ''}[${escapeLine(block.text)}](${mediaPath(block)})`;
+    default:
+      return PREFIXES[block.kind] + escapeLine(block.text);
+  }
 }
 
 export function writeMarkdown(blocks: readonly Block[]): string {
-  const inList = (index: number): boolean =>
-    blocks[index]?.kind === 'item' && blocks[index + 1]?.kind === 'item';
-  return blocks.map((block, index) => markdownOf(block) + (inList(index) ? '\n' : '\n\n')).join('');
+  const lines: string[] = [];
+  let inList = false;
+  for (const block of blocks) {
+    const isItem = block.kind === 'item';
+    if (inList && !isItem) lines.push('');
+    lines.push(markdownOf(block));
+    if (!isItem) lines.push('');
+    inList = isItem;
+  }
+  if (inList) lines.push('');
+  return `${lines.join('\n')}\n`;
 }

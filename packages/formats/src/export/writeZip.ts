@@ -1,6 +1,7 @@
+import type { Moment } from '@journal/core';
 import JSZip from 'jszip';
 
-interface ZipEntry {
+export interface ZipEntry {
   name: string;
   read(): Promise<Uint8Array>;
 }
@@ -39,16 +40,21 @@ async function flush(chunks: Uint8Array[], buffer: Uint8Array, write: WriteBytes
 
 /**
  * Writes one archive while holding one entry at a time. JSZip is given a promise for each, and the next is
- * kept only when the one before has been written out.
+ * resolved only when the one before has been written out.
  */
-export async function writeZip(entries: readonly ZipEntry[], write: WriteBytes): Promise<void> {
+export async function writeZip(entries: readonly ZipEntry[], now: Moment, write: WriteBytes): Promise<void> {
+  // A ZIP holds local time, and JSZip writes a date's UTC fields.
+  const date = new Date(`${now.day}T${now.time}:00Z`);
   const zip = new JSZip();
   const supply = new Map<string, (bytes: Uint8Array) => void>();
   for (const { name } of entries) {
-    zip.file(name, new Promise<Uint8Array>((resolve) => supply.set(name, resolve)), { createFolders: false });
+    zip.file(name, new Promise<Uint8Array>((resolve) => supply.set(name, resolve)), {
+      createFolders: false,
+      date,
+    });
   }
   const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
-  // The stream has its own hold on each entry. The archive's would keep every photo in memory.
+  // The stream has its own reference to each entry. The archive's would keep every photo in memory.
   for (const { name } of entries) zip.remove(name);
 
   const chunks: Uint8Array[] = [];

@@ -7,12 +7,15 @@ import Papa from 'papaparse';
 const LONGEST_ROW = LIMITS.recordBytes;
 /** Rows are taken from its first part alone, so each is seen whole, with the quote that closes it. */
 const WINDOW = LONGEST_ROW * 1.25;
+/** Each one costs a new window. */
+const MOST_STRAY_QUOTES = 100;
 
 export interface CsvRow {
   /** Of a row that is too long, only those at its start. */
   cells: string[];
   row: number;
-  fault?: 'broken' | 'too-long';
+  /** A stray quote spoils its own line. After an open one, no row can be told from the next. */
+  fault?: 'stray-quote' | 'open-quote' | 'too-long';
 }
 
 export const isFilled = (cell: string): boolean => cell.trim() !== '';
@@ -42,34 +45,42 @@ function endOfRow(text: string, separator: string): number {
 
 /** Visits every row, until `visit` answers false. */
 export function eachRow(text: string, delimiter: string, visit: (row: CsvRow) => boolean): void {
-  let [rest, row, going] = [text, 0, true];
+  let [rest, row, going, strayQuotes] = [text, 0, true, 0];
   while (going && rest !== '') {
     const last = rest.length <= WINDOW;
     // The parser would drop a BOM, as of a second file pasted below, and count from after it.
     const window = tightenQuotes(rest.slice(0, WINDOW).replace(/^\ufeff+/, ''), delimiter);
-    let [read, cutShort] = [0, [] as string[]];
+    let [read, atEdge, badQuote, cutShort] = [0, false, false, [] as string[]];
     Papa.parse<string[]>(window, {
       delimiter,
       newline: '\n',
       fastMode: false,
       step: ({ data, errors, meta }, parser) => {
         // The row at the window's edge is read again, with the next.
-        const atEdge = !last && meta.cursor > Math.min(LONGEST_ROW, window.length - 1);
-        if (atEdge) cutShort = data;
+        atEdge = !last && meta.cursor > Math.min(LONGEST_ROW, window.length - 1);
+        badQuote = errors.length > 0;
+        if (atEdge || badQuote) cutShort = data;
         else {
           read = meta.cursor;
-          going = visit({ cells: data, row: ++row, ...(errors.length > 0 && { fault: 'broken' }) });
+          going = visit({ cells: data, row: ++row });
         }
-        if (atEdge || !going) parser.abort();
+        if (atEdge || badQuote || !going) parser.abort();
       },
     });
-    if (last || !going) return;
+    if (!going || (last && !badQuote)) return;
+    rest = rest.slice(afterLines(rest, window.slice(0, read)));
+    if (atEdge && read > 0) continue;
 
-    if (read > 0) rest = rest.slice(afterLines(rest, window.slice(0, read)));
-    else {
-      const end = endOfRow(rest, delimiter);
-      going = visit({ cells: cutShort, row: ++row, fault: end < 0 ? 'broken' : 'too-long' }) && end >= 0;
+    const end = atEdge ? endOfRow(rest, delimiter) : -1;
+    if (end >= 0) {
+      going = visit({ cells: cutShort, row: ++row, fault: 'too-long' });
       rest = rest.slice(end);
+    } else {
+      const [line = ''] = rest.slice(0, LONGEST_ROW).split('\n', 1);
+      const isClosed = line.length < LONGEST_ROW && line.split('"').length % 2 === 1;
+      const fault = isClosed && ++strayQuotes <= MOST_STRAY_QUOTES ? 'stray-quote' : 'open-quote';
+      going = visit({ cells: [line], row: ++row, fault }) && fault === 'stray-quote';
+      rest = rest.slice(line.length + 1);
     }
   }
 }
@@ -81,3 +92,5 @@ function afterLines(text: string, lines: string): number {
     end = text.indexOf('\n', end) + 1;
   return end;
 }
+
+export const isEmptyRow = ({ cells, fault }: CsvRow): boolean => !fault && !cells.some(isFilled);

@@ -1,4 +1,4 @@
-const DEFAULT_CYCLE_DAYS = 30;
+export const DEFAULT_CYCLE_DAYS = 30;
 const LONGEST_SPELLING = 40;
 const DAYS = /^'?\+?(\d[,.' ’]\d{3}|\d+)(?:[.,]0*)?[ -]*(?:d|days?|天|日)?\.?$/;
 /** How a spreadsheet's scientific format shows a number. */
@@ -8,7 +8,6 @@ const UNCLEAR = /^[1-3][.,]000(?![\d.,])/;
 
 /** Reads "30", "90.0", "30 days", "30天" or "1,095". Anything else is NaN, and never a guess. */
 export function readCycleDays(spelled: string): number | 'unclear' {
-  if (spelled === '') return DEFAULT_CYCLE_DAYS;
   if (spelled.length > LONGEST_SPELLING) return NaN;
   const text = spelled.normalize('NFKC').toLowerCase();
   if (EXPONENT.test(text)) return Number(text.replace(',', '.'));

@@ -1,53 +1,103 @@
-import { checkCycleLength, checkDecisionCap, type Decision, type PlanLimits } from '@journal/core';
+import {
+  checkCycleLength,
+  checkDecisionCap,
+  dayOfDecision,
+  TEXT_FIELDS,
+  type Day,
+  type Decision,
+  type PlanLimits,
+} from '@journal/core';
 
-import type { ImportedText, ImportRow, ParsedImport, Skip } from './parsedImport';
+import { DEFAULT_CYCLE_DAYS } from './cycleDays';
+import type { ImportRow, Remark } from './parsedImport';
 
-function keyOf({ title, context, options, rationale, expectedOutcome }: ImportedText, days: number): string {
-  return [days, title, context, rationale, expectedOutcome, ...options].join('\0').replace(/\r\n?/g, '\n');
+type Compared = Omit<ImportRow, 'file' | 'row' | 'tags' | 'emotions' | 'cycleDays' | 'decidedOn'>;
+
+const ANY = '*';
+const NO_DAY = '';
+
+function textKey(fields: Compared): string {
+  const key = TEXT_FIELDS.flatMap((name) => fields[name]).join('\0');
+  return key.includes('\r') ? key.replace(/\r\n?/g, '\n') : key;
 }
 
-export type Sorted = Pick<ParsedImport, 'rows' | 'skipped'>;
+const ratingsKey = ({ confidence, chosenOption, importance }: Compared): string =>
+  confidence === null && chosenOption === null && importance === 'normal'
+    ? ANY
+    : `${confidence} ${chosenOption} ${importance}`;
+
+interface Indexed<Entry> {
+  entry: Entry;
+  fields: Compared;
+  day: Day | null;
+  cycleDays: number;
+}
+
+/** Finds a decision equal to a row. A day or a rating that the row does not give makes no difference. */
+class DecisionIndex<Entry> {
+  /** A key is a copy of all the text, so it is made only once a row has asked for that title. */
+  private readonly unkeyedByTitle = new Map<string, Indexed<Entry>[]>();
+  private readonly byText = new Map<string, Map<string, Entry>>();
+
+  add(entry: Entry, fields: Compared, day: Day | null, cycleDays: number): void {
+    const unkeyed = this.unkeyedByTitle.get(fields.title) ?? [];
+    unkeyed.push({ entry, fields, day, cycleDays });
+    this.unkeyedByTitle.set(fields.title, unkeyed);
+  }
+
+  find(row: ImportRow): Entry | undefined {
+    const unkeyed = this.unkeyedByTitle.get(row.title);
+    if (!unkeyed) return undefined;
+    for (const indexed of unkeyed.splice(0)) this.addKeys(indexed);
+    const variants = this.byText.get(textKey(row));
+    const on = (day: string): Entry | undefined =>
+      variants?.get(`${row.cycleDays} ${day} ${ratingsKey(row)}`);
+    return variants && (on(row.decidedOn ?? ANY) ?? on(NO_DAY));
+  }
+
+  private addKeys({ entry, fields, day, cycleDays }: Indexed<Entry>): void {
+    const text = textKey(fields);
+    const variants = this.byText.get(text) ?? new Map<string, Entry>();
+    this.byText.set(text, variants);
+    for (const ratings of [ANY, ratingsKey(fields)]) {
+      for (const dayKey of [ANY, day ?? NO_DAY]) variants.set(`${cycleDays} ${dayKey} ${ratings}`, entry);
+    }
+  }
+}
+
+function indexOfHeld(held: readonly Decision[]): DecisionIndex<Decision | ImportRow> {
+  const index = new DecisionIndex<Decision | ImportRow>();
+  for (const decision of held) {
+    const lengths = decision.cycles.map(({ lengthDays }) => lengthDays);
+    for (const days of lengths.length > 0 ? lengths : [DEFAULT_CYCLE_DAYS])
+      index.add(decision, decision, dayOfDecision(decision), days);
+  }
+  return index;
+}
 
 /** Decides which rows may join a journal. It counts what it has let in as held from then on. */
 export class ImportFilter {
-  private readonly keys = new Set<string>();
+  readonly index: DecisionIndex<Decision | ImportRow>;
   private count: number;
 
   constructor(held: readonly Decision[]) {
     this.count = held.length;
-    for (const decision of held) {
-      for (const { lengthDays } of decision.cycles) this.keys.add(keyOf(decision, lengthDays));
-    }
+    this.index = indexOfHeld(held);
   }
 
-  sort(candidates: readonly ImportRow[], limits: PlanLimits): Sorted {
-    const sorted: Sorted = { rows: [], skipped: [] };
+  admit(candidates: readonly ImportRow[], limits: PlanLimits): { rows: ImportRow[]; skipped: Remark[] } {
+    const [rows, skipped]: [ImportRow[], Remark[]] = [[], []];
     for (const row of candidates) {
-      const key = keyOf(row, row.cycleDays);
-      const refusal = this.keys.has(key)
+      const refusal = this.index.find(row)
         ? ({ code: 'duplicate' } as const)
         : (checkCycleLength(row.cycleDays, limits) ?? checkDecisionCap(this.count, limits));
-      if (refusal) sorted.skipped.push({ row: row.row, title: row.title, ...refusal });
+      if (refusal) skipped.push({ file: row.file, row: row.row, title: row.title, ...refusal });
       else {
-        this.keys.add(key);
+        this.index.add(row, row, row.decidedOn, row.cycleDays);
         this.count++;
-        sorted.rows.push(row);
+        rows.push(row);
       }
     }
-    return sorted;
+    return { rows, skipped };
   }
-}
-
-export function inFileOrder(...lists: Skip[][]): Skip[] {
-  return lists.flat().sort((a, b) => a.row - b.row);
-}
-
-/** What importing would do to this journal. */
-export function planImport(
-  parsed: ParsedImport,
-  held: readonly Decision[],
-  limits: PlanLimits,
-): ParsedImport {
-  const { rows, skipped } = new ImportFilter(held).sort(parsed.rows, limits);
-  return { ...parsed, rows, skipped: inFileOrder(parsed.skipped, skipped) };
 }

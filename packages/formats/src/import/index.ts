@@ -1,3 +1,10 @@
+export { withRole } from './csvHeader';
+export { readDate } from './dates';
 export * from './importFilter';
+export * from './importLabels';
+export * from './importSource';
 export * from './parsedImport';
+export * from './planImport';
+export * from './preview';
 export * from './readImport';
+export * from '../fileFields';

@@ -4,7 +4,9 @@ import { Lexer, Tokenizer } from 'marked';
 // recurses on nested lists and quotes, so a large or odd file would take minutes or overflow the stack.
 
 const LONGEST_MARKER_LINE = 1000;
-const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])\s+(?:\[[ xX]\][ \t]+)?/;
+const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])\s+(?:\[([ xX])\][ \t]+)?/;
+/** A heading typed without its space. `#tag` and `#1` are not, nor is a line of several tags. */
+const TIGHT_HEADING = /^(#{2,6}(?=[^\s#])|#(?=[A-Z\u00c0-\uffff]))(?!.*\s#\S)/;
 
 const tokenizer = new Tokenizer();
 // A tokenizer gets its rules from the lexer that it is handed to.
@@ -24,9 +26,11 @@ export interface Heading {
   text: string;
 }
 
-export function listItemOf(line: string): { indent: number; text: string } | undefined {
+export function listItemOf(line: string): { indent: number; text: string; ticked: boolean } | undefined {
   const match = LIST_MARKER.exec(line);
-  return match ? { indent: match[1]?.length ?? 0, text: line.slice(match[0].length) } : undefined;
+  if (!match) return undefined;
+  const [marker, indent = '', box = ' '] = match;
+  return { indent: indent.length, text: line.slice(marker.length), ticked: box !== ' ' };
 }
 
 function fenceIn(line: string): string | undefined {
@@ -57,8 +61,9 @@ function headingFrom(token: { depth: number; text: string } | undefined): Headin
 }
 
 export function hashHeading(line: string): Heading | undefined {
-  // A web page gives a no-break space after the hashes, and a Chinese keyboard a wide one.
-  return line.includes('#') ? headingFrom(tokenizer.heading(line.replace(/^(#{1,6})\s/, '$1 '))) : undefined;
+  if (!/^ {0,3}#/.test(line)) return undefined;
+  // A web page gives a no-break space after the hashes, and a Chinese keyboard a wide one or none.
+  return headingFrom(tokenizer.heading(line.replace(/^(#{1,6})\s/, '$1 ').replace(TIGHT_HEADING, '$1 ')));
 }
 
 export function underlinedHeading(above: string, line: string): Heading | undefined {
@@ -68,4 +73,25 @@ export function underlinedHeading(above: string, line: string): Heading | undefi
 
 export function isRule(line: string): boolean {
   return line.length <= LONGEST_MARKER_LINE && tokenizer.hr(line) !== undefined;
+}
+
+export const isTableRule = (line: string): boolean =>
+  /^[\s|:-]+$/.test(line) && /-\s*:?\s*\||\|\s*:?-/.test(line);
+
+const EMPHASIS = /(?<![\\\w*])(\*{1,3}|_{1,3}|`)(?=[^\s*_])(.{1,200}?)(?<![\s\\])\1(?![\w*])/g;
+const LINK = /(?<!\\)!?\[([^[\]]*)\]\(([^()]*)\)|(?<!\\)\[\[([^[\]]+)\]\]/g;
+
+export function withoutEmphasis(text: string): string {
+  return text.length > LONGEST_MARKER_LINE ? text : text.replace(EMPHASIS, '$2');
+}
+
+/** Each link becomes its text, and its address is given apart. */
+export function withoutLinks(source: string): { text: string; addresses: string[] } {
+  const addresses: string[] = [];
+  if (source.length > LONGEST_MARKER_LINE) return { text: source, addresses };
+  const text = source.replace(LINK, (_, words?: string, address?: string, page?: string) => {
+    if (address) addresses.push(address);
+    return words ?? page ?? '';
+  });
+  return { text, addresses };
 }

@@ -1,97 +1,94 @@
-import { accept, LIMITS } from '@journal/core';
+import { LIMITS } from '@journal/core';
 
-import { splitOptions, unescapeFormula } from '../csvCells';
-import { eachRow, isFilled, type CsvRow } from './csvRows';
-import { columnOf } from './names';
-import { refuseFile, type FileResult, type RawRow, type ParsedImport } from './parsedImport';
+import { guessRoles, isOwnHeader, type Header } from './csvHeader';
+import { eachRow, isEmptyRow, isFilled } from './csvRows';
+import { listItemOf } from './markdownLines';
+import type { Column, HistoryCode, Layout, Place, ReadOptions } from './parsedImport';
+import {
+  addOption,
+  addText,
+  blankRawDecision,
+  labelled,
+  unreadFile,
+  type RawDecision,
+  type RawFile,
+} from './rawDecision';
+import { cellText, OPTION_BAR, splitOptions } from '../csvCells';
+import type { HistoryColumn } from '../fileFields';
 
-// Tab comes first: in a file of one column, commas and semicolons are then part of the title.
-const SEPARATORS = ['\t', ',', ';'];
-const HEADER_SEARCH = { characters: 65_536, rows: 20 };
 /** Empty ones included. A spreadsheet can write out its whole sheet, which has fewer. */
 const MOST_ROWS = 1_100_000;
+const HISTORY_SIGNS: [HistoryColumn, HistoryCode][] = [
+  ['letterOpenedOn', 'letter'],
+  ['reviewedOn', 'review'],
+  ['datedNotes', 'note'],
+];
 
-interface Header {
-  separator: string;
-  row: number;
-  names: string[];
-  known: number;
-}
-
-const isEmpty = ({ cells, fault }: CsvRow): boolean => !fault && !cells.some(isFilled);
-
-function textOf(cell = ''): string {
-  return unescapeFormula(cell.trim());
-}
-
-/** The early row that names a title and the most other fields. What is above it, such as `sep=;`, is no data. */
-export function findHeader(text: string): Header | undefined {
-  let best: Header | undefined;
-  for (const separator of SEPARATORS) {
-    let seen = 0;
-    eachRow(text.slice(0, HEADER_SEARCH.characters), separator, (read) => {
-      if (isEmpty(read)) return true;
-      const { cells, row } = read;
-      const names = cells.map(textOf);
-      const columns = new Set(names.map(columnOf).filter(Boolean));
-      const gain = best
-        ? columns.size - best.known || (row === best.row ? names.length - best.names.length : 0)
-        : 1;
-      if (columns.has('title') && gain > 0) best = { separator, row, names, known: columns.size };
-      return ++seen < HEADER_SEARCH.rows;
-    });
+/** Options are divided by bars, or else by lines. In our own export, a line break is part of its option. */
+function addOptions(raw: RawDecision, cell: string, ownExport: boolean): void {
+  const byLines = !ownExport && cell.includes('\n') && !OPTION_BAR.test(cell);
+  for (const option of splitOptions(byLines ? cell.replace(/\n\s*/g, '|') : cell)) {
+    const item = byLines ? listItemOf(option) : undefined;
+    addOption(raw, item?.text ?? option, item?.ticked);
   }
-  return best;
 }
 
-export function readCsv(text: string): FileResult<ParsedImport<RawRow>> {
-  const header = findHeader(text);
-  if (!header) return refuseFile({ code: 'no-title-column' });
-  const columns = header.names.map(columnOf);
-  const repeated = columns.find((column, index) => column && columns.indexOf(column) < index);
-  if (repeated) return refuseFile({ code: 'repeated-column', field: repeated });
-
-  const unused = new Set(header.names.filter((name, index) => name && !columns[index]));
-  const parsed: ParsedImport<RawRow> = { format: 'csv', rows: [], skipped: [], unusedColumns: [] };
-  const places = new Map(columns.map((column, index) => [column, index]));
-  const tooMany = refuseFile({ code: 'too-many-rows', limit: LIMITS.importRows });
-  let fault: FileResult<never> | undefined;
-
-  eachRow(text, header.separator, (read) => {
-    const { cells, row } = read;
-    if (row > MOST_ROWS) fault = tooMany;
-    if (isEmpty(read)) return !fault;
-    // A quote left open swallows the rows after it, so nothing that follows can be trusted.
-    if (read.fault === 'broken') fault = refuseFile({ code: 'broken-quote', row });
-    if (fault || row <= header.row) return !fault;
-    // The end of a code fence that was copied with the table, and the header of a second file pasted below.
-    if (cells.length === 1 && header.known > 1 && textOf(cells[0]) === '```') return true;
-    if (header.known > 1 && header.names.every((name, index) => name === textOf(cells[index]))) return true;
-
-    const cell = (column: (typeof columns)[number]): string => textOf(cells[places.get(column) ?? -1]);
-    const title = cell('title');
-    if (read.fault) {
-      parsed.skipped.push({ row, title, code: 'record-too-large' });
-    } else if (cells.some((each, index) => index >= columns.length && isFilled(each))) {
-      parsed.skipped.push({ row, title, code: 'extra-cells' });
-    } else if (Number(cell('cycleNumber')) > 1) {
-      parsed.skipped.push({ row, title, code: 'later-cycle' });
-    } else {
-      cells.forEach(
-        (each, index) => header.names[index] === '' && isFilled(each) && unused.add(`#${index + 1}`),
-      );
-      parsed.rows.push({
-        row,
-        title,
-        context: cell('context'),
-        options: splitOptions(cell('options')),
-        rationale: cell('rationale'),
-        expectedOutcome: cell('expectedOutcome'),
-        cycleDays: cell('cycleDays'),
-      });
-    }
-    if (parsed.rows.length + parsed.skipped.length > LIMITS.importRows) fault = tooMany;
-    return !fault;
+function decisionOf(place: Place, cells: string[], columns: Column[], ownExport: boolean): RawDecision {
+  const raw = blankRawDecision(place);
+  columns.forEach((column, index) => {
+    const { name, role } = column;
+    const text = cellText(cells[index]);
+    if (text === '') return;
+    column.example ||= text;
+    if (role === 'options') addOptions(raw, text, ownExport);
+    else if (role === 'extra') raw.extras.push(labelled(name, text));
+    else if (role !== 'unused' && role !== 'history') addText(raw, role, text, name);
   });
-  return fault ?? accept({ ...parsed, unusedColumns: [...unused] });
+  return raw;
+}
+
+export function readCsv(text: string, header: Header, { file = 0, roles }: ReadOptions): RawFile {
+  const { names } = header;
+  const columns = (roles ?? guessRoles(header)).map((role, at) => ({
+    name: names[at] ?? '',
+    role,
+    example: '',
+  }));
+  const layout: Layout = { format: 'csv', columns };
+  const ownExport = isOwnHeader(header);
+  const read: RawFile = { layout, ownExport, decisions: [], skipped: [], notices: [] };
+  const titleAt = columns.findIndex(({ role }) => role === 'title');
+  const historyAt = (name: HistoryColumn): number =>
+    columns.findIndex((column) => column.role === 'history' && column.name === name);
+  const cycleNumberAt = historyAt('cycleNumber');
+  const signs = HISTORY_SIGNS.map(([name, code]) => ({ at: historyAt(name), code }));
+  const tooMany = { code: 'too-many-rows', limit: LIMITS.importRows } as const;
+
+  eachRow(text, header.separator, (each) => {
+    const { cells, row, fault } = each;
+    if (row > MOST_ROWS) read.fault = tooMany;
+    if (fault === 'open-quote') read.fault = { code: 'broken-quote', row };
+    if (read.fault || isEmptyRow(each) || row === header.row) return !read.fault;
+    // A code fence that was copied with the table, and the header of a second file pasted below.
+    if (cells.length === 1 && header.known > 1 && /^```\w*$/.test(cellText(cells[0]))) return true;
+    if (header.known > 1 && names.every((name, index) => name === cellText(cells[index]))) return true;
+
+    const place = { file, row, title: cellText(cells[fault === 'stray-quote' ? 0 : titleAt]) };
+    if (row < header.row) {
+      read.notices.push({ ...place, title: cells.filter(isFilled).join(' '), code: 'above-header' });
+    } else if (fault) {
+      read.skipped.push({ ...place, code: fault === 'stray-quote' ? fault : 'record-too-large' });
+    } else if (cells.some((cell, index) => index >= columns.length && isFilled(cell))) {
+      read.skipped.push({ ...place, code: 'extra-cells' });
+    } else if (Number(cells[cycleNumberAt]) > 1) {
+      read.skipped.push({ ...place, code: 'later-cycle' });
+    } else {
+      read.decisions.push(decisionOf(place, cells, columns, ownExport));
+      for (const { at, code } of signs) if (cellText(cells[at])) read.notices.push({ ...place, code });
+    }
+    if (read.decisions.length + read.skipped.length > LIMITS.importRows) read.fault = tooMany;
+    return !read.fault;
+  });
+  if (read.fault) return unreadFile(read.fault);
+  return titleAt < 0 && read.decisions.length > 0 ? unreadFile({ code: 'no-title-column' }, layout) : read;
 }

@@ -1,102 +1,87 @@
-import {
-  accept,
-  BLANK_DECISION,
-  checkCycleLength,
-  checkFields,
-  LIMITS,
-  PLANS,
-  tidyFields,
-} from '@journal/core';
+import { accept, LIMITS } from '@journal/core';
 
-import { readCycleDays } from './cycleDays';
+import { checkDecision } from './checkDecision';
+import { findHeader, HEADER_SEARCH, type Header } from './csvHeader';
+import { findDateOrder } from './dates';
+import { loadSources, type ImportFile, type ImportSource } from './importSource';
 import {
   refuseFile,
   type FileResult,
-  type ImportRow,
-  type RawRow,
+  type FileSummary,
   type ParsedImport,
-  type Skip,
+  type ReadOptions,
 } from './parsedImport';
-import { findHeader, readCsv } from './readCsv';
+import { unreadFile, type RawFile } from './rawDecision';
+import { readCsv } from './readCsv';
 import { readMarkdown } from './readMarkdown';
 
-/** Room in a record for its ids, dates and cycle. */
-const RECORD_OVERHEAD_BYTES = 2000;
-const MOST_BYTES_PER_UNIT = 3;
-const SLICE_LENGTH = 65_536;
-
-export interface ImportFile {
-  name: string;
-  size: number;
-  /** Never called for a file that is too large. */
-  bytes(): Promise<Uint8Array>;
+/** For a file whose name does not say. A note can have one line that looks like a header, and a cell a heading. */
+function looksLikeTable(text: string, { known, hasTitle, isFirst }: Header): boolean {
+  if (!/^#{1,6} ?\S|^={3,}$/m.test(text.slice(0, HEADER_SEARCH.characters))) return hasTitle || known > 1;
+  return hasTitle && known >= (isFirst ? 2 : 3);
 }
 
-function decode(bytes: Uint8Array): string | null {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
+function readText(name: string, text: string, options: ReadOptions): RawFile {
+  if (!/\S/.test(text)) return unreadFile({ code: 'empty' });
+  const header = /\.(?:md|markdown)$/i.test(name) ? undefined : findHeader(text);
+  if (/\.[ct]sv$/i.test(name))
+    return header ? readCsv(text, header, options) : unreadFile({ code: 'no-title-column' });
+  return header && looksLikeTable(text, header)
+    ? readCsv(text, header, options)
+    : readMarkdown(text, name, options);
 }
 
-/** In slices, because one replace over millions of line ends holds them all at once. */
-function withLineFeeds(text: string): string {
-  if (!text.includes('\r')) return text;
-  const slices: string[] = [];
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + SLICE_LENGTH + Number(text[start + SLICE_LENGTH] === '\n');
-    slices.push(text.slice(start, end).split(/\r\n?/).join('\n'));
-  }
-  return slices.join('');
+/** Everything in a file that is a valid decision, whatever the plan and whatever the journal holds. */
+export function readSource(source: ImportSource, options: ReadOptions = {}): ParsedImport {
+  const { name } = source;
+  const raw = 'fault' in source ? unreadFile(source.fault) : readText(name, source.text, options);
+  const { layout, ownExport, skipped, notices } = raw;
+  const { order, ambiguous } = findDateOrder(
+    raw.decisions.flatMap(({ values }) =>
+      values.filter(({ field }) => field === 'decidedOn').map(({ text }) => text),
+    ),
+  );
+  const dateOrder = order ?? options.dateOrder;
+  const summary: FileSummary = {
+    name,
+    layout,
+    ownExport,
+    fault: raw.fault,
+    ambiguousDate: ambiguous,
+    dateOrder,
+    decisions: raw.decisions.length,
+  };
+  const parsed: ParsedImport = { files: [summary], rows: [], skipped, notices };
+  const settings = { fits: layout?.format === 'markdown', dateOrder, today: options.today };
+  for (const decision of raw.decisions) checkDecision(decision, settings, parsed);
+  if (parsed.rows.length + skipped.length === 0) summary.fault ??= { code: 'empty' };
+  return parsed;
 }
 
-function isTooLarge(row: ImportRow): boolean {
-  // The cycle keeps a copy of the expected outcome.
-  const stored = JSON.stringify([row, row.expectedOutcome]);
-  const room = LIMITS.recordBytes - RECORD_OVERHEAD_BYTES;
-  return stored.length * MOST_BYTES_PER_UNIT > room && new TextEncoder().encode(stored).length > room;
+/** The files of one pick as one import. A file that would take it past the limit of rows is refused. */
+export function joinImports(parts: readonly ParsedImport[]): ParsedImport {
+  let rows = 0;
+  const kept = parts.map((part): ParsedImport => {
+    if (rows + part.rows.length <= LIMITS.importRows) {
+      rows += part.rows.length;
+      return part;
+    }
+    const fault = { code: 'too-many-rows', limit: LIMITS.importRows } as const;
+    return { files: part.files.map((file) => ({ ...file, fault })), rows: [], skipped: [], notices: [] };
+  });
+  return {
+    files: kept.flatMap((part) => part.files),
+    rows: kept.flatMap((part) => part.rows),
+    skipped: kept.flatMap((part) => part.skipped),
+    notices: kept.flatMap((part) => part.notices),
+  };
 }
 
-function check(raw: RawRow): ImportRow | Skip {
-  const fields = tidyFields({ ...BLANK_DECISION, ...raw });
-  const { title, context, options, rationale, expectedOutcome } = fields;
-  const place = { row: raw.row, title };
-  const refusal = checkFields(fields);
-  if (refusal) return { ...place, ...refusal };
-
-  const value = raw.cycleDays.trim();
-  const cycleDays = readCycleDays(value);
-  if (cycleDays === 'unclear') return { ...place, code: 'unclear-number', field: 'cycleDays', value };
-  const badLength = checkCycleLength(cycleDays, PLANS.pro);
-  if (badLength) return { ...place, ...badLength, value };
-
-  const row = { ...place, context, options, rationale, expectedOutcome, cycleDays };
-  return isTooLarge(row) ? { ...place, code: 'record-too-large' } : row;
-}
-
-function isCsv(name: string, text: string): boolean {
-  if (/\.(?:md|markdown)$/i.test(name)) return false;
-  return /\.[ct]sv$/i.test(name) || findHeader(text) !== undefined;
-}
-
-/** Everything in a file that is a sound decision, whatever the plan and whatever the journal holds. */
-export async function readImport(file: ImportFile): Promise<FileResult<ParsedImport>> {
-  if (file.size > LIMITS.importBytes)
-    return refuseFile({ code: 'too-large', limit: LIMITS.importBytes / 1e6 });
-  const decoded = decode(await file.bytes());
-  // UTF-16 and many binary files decode without a fault, but no text has a NUL.
-  if (decoded === null || decoded.includes('\0')) return refuseFile({ code: 'not-utf8' });
-  const text = withLineFeeds(decoded);
-  if (text.trim() === '') return refuseFile({ code: 'empty' });
-
-  const read = isCsv(file.name, text) ? readCsv(text) : readMarkdown(text);
-  if (!read.ok) return read;
-  const { skipped } = read.value;
-  const rows: ImportRow[] = [];
-  for (const checked of read.value.rows.map(check)) {
-    if ('code' in checked) skipped.push(checked);
-    else rows.push(checked);
-  }
-  return rows.length + skipped.length > 0 ? accept({ ...read.value, rows }) : refuseFile({ code: 'empty' });
+/** One file, for a caller that has no preview in which to ask. */
+export async function readImport(file: ImportFile, options?: ReadOptions): Promise<FileResult<ParsedImport>> {
+  const loaded = await loadSources([file]);
+  if (!loaded.ok) return loaded;
+  const parsed = joinImports(loaded.value.map((source) => readSource(source, options)));
+  const fault = parsed.files[0]?.fault;
+  return fault ? refuseFile(fault) : accept(parsed);
 }

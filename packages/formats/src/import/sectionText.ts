@@ -1,14 +1,21 @@
 import { LIMITS } from '@journal/core';
 
-import { unescapeLine } from '../markdownText';
 import { eachLine, isRule, listItemOf } from './markdownLines';
+import { fieldOf } from './names';
+import type { FileField } from '../fileFields';
+import { unescapeLine } from '../markdownText';
+
+const BOLD_LABEL = /^(\*\*|__)([^*_:：]{1,60})(?:[:：]\s?\1|\1\s?[:：]|\1\s*$)\s*/;
+const PLAIN_LABEL = /^()([^:：]{1,60})[:：]\s*/;
 
 /** A body that no record could hold. It is passed on unread, to be refused for its length. */
-const isHuge = (body: string): boolean => body.length > LIMITS.recordBytes * 2;
+export const isHuge = (body: string): boolean => body.length > LIMITS.recordBytes * 2;
 
 /** The words as written, with escapes undone and without the rules that only divide a page. */
 export function proseOf(body: string): string {
   if (isHuge(body)) return body;
+  // Most bodies need no change, and a slice of the file costs no memory.
+  if (!/[\\&]|[^\S\n]\n|^ {0,3}([-*_]) *\1 *\1/m.test(body)) return body.trim();
   const lines: string[] = [];
   let [previous, filled] = [0, 0];
   eachLine(body, ({ text, number, code }) => {
@@ -24,24 +31,21 @@ export function proseOf(body: string): string {
   return lines.join('').trim();
 }
 
-/** Each list item is an option, with what is indented under it. `rest` is the source around the list. */
-export function listOf(body: string): { items: string[]; rest: string } {
-  const items: string[] = [];
-  if (isHuge(body)) return { items, rest: body };
-  let [rest, indent, itemEnd] = ['', Infinity, -Infinity];
-  eachLine(body, ({ text, number, code }) => {
-    if (text.trim() === '' || (!code && isRule(text))) return;
-    const item = code ? undefined : listItemOf(text);
-    if (item && item.indent <= indent + 1) {
-      items.push(item.text.trim());
-      [indent, itemEnd] = [item.indent, number];
-    } else if (number === itemEnd + 1 || (itemEnd > 0 && /^\s/.test(text))) {
-      items[items.length - 1] += `\n${text.trim()}`;
-      itemEnd = number;
-    } else {
-      rest += `${text}\n`;
-      itemEnd = -Infinity;
-    }
-  });
-  return { items: items.map(unescapeLine), rest };
+export interface LabelledLine {
+  /** Undefined for a label that names no field. */
+  field: FileField | undefined;
+  label: string;
+  rest: string;
+}
+
+/** Reads `**Context:** …`, also in a list. With `plain`, a field's name needs no bold. */
+export function labelledLine(line: string, plain: boolean): LabelledLine | undefined {
+  const text = listItemOf(line)?.text ?? line;
+  const bold = BOLD_LABEL.exec(text);
+  const [marker, , label = ''] = bold ?? (plain ? PLAIN_LABEL.exec(text) : null) ?? [];
+  if (marker === undefined) return undefined;
+  const field = fieldOf(label);
+  // A list item that begins in bold is still an item of its list.
+  const isLabel = field !== undefined || (bold !== null && text === line && /[:：]/.test(marker));
+  return isLabel ? { field, label: label.trim(), rest: text.slice(marker.length) } : undefined;
 }

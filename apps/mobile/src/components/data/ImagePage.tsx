@@ -1,4 +1,4 @@
-import { IMAGE_TYPE, type Block, type TextKind } from '@journal/formats/export';
+import { IMAGE_TYPE, photoWidthShare, type TextKind, type VisibleBlock } from '@journal/formats/export';
 import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
@@ -18,7 +18,7 @@ const LOOKS: Record<TextKind, { tone: 'ink' | 'faded' | 'accent'; fontWeight: '4
 
 interface ImagePageProps {
   ref: Ref<HostInstance>;
-  blocks: Block[];
+  blocks: VisibleBlock[];
   pageLabel: string;
   paper: Paper;
   /** Called with the photo's place among the blocks. */
@@ -32,18 +32,20 @@ export default function ImagePage({
   paper,
   onPhotoSettled,
 }: ImagePageProps): ReactNode {
-  function draw(block: Block, index: number): ReactNode {
+  function draw(block: VisibleBlock, index: number): ReactNode {
     if (block.kind === 'photo') {
-      const { decisionId, photo, text } = block;
+      const { decisionId, media, text } = block;
       return (
-        <CardPhoto
-          key={index}
-          decisionId={decisionId}
-          photo={photo}
-          label={text}
-          columns={1}
-          onSettled={() => onPhotoSettled(index)}
-        />
+        <View key={index} style={{ width: `${photoWidthShare(media) * 100}%`, alignSelf: 'center' }}>
+          <CardPhoto
+            whole
+            decisionId={decisionId}
+            photo={media}
+            label={text}
+            columns={1}
+            onSettled={() => onPhotoSettled(index)}
+          />
+        </View>
       );
     }
     const { tone, fontWeight } = LOOKS[block.kind];

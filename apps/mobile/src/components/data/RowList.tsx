@@ -1,38 +1,35 @@
-import { firstCharacters, LIMITS } from '@journal/core';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Fragment, useState, type ReactNode } from 'react';
 
-import { Button, MenuGroup, Text } from '@/components/ui';
+import { Button, MenuGroup } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 
-const FIRST_ROWS = 5;
 const MORE_ROWS = 50;
 
 interface RowListProps<Row> {
-  heading: string;
+  heading?: string;
+  footnote?: string;
   rows: readonly Row[];
-  describe(row: Row): string;
+  /** How many to show at first. */
+  first?: number;
+  draw(row: Row, index: number): ReactNode;
 }
 
 /** The first few of what may be thousands of rows, and more on request. */
-export default function RowList<Row extends { title?: string }>({
+export default function RowList<Row>({
   heading,
+  footnote,
   rows,
-  describe,
+  first = 5,
+  draw,
 }: RowListProps<Row>): ReactNode {
   const { t } = useI18n();
-  const [shown, setShown] = useState(FIRST_ROWS);
+  const [shown, setShown] = useState(first);
   if (rows.length === 0) return null;
 
   return (
-    <MenuGroup title={heading}>
+    <MenuGroup title={heading} footnote={footnote}>
       {rows.slice(0, shown).map((row, index) => (
-        <View key={index} accessible className="px-3 py-2">
-          {row.title ? (
-            <Text numberOfLines={2}>{firstCharacters(row.title, LIMITS.titleCharacters)}</Text>
-          ) : null}
-          <Text variant="meta">{describe(row)}</Text>
-        </View>
+        <Fragment key={index}>{draw(row, index)}</Fragment>
       ))}
       {rows.length > shown && (
         <Button

@@ -13,6 +13,8 @@ interface CardPhotoProps {
   photo: Photo;
   label: string;
   columns: number;
+  /** Keeps the photo's own shape, where a card would crop a very tall or wide one. */
+  whole?: boolean;
   /** It is drawn, or it never will be. A card captured before then would have a hole. */
   onSettled(file: string): void;
 }
@@ -23,6 +25,7 @@ export default function CardPhoto({
   photo,
   label,
   columns,
+  whole = false,
   onSettled,
 }: CardPhotoProps): ReactNode {
   const uri = useMediaUri(decisionId, photo.file);
@@ -34,7 +37,8 @@ export default function CardPhoto({
   }, [missing]);
   if (missing) return null;
 
-  const aspectRatio = columns > 1 ? 1 : Math.min(WIDEST, Math.max(TALLEST, photo.width / photo.height));
+  const shape = photo.width / photo.height;
+  const aspectRatio = whole ? shape : columns > 1 ? 1 : Math.min(WIDEST, Math.max(TALLEST, shape));
   return (
     <View style={{ width: `${Math.floor(10_000 / columns) / 100}%`, padding: 2 }}>
       <View style={{ aspectRatio }}>

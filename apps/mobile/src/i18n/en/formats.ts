@@ -1,9 +1,32 @@
 export default {
-  // The importer knows our own Markdown by these four headings.
+  // The importer knows our own exports by the words from here to `letterDates`. See its names.ts before changing one.
   cover: 'Decision Journal export',
-  details: 'Journal details',
-  letter: 'Opened letter',
-  review: 'Saved review',
+  fields: {
+    title: 'Title',
+    context: 'Context',
+    options: 'Options',
+    chosenOption: 'Chosen',
+    rationale: 'Rationale',
+    expectedOutcome: 'Expected outcome',
+    confidence: 'Confidence',
+    importance: 'Importance',
+    tagIds: 'Tags',
+    emotionIds: 'Emotions',
+    decidedOn: 'Decided on',
+    cycleDays: 'Cycle days',
+  },
+  sections: {
+    details: 'Journal details',
+    letter: 'Opened letter',
+    review: 'Saved review',
+    note: 'Dated note',
+    kept: 'As the cycle began',
+    rivalEdit: 'Also written on another device',
+    actualOutcome: 'Actual outcome',
+    lesson: "What I'd do differently",
+  },
+  important: 'High importance',
+  rating: '{{value}} of 5',
   summary_one: '{{date}} · {{count}} decision',
   summary_other: '{{date}} · {{count}} decisions',
   sealed_one: '{{count}} sealed letter not included.',
@@ -15,7 +38,8 @@ export default {
   cycle: '{{days}}-day cycle: {{from}} to {{to}} · {{status}}',
   letterDates: 'Sealed on {{sealed}}, opened on {{opened}}',
   photoAbsent: '{{photo}} not included.',
-  voiceAbsent: 'Voice note ({{seconds}} s) not included.',
+  voice: 'Voice note ({{seconds}} s)',
+  voiceAbsent: '{{voice}} not included.',
   sample: {
     title: 'Move to Lisbon',
     context: 'The lease ends in spring, and work can be done from anywhere.',
@@ -29,9 +53,8 @@ export default {
     'not-utf8':
       'This file is not UTF-8 text. Save it as UTF-8 (in a spreadsheet, as “CSV UTF-8”) and try again.',
     empty: 'This file has no decisions in it.',
-    'no-title-column':
-      'This file has no title column. Add a header row with a column named “title”, separated by commas, semicolons or tabs.',
-    'repeated-column': 'Two columns are both “{{field}}”. Rename or remove one.',
+    backup: 'This is a backup. Restore it in Settings → Backup.',
+    'no-title-column': 'This file has no title column. Choose one in the preview, or name a column “title”.',
     'broken-quote':
       'Row {{row}} has a quotation mark that is not closed, or not doubled inside its cell. Mend it and try again.',
     'no-headings':
@@ -46,7 +69,14 @@ export default {
     duplicate: 'The same decision is already in your journal, or earlier in this file.',
     'extra-cells':
       'It has more cells than the header. Put quotation marks around text that holds the separator.',
-    'later-cycle': 'Only a decision’s first cycle is imported.',
+    'stray-quote': 'It has a quotation mark that is not doubled inside its cell.',
+    note: 'Notes are not imported.',
+    'earlier-text': 'Earlier versions of a decision are not imported.',
+    'above-header': 'It stands above the header, and is left out.',
+    'same-level': 'This heading is read as a part of the decision above it.',
+    moved: 'What does not fit “{{field}}” goes into the context.',
+    'no-room': 'The context is full, so these words are left out.',
+    'later-cycle': 'Only a decision’s first review day is imported.',
     letter: 'Letters are not imported.',
     review: 'Reviews are not imported.',
     'front-matter': 'The front matter is not imported.',

@@ -2,15 +2,31 @@ import type { ImportFile } from '@journal/formats/import';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-/** Lends the chosen file to `read`, and then removes the picker's copy. Null where the user cancelled. */
-export async function withPickedFile<T>(read: (file: ImportFile) => Promise<T>): Promise<T | null> {
-  // Any type: apps disagree on that of a CSV, and iOS drops one that it does not know.
-  const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
-  if (!asset) return null;
-  const copy = new File(asset.uri);
+async function headOf(file: File, length: number): Promise<Uint8Array> {
+  const handle = file.open();
   try {
-    return await read({ name: asset.name, size: copy.size, bytes: () => copy.bytes() });
+    return await handle.readBytes(length);
   } finally {
-    if (copy.exists) copy.delete();
+    handle.close();
+  }
+}
+
+/** Gives the chosen files to `read`, and then removes the picker's copies. Null where the user cancelled. */
+export async function withPickedFiles<T>(read: (files: ImportFile[]) => Promise<T>): Promise<T | null> {
+  // Any type: apps disagree on that of a CSV, and iOS drops one that it does not know.
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true, copyToCacheDirectory: true });
+  if (!assets) return null;
+  const copies = assets.map(({ name, uri }) => ({ name, copy: new File(uri) }));
+  try {
+    return await read(
+      copies.map(({ name, copy }) => ({
+        name,
+        size: copy.size,
+        bytes: () => copy.bytes(),
+        head: (length) => headOf(copy, length),
+      })),
+    );
+  } finally {
+    for (const { copy } of copies) if (copy.exists) copy.delete();
   }
 }

@@ -8,14 +8,16 @@ import { useI18n } from '@/i18n/useI18n';
 import { omissionsOf } from '@/stores/data/exportSource';
 import { useJournalStore } from '@/stores/journal/journalStore';
 
-import LongImageSheet from './LongImageSheet';
+import ChooseDecisionsSheet from './ChooseDecisionsSheet';
+import LongImageFlow from './LongImageFlow';
 import PdfPartsSheet from './PdfPartsSheet';
 import { useExports, type ExportKind } from './useExports';
 
 export default function ExportSection(): ReactNode {
   const { t } = useI18n();
   const { richExports } = useLimits();
-  const { running, start, series, closeSeries } = useExports();
+  const { running, start, step, setStep } = useExports();
+  const close = (): void => setStep(null);
   const { decisions, faults } = useJournalStore();
   const omissions = useMemo(() => omissionsOf(t, decisions, faults.length), [t, decisions, faults]);
 
@@ -50,8 +52,11 @@ export default function ExportSection(): ReactNode {
         {row('image', 'image-outline', 'rich')}
         {row('zip', 'archive-outline', 'rich')}
       </MenuGroup>
-      {series && 'parts' in series && <PdfPartsSheet parts={series.parts} onClose={closeSeries} />}
-      {series && 'pages' in series && <LongImageSheet image={series} onClose={closeSeries} />}
+      {step?.sheet === 'parts' && <PdfPartsSheet parts={step.parts} onClose={close} />}
+      {step?.sheet === 'choose' && (
+        <ChooseDecisionsSheet onChoose={(ids) => setStep({ sheet: 'image', ids })} onClose={close} />
+      )}
+      {step?.sheet === 'image' && <LongImageFlow ids={step.ids} onClose={close} />}
     </>
   );
 }

@@ -1,14 +1,17 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ImagePage } from '@/components/data';
-import { IconButton, Sheet, Text } from '@/components/ui';
+import { IconButton, Sheet, Text, type ButtonProps } from '@/components/ui';
 import { useBusy } from '@/hooks/useBusy';
 import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
-import { capturePicture } from '@/lib/sharing/capturePicture';
+import { takeTemporaryFile } from '@/lib/files/takeTemporaryFile';
 import { shareFile } from '@/lib/sharing/shareFile';
-import type { LongImage } from '@/stores/data/exportActions';
+import { zipOfPages, type LongImage } from '@/stores/data/exportActions';
+
+import { offerZip } from './useExports';
+import { usePageCapture } from './usePageCapture';
 
 const PAGE_STYLE = { width: '100%', maxWidth: 340, alignSelf: 'center' } as const;
 
@@ -17,88 +20,73 @@ interface LongImageSheetProps {
   onClose(): void;
 }
 
-/** Shows a page at a time, and offers the first as soon as it is drawn. */
-export default function LongImageSheet({
-  image: { pages, fileName },
-  onClose,
-}: LongImageSheetProps): ReactNode {
+/** Shows a page at a time. An image of one page is offered as soon as it is drawn. */
+export default function LongImageSheet({ image, onClose }: LongImageSheetProps): ReactNode {
+  const { pages, fileName } = image;
   const { t } = useI18n();
   const skin = useSkin();
-  const picture = useRef<HostInstance>(null);
-  const offered = useRef(false);
-  const [number, setNumber] = useState(1);
-  const [laidOut, setLaidOut] = useState(false);
-  const [settled, setSettled] = useState<number[]>([]);
+  const { picture, number, show, capture, onLayout, onPhotoSettled } = usePageCapture(pages);
   const [failed, setFailed] = useState(false);
   const [busy, run] = useBusy();
-
-  const blocks = pages[number - 1] ?? [];
   const pageLabel = t('data.export.page', { number, total: pages.length });
-  const drawn = laidOut && blocks.every(({ kind }, index) => kind !== 'photo' || settled.includes(index));
+  const several = pages.length > 1;
 
-  async function share(): Promise<void> {
-    setFailed(false);
-    try {
-      const uri = await capturePicture(picture);
-      await shareFile({ uri, name: `${fileName}-${number}.png`, mimeType: 'image/png' });
-    } catch {
-      setFailed(true);
-    }
+  function share(task: () => Promise<void>): void {
+    run(() => {
+      setFailed(false);
+      return task().catch(() => setFailed(true));
+    });
   }
 
-  function turn(by: number): void {
-    setSettled([]);
-    setNumber(number + by);
-  }
+  const sharePage = (): void =>
+    share(async () =>
+      shareFile({ uri: await capture(number), name: `${fileName}-${number}.png`, mimeType: 'image/png' }),
+    );
+  const shareAll = (): void =>
+    share(() => offerZip(zipOfPages(image, (each) => capture(each).then(takeTemporaryFile))));
 
-  const offerFirst = useEffectEvent(() => {
-    if (!offered.current && number === 1) run(share);
-    offered.current = true;
-  });
-  useEffect(() => {
-    if (drawn) offerFirst();
-  }, [drawn]);
+  const offerOnlyPage = useEffectEvent(() => several || sharePage());
+  useEffect(() => void offerOnlyPage(), []);
 
+  const thisPage: ButtonProps = { label: t('data.export.sharePage'), onPress: sharePage };
+  const allPages: ButtonProps = { label: t('data.export.shareAll'), onPress: shareAll };
   return (
     <Sheet
       visible
       title={t('data.export.longImage')}
       onClose={onClose}
       error={failed ? t('share.failed') : null}
-      primary={{
-        icon: 'share-outline',
-        label: t('data.export.sharePage'),
-        busy: busy || !drawn,
-        onPress: () => run(share),
-      }}
+      primary={{ ...(several ? allPages : thisPage), icon: 'share-outline', busy }}
+      secondary={several ? { ...thisPage, disabled: busy } : undefined}
     >
-      {pages.length > 1 && (
+      {several && (
         <View className="flex-row items-center justify-between">
           <IconButton
+            repeats
             icon="chevron-back"
             label={t('data.export.previousPage')}
             disabled={busy || number === 1}
-            onPress={() => turn(-1)}
+            onPress={() => show(number - 1)}
           />
           <Text variant="label" aria-live="polite" className="shrink tabular-nums">
             {pageLabel}
           </Text>
           <IconButton
+            repeats
             icon="chevron-forward"
             label={t('data.export.nextPage')}
             disabled={busy || number === pages.length}
-            onPress={() => turn(1)}
+            onPress={() => show(number + 1)}
           />
         </View>
       )}
-      <View style={PAGE_STYLE} onLayout={() => setLaidOut(true)}>
+      <View key={number} style={PAGE_STYLE} onLayout={onLayout}>
         <ImagePage
-          key={number}
           ref={picture}
-          blocks={blocks}
+          blocks={pages[number - 1] ?? []}
           pageLabel={pageLabel}
           paper={skin.paper.light}
-          onPhotoSettled={(index) => setSettled((before) => [...before, index])}
+          onPhotoSettled={onPhotoSettled}
         />
       </View>
     </Sheet>

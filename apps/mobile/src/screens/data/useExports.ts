@@ -9,35 +9,36 @@ import { shareFile } from '@/lib/sharing/shareFile';
 import {
   exportCsv,
   exportIcs,
-  exportLongImage,
   exportMarkdown,
   exportPdf,
   exportZip,
   markdownToCopy,
-  type LongImage,
   type PdfPart,
   type ZipFile,
 } from '@/stores/data/exportActions';
-import type { ExportResult } from '@/stores/data/exportSource';
+import { exportSource, type ExportResult } from '@/stores/data/exportSource';
 import { showToast } from '@/stores/toastStore';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';
 
 export type ExportKind = 'markdown' | 'copy' | 'ics' | 'csv' | 'pdf' | 'image' | 'zip';
 
+type ExportStep =
+  { sheet: 'parts'; parts: PdfPart[] } | { sheet: 'choose' } | { sheet: 'image'; ids?: ReadonlySet<string> };
+
 interface Exports {
   running: { kind: ExportKind; share: number } | null;
   start(kind: ExportKind): void;
-  /** An export that comes in several files, which the user takes one at a time. */
-  series: { parts: PdfPart[] } | LongImage | null;
-  closeSeries(): void;
+  /** The step of an export that needs a sheet. */
+  step: ExportStep | null;
+  setStep(step: ExportStep | null): void;
 }
 
 export async function offerPart({ html, name }: PdfPart): Promise<void> {
   await offerPdf(await html(), name);
 }
 
-async function offerZip({ name, fill }: ZipFile): Promise<void> {
+export async function offerZip({ name, fill }: ZipFile): Promise<void> {
   const mimeType = 'application/zip';
   await shareFile({ name, mimeType, uri: await streamedFile(mimeType, fill) });
 }
@@ -46,7 +47,7 @@ export function useExports(): Exports {
   const { t } = useI18n();
   const { report } = useRefusalHandler();
   const [running, setRunning] = useState<Exports['running']>(null);
-  const [series, setSeries] = useState<Exports['series']>(null);
+  const [step, setStep] = useState<ExportStep | null>(null);
   const [, run] = useBusy();
 
   async function deliver<T>(made: ExportResult<T>, hand: (value: T) => unknown): Promise<void> {
@@ -71,10 +72,12 @@ export function useExports(): Exports {
         return deliver(await exportCsv(onProgress), shareFile);
       case 'pdf':
         return deliver(await exportPdf(onProgress), (parts) =>
-          parts.length === 1 && parts[0] ? offerPart(parts[0]) : setSeries({ parts }),
+          parts.length === 1 && parts[0] ? offerPart(parts[0]) : setStep({ sheet: 'parts', parts }),
         );
       case 'image':
-        return deliver(await exportLongImage(onProgress), setSeries);
+        return deliver(exportSource('rich'), ({ decisions }) =>
+          setStep({ sheet: decisions.length > 1 ? 'choose' : 'image' }),
+        );
       case 'zip':
         return deliver(await exportZip(onProgress), offerZip);
     }
@@ -88,5 +91,5 @@ export function useExports(): Exports {
     );
   }
 
-  return { running, start, series, closeSeries: () => setSeries(null) };
+  return { running, start, step, setStep };
 }

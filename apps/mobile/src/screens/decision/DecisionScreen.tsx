@@ -15,6 +15,7 @@ import { showToast } from '@/stores/toastStore';
 
 import DecisionSummary from './DecisionSummary';
 import DecisionTimeline from './DecisionTimeline';
+import ExportDecision from './ExportDecision';
 import { useFoldedExpectation } from './useFoldedExpectation';
 import { useScrollToTimeline } from './useScrollToTimeline';
 import NewCycleSheet from '../cycle/NewCycleSheet';
@@ -131,6 +132,7 @@ export default function DecisionScreen({ decision, startsAdding, onDelete }: Dec
         />
       </Section>
       <RivalEdits edits={decision.rivalEdits} tags={tags} emotions={emotions} hideExpectation={folded} />
+      <ExportDecision id={decision.id} />
       {adding && <NewCycleSheet decision={decision} onClose={() => setAdding(false)} onAdded={handleAdded} />}
       {writing && (
         <NoteFlow

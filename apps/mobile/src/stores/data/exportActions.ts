@@ -1,13 +1,13 @@
-import { accept, byUrgency, cycleEntries, refuse } from '@journal/core';
+import { accept, byUrgency, cycleEntries, refuse, type Decision } from '@journal/core';
 import {
   csvRows,
   decisionBlocks,
   imagePages,
-  isPhoto,
+  isMedia,
   joinBytes,
-  keepPhotos,
+  keepMedia,
+  mediaPath,
   pdfParts,
-  photoPath,
   writeHtml,
   writeIcs,
   writeImportCsv,
@@ -15,7 +15,8 @@ import {
   writeZip,
   ZIP_LIMITS,
   type Block,
-  type PhotoBlock,
+  type MediaBlock,
+  type VisibleBlock,
   type WriteBytes,
 } from '@journal/formats/export';
 
@@ -23,11 +24,12 @@ import { t } from '@/i18n';
 import { clock } from '@/lib/services';
 
 import {
-  blocksWithPhotos,
+  blocksWithMedia,
   coverOf,
   exportSource,
   inBatches,
-  readPhoto,
+  readMedia,
+  visibleBlocks,
   type ExportResult,
   type ExportSource,
   type OnProgress,
@@ -50,27 +52,22 @@ export interface PdfPart {
 
 export interface LongImage {
   fileName: string;
-  pages: Block[][];
+  pages: VisibleBlock[][];
 }
 
 export interface ZipFile {
   name: string;
-  /** Call it once: it lets go of what it has written. */
+  /** Call it once: it frees each entry after writing it. */
   fill(write: WriteBytes): Promise<void>;
 }
 
 async function withSource<T>(
   tier: 'free' | 'rich',
   make: (source: ExportSource) => Promise<ExportResult<T>>,
+  ids?: ReadonlySet<string>,
 ): Promise<ExportResult<T>> {
-  const source = exportSource(tier);
+  const source = exportSource(tier, ids);
   return source.ok ? make(source.value) : source;
-}
-
-async function eachWithPhotos(source: ExportSource, onProgress?: OnProgress): Promise<Block[][]> {
-  const describe = (batch: ExportSource['decisions']): Promise<Block[][]> =>
-    Promise.all(batch.map((decision) => blocksWithPhotos(decision, source.words)));
-  return (await inBatches(source, describe, onProgress)).flat();
 }
 
 export function sampleImportFile(): TextFile {
@@ -93,18 +90,10 @@ export function exportIcs(): ExportResult<TextFile> {
 export function exportMarkdown(onProgress?: OnProgress): Promise<ExportResult<TextFile>> {
   return withSource('free', async (source) => {
     const { words, fileName } = source;
-    const pieces = await inBatches(
-      source,
-      (batch) =>
-        writeMarkdown(
-          keepPhotos(
-            batch.flatMap((each) => decisionBlocks(each, words)),
-            words,
-            () => false,
-          ),
-        ),
-      onProgress,
-    );
+    const none = (_: MediaBlock): _ is never => false;
+    const write = (decision: Decision): string =>
+      writeMarkdown(keepMedia(decisionBlocks(decision, words), words, none));
+    const pieces = await inBatches(source, (batch) => batch.map(write).join(''), onProgress);
     const text = writeMarkdown(coverOf(source)) + pieces.join('');
     return accept({ name: `${fileName}.md`, mimeType: 'text/markdown', text });
   });
@@ -131,55 +120,73 @@ export function exportCsv(onProgress?: OnProgress): Promise<ExportResult<TextFil
 
 export function exportPdf(onProgress?: OnProgress): Promise<ExportResult<PdfPart[]>> {
   return withSource('rich', async (source) => {
-    const parts = pdfParts(await eachWithPhotos(source, onProgress));
+    const parts = pdfParts(await visibleBlocks(source, onProgress));
     return accept(
       parts.map((blocks, index) => {
         const text = t('data.export.part', { number: index + 1, total: parts.length });
         const cover = coverOf(source).concat(parts.length > 1 ? [{ kind: 'note', text }] : []);
         return {
           name: `${source.fileName}${parts.length > 1 ? `-${index + 1}` : ''}.pdf`,
-          html: () => writeHtml(cover.concat(blocks), source.words.language, readPhoto),
+          html: () => writeHtml([...cover, ...blocks], source.words.language, readMedia),
         };
       }),
     );
   });
 }
 
-export function exportLongImage(onProgress?: OnProgress): Promise<ExportResult<LongImage>> {
-  return withSource('rich', async (source) => {
-    const blocks = coverOf(source).concat((await eachWithPhotos(source, onProgress)).flat());
+/** Of the decisions with these ids, or of all. */
+export function exportLongImage(
+  onProgress?: OnProgress,
+  ids?: ReadonlySet<string>,
+): Promise<ExportResult<LongImage>> {
+  const draw = async (source: ExportSource): Promise<ExportResult<LongImage>> => {
+    const blocks = [...coverOf(source), ...(await visibleBlocks(source, onProgress)).flat()];
     return accept({ fileName: source.fileName, pages: imagePages(blocks) });
-  });
+  };
+  return withSource('rich', draw, ids);
+}
+
+/** A share sheet takes one file, so all pages go as one archive. Each is drawn when its turn comes. */
+export function zipOfPages(
+  { fileName, pages }: LongImage,
+  draw: (number: number) => Promise<Uint8Array>,
+): ZipFile {
+  const digits = String(pages.length).length;
+  const entries = pages.map((_, index) => ({
+    name: `${fileName}-${String(index + 1).padStart(digits, '0')}.png`,
+    read: () => draw(index + 1),
+  }));
+  return { name: `${fileName}-pages.zip`, fill: (write) => writeZip(entries, clock.now(), write) };
 }
 
 export function exportZip(onProgress?: OnProgress): Promise<ExportResult<ZipFile>> {
   return withSource('rich', async (source) => {
     const encode = (blocks: Block[]): Uint8Array => new TextEncoder().encode(writeMarkdown(blocks));
     const markdown = [encode(coverOf(source))];
-    const photos = new Map<string, PhotoBlock>();
+    const files = new Map<string, MediaBlock>();
     await inBatches(source, async (batch) => {
-      const blocks = (await Promise.all(batch.map((each) => blocksWithPhotos(each, source.words)))).flat();
+      const blocks = (await Promise.all(batch.map((each) => blocksWithMedia(each, source.words)))).flat();
       markdown.push(encode(blocks));
-      for (const block of blocks.filter(isPhoto)) photos.set(photoPath(block), block);
+      for (const block of blocks.filter(isMedia)) files.set(mediaPath(block), block);
     });
     const sizes = [
       ...markdown.map(({ length }) => length),
-      ...[...photos.values()].map(({ photo }) => photo.bytes),
+      ...[...files.values()].map(({ media }) => media.bytes),
     ];
-    if (sizes.reduce((sum, size) => sum + size) > ZIP_LIMITS.bytes || photos.size >= ZIP_LIMITS.entries) {
+    if (sizes.reduce((sum, size) => sum + size) > ZIP_LIMITS.bytes || files.size >= ZIP_LIMITS.entries) {
       return refuse({ code: 'too-large-to-zip' });
     }
 
     const entries = [
       { name: `${source.fileName}.md`, read: () => Promise.resolve(joinBytes(markdown.splice(0))) },
-      ...[...photos].map(([name, block], index) => ({
+      ...[...files].map(([name, block], index) => ({
         name,
         read: () => {
-          onProgress?.((index + 1) / photos.size);
-          return readPhoto(block);
+          onProgress?.((index + 1) / files.size);
+          return readMedia(block);
         },
       })),
     ];
-    return accept({ name: `${source.fileName}.zip`, fill: (write) => writeZip(entries, write) });
+    return accept({ name: `${source.fileName}.zip`, fill: (write) => writeZip(entries, clock.now(), write) });
   });
 }

@@ -2,12 +2,15 @@ import { accept, refuse, type Day, type Decision, type Result } from '@journal/c
 import {
   countSealed,
   decisionBlocks,
+  isMedia,
   isPhoto,
-  keepPhotos,
+  keepMedia,
   oldestFirst,
   type Block,
   type ExportWords,
-  type PhotoBlock,
+  type MediaBlock,
+  type TextBlock,
+  type VisibleBlock,
 } from '@journal/formats/export';
 import { yieldToUi, missingMedia } from '@journal/storage';
 import { chunk } from 'es-toolkit/array/chunk';
@@ -47,29 +50,31 @@ export function omissionsOf(say: TFunction, decisions: readonly Decision[], unre
   return counts.filter(([, count]) => count > 0).map(([what, count]) => say(`formats.${what}`, { count }));
 }
 
-export function exportSource(tier: 'free' | 'rich'): ExportResult<ExportSource> {
+/** `ids` narrows the export to those decisions. */
+export function exportSource(tier: 'free' | 'rich', ids?: ReadonlySet<string>): ExportResult<ExportSource> {
   if (tier === 'rich' && !currentLimits().richExports) return refuse({ code: 'needs-pro' });
-  const { decisions, faults } = useJournalStore.getState();
+  const { decisions: all, faults } = useJournalStore.getState();
+  const decisions = ids ? all.filter(({ id }) => ids.has(id)) : all;
   if (decisions.length === 0) return refuse({ code: 'nothing-to-export' });
   const today = clock.now().day;
   return accept({
     decisions: oldestFirst(decisions),
     today,
     words: exportWords(useLibraryStore.getState().library, today),
-    omissions: omissionsOf(t, decisions, faults.length),
+    omissions: omissionsOf(t, decisions, ids ? 0 : faults.length),
     fileName: `decision-journal-${today}`,
   });
 }
 
-export function coverOf({ decisions, today, words, omissions }: ExportSource): Block[] {
+export function coverOf({ decisions, today, words, omissions }: ExportSource): TextBlock[] {
   const notes = [t('formats.summary', { date: words.day(today), count: decisions.length }), ...omissions];
   return [
     { kind: 'cover', text: t('formats.cover') },
-    ...notes.map((text): Block => ({ kind: 'note', text })),
+    ...notes.map((text): TextBlock => ({ kind: 'note', text })),
   ];
 }
 
-/** Visits the decisions a few at a time, so that the screen stays alive. */
+/** Visits the decisions a few at a time, so that the screen keeps responding. */
 export async function inBatches<T>(
   { decisions }: ExportSource,
   convert: (batch: Decision[], first: boolean) => T | Promise<T>,
@@ -85,16 +90,28 @@ export async function inBatches<T>(
   return converted;
 }
 
-/** A photo whose file is missing gets a note in its place, and never stops the export. */
-export async function blocksWithPhotos(decision: Decision, words: ExportWords): Promise<Block[]> {
+/** A photo or voice note whose file is missing gets a note in its place, and never stops the export. */
+export async function blocksWithMedia(decision: Decision, words: ExportWords): Promise<Block[]> {
   const blocks = decisionBlocks(decision, words);
-  const photos = blocks.filter(isPhoto).map(({ photo }) => photo);
-  const missing = await missingMedia(disk.files, decision.id, photos);
-  return keepPhotos(blocks, words, ({ photo }) => !missing.includes(photo));
+  const files = blocks.filter(isMedia).map(({ media }) => media);
+  if (files.length === 0) return blocks;
+  const missing = await missingMedia(disk.files, decision.id, files);
+  return keepMedia(blocks, words, (block): block is MediaBlock => !missing.includes(block.media));
 }
 
-export async function readPhoto({ decisionId, photo }: PhotoBlock): Promise<Uint8Array> {
-  const bytes = await disk.files.readBytes(decisionId, photo.file);
-  if (!bytes) throw new Error('A photo was removed during the export');
+/** Each decision as a page can show it. */
+export async function visibleBlocks(
+  source: ExportSource,
+  onProgress?: OnProgress,
+): Promise<VisibleBlock[][]> {
+  const { words } = source;
+  const describe = async (decision: Decision): Promise<VisibleBlock[]> =>
+    keepMedia(await blocksWithMedia(decision, words), words, isPhoto);
+  return (await inBatches(source, (batch) => Promise.all(batch.map(describe)), onProgress)).flat();
+}
+
+export async function readMedia({ decisionId, media }: MediaBlock): Promise<Uint8Array> {
+  const bytes = await disk.files.readBytes(decisionId, media.file);
+  if (!bytes) throw new Error('A file was removed during the export');
   return bytes;
 }

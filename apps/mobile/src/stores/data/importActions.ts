@@ -1,6 +1,5 @@
 import {
   accept,
-  BLANK_DECISION,
   createDecision,
   isTombstone,
   type Decision,
@@ -12,25 +11,32 @@ import {
   ImportFilter,
   inFileOrder,
   planImport,
+  type ImportPlan,
   type ImportRow,
   type ParsedImport,
-  type Skip,
+  type Remark,
 } from '@journal/formats/import';
 import { yieldToUi, type Transaction } from '@journal/storage';
 import { chunk } from 'es-toolkit/array/chunk';
 
+import { clock, newId } from '@/lib/services';
+
+import { addLabelsOf, currentLabels, labelIdFinder } from './importLabels';
+import { currentLimits } from '../billing/entitlementStore';
 import { applyToStore, transact, useJournalStore } from '../journal/journalStore';
 import { ruleContext } from '../journal/ruleContext';
 import { withSurfacesPaused } from '../surfaces/followJournal';
 
 const BATCH_SIZE = 200;
 
-export interface ImportReport extends ParsedImport {
+export interface ImportReport extends ImportPlan {
   /** Why the import ended early. `rows` then holds only what was saved. */
   failure: Refusal | null;
 }
 
-interface ImportWatcher {
+interface ImportOptions {
+  /** The `placeKey` of each similar row that the user wants. */
+  ticked?: ReadonlySet<string>;
   onProgress?(share: number): void;
   /** Ends the import after the batch that is being saved. */
   signal?: AbortSignal;
@@ -38,55 +44,71 @@ interface ImportWatcher {
 
 const held = (): readonly Decision[] => useJournalStore.getState().decisions;
 
-export function previewImport(parsed: ParsedImport, limits: PlanLimits): ParsedImport {
-  return planImport(parsed, held(), limits);
+export function previewImport(
+  parsed: ParsedImport,
+  limits: PlanLimits,
+  ticked?: ReadonlySet<string>,
+): ImportPlan {
+  return planImport(parsed, { decisions: held(), labels: currentLabels(), limits }, ticked);
 }
 
-/** A batch can fail half way. What did arrive must be known, or a second try would double it. */
-async function arrivedOf(transaction: Transaction, batch: StoredDecision[]): Promise<StoredDecision[]> {
+/** A batch can fail half way. What was stored must be known, or a second try would double it. */
+async function storedPartOf(transaction: Transaction, batch: StoredDecision[]): Promise<StoredDecision[]> {
   const found = await Promise.all(batch.map(({ id }) => transaction.read(id)));
   return found.flatMap((record) => (record && !isTombstone(record) ? [record] : []));
 }
 
-/** Takes the file's whole reading, not the preview: the plan and the journal may have changed since. */
+/** Takes all that the files hold, not the preview: the plan and the journal may have changed since. */
 export function runImport(
   parsed: ParsedImport,
-  { onProgress, signal }: ImportWatcher = {},
+  { ticked, onProgress, signal }: ImportOptions = {},
 ): Promise<ImportReport> {
+  const plan = previewImport(parsed, currentLimits(), ticked);
   const saved: ImportRow[] = [];
-  const skipped: Skip[] = [];
+  const skipped: Remark[] = [];
   let known = held();
-  let filter = new ImportFilter(known);
+  // Lists order decisions of one instant by id. So one instant and sorted ids keep the file's order in every list.
+  const { instant } = clock.now();
+  const ids = plan.rows.map(() => newId()).sort();
+  const idOf = new Map(plan.rows.map((row, index) => [row, ids[index] ?? '']));
+  let filter: ImportFilter | undefined;
 
   async function saveBatch(transaction: Transaction, batch: ImportRow[]): Promise<void> {
-    // A save or a sync came between two batches.
+    // The plan holds until a save or a sync comes between two batches.
     if (held() !== known) filter = new ImportFilter(held());
-    const context = ruleContext();
-    const sorted = filter.sort(batch, context.limits);
-    skipped.push(...sorted.skipped);
-    const rowsById = new Map<string, ImportRow>();
-    let written = sorted.rows.flatMap((row, index) => {
-      const input = { id: context.newId(), fields: { ...BLANK_DECISION, ...row }, cycleDays: row.cycleDays };
+    const rules = ruleContext();
+    const context = { ...rules, now: { ...rules.now, instant } };
+    const admitted = filter?.admit(batch, context.limits) ?? { rows: batch, skipped: [] };
+    skipped.push(...admitted.skipped);
+    const [tagIdsOf, emotionIdsOf] = [labelIdFinder('tag'), labelIdFinder('emotion')];
+    let written = admitted.rows.flatMap((row, index) => {
+      const fields = {
+        ...row,
+        tagIds: tagIdsOf(row.tags),
+        emotionIds: emotionIdsOf(row.emotions),
+        templateId: null,
+      };
+      const input = { id: idOf.get(row) ?? '', fields, cycleDays: row.cycleDays };
       const created = createDecision(input, held().length + index, context);
-      if (created.ok) rowsById.set(input.id, row);
-      else skipped.push({ row: row.row, title: row.title, ...created.refusal });
+      if (!created.ok) skipped.push({ file: row.file, row: row.row, title: row.title, ...created.refusal });
       return created.ok ? [created.value] : [];
     });
     try {
       await transaction.writeMany(written);
     } catch (error) {
-      written = await arrivedOf(transaction, written.splice(0));
+      written = await storedPartOf(transaction, written.splice(0));
       throw error;
     } finally {
       if (written.length > 0) applyToStore(written);
       known = held();
-      saved.push(...written.flatMap(({ id }) => rowsById.get(id) ?? []));
+      const writtenIds = new Set<string | undefined>(written.map(({ id }) => id));
+      saved.push(...batch.filter((row) => writtenIds.has(idOf.get(row))));
     }
   }
 
   return withSurfacesPaused(async () => {
-    const batches = chunk(parsed.rows, BATCH_SIZE);
-    let failure: Refusal | null = null;
+    const batches = chunk(plan.rows, BATCH_SIZE);
+    let failure = await addLabelsOf(plan.rows);
     for (const [index, batch] of batches.entries()) {
       if (signal?.aborted || failure) break;
       const result = await transact((transaction) => saveBatch(transaction, batch).then(accept));
@@ -94,6 +116,6 @@ export function runImport(
       onProgress?.((index + 1) / batches.length);
       await yieldToUi();
     }
-    return { ...parsed, rows: saved, skipped: inFileOrder(parsed.skipped, skipped), failure };
+    return { ...plan, rows: saved, skipped: inFileOrder(plan.skipped, skipped), failure };
   });
 }

@@ -52,7 +52,7 @@ export function pickers(host: Host): StandIns {
         device.undeliveredPick.length > 0 ? pictures(device.undeliveredPick.splice(0)) : null,
     },
     ExpoDocumentPicker: {
-      async getDocumentAsync({ copyToCacheDirectory = true }) {
+      async getDocumentAsync({ copyToCacheDirectory = true, multiple = false }) {
         const { files, platform } = device;
         // Otherwise iOS lends a temporary copy, and Android the file itself.
         const root = copyToCacheDirectory
@@ -60,7 +60,7 @@ export function pickers(host: Host): StandIns {
           : platform === 'ios'
             ? files.temporary
             : files.pickedFolder;
-        return answer(await pick(1, false), ({ name, bytes }) => ({
+        return answer(await pick(multiple ? Infinity : 1, false), ({ name, bytes }) => ({
           uri: files.writeTemporary('DocumentPicker', extname(name), bytes, root),
           name,
           size: bytes.length,

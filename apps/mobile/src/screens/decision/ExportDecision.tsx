@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+
+import { InlineButton } from '@/components/form';
+import { deferred } from '@/components/shell/deferred';
+import { useLimits } from '@/hooks/usePlan';
+import { useI18n } from '@/i18n/useI18n';
+
+import { useProGate } from '../paywall/useProGate';
+
+const LongImageFlow = deferred(async () => (await import('@/screens/data')).LongImageFlow);
+
+export default function ExportDecision({ id }: { id: string }): ReactNode {
+  const { t } = useI18n();
+  const locked = !useLimits().richExports;
+  const withPro = useProGate();
+  const [open, setOpen] = useState(false);
+
+  return (
+    <>
+      <InlineButton
+        icon="image-outline"
+        label={t('data.export.image')}
+        pro={locked}
+        onPress={() => withPro(locked, () => setOpen(true))}
+        className="self-center"
+      />
+      {open && <LongImageFlow ids={new Set([id])} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
