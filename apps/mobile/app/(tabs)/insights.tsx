@@ -30,6 +30,7 @@ export default function InsightsRoute(): ReactNode {
   const overview = useMemo(() => overviewOf(decisions, today), [decisions, today]);
   const bias = useMemo(() => biasSnapshotOf(reviewed, emotions), [reviewed, emotions]);
   const asExpected = useMemo(() => asExpectedOf(reviewed), [reviewed]);
+  const fullCount = useMemo(() => fullReviews(reviewed).length, [reviewed]);
   const tally = useMemo(() => tallyMirror(reviewed), [reviewed]);
 
   return (
@@ -78,7 +79,12 @@ export default function InsightsRoute(): ReactNode {
         </MenuGroup>
       </Section>
       <Section title={t('insights.bias')}>
-        <BiasCard bias={bias} reviews={fullReviews(reviewed).length} onOpen={openFigure} />
+        <BiasCard
+          bias={bias}
+          reviews={fullCount}
+          hasInterim={fullCount < reviewed.length}
+          onOpen={openFigure}
+        />
       </Section>
       <RegretSection reviewed={reviewed} />
       <ProLinks />

@@ -30,6 +30,16 @@ test('with fewer than three reviews, Insights says what it waits for', async () 
   expect(screen.queryByText('Overconfidence')).toBeNull();
 });
 
+test('one answer is told in words, and an interim review is said not to count', async () => {
+  const reviews = [{ asExpected: 'partly' }, { interim: true }];
+  await openApp('/insights', {
+    decisions: reviews.map((review) => buildDecision({ on: '2026-10-01', confidence: 5, review })),
+  });
+  expect(screen.getByText('The one time you were sure, it went partly as you expected.')).toBeOnTheScreen();
+  expect(screen.getByText('A review that was too early to tell does not count here.')).toBeOnTheScreen();
+  expect(screen.queryByText('Confidence 5')).toBeNull();
+});
+
 test('a finished quarter speaks of the past, and a figure shows what it rests on', async () => {
   const rated = buildDecision({ on: '2026-10-01', tagIds: ['career'], review: { satisfaction: 5 } });
   const unrated = buildDecision({ on: '2026-10-01', tagIds: ['career'], review: {} });

@@ -196,7 +196,8 @@ export default function DecisionForm({
 
   return (
     <>
-      <View className="-mb-3">
+      {/* A field that is removed while it has the focus reports no blur. */}
+      <View className="-mb-3" onFocus={typing.onBlur}>
         {at('title')}
         <View className="flex-row flex-wrap justify-between gap-x-4">{at('underTitle')}</View>
       </View>

@@ -1,3 +1,4 @@
+import type { Answer } from '@journal/core';
 import type { AsExpectedSummary } from '@journal/core/insights';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,8 @@ import { useI18n } from '@/i18n/useI18n';
 
 import AsExpectedChart from './AsExpectedChart';
 import { countsText, type OpenFigure } from './figureWords';
+
+const ANSWERS_BY_WORTH: Record<number, Answer> = { 1: 'yes', 0.5: 'partly', 0: 'no' };
 
 interface AsExpectedCardProps {
   summary: AsExpectedSummary;
@@ -20,6 +23,10 @@ export default function AsExpectedCard({ summary, withChart, onOpen }: AsExpecte
   const { t } = words;
   const base = summary.sure.total > 0 ? 'sure' : 'all';
   const { count, total, halves } = summary[base];
+  const sentence =
+    total === 1
+      ? t(`insights.asExpected.once.${base}.${ANSWERS_BY_WORTH[count] ?? 'no'}`)
+      : t(`insights.asExpected.${base}`, { part: count, count: total });
 
   return (
     <MenuGroup>
@@ -29,7 +36,7 @@ export default function AsExpectedCard({ summary, withChart, onOpen }: AsExpecte
         className="flex-row items-center gap-2 py-4 pl-4 pr-3"
       >
         <View className="flex-1 gap-1">
-          <Text variant="subheading">{t(`insights.asExpected.${base}`, { part: count, count: total })}</Text>
+          <Text variant="subheading">{sentence}</Text>
           {halves && halves.earlier.total > 0 && halves.recent.total > 0 && (
             <Text variant="meta">
               {t('insights.asExpected.halves', {

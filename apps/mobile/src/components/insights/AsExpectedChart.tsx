@@ -10,7 +10,7 @@ import { cn } from '@/theme';
 import AsExpectedBar from './AsExpectedBar';
 import type { OpenFigure } from './figureWords';
 
-const ROW = 'flex-row flex-wrap items-center gap-x-3';
+const ROW = 'flex-row flex-wrap items-center gap-x-3 py-1';
 const BARS = 'shrink grow basis-[8rem] flex-row gap-3';
 
 interface AsExpectedChartProps {

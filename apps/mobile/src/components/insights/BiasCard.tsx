@@ -12,15 +12,30 @@ import RateRow from './RateRow';
 
 interface BiasCardProps {
   bias: BiasSnapshot | null;
+  /** Those that count towards it. */
   reviews: number;
+  /** There are further reviews, which were too early to tell. */
+  hasInterim: boolean;
   /** The period is over, so no more reviews can join it. */
   ended?: boolean;
   onOpen: OpenFigure;
 }
 
-export default function BiasCard({ bias, reviews, ended = false, onOpen }: BiasCardProps): ReactNode {
+export default function BiasCard({
+  bias,
+  reviews,
+  hasInterim,
+  ended = false,
+  onOpen,
+}: BiasCardProps): ReactNode {
   const words = useI18n();
   const { t } = words;
+
+  const interimNote = hasInterim && (
+    <Text variant="caption" className={cn(!ended && 'text-center')}>
+      {t('insights.interimLeftOut')}
+    </Text>
+  );
 
   if (!bias && ended) {
     return (
@@ -28,6 +43,7 @@ export default function BiasCard({ bias, reviews, ended = false, onOpen }: BiasC
         <Text variant="meta">
           {t('insights.tooFewThen', { least: REVIEWS_FOR_PATTERNS, count: reviews })}
         </Text>
+        {interimNote}
       </Card>
     );
   }
@@ -48,6 +64,7 @@ export default function BiasCard({ bias, reviews, ended = false, onOpen }: BiasC
           ))}
         </View>
         <Text variant="meta">{t('insights.soFar', { part: reviews, total: REVIEWS_FOR_PATTERNS })}</Text>
+        {interimNote}
       </Card>
     );
   }

@@ -21,6 +21,7 @@ export default {
   highConfidence: 'Confidence 4 or 5',
   rated: '{{reviewed}}, {{rated}} rated',
   tooFewRated: 'Too few ratings for a rate',
+  interimLeftOut: 'A review that was too early to tell does not count here.',
   tooFewThen: 'Patterns take {{least}} reviews, and this period had {{count}}.',
   noEmotion_one: 'None noted on the {{count}} regretted decision',
   noEmotion_other: 'None noted on the {{count}} regretted decisions',
@@ -38,10 +39,20 @@ export default {
     asExpected: { yes: 'As expected', partly: 'Partly as expected', no: 'Not as expected' },
   },
   asExpected: {
-    sure_one: 'When you were sure, it went as you expected {{part}} of {{count}} time.',
-    sure_other: 'When you were sure, it went as you expected {{part}} of {{count}} times.',
-    all_one: 'It went as you expected {{part}} of {{count}} time.',
-    all_other: 'It went as you expected {{part}} of {{count}} times.',
+    sure: 'When you were sure, it went as you expected {{part}} of {{count}} times.',
+    all: 'It went as you expected {{part}} of {{count}} times.',
+    once: {
+      sure: {
+        yes: 'The one time you were sure, it went as you expected.',
+        partly: 'The one time you were sure, it went partly as you expected.',
+        no: 'The one time you were sure, it did not go as you expected.',
+      },
+      all: {
+        yes: 'So far one answer: it went as you expected.',
+        partly: 'So far one answer: it went partly as you expected.',
+        no: 'So far one answer: it did not go as you expected.',
+      },
+    },
     halves: 'Earlier {{earlier}}, recently {{recent}}',
     earlier: 'Earlier',
     recent: 'Recent',

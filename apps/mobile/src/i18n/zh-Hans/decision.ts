@@ -19,7 +19,7 @@ export default {
     capReached:
       '基础版最多保存 {{limit}} 个决定，现已存满。要保存这个决定，请升级 Pro 或删除一个。你输入的内容会保留。',
     seePro: '了解 Pro',
-    allLabels: '全部',
+    allLabels: '显示全部',
     thinking: '你的想法',
     expecting: '展望',
     contextHint: '发生了什么？为什么是现在？',

@@ -22,6 +22,7 @@ export default {
   highConfidence: '信心 4 或 5',
   rated: '{{reviewed}}，{{rated}} 次有评分',
   tooFewRated: '评分太少，暂不计算比例',
+  interimLeftOut: '标为“现在下结论还太早”的复盘不计入。',
   tooFewThen: '至少要有 {{least}} 次复盘才能看出规律，这段时间有 {{count}} 次。',
   noEmotion: '{{count}} 个后悔的决定，未记录情绪',
   parts: { counted: '计入的', rest: '其余的' },
@@ -40,6 +41,18 @@ export default {
   asExpected: {
     sure: '你有把握的 {{count}} 次里，{{part}} 次如你所料。',
     all: '{{count}} 次里，有 {{part}} 次如你所料。',
+    once: {
+      sure: {
+        yes: '你有把握的那一次，事情如你所料。',
+        partly: '你有把握的那一次，事情部分如你所料。',
+        no: '你有把握的那一次，事情出乎意料。',
+      },
+      all: {
+        yes: '目前只有一次：事情如你所料。',
+        partly: '目前只有一次：事情部分如你所料。',
+        no: '目前只有一次：事情出乎意料。',
+      },
+    },
     halves: '早期 {{earlier}}，近期 {{recent}}',
     earlier: '早期',
     recent: '近期',

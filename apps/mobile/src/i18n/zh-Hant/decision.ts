@@ -19,7 +19,7 @@ export default {
     capReached:
       '基本版最多儲存 {{limit}} 個決定，現已存滿。要儲存這個決定，請升級 Pro 或刪除一個。你輸入的內容會保留。',
     seePro: '了解 Pro',
-    allLabels: '全部',
+    allLabels: '顯示全部',
     thinking: '你的想法',
     expecting: '展望',
     contextHint: '發生了什麼事？為什麼是現在？',

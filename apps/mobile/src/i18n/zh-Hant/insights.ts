@@ -22,6 +22,7 @@ export default {
   highConfidence: '信心 4 或 5',
   rated: '{{reviewed}}，{{rated}} 次有評分',
   tooFewRated: '評分太少，暫不計算比例',
+  interimLeftOut: '標為「現在下結論還太早」的回顧不計入。',
   tooFewThen: '至少要有 {{least}} 次回顧才看得出規律，這段期間有 {{count}} 次。',
   noEmotion: '{{count}} 個後悔的決定，未記錄情緒',
   parts: { counted: '計入的', rest: '其餘的' },
@@ -40,6 +41,18 @@ export default {
   asExpected: {
     sure: '你有把握的 {{count}} 次裡，{{part}} 次如你所料。',
     all: '{{count}} 次裡，有 {{part}} 次如你所料。',
+    once: {
+      sure: {
+        yes: '你有把握的那一次，事情如你所料。',
+        partly: '你有把握的那一次，事情部分如你所料。',
+        no: '你有把握的那一次，事情出乎意料。',
+      },
+      all: {
+        yes: '目前只有一次：事情如你所料。',
+        partly: '目前只有一次：事情部分如你所料。',
+        no: '目前只有一次：事情出乎意料。',
+      },
+    },
     halves: '早期 {{earlier}}，近期 {{recent}}',
     earlier: '早期',
     recent: '近期',

@@ -51,7 +51,13 @@ export default function ReportRoute(): ReactNode {
           </MenuGroup>
         </View>
         <Section title={t('insights.bias')}>
-          <BiasCard bias={report.bias} reviews={report.fullReviews} ended={to < today} onOpen={open} />
+          <BiasCard
+            bias={report.bias}
+            reviews={report.fullReviews}
+            hasInterim={report.fullReviews < report.reviews}
+            ended={to < today}
+            onOpen={open}
+          />
         </Section>
       </Screen>
     );
