@@ -63,9 +63,10 @@ export default {
   skips: {
     'title-required': 'It has no title.',
     'too-long': '{{field}} is longer than {{limit}} characters.',
-    'bad-cycle-length': 'The cycle “{{value}}” is not a whole number of days from 1 to {{limit}}.',
-    'unclear-number': 'The cycle “{{value}}” can be read in two ways. Write it without a separator.',
-    'needs-pro': 'Cycles other than 30 and 90 days are part of Pro.',
+    'bad-cycle-length':
+      'The wait until the review, “{{value}}”, is not a whole number of days from 1 to {{limit}}.',
+    'unclear-number': 'The number of days “{{value}}” can be read in two ways. Write it without a separator.',
+    'needs-pro': 'A review day other than 30 or 90 days away is part of Pro.',
     duplicate: 'The same decision is already in your journal, or earlier in this file.',
     'extra-cells':
       'It has more cells than the header. Put quotation marks around text that holds the separator.',

@@ -59,9 +59,9 @@ export default {
   skips: {
     'title-required': '没有标题。',
     'too-long': '{{field}}超过 {{limit}} 个字符。',
-    'bad-cycle-length': '周期“{{value}}”不是 1 到 {{limit}} 之间的整数天数。',
-    'unclear-number': '周期“{{value}}”有两种读法，请去掉分隔符。',
-    'needs-pro': '30 天和 90 天以外的周期需要 Pro。',
+    'bad-cycle-length': '距离复盘的天数“{{value}}”不是 1 到 {{limit}} 之间的整数。',
+    'unclear-number': '天数“{{value}}”有两种读法，请去掉分隔符。',
+    'needs-pro': '30 天和 90 天以外的复盘日需要 Pro。',
     duplicate: '日记里或文件前面已有相同的决定。',
     'extra-cells': '单元格比表头多。含分隔符的文字请加上引号。',
     'stray-quote': '单元格内的引号没有写成两个。',

@@ -61,7 +61,7 @@ export default {
     longImage: '長圖',
     page: '第 {{number}} 頁，共 {{total}} 頁',
     choose: '選擇決定',
-    chooseAll: '全部決定',
+    chooseAll: '所有決定',
     chooseSearch: '搜尋',
     makeImage: '使用 {{count}} 個決定',
     shareAll: '分享全部頁面（ZIP）',

@@ -59,9 +59,9 @@ export default {
   skips: {
     'title-required': '沒有標題。',
     'too-long': '{{field}}超過 {{limit}} 個字元。',
-    'bad-cycle-length': '週期「{{value}}」不是 1 到 {{limit}} 之間的整數天數。',
-    'unclear-number': '週期「{{value}}」有兩種讀法，請去掉分隔符號。',
-    'needs-pro': '30 天和 90 天以外的週期需要 Pro。',
+    'bad-cycle-length': '距離回顧的天數「{{value}}」不是 1 到 {{limit}} 之間的整數。',
+    'unclear-number': '天數「{{value}}」有兩種讀法，請去掉分隔符號。',
+    'needs-pro': '30 天和 90 天以外的回顧日需要 Pro。',
     duplicate: '日記裡或檔案前面已有相同的決定。',
     'extra-cells': '儲存格比表頭多。含分隔符號的文字請加上引號。',
     'stray-quote': '儲存格內的引號沒有寫成兩個。',
