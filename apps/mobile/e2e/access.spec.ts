@@ -64,8 +64,24 @@ function wordsPastTheEdge() {
     .map((element) => element.textContent);
 }
 
+/** Runs in the page: the English words that are split over two lines. */
+function brokenWords() {
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const broken = [];
+  for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+    for (const { 0: word, index } of node.textContent.matchAll(/[a-z]{3,}/gi)) {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const drawn = [...range.getClientRects()].filter(({ width }) => width > 0);
+      if (new Set(drawn.map(({ top }) => Math.round(top))).size > 1) broken.push(word);
+    }
+  }
+  return broken;
+}
+
 for (const language of ['en', 'zh-Hant']) {
-  test(`no words pass the edge of any route at 320 px and 200% text: ${language}`, async ({
+  test(`no words break or pass the edge of any route at 320 px and 200% text: ${language}`, async ({
     journal,
     page,
   }) => {
@@ -73,8 +89,9 @@ for (const language of ['en', 'zh-Hant']) {
     await page.addInitScript(() =>
       addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
     );
-    await visitEveryRoute(journal, { language, pro: true }, () =>
-      expect.poll(() => page.evaluate(wordsPastTheEdge)).toEqual([]),
-    );
+    await visitEveryRoute(journal, { language, pro: true }, async () => {
+      await expect.poll(() => page.evaluate(wordsPastTheEdge)).toEqual([]);
+      await expect.poll(() => page.evaluate(brokenWords)).toEqual([]);
+    });
   });
 }

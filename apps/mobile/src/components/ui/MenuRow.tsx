@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { cn, type Tone } from '@/theme';
 
@@ -38,10 +39,12 @@ export default function MenuRow({
   ...control
 }: MenuRowProps): ReactNode {
   const { t } = useI18n();
+  // The icon only decorates, and large words need its room.
+  const large = useLargeText();
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="hint" />;
   const content = (
     <>
-      <IconDisc icon={icon} tone={tone} size="square" />
+      {!large && <IconDisc icon={icon} tone={tone} size="square" />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text className="shrink">{label}</Text>

@@ -6,7 +6,7 @@ import { cn } from '@/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A choice is tinted like a chosen tile, so that several together do not outweigh the screen's main button. */
+/** The current filter is solid. A choice is tinted like a chosen tile, so that several together do not outweigh the screen's main button. */
 const LOOKS = {
   off: { box: 'border border-line bg-card px-3.5', text: 'text-muted' },
   chosen: { box: 'border-2 border-action bg-action-tint px-[13px] py-[3px]', text: 'text-action' },
@@ -24,7 +24,8 @@ interface PillProps {
 
 export default function Pill({ label, selected, role = 'checkbox', count, onPress }: PillProps): ReactNode {
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
-  const { box, text } = LOOKS[!selected ? 'off' : role === 'tab' ? 'current' : 'chosen'];
+  const filters = role === 'tab' || count !== undefined;
+  const { box, text } = LOOKS[!selected ? 'off' : filters ? 'current' : 'chosen'];
 
   // The target is 44 high; the pill inside it is slimmer.
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { cn, TONES, type Tone } from '@/theme';
 
 import Icon, { type IconName } from './Icon';
@@ -32,6 +33,7 @@ export default function Row({
   children,
   onPress,
 }: RowProps): ReactNode {
+  const titleLines = useLargeText() ? 4 : 2;
   return (
     <Touchable
       aria-label={[title, status, meta, spoken].filter(Boolean).join(', ')}
@@ -40,7 +42,7 @@ export default function Row({
     >
       <IconDisc icon={icon} tone={tone} />
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={titleLines}>
           {title}
         </Text>
         <Text variant="meta" className="tabular-nums">
