@@ -100,3 +100,26 @@ test('a control that removes itself hands the focus on', async ({ journal, page 
   await page.goto('/calendar');
   await press('Next month', 'Show today');
 });
+
+test('a sheet gives the focus back, also after a field or a second sheet took it, or with its opener gone', async ({
+  journal,
+  page,
+}) => {
+  const decision = buildDecision({ id: 'lisbon', on: '2026-12-07', review: { interim: true } });
+  await journal.open('/decision/lisbon', { pro: true, decisions: [decision] });
+  await journal.button('Add a note').press('Enter');
+  await journal.textbox('Note').fill('Looking across the river');
+  await page.keyboard.press('Escape');
+  await expect(journal.button('Add a note')).toBeFocused();
+
+  await page.keyboard.press('Enter');
+  await page.getByRole('switch', { name: 'I changed course' }).press('Space');
+  await journal.button('Save note').press('Enter');
+  await journal.button('Not now').press('Enter');
+  await expect(journal.button('Add a note')).toBeFocused();
+
+  await journal.button(/^Then and Now, /).press('Enter');
+  await journal.button('Choose when to look again').press('Enter');
+  await journal.button('Save').press('Enter');
+  await expect(page.getByRole('heading', { name: 'Then and Now' })).toBeFocused();
+});
