@@ -87,3 +87,17 @@ test('All decisions narrows by words, status and tag, and never finds a sealed l
   await press('Home', 'checkbox');
   expect(rows()).toEqual([]);
 });
+
+test('a reviewed decision says so at the top, and leads to its Then and Now', async () => {
+  await openDetail({ on: '2026-12-01', review: { actualOutcome: 'We stayed' } });
+  await press('Then and Now, Reviewed, 31 Dec 2026');
+  expect(await screen.findByRole('heading', { name: 'Then and Now' })).toBeOnTheScreen();
+});
+
+test("the decision's own expectation is dated once a later review has a prediction of its own", async () => {
+  await openDetail({ on: '2026-12-01', expectedOutcome: 'A flat', review: {} }, true);
+  expect(screen.queryByText(/^Expected outcome · /)).toBeNull();
+  await press('Add cycle');
+  await press('Save');
+  expect(await screen.findByText('Expected outcome · 1 Dec 2026')).toBeOnTheScreen();
+});

@@ -2,15 +2,16 @@ import { checkCanOpen, checkCanReview, hasSealedLetter, type Cycle, type Day } f
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { Button, type Action } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
-import { cn } from '@/theme';
+
+const STEP = { size: 'small', className: 'max-w-full grow px-3' } as const;
 
 interface LockedStepsProps {
   cycle: Cycle;
   today: Day;
-  /** Shares a line with the hint. */
-  children: ReactNode;
+  /** Stands in the letter's place while one can still be written. */
+  writeLetter?: Action;
   onOpenLetter: () => void;
   onStartReview: () => void;
 }
@@ -19,7 +20,7 @@ interface LockedStepsProps {
 export default function LockedSteps({
   cycle,
   today,
-  children,
+  writeLetter,
   onOpenLetter,
   onStartReview,
 }: LockedStepsProps): ReactNode {
@@ -29,37 +30,26 @@ export default function LockedSteps({
   const hint = refusal ? words.refusal(refusal) : undefined;
 
   return (
-    <View className="gap-1">
-      <View className="flex-row flex-wrap gap-2">
-        {hasSealedLetter(cycle) && (
-          <Button
-            label={words.t('decision.cycle.openLetter')}
-            icon={letterLocked ? 'lock-closed-outline' : 'mail-open-outline'}
-            disabled={letterLocked}
-            accessibilityHint={letterLocked ? hint : undefined}
-            onPress={onOpenLetter}
-            className="min-h-12 max-w-full grow px-3 py-2"
-          />
-        )}
+    <View className="flex-row flex-wrap gap-2">
+      {writeLetter && <Button {...STEP} {...writeLetter} variant="tinted" icon="mail-outline" />}
+      {hasSealedLetter(cycle) && (
         <Button
-          label={words.t('decision.cycle.startReview')}
-          icon={refusal ? 'lock-closed-outline' : 'create-outline'}
-          disabled={refusal !== null}
-          accessibilityHint={hint}
-          onPress={onStartReview}
-          className="min-h-12 max-w-full grow px-3 py-2"
+          {...STEP}
+          label={words.t('decision.cycle.openLetter')}
+          icon={letterLocked ? 'lock-closed-outline' : 'mail-open-outline'}
+          disabled={letterLocked}
+          accessibilityHint={letterLocked ? hint : undefined}
+          onPress={onOpenLetter}
         />
-      </View>
-      <View
-        className={cn('flex-row flex-wrap items-center gap-x-3', hint ? 'justify-between' : 'justify-center')}
-      >
-        {hint !== undefined && (
-          <Text variant="meta" className="shrink">
-            {hint}
-          </Text>
-        )}
-        {children}
-      </View>
+      )}
+      <Button
+        {...STEP}
+        label={words.t('decision.cycle.startReview')}
+        icon={refusal ? 'lock-closed-outline' : 'create-outline'}
+        disabled={refusal !== null}
+        accessibilityHint={hint}
+        onPress={onStartReview}
+      />
     </View>
   );
 }

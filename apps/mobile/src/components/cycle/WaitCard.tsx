@@ -1,4 +1,4 @@
-import { statusOf, waitedShare, type Cycle, type Day } from '@journal/core';
+import { checkCanReview, statusOf, waitedShare, type Cycle, type Day } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -21,14 +21,15 @@ interface WaitCardProps {
   children?: ReactNode;
 }
 
-/** How far an unreviewed cycle has come, beside its envelope. */
+/** How far an unreviewed cycle has come, beside its envelope, and what its review still waits for. */
 export default function WaitCard({ cycle, today, skin, children }: WaitCardProps): ReactNode {
   const words = useI18n();
   const backgroundColor = usePalette()[TONES[STATUS_TONES[statusOf(cycle, today)]].color];
   const waited = Math.max(waitedShare(cycle, today) * 100, SHORTEST_BAR);
+  const locked = checkCanReview(cycle, today);
 
   return (
-    <Card>
+    <Card className="gap-4">
       <View accessible className="flex-row flex-wrap items-center justify-center gap-4">
         {cycle.letter?.state === 'sealed' && (
           <View className="-rotate-3">
@@ -41,7 +42,7 @@ export default function WaitCard({ cycle, today, skin, children }: WaitCardProps
             <View className="h-1 rounded-full" style={{ width: `${waited}%`, backgroundColor }} />
           </View>
           <Text variant="meta" className="tabular-nums">
-            {words.day(cycle.dueDate, 'weekday')}
+            {locked ? words.refusal(locked) : words.day(cycle.dueDate, 'weekday')}
           </Text>
         </View>
       </View>

@@ -1,13 +1,14 @@
 import { byAttention, canAddCycle, type Decision, type Note } from '@journal/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { LockedSteps } from '@/components/cycle';
+import { OutcomeRow } from '@/components/cycle';
 import { RivalEdits } from '@/components/decision';
 import { InlineButton } from '@/components/form';
 import { Banner, Button, IconButton, Screen, Section } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useLimits } from '@/hooks/usePlan';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
@@ -27,9 +28,6 @@ import { useProGate } from '../paywall/useProGate';
 import HibernationNotice from '../reminders/HibernationNotice';
 import { goBack } from '../shell/navigation';
 
-/** Buttons that need more of the window than this, as with large text, scroll with the page. */
-const FOOTER_SHARE = 0.25;
-
 interface DecisionScreenProps {
   decision: Decision;
   /** Opens with the cycle picker up, where the decision has no cycle. */
@@ -37,23 +35,24 @@ interface DecisionScreenProps {
   onDelete: () => void;
 }
 
-/** What was chosen and why, then everything since. What can be done next stays in view below. */
+/** Where the decision stands, what was chosen and why, then everything since. What can be added stays in view below. */
 export default function DecisionScreen({ decision, startsAdding, onDelete }: DecisionScreenProps): ReactNode {
   const { t } = useI18n();
   const today = useToday();
+  // With large text a footer would take a quarter of the screen.
+  const large = useLargeText();
   const tags = useLabels('tag');
   const emotions = useLabels('emotion');
   const full = !canAddCycle(decision, useLimits());
   const withPro = useProGate();
   const { folded } = useFoldedExpectation(decision);
-  const { scrollRef, handleSummaryLayout, scrollToTimeline } = useScrollToTimeline();
-  const { height } = useWindowDimensions();
-  const [stepsHeight, setStepsHeight] = useState(0);
+  const { scrollRef, summaryRef, scrollToTimeline } = useScrollToTimeline();
   const [adding, setAdding] = useState(startsAdding && decision.cycles.length === 0);
   const [addedId, setAddedId] = useState<string>();
   const [writing, setWriting] = useState<{ note?: Note } | null>(null);
   const alone = useMemo(() => [decision], [decision]);
-  const [leading] = decision.cycles.filter(({ review }) => !review).sort(byAttention);
+  const [first] = [...decision.cycles].sort(byAttention);
+  const leading = first?.review ? undefined : first;
 
   const handleEdit = (): void => router.push(`/decision/${decision.id}/edit`);
 
@@ -70,33 +69,24 @@ export default function DecisionScreen({ decision, startsAdding, onDelete }: Dec
       <IconButton icon="trash-outline" size={22} label={t('common.delete')} onPress={onDelete} />
     </>
   );
-  const addNote = { icon: 'chatbox-outline', label: t('notes.add'), onPress: () => setWriting({}) } as const;
-  const addCycle = {
-    icon: 'add',
-    label: t('decision.detail.addCycle'),
-    pro: full,
-    onPress: () => withPro(full, () => setAdding(true)),
-  } as const;
-  const steps = (
-    <View onLayout={({ nativeEvent }) => setStepsHeight(nativeEvent.layout.height)}>
-      {leading ? (
-        <LockedSteps
-          cycle={leading}
-          today={today}
-          onOpenLetter={() => router.push(`/cycle/${leading.id}/ritual`)}
-          onStartReview={() => router.push(`/cycle/${leading.id}/review`)}
-        >
-          <InlineButton {...addNote} />
-        </LockedSteps>
-      ) : (
-        <View className="flex-row flex-wrap items-center justify-center gap-x-5">
-          <Button variant="tinted" {...addNote} className="max-w-full grow" />
-          <InlineButton {...addCycle} />
-        </View>
-      )}
+  const additions = (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-4">
+      <Button
+        variant="tinted"
+        size="small"
+        icon="chatbox-outline"
+        label={t('notes.add')}
+        onPress={() => setWriting({})}
+        className="max-w-full grow"
+      />
+      <InlineButton
+        icon="add"
+        label={t('decision.detail.addCycle')}
+        pro={full}
+        onPress={() => withPro(full, () => setAdding(true))}
+      />
     </View>
   );
-  const tall = stepsHeight > height * FOOTER_SHARE;
 
   return (
     <Screen
@@ -104,19 +94,23 @@ export default function DecisionScreen({ decision, startsAdding, onDelete }: Dec
       onBack={goBack}
       trailing={tools}
       scrollRef={scrollRef}
-      footer={!tall && steps}
+      footer={!large && additions}
     >
-      <View onLayout={handleSummaryLayout} className="gap-4">
+      <View ref={summaryRef} collapsable={false} className="gap-4">
         <WrongClockNotice decisions={alone} />
         <DecisionSummary decision={decision} onEdit={handleEdit}>
           {leading && <NextCycleCard cycle={leading} />}
-          {tall && steps}
+          {first?.review && (
+            <OutcomeRow
+              review={first.review}
+              today={today}
+              onPress={() => router.push(`/cycle/${first.id}/review`)}
+            />
+          )}
+          {large && additions}
         </DecisionSummary>
       </View>
-      <Section
-        title={t('decision.detail.timeline')}
-        trailing={leading && <InlineButton {...addCycle} className="-my-2 ml-auto" />}
-      >
+      <Section title={t('decision.detail.timeline')}>
         {decision.cycles.length === 0 && (
           <Banner icon="calendar-outline" message={t('decision.detail.noCycleDetail')} />
         )}

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 import type { Scroller } from '@/components/ui/FormScroll';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -7,7 +7,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 interface TimelineScroll {
   scrollRef: RefObject<Scroller | null>;
   /** For the view above the timeline. */
-  handleSummaryLayout: (event: LayoutChangeEvent) => void;
+  summaryRef: RefObject<HostInstance | null>;
   scrollToTimeline: () => void;
 }
 
@@ -15,17 +15,16 @@ interface TimelineScroll {
 export function useScrollToTimeline(): TimelineScroll {
   const animated = !useReducedMotion();
   const scrollRef = useRef<Scroller>(null);
-  const summaryHeight = useRef(0);
+  const summaryRef = useRef<HostInstance>(null);
   const [request, setRequest] = useState<{ animated: boolean }>();
 
-  // After the next render, when the page has grown enough to scroll that far.
+  // After the next render, because what was added can make both the summary and the page taller.
   useEffect(() => {
-    if (request) scrollRef.current?.scrollTo({ y: summaryHeight.current, ...request });
+    if (!request) return;
+    summaryRef.current?.measure((_x, _y, _width, height) =>
+      scrollRef.current?.scrollTo({ y: height, ...request }),
+    );
   }, [request]);
 
-  return {
-    scrollRef,
-    handleSummaryLayout: ({ nativeEvent }) => void (summaryHeight.current = nativeEvent.layout.height),
-    scrollToTimeline: () => setRequest({ animated }),
-  };
+  return { scrollRef, summaryRef, scrollToTimeline: () => setRequest({ animated }) };
 }
