@@ -9,11 +9,11 @@ import type { OverlayLayerProps } from './OverlayLayer';
 
 /** Gives a lost focus to the control that opened the dialog or, if that has gone, to the screen's heading. */
 function returnFocus(opener: Element | null): void {
-  if (document.activeElement !== document.body) return;
-  const target = [opener, ...Array.from(document.querySelectorAll('h1'))].find(
-    (element) => element?.isConnected && element !== document.body && !element.closest('[aria-hidden=true]'),
-  );
-  moveFocusTo(target as unknown as HostInstance);
+  // What is removed or hidden refuses the focus, so the first that takes it is the right one.
+  for (const element of [opener, ...Array.from(document.querySelectorAll('h1'))]) {
+    if (document.activeElement !== document.body) return;
+    if (element !== document.body) moveFocusTo(element as unknown as HostInstance);
+  }
 }
 
 /** In a browser `Modal` is a plain dialog, which holds the focus and closes on Escape. */
