@@ -33,7 +33,7 @@ export default function TabsLayout(): ReactNode {
 
   return (
     <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
       tabBar={({ state, navigateToTab }) => (
         <TabBar

@@ -80,7 +80,6 @@ export default function NewDecisionRoute(): ReactNode {
   }
 
   function handleSaved({ id }: Decision): void {
-    setPicking(null);
     if (useReminderStore.getState().permission === 'undetermined') void askForReminders();
     router.replace(`/decision/${id}`);
   }

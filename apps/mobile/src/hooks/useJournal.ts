@@ -1,16 +1,46 @@
 import type { CycleEntry, Decision } from '@journal/core';
+import { debounce } from 'es-toolkit/function/debounce';
+import { use, useCallback, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { cycleById, decisionById, useJournalStore } from '@/stores/journal/journalStore';
 
+import { ScreenPlaceContext } from './ScreenPlaceContext';
+
+type JournalState = ReturnType<typeof useJournalStore.getState>;
+
+const COVERED_DELAY_MS = 250;
+
+/**
+ * Follows the journal so that a save first draws only the screen on top. A covered screen follows a moment later,
+ * and a hidden tab when it is next selected.
+ */
+function useFromJournal<T>(select: (state: JournalState) => T): T {
+  const place = use(ScreenPlaceContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const notifySoon = debounce(notify, COVERED_DELAY_MS);
+      const reactions = { top: notify, covered: notifySoon, hidden: () => undefined };
+      const stops = [
+        useJournalStore.subscribe(() => reactions[place.current()]()),
+        place.onTop(notify),
+        notifySoon.cancel,
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [place],
+  );
+  return useSyncExternalStore(subscribe, () => select(useJournalStore.getState()));
+}
+
 export function useDecisions(): readonly Decision[] {
-  return useJournalStore((state) => state.decisions);
+  return useFromJournal((state) => state.decisions);
 }
 
 export function useDecision(id: string): Decision | undefined {
-  return useJournalStore(() => decisionById(id));
+  return useFromJournal(() => decisionById(id));
 }
 
 export function useCycle(cycleId: string): CycleEntry | undefined {
-  return useJournalStore(useShallow(() => cycleById(cycleId)));
+  return useFromJournal(useShallow(() => cycleById(cycleId)));
 }

@@ -1,4 +1,5 @@
 import type { Language } from '@journal/core';
+import { memoize } from 'es-toolkit/function/memoize';
 import { createInstance, type TFunction } from 'i18next';
 
 import en from './en';
@@ -25,6 +26,11 @@ void i18n.init({
   // React and each exporter escape for themselves.
   interpolation: { escapeValue: false },
 });
+
+// Hermes lacks Intl.PluralRules. i18next then has a rule that suits English, but finds it anew for every count, by
+// way of an exception.
+const { pluralResolver } = i18n.services;
+pluralResolver.getRule = memoize(pluralResolver.getRule.bind(pluralResolver));
 
 /** For code outside React. Components use `useI18n`, which follows a change of language. */
 export const t: TFunction = i18n.t;

@@ -1,7 +1,8 @@
 import type { Decision } from '@journal/core';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { use, useDeferredValue, useState, type ReactNode } from 'react';
 
+import { ScreenPlaceContext } from '@/hooks/ScreenPlaceContext';
 import { useDecision } from '@/hooks/useJournal';
 import { useI18n } from '@/i18n/useI18n';
 import DecisionScreen from '@/screens/decision/DecisionScreen';
@@ -16,7 +17,7 @@ export default function DecisionRoute(): ReactNode {
   const [deleting, setDeleting] = useState<Decision | null>(null);
   const decision = useDecision(id) ?? deleting;
   // "Seal a letter?" puts this page under Compose, which should be drawn first.
-  const drawn = useDeferredValue(true, useIsFocused());
+  const drawn = useDeferredValue(true, use(ScreenPlaceContext).current() === 'top');
   if (!drawn) return null;
   if (!decision) return <RefusedScreen title={t('decision.detail.title')} refusal={{ code: 'not-found' }} />;
 

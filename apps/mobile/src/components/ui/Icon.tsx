@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import { usePalette, type ColorName } from '@/theme';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Always decoration: the control around it carries the name. */
-export default function Icon({ name, size = 20, color = 'muted', tint }: IconProps): ReactNode {
+function Icon({ name, size = 20, color = 'muted', tint }: IconProps): ReactNode {
   const palette = usePalette();
   return (
     <Ionicons
@@ -26,3 +26,5 @@ export default function Icon({ name, size = 20, color = 'muted', tint }: IconPro
     />
   );
 }
+
+export default memo(Icon);
