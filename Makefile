@@ -74,10 +74,11 @@ screenshots: web ## Remake the README's pictures
 	scripts/find-chromium.sh
 	$(APP) SPEC_FOLDER=scripts playwright test
 
-bench: web bundles ## Time the stores and a phone's start without a JIT, and the screens in Chromium
+bench: web bundles ## Time the stores and a phone's start and taps without a JIT, and the screens in Chromium
 	scripts/find-chromium.sh
 	$(APP) node bench/runStores.js
 	$(APP) node phone/run.js --times
+	$(APP) node phone/run.js --taps
 	$(APP) node bench/runScreens.js
 
 import-preview: setup ## Print as JSON what FILE=path would import

@@ -184,6 +184,12 @@ export class Phone {
 
   /** Replaces what a text box holds, as a paste does. */
   async type(name: Name, text: string): Promise<void> {
+    await this.enter(name, text);
+    await this.wait(BETWEEN_TAPS_MS);
+  }
+
+  /** The same, but the app only learns of it at the next wait. */
+  async enter(name: Name, text: string): Promise<void> {
     const { target } = await this.until(() => this.aimAt(name));
     assert.ok(isTextInput(target.node), `${name} is not a text box`);
     const { maxLength, mostRecentEventCount } = target.node.props;
@@ -193,7 +199,6 @@ export class Phone {
       text: target.typed,
       eventCount: Number(mostRecentEventCount ?? 0) + 1,
     });
-    await this.wait(BETWEEN_TAPS_MS);
   }
 
   /** Where to touch a control, or why that cannot be done yet. */

@@ -1,6 +1,7 @@
 // Runs the release bundles in dist/ with no phone.
 //   node phone/run.js [part of a file name] [options of node --test]   the scenarios
 //   node phone/run.js --calls | --times                                what a start costs
+//   node phone/run.js --taps                                           what each tap and keystroke costs
 const { spawnSync } = require('node:child_process');
 const { readdirSync } = require('node:fs');
 const { join } = require('node:path');
@@ -13,12 +14,14 @@ const WITHOUT_JIT = [
   '--no-maglev',
   '--no-sparkplug',
   '--regexp-interpret-all',
+  '--no-flush-bytecode',
   '--expose-gc',
 ];
 
 function plan([first = '', ...options]) {
   if (first === '--calls') return { flags: [], files: ['startUp/printCalls.ts'] };
   if (first === '--times') return { flags: WITHOUT_JIT, files: ['startUp/printTimes.ts'] };
+  if (first === '--taps') return { flags: WITHOUT_JIT, files: ['../bench/screens/phoneTaps.ts'] };
   const files = readdirSync(join(__dirname, 'scenarios'))
     .filter((name) => name.endsWith('.test.ts') && name.includes(first))
     .map((name) => `scenarios/${name}`);

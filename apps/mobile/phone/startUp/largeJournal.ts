@@ -3,6 +3,7 @@ import { generateJournal } from '@journal/core/testing';
 import type { Platform } from '../../tests/support/native/device';
 import { install } from '../journal';
 import { Phone } from '../phone';
+import { cpuMs } from '../runtime/cpuTime';
 import type { RunningApp } from '../runtime/runningApp';
 
 /** Long enough for everything that follows a start. */
@@ -29,15 +30,15 @@ export async function usedPhone(platform: Platform, size: number): Promise<Phone
 export async function startUntilToday(phone: Phone): Promise<{ app: RunningApp; ms: number }> {
   const app = phone.start();
   let [checked, checkingMs, usable] = [0, 0, false];
-  const start = performance.now();
+  const start = cpuMs();
   await app.loop.advance(SETTLE_MS, () => {
     if (app.surface.revision === checked) return false;
-    const before = performance.now();
+    const before = cpuMs();
     checked = app.surface.revision;
     usable = phone.control('New decision') !== undefined && phone.shows(/^(Ready to open|Overdue|Upcoming)$/);
-    checkingMs += performance.now() - before;
+    checkingMs += cpuMs() - before;
     return usable;
   });
   if (!usable) throw new Error(`Today never came. On the screen: ${phone.texts().join(' | ')}`);
-  return { app, ms: performance.now() - start - checkingMs - app.surface.layoutMs };
+  return { app, ms: cpuMs() - start - checkingMs - app.surface.layoutMs };
 }

@@ -2,6 +2,7 @@ import { SIZES, startUntilToday, usedPhone } from './largeJournal';
 import { printTable } from '../../bench/table';
 import type { Phone } from '../phone';
 import { bundleSource, compile, releaseBundle } from '../runtime/bundle';
+import { cpuMs } from '../runtime/cpuTime';
 
 const ROUNDS = 7;
 
@@ -9,9 +10,9 @@ async function timeStart(phone: Phone, compiles: boolean): Promise<number> {
   // V8 keeps the code of a source that it has seen, so each has its own last line.
   const source = compiles ? `${bundleSource('ios')}\n// ${performance.now()}` : '';
   globalThis.gc?.();
-  const start = performance.now();
+  const start = cpuMs();
   phone.bundle = compiles ? compile(source) : releaseBundle('ios');
-  const compileMs = performance.now() - start;
+  const compileMs = cpuMs() - start;
   const { ms } = await startUntilToday(phone);
   phone.kill();
   return compileMs + ms;

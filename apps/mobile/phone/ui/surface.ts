@@ -3,6 +3,7 @@ import { Layout } from './layout';
 import { contentSize, type Point, type Props, type ShadowNode, type View } from './view';
 import { ViewEvents } from './viewEvents';
 import type { Device, StandIns } from '../../tests/support/native/device';
+import { cpuMs } from '../runtime/cpuTime';
 import type { EventLoop } from '../runtime/eventLoop';
 import { copyInto, type Realm } from '../runtime/realm';
 
@@ -18,7 +19,7 @@ const DISCRETE_EVENT = /^top(Touch(Start|End|Cancel)|Change|Focus|Blur|SubmitEdi
 
 /** Fabric's native half: it takes React's commits, lays them out, and sends events back. */
 export class Surface {
-  /** Real milliseconds spent on layout, which a phone does in C++. */
+  /** CPU time spent on layout, which a phone does in C++. */
   layoutMs = 0;
   /** Goes up with every commit. */
   revision = 0;
@@ -87,12 +88,12 @@ export class Surface {
   private handleOf = (node: ShadowNode): Handle => Object.assign(new this.realm.Object(), { [NODE]: node });
 
   private commit(children: ShadowNode[]): void {
-    const start = performance.now();
+    const start = cpuMs();
     this.tree = { ...this.tree, children };
     this.revision++;
     const { changed } = this.layout.update(this.tree);
     this.events.afterCommit(changed, this.layout.views);
-    this.layoutMs += performance.now() - start;
+    this.layoutMs += cpuMs() - start;
   }
 
   private uiManager(): object {
