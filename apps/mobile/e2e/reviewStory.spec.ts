@@ -109,14 +109,19 @@ test('at 320 px with 200% text, the round button leaves "Review all due" clear',
   journal,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 700 });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
   await journal.open('/', { decisions: [buildDecision(REASONED), buildDecision(REASONED)] });
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
   const box = (name) => journal.button(name).boundingBox();
-  await expect
-    .poll(async () => {
-      const [round, review] = [await box('New decision'), await box('Review all due')];
-      return round && review && round.y + round.height <= review.y;
-    })
-    .toBe(true);
+  const above = (upper, lower) => upper.y + upper.height <= lower.y;
+  async function apart() {
+    const [round, review] = [await box('New decision'), await box('Review all due')];
+    return round && review && (above(round, review) || above(review, round));
+  }
+  await expect(journal.button('Review all due')).toBeInViewport({ ratio: 1 });
+  await expect.poll(apart).toBe(true);
+  await page.setViewportSize({ width: 320, height: 500 });
+  await expect.poll(apart).toBe(true);
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Sheet, Text } from '@/components/ui';
+import { useRoomForPicture } from '@/hooks/useRoomForPicture';
 import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
@@ -32,6 +33,7 @@ export default function SealSheet({
   onClose,
 }: SealSheetProps): ReactNode {
   const { t, day } = useI18n();
+  const roomy = useRoomForPicture();
 
   return (
     <Sheet
@@ -42,9 +44,11 @@ export default function SealSheet({
       primary={{ label: t('compose.confirm.seal'), busy, onPress: onSeal }}
       secondary={{ label: t('compose.confirm.notYet'), onPress: onClose }}
     >
-      <View className="items-center py-2">
-        <Envelope skin={skin} width={168} />
-      </View>
+      {roomy && (
+        <View className="items-center py-2">
+          <Envelope skin={skin} width={168} />
+        </View>
+      )}
       <Text className="text-center">{t('compose.confirm.promise', { date: day(dueDate, 'weekday') })}</Text>
       <LetterInventory content={content} adding={adding} />
     </Sheet>

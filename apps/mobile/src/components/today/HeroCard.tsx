@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useRoomForPicture } from '@/hooks/useRoomForPicture';
 
 interface HeroCardProps {
   picture: ReactNode;
@@ -11,9 +12,10 @@ interface HeroCardProps {
 }
 
 export default function HeroCard({ picture, line, detail, children }: HeroCardProps): ReactNode {
+  const roomy = useRoomForPicture();
   return (
     <View className="items-center gap-4 overflow-hidden rounded-hero border border-line bg-card px-5 pb-5 pt-6">
-      {picture}
+      {roomy && picture}
       <View className="max-w-full gap-1">
         <Text variant="heading" className="text-center">
           {line}

@@ -30,7 +30,7 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
   const [newDays, setNewDays] = useState<string | null>(null);
   const [removing, setRemoving] = useState(false);
 
-  const go = (page: 'compose' | 'draft' | 'review' | 'review?to=correct' | 'share') => () =>
+  const go = (page: 'compose' | 'draft' | 'review?to=correct' | 'share') => () =>
     router.push(`/cycle/${cycle.id}/${page}`);
 
   return (
@@ -65,11 +65,6 @@ export default function CycleActions({ entry, leads }: CycleActionsProps): React
             icon: 'document-text-outline',
             label: t('compose.unsealed.read'),
             onPress: go('draft'),
-          },
-          cycle.review !== null && {
-            icon: 'git-compare-outline',
-            label: t('review.saved.title'),
-            onPress: go('review'),
           },
           cycle.review !== null && {
             icon: 'create-outline',

@@ -1,8 +1,11 @@
 import { statusOf, type CycleEntry } from '@journal/core';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { briefDay, STATUS_TONES } from '@/components/cycle';
 import { KeptByCycle, SavedReview, TimelineHeading, TimelineItem } from '@/components/decision';
+import { InlineButton } from '@/components/form';
 import { Card, Icon, Text, Touchable } from '@/components/ui';
 import { useLabels } from '@/hooks/useLabels';
 import { useToday } from '@/hooks/useToday';
@@ -19,7 +22,7 @@ interface CycleItemProps {
   hideExpectation: boolean;
 }
 
-/** A cycle in the timeline: with its review. Folded, it is a heading and the start of the outcome. */
+/** A cycle in the timeline, with its review. Folded, it is a heading and the start of the outcome. */
 export default function CycleItem({ entry, leads, startsOpen, hideExpectation }: CycleItemProps): ReactNode {
   const words = useI18n();
   const { t } = words;
@@ -54,9 +57,15 @@ export default function CycleItem({ entry, leads, startsOpen, hideExpectation }:
           <KeptByCycle {...kept}>
             <SavedReview review={review} emotions={emotions} />
           </KeptByCycle>
-          <Text variant="caption">
-            {t('decision.cycle.span', { from: words.day(cycle.startDate), to: words.day(cycle.dueDate) })}
-          </Text>
+          <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="caption" className="shrink">
+              {t('decision.cycle.span', { from: words.day(cycle.startDate), to: words.day(cycle.dueDate) })}
+            </Text>
+            <InlineButton
+              label={t('review.saved.title')}
+              onPress={() => router.push(`/cycle/${cycle.id}/review`)}
+            />
+          </View>
         </Card>
       )}
       {open && !review && <KeptByCycle {...kept} />}
