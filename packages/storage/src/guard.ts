@@ -48,6 +48,7 @@ function anyOf({ options }: Schema): Check {
 const CHECKS: Record<string, (schema: Schema) => Check> = {
   string: () => (value) => typeof value === 'string',
   number: () => (value) => typeof value === 'number' && !Number.isNaN(value),
+  boolean: () => (value) => typeof value === 'boolean',
   literal:
     ({ literal }) =>
     (value) =>
@@ -62,6 +63,10 @@ const CHECKS: Record<string, (schema: Schema) => Check> = {
   nullable({ wrapped }) {
     const check = checkOf(wrapped);
     return (value) => value === null || check(value);
+  },
+  optional({ wrapped }) {
+    const check = checkOf(wrapped);
+    return (value) => value === undefined || check(value);
   },
   array({ item }) {
     const check = checkOf(item);

@@ -3,8 +3,8 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { createInstance, type TFunction } from 'i18next';
 
 import en from './en';
-import zhHans from './zh-Hans';
-import zhHant from './zh-Hant';
+import { zhHans } from './zh-Hans';
+import { zhHant } from './zh-Hant';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,8 +20,13 @@ void i18n.init({
   initAsync: false,
   resources: {
     en: { translation: en },
-    'zh-Hans': { translation: zhHans },
-    'zh-Hant': { translation: zhHant },
+    // Getters over named imports, so that a catalogue runs only when its language is first used.
+    get 'zh-Hans'() {
+      return { translation: zhHans };
+    },
+    get 'zh-Hant'() {
+      return { translation: zhHant };
+    },
   },
   // React and each exporter escape for themselves.
   interpolation: { escapeValue: false },

@@ -9,7 +9,7 @@ import EnvelopePocket from './EnvelopePocket';
 import FlapInside from './FlapInside';
 import FlapOutside from './FlapOutside';
 import FlapShadow from './FlapShadow';
-import { FLAP_LENGTH, HEIGHT, SEAL_Y, WIDTH } from './shapes';
+import { FLAP_LENGTH, HEIGHT, placed, SEAL_Y, WIDTH } from './shapes';
 import WaxSeal from './WaxSeal';
 
 interface EnvelopeProps {
@@ -69,7 +69,7 @@ function Envelope({ skin, width, opened = false }: EnvelopeProps): ReactNode {
           <EnvelopePocket {...part} />
           {!opened && <FlapShadow {...part} />}
           {!opened && <FlapOutside {...part} />}
-          <G transform={`translate(${WIDTH / 2} ${SEAL_Y}) scale(${fine ? 1 : 1.3})`}>
+          <G transform={placed(WIDTH / 2, SEAL_Y, fine ? 1 : 1.3)}>
             <WaxSeal seal={skin.seal} fine={fine} half={opened ? 'lower' : undefined} />
           </G>
         </Svg>

@@ -3,13 +3,13 @@ import { G } from 'react-native-svg';
 
 import LinerFace from './LinerFace';
 import PaperFace, { type PartProps } from './PaperFace';
-import { FLAP_EDGES, inset } from './shapes';
+import { FLAP_EDGES, inset, UPSIDE_DOWN } from './shapes';
 
 /** The open flap, which stands above the hinge. */
 export default function FlapInside({ look, fine, grain }: PartProps): ReactNode {
   const shape = `${FLAP_EDGES[look.flap]}Z`;
   return (
-    <G transform="scale(1 -1)">
+    <G transform={UPSIDE_DOWN}>
       <PaperFace
         look={{ ...look, stripes: undefined }}
         fine={fine}

@@ -15,7 +15,7 @@ import FoldedSheet from './FoldedSheet';
 import Inscription from './Inscription';
 import Layer from './Layer';
 import Leaf from './Leaf';
-import { FLAP_EDGES, FLAP_LENGTH, HEIGHT, WIDTH } from './shapes';
+import { FLAP_EDGES, FLAP_LENGTH, HEIGHT, UPSIDE_DOWN, WIDTH } from './shapes';
 
 interface MovingEnvelopeProps {
   skin: Skin;
@@ -83,7 +83,7 @@ export default function MovingEnvelope({
           face="inside"
           lies="above"
           hingeY={0.5}
-          shade={drawing(<Path {...flapShade} transform="scale(1 -1)" />, -FLAP_LENGTH, FLAP_LENGTH)}
+          shade={drawing(<Path {...flapShade} transform={UPSIDE_DOWN} />, -FLAP_LENGTH, FLAP_LENGTH)}
         >
           {drawing(<FlapInside {...part} />, -FLAP_LENGTH, FLAP_LENGTH)}
         </Leaf>

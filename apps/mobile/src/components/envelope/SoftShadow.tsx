@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import { placed } from './shapes';
+
 interface SoftShadowProps {
   shape: string;
   color: string;
@@ -25,12 +27,7 @@ export default function SoftShadow({
       {Array.from({ length: layers }, (_, layer) => {
         const reach = ((layer + 1) / layers) ** 1.6;
         return (
-          <Path
-            key={layer}
-            d={shape}
-            strokeWidth={2 * spread * reach}
-            transform={`translate(0 ${drop * reach})`}
-          />
+          <Path key={layer} d={shape} strokeWidth={2 * spread * reach} transform={placed(0, drop * reach)} />
         );
       })}
     </G>

@@ -7,6 +7,8 @@ import type { Seal } from '@/theme/skins';
 import { through } from './choreography';
 import SealLayer from './SealLayer';
 
+import { placed } from './shapes';
+
 interface WaxCrackProps {
   seal: Seal;
   unit: number;
@@ -24,7 +26,7 @@ export default function WaxCrack({ seal, unit, hold, snap, at, path }: WaxCrackP
   return (
     <SealLayer unit={unit} motion={showing}>
       <G fill="none" strokeLinecap="round">
-        <Path d={path} stroke={seal.light} strokeWidth={0.8} transform="translate(0.2 0.8)" />
+        <Path d={path} stroke={seal.light} strokeWidth={0.8} transform={placed(0.2, 0.8)} />
         <Path d={path} stroke={seal.dark} strokeWidth={1.2} />
         <Path d={path} stroke="#000" strokeOpacity={0.5} strokeWidth={0.5} />
       </G>

@@ -7,6 +7,8 @@ import type { Seal } from '@/theme/skins';
 import { through } from './choreography';
 import SealLayer from './SealLayer';
 
+import { placed } from './shapes';
+
 interface WaxCrumbProps {
   seal: Seal;
   unit: number;
@@ -32,7 +34,7 @@ export default function WaxCrumb({ seal, unit, snap, x, toss, size }: WaxCrumbPr
   });
   return (
     <SealLayer unit={unit} motion={falling}>
-      <G transform={`scale(${size})`}>
+      <G transform={placed(0, 0, size)}>
         <Path d="M-3-1L0-3L3-1L2 2L-2 2.5Z" fill={seal.wax} stroke={seal.dark} strokeWidth={0.3} />
         <Path d="M-3-1L0-3L1 0Z" fill={seal.light} />
       </G>

@@ -3,7 +3,7 @@ import { Circle, ClipPath, Defs, G, LinearGradient, Path, RadialGradient, Stop }
 
 import type { Seal } from '@/theme/skins';
 
-import { CRACK, PUDDLE, SEAL_HALVES } from './shapes';
+import { CRACK, placed, PUDDLE, SEAL_HALVES } from './shapes';
 import SoftShadow from './SoftShadow';
 import { usePaintIds } from './usePaintIds';
 
@@ -20,7 +20,7 @@ export default function WaxSeal({ seal, fine, half }: WaxSealProps): ReactNode {
   const { wax, light, dark, emblem } = seal;
 
   const relief = (color: string, shift: number, opacity: number): ReactNode => (
-    <G transform={`translate(${shift * 0.7} ${shift})`} opacity={opacity}>
+    <G transform={placed(shift * 0.7, shift)} opacity={opacity}>
       <Path
         d={emblem.lines}
         fill="none"

@@ -24,9 +24,18 @@ export const FLAP_EDGES: Record<EnvelopeLook['flap'], string> = {
   arch: 'M0 0V22C0 58 28 70 58 72C66 98 116 98 150 125C184 98 234 98 242 72C272 70 300 58 300 22V0',
 };
 
+type Matrix = [number, number, number, number, number, number];
+
+/** A move and a scale. As a matrix, because on a phone react-native-svg parses a transform's text very slowly. */
+export function placed(x: number, y: number, scale = 1): Matrix {
+  return [scale, 0, 0, scale, x, y];
+}
+
+export const UPSIDE_DOWN: Matrix = [1, 0, 0, -1, 0, 0];
+
 /** Shrinks a flap towards the middle of its hinge. */
-export function inset(scale: number): string {
-  return `translate(${(WIDTH * (1 - scale)) / 2} 0) scale(${scale})`;
+export function inset(scale: number): Matrix {
+  return placed((WIDTH * (1 - scale)) / 2, 0, scale);
 }
 
 /** The same scatter on every run: a number from 0 to 1 for each index. */

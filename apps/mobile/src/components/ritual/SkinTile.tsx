@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
@@ -21,6 +21,8 @@ export default function SkinTile({ skin, selected, locked, onSelect, onTry }: Sk
   const { t } = useI18n();
   const stage = skin.stage[useScheme()];
   const name = t(`ritual.skins.${skin.id}.name`);
+  // The page answers the tap first, and its envelopes follow.
+  const pictured = useDeferredValue(true, false);
 
   return (
     <View
@@ -38,11 +40,9 @@ export default function SkinTile({ skin, selected, locked, onSelect, onTry }: Sk
         <View className="h-44 flex-row items-end justify-center pb-7">
           <StageLight stage={stage} />
           <View className="-mr-8 mb-1 -rotate-6">
-            <Envelope skin={skin} width={120} opened />
+            {pictured && <Envelope skin={skin} width={120} opened />}
           </View>
-          <View className="rotate-3">
-            <Envelope skin={skin} width={164} />
-          </View>
+          <View className="rotate-3">{pictured && <Envelope skin={skin} width={164} />}</View>
         </View>
         <View className="flex-row flex-wrap items-center gap-2 px-4 pt-3">
           <Text variant="subheading" className="grow">

@@ -10,6 +10,14 @@ const SIZE = 112;
 const CENTRE = SIZE / 2;
 const TICKS = 48;
 
+/** Between two distances from the dial's edge. Not a rotated line: a transform's text is slow to parse on a phone. */
+function tickEnds(tick: number, outer: number, inner: number): Record<'x1' | 'y1' | 'x2' | 'y2', number> {
+  const angle = (tick / TICKS) * 2 * Math.PI;
+  const x = (depth: number): number => CENTRE + (CENTRE - depth) * Math.sin(angle);
+  const y = (depth: number): number => CENTRE - (CENTRE - depth) * Math.cos(angle);
+  return { x1: x(outer), y1: y(outer), x2: x(inner), y2: y(inner) };
+}
+
 interface CountdownDialProps {
   daysLeft: number;
   /** How much of the wait is over, from 0 to 1. */
@@ -29,14 +37,10 @@ export default function CountdownDial({ daysLeft, waited }: CountdownDialProps):
           {Array.from({ length: TICKS }, (_, tick) => (
             <Line
               key={tick}
-              x1={CENTRE}
-              x2={CENTRE}
-              y1={tick === hand ? 2 : 5}
-              y2={tick === hand ? 13 : 11}
+              {...(tick === hand ? tickEnds(tick, 2, 13) : tickEnds(tick, 5, 11))}
               stroke={tick <= hand ? palette.action : palette['line-strong']}
               strokeWidth={tick === hand ? 3 : 2}
               strokeLinecap="round"
-              transform={`rotate(${(tick * 360) / TICKS} ${CENTRE} ${CENTRE})`}
             />
           ))}
         </Svg>

@@ -31,7 +31,7 @@ import today from './today';
 import voice from './voice';
 import widgets from './widgets';
 
-export default {
+export const zhHans = {
   backup,
   calendar,
   common,
