@@ -17,11 +17,15 @@ const WITHOUT_JIT = [
   '--no-flush-bytecode',
   '--expose-gc',
 ];
+const BENCHES = { '--times': 'phoneStarts.ts', '--taps': 'phoneTaps.ts' };
 
 function plan([first = '', ...options]) {
   if (first === '--calls') return { flags: [], files: ['startUp/printCalls.ts'] };
-  if (first === '--times') return { flags: WITHOUT_JIT, files: ['startUp/printTimes.ts'] };
-  if (first === '--taps') return { flags: WITHOUT_JIT, files: ['../bench/screens/phoneTaps.ts'] };
+  if (first in BENCHES) {
+    // A new journal on each run, so that nothing can be tuned to one.
+    process.env.BENCH_SEED ??= String(Date.now() % 100_000);
+    return { flags: WITHOUT_JIT, files: [`../bench/screens/${BENCHES[first]}`] };
+  }
   const files = readdirSync(join(__dirname, 'scenarios'))
     .filter((name) => name.endsWith('.test.ts') && name.includes(first))
     .map((name) => `scenarios/${name}`);

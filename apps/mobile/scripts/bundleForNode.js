@@ -28,7 +28,7 @@ module.exports = async function bundleForNode(source) {
     sourcemap: true,
     platform: 'node',
     format: 'esm',
-    external: ['yoga-layout', 'expo', '@expo/*', '@playwright/test'],
+    external: ['yoga-layout', 'expo', '@expo/*', '@playwright/test', 'esbuild'],
     alias: { '@': join(APP, 'src') },
     plugins: [ownFolders],
     banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },

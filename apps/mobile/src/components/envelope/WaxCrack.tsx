@@ -6,7 +6,6 @@ import type { Seal } from '@/theme/skins';
 
 import { through } from './choreography';
 import SealLayer from './SealLayer';
-
 import { placed } from './shapes';
 
 interface WaxCrackProps {
