@@ -81,6 +81,14 @@ test('several files share a preview, whose guesses are corrected in one tap each
     await expect(page.getByRole('dialog')).toContainText(text);
 });
 
+test('a date that has gone back is checked before the preview', async ({ journal }) => {
+  await journal.open('/settings/data', {}, '2020-01-01');
+  await chooseFiles(journal, { 'a.md': '# Move' });
+  await expect(journal.button('Import')).toBeHidden();
+  await journal.button('The date is right').click();
+  await expect(journal.text('1 decision will be created')).toBeVisible();
+});
+
 test('after buying Pro from the result, the rows that were stopped can be imported', async ({
   journal,
   page,
@@ -88,7 +96,7 @@ test('after buying Pro from the result, the rows that were stopped can be import
   await journal.open('/settings/data');
   await chooseFiles(journal, { 'log.csv': 'title,cycleDays\nMove,30\nMarry,365' });
   await journal.button('Import').click();
-  await expect(journal.text('1 decision imported')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('1 decision imported');
   await journal.button('See Pro').click();
   await journal.button('Buy lifetime').click();
 
@@ -105,7 +113,7 @@ test('a long image of chosen decisions is shared whole, and one is made from its
   const long = buildDecision({ title: 'Long one', context: 'A line.\n'.repeat(80) });
   const short = buildDecision({ title: 'Short one' });
   await journal.open('/settings/data', { pro: true, decisions: [long, short] });
-  await journal.button('Export long image').click();
+  await journal.button('Choose decisions for an image').click();
   await page.getByRole('checkbox', { name: /Long one/ }).click();
   await journal.button('Use 1 decision').click();
   const archive = (await download(journal, 'Share all pages (ZIP)')).toString('latin1');

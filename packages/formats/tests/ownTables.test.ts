@@ -23,6 +23,12 @@ test('columns match by the names that Markdown accepts, and the others go into t
   ]);
 });
 
+test('everyday names for a title, a prediction and a confidence match', async () => {
+  expect((await table('What I decided,Prediction,How sure?\nMove,Happy,3/5')).decisions).toEqual([
+    decision({ title: 'Move', expectedOutcome: 'Happy', confidence: 3 }),
+  ]);
+});
+
 test('with no clear title the preview asks, and one answer is enough', async () => {
   const text = files['no-clear-title.csv'];
   const [file] = readSource({ name: 'log.csv', text }).files;
@@ -70,6 +76,7 @@ test.each([
   '2026年11月13日',
   '13.11.2026',
   '11/13/26',
+  '46339',
 ])('the date %s is 13 November 2026', async (date) => {
   expect(daysOf(await table(`title,date\nA,"${date}"`))).toEqual(['2026-11-13']);
 });

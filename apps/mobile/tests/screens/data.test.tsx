@@ -1,18 +1,40 @@
 import { buildDecision } from '@journal/core/testing';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
+import { ImagePage } from '@/components/data';
 import { OverlayHost } from '@/components/ui';
 import { withPickedFiles } from '@/lib/files/pickFile';
 import { offerPdf } from '@/lib/sharing/offerPdf';
 import DataSections from '@/screens/data/DataSections';
 
 import { decisions, launch } from '../support/app';
+import { disk } from '../support/fakeServices';
 
 jest.mock('@/lib/files/pickFile', () => ({ withPickedFiles: jest.fn() }));
 jest.mock('@/lib/sharing/offerPdf', () => ({ offerPdf: jest.fn(async () => undefined) }));
 
 const press = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
+
+test('a long image shows a screenshot and a panorama in their own shapes', async () => {
+  await launch();
+  await disk.files.writeText('a', 'a.jpg', 'pixels');
+  const blocks = [
+    [1000, 2500],
+    [8000, 1000],
+  ].map(([width, height]) => ({
+    kind: 'photo',
+    text: `${width} wide`,
+    decisionId: 'a',
+    media: { file: 'a.jpg', bytes: 6, width, height },
+  }));
+  await renderRouter({
+    index: () => <ImagePage blocks={blocks} pageLabel="1" paper={{}} onPhotoSettled={jest.fn()} />,
+  });
+  jest.useRealTimers();
+  await screen.findByLabelText('8000 wide');
+  expect(JSON.stringify(screen.toJSON()).match(/(?<="aspectRatio":)[\d.]+/g)).toEqual(['0.4', '8']);
+});
 
 test('notes are previewed and imported, and a large journal is printed in parts', async () => {
   const long = Array.from({ length: 45 }, () => buildDecision({ context: 'x'.repeat(10_000) }));

@@ -23,7 +23,7 @@ const RECORD_OVERHEAD_BYTES = 2000;
 /** JSON spells a control character in six. */
 const MOST_BYTES_PER_UNIT = 6;
 const LONGEST_LABEL_LIST = 5000;
-const RATING = /^([1-5])(?:[.,]0+)?(?: *(?:\/|of|out of) *5)?$/i;
+const RATING = /^([1-5])(?:[.,]0+)?(?:e\+0+)?(?: *(?:\/|of|out of) *5)?$/i;
 
 export interface CheckSettings {
   /** Notes are fitted to the limits. A table's row is skipped, since its author can mend one cell. */

@@ -1,4 +1,4 @@
-import type { Day } from '@journal/core';
+import { addDays, type Day } from '@journal/core';
 
 import type { DateOrder } from './parsedImport';
 
@@ -12,6 +12,10 @@ const YEAR_FIRST = /^(\d{4}) *[-/.年] *(\d\d?) *[-/.月] *(\d\d?) *[日号號]?
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?[ ./-]*([a-z]{3,})[ .,/-]*(\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^([a-z]{3,})[ ./-]*(\d\d?)(?:st|nd|rd|th)?[ ,/-]+(\d{4}|\d\d)$/;
+
+/** A spreadsheet's count of days, in a cell that has lost its format: 1982 to 2064. */
+const SERIAL = /^[3-5]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_ZERO = '1899-12-30';
 
 function dayOf(year = '', month: string | number = '', day = ''): Day | null {
   const pad = (part: string | number): string => String(part).padStart(2, '0');
@@ -49,6 +53,7 @@ export function isDate(text: string): boolean {
 
 /** Null for a date that depends on an order which is not known. */
 export function readDay(text: string, order: DateOrder | undefined): Day | null {
+  if (SERIAL.test(text)) return addDays(SERIAL_ZERO, Number.parseInt(text, 10));
   const days = readDate(text);
   if (!days.dayFirst || !days.monthFirst || days.dayFirst === days.monthFirst)
     return days.dayFirst ?? days.monthFirst;

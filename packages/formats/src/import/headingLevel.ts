@@ -1,3 +1,5 @@
+import { LIMITS } from '@journal/core';
+
 import { isDate } from './dates';
 import { withoutEmphasis } from './markdownLines';
 import type { Section } from './outline';
@@ -26,7 +28,8 @@ function holdsFields(section: Section): boolean {
 /** In words. Two Chinese characters count as one. */
 function averageLength(sections: Section[]): number {
   const words = sections.map(
-    ({ text }) => text.match(/[\u4e00-\u9fff]{1,2}|[^\s\u4e00-\u9fff]+/g)?.length ?? 0,
+    ({ text }) =>
+      text.slice(0, LIMITS.titleCharacters).match(/[\u4e00-\u9fff]{1,2}|[^\s\u4e00-\u9fff]+/g)?.length ?? 0,
   );
   return words.reduce((sum, count) => sum + count, 0) / words.length;
 }

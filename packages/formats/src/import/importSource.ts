@@ -30,12 +30,12 @@ function decode(bytes: Uint8Array): string | null {
 /** In slices, because one replace over millions of line ends holds them all at once. */
 function withLineFeeds(text: string): string {
   if (!text.includes('\r')) return text;
-  const slices: string[] = [];
+  let result = '';
   for (let start = 0, end; start < text.length; start = end) {
     end = start + SLICE_LENGTH + Number(text[start + SLICE_LENGTH] === '\n');
-    slices.push(text.slice(start, end).split(/\r\n?/).join('\n'));
+    result += text.slice(start, end).split(/\r\n?/).join('\n');
   }
-  return slices.join('');
+  return result;
 }
 
 async function isBackup(file: ImportFile): Promise<boolean> {

@@ -63,7 +63,7 @@ function headingFrom(token: { depth: number; text: string } | undefined): Headin
 export function hashHeading(line: string): Heading | undefined {
   if (!/^ {0,3}#/.test(line)) return undefined;
   // A web page gives a no-break space after the hashes, and a Chinese keyboard a wide one or none.
-  return headingFrom(tokenizer.heading(line.replace(/^(#{1,6})\s/, '$1 ').replace(TIGHT_HEADING, '$1 ')));
+  return headingFrom(tokenizer.heading(line.replace(/^(#{1,6})[^\S ]/, '$1 ').replace(TIGHT_HEADING, '$1 ')));
 }
 
 export function underlinedHeading(above: string, line: string): Heading | undefined {
@@ -76,7 +76,7 @@ export function isRule(line: string): boolean {
 }
 
 export const isTableRule = (line: string): boolean =>
-  /^[\s|:-]+$/.test(line) && /-\s*:?\s*\||\|\s*:?-/.test(line);
+  line.length <= LONGEST_MARKER_LINE && /^[\s|:-]+$/.test(line) && /-\s*:?\s*\||\|\s*:?-/.test(line);
 
 const EMPHASIS = /(?<![\\\w*])(\*{1,3}|_{1,3}|`)(?=[^\s*_])(.{1,200}?)(?<![\s\\])\1(?![\w*])/g;
 const LINK = /(?<!\\)!?\[([^[\]]*)\]\(([^()]*)\)|(?<!\\)\[\[([^[\]]+)\]\]/g;

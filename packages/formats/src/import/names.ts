@@ -43,7 +43,7 @@ const LABELS: Record<FileField, string[]> = {
 };
 
 const OTHER_NAMES: Partial<Record<FileField, string[]>> = {
-  title: ['Decision', 'Decision title', '决定', '決定', '决策', '決策'],
+  title: ['Decision', 'Decision title', 'What I decided', '决定', '決定', '决策', '決策'],
   context: ['Background', 'Context and problem statement'],
   options: [
     ...['Considered options', 'Options considered', 'Alternatives', 'Alternatives considered'],
@@ -51,7 +51,18 @@ const OTHER_NAMES: Partial<Record<FileField, string[]>> = {
   ],
   chosenOption: ['Choice'],
   rationale: ['Reasoning', 'Reasons', 'Reason', 'Why', '原因', '为什么', '為什麼'],
-  expectedOutcome: ['Expected outcomes', 'Expected result', 'Expectation', 'Expectations', '预期', '預期'],
+  expectedOutcome: [
+    'Expected outcomes',
+    'Expected result',
+    'Expectation',
+    'Expectations',
+    'Prediction',
+    '预测',
+    '預測',
+    '预期',
+    '預期',
+  ],
+  confidence: ['How sure', '把握'],
   tagIds: ['Tag'],
   emotionIds: ['Emotion'],
   decidedOn: ['Date', 'Decision date', 'Date decided', '日期'],

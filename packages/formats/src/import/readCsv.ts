@@ -35,10 +35,10 @@ function addOptions(raw: RawDecision, cell: string, ownExport: boolean): void {
 
 function decisionOf(place: Place, cells: string[], columns: Column[], ownExport: boolean): RawDecision {
   const raw = blankRawDecision(place);
-  columns.forEach((column, index) => {
+  cells.forEach((cell, index) => {
+    const [column, text] = [columns[index], cellText(cell)];
+    if (!column || text === '') return;
     const { name, role } = column;
-    const text = cellText(cells[index]);
-    if (text === '') return;
     column.example ||= text;
     if (role === 'options') addOptions(raw, text, ownExport);
     else if (role === 'extra') raw.extras.push(labelled(name, text));
@@ -75,7 +75,8 @@ export function readCsv(text: string, header: Header, { file = 0, roles }: ReadO
 
     const place = { file, row, title: cellText(cells[fault === 'stray-quote' ? 0 : titleAt]) };
     if (row < header.row) {
-      read.notices.push({ ...place, title: cells.filter(isFilled).join(' '), code: 'above-header' });
+      if (!/^sep=/.test(cells[0] ?? ''))
+        read.notices.push({ ...place, title: cells.filter(isFilled).join(' '), code: 'above-header' });
     } else if (fault) {
       read.skipped.push({ ...place, code: fault === 'stray-quote' ? fault : 'record-too-large' });
     } else if (cells.some((cell, index) => index >= columns.length && isFilled(cell))) {

@@ -27,7 +27,7 @@ export default function RemarkGroups({ heading, remarks, placeOf }: RemarkGroups
   );
   return (
     <View className="gap-3">
-      <Text variant="strong" level={2} className="px-1">
+      <Text variant="label" level={2} className="-mb-1 px-1 text-muted">
         {heading}
       </Text>
       {groups.map(({ key, first, members }) => (

@@ -9,8 +9,7 @@ import { useI18n } from '@/i18n/useI18n';
 import { toggled } from './toggled';
 
 interface ChooseDecisionsSheetProps {
-  /** Gives no ids for the whole journal. */
-  onChoose(ids?: ReadonlySet<string>): void;
+  onChoose(ids: ReadonlySet<string>): void;
   onClose(): void;
 }
 
@@ -24,11 +23,15 @@ export default function ChooseDecisionsSheet({ onChoose, onClose }: ChooseDecisi
     const wanted = query.trim().toLowerCase();
     return sorted.filter(({ title }) => title.toLowerCase().includes(wanted));
   }, [sorted, query]);
-  const all = { label: t('data.export.chooseAll'), onPress: () => onChoose() };
-  const some = { label: t('data.export.makeImage', { count: ids.size }), onPress: () => onChoose(ids) };
+
+  const primary = {
+    label: t('data.export.makeImage', { count: ids.size }),
+    disabled: ids.size === 0,
+    onPress: () => onChoose(ids),
+  };
 
   return (
-    <Sheet visible title={t('data.export.choose')} onClose={onClose} primary={ids.size > 0 ? some : all}>
+    <Sheet visible title={t('data.export.choose')} onClose={onClose} primary={primary}>
       <TextField label={t('data.export.chooseSearch')} value={query} onChangeText={setQuery} />
       <RowList
         rows={found}

@@ -50,6 +50,7 @@ export default function ExportSection(): ReactNode {
         {row('csv', 'grid-outline', 'rich')}
         {row('pdf', 'print-outline', 'rich')}
         {row('image', 'image-outline', 'rich')}
+        {row('choose', 'checkbox-outline', 'rich')}
         {row('zip', 'archive-outline', 'rich')}
       </MenuGroup>
       {step?.sheet === 'parts' && <PdfPartsSheet parts={step.parts} onClose={close} />}

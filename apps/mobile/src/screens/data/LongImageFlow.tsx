@@ -9,7 +9,7 @@ import { showToast } from '@/stores/toastStore';
 import LongImageSheet from './LongImageSheet';
 
 interface LongImageFlowProps {
-  /** Without them, the whole journal. Read once. */
+  /** Without them, the whole journal. */
   ids?: ReadonlySet<string>;
   onClose(): void;
 }
@@ -20,13 +20,13 @@ export default function LongImageFlow({ ids, onClose }: LongImageFlowProps): Rea
   const [image, setImage] = useState<LongImage | null>(null);
   const [progress, setProgress] = useState(0);
 
-  const layOut = useEffectEvent(async () => {
-    const made = await exportLongImage(setProgress, ids).catch(() => null);
-    if (made?.ok) return setImage(made.value);
+  const fail = useEffectEvent(() => {
     showToast(t('data.export.refusals.failed'), 'problem');
     onClose();
   });
-  useEffect(() => void layOut(), []);
+  useEffect(() => {
+    exportLongImage(setProgress, ids).then((made) => (made.ok ? setImage(made.value) : fail()), fail);
+  }, [ids]);
 
   if (image) return <LongImageSheet image={image} onClose={onClose} />;
   // A short wait shows nothing, since a sheet that is replaced at once would flicker.

@@ -21,7 +21,7 @@ import { showToast } from '@/stores/toastStore';
 
 import { useRefusalHandler } from '../shell/useRefusalHandler';
 
-export type ExportKind = 'markdown' | 'copy' | 'ics' | 'csv' | 'pdf' | 'image' | 'zip';
+export type ExportKind = 'markdown' | 'copy' | 'ics' | 'csv' | 'pdf' | 'image' | 'choose' | 'zip';
 
 type ExportStep =
   { sheet: 'parts'; parts: PdfPart[] } | { sheet: 'choose' } | { sheet: 'image'; ids?: ReadonlySet<string> };
@@ -75,9 +75,8 @@ export function useExports(): Exports {
           parts.length === 1 && parts[0] ? offerPart(parts[0]) : setStep({ sheet: 'parts', parts }),
         );
       case 'image':
-        return deliver(exportSource('rich'), ({ decisions }) =>
-          setStep({ sheet: decisions.length > 1 ? 'choose' : 'image' }),
-        );
+      case 'choose':
+        return deliver(exportSource('rich'), () => setStep({ sheet: kind }));
       case 'zip':
         return deliver(await exportZip(onProgress), offerZip);
     }

@@ -13,7 +13,7 @@ export default function ExportDecision({ id }: { id: string }): ReactNode {
   const { t } = useI18n();
   const locked = !useLimits().richExports;
   const withPro = useProGate();
-  const [open, setOpen] = useState(false);
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
 
   return (
     <>
@@ -21,10 +21,10 @@ export default function ExportDecision({ id }: { id: string }): ReactNode {
         icon="image-outline"
         label={t('data.export.image')}
         pro={locked}
-        onPress={() => withPro(locked, () => setOpen(true))}
+        onPress={() => withPro(locked, () => setIds(new Set([id])))}
         className="self-center"
       />
-      {open && <LongImageFlow ids={new Set([id])} onClose={() => setOpen(false)} />}
+      {ids && <LongImageFlow ids={ids} onClose={() => setIds(null)} />}
     </>
   );
 }
