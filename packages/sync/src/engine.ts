@@ -13,11 +13,12 @@ import { sampleMedia } from './sampleMedia';
 import { createSurvey } from './survey';
 import { forgetFinishedUploads } from './uploads';
 
-/** One pass over the whole journal. Run one at a time; any of them may be cut off at any point. */
-export type SyncEngine = (
-  cloud: CloudFolder,
-  isSameAccount?: FolderGuards['isSameAccount'],
-) => Promise<Backlog>;
+export interface SyncEngine {
+  /** One pass over the whole journal. Run one at a time; any of them may be cut off at any point. */
+  (cloud: CloudFolder, isSameAccount?: FolderGuards['isSameAccount']): Promise<Backlog>;
+  /** Lets later passes remove the damaged files that were last counted, unless they read whole by then. */
+  discardDamaged(): void;
+}
 
 async function runPass(pass: Pass, listing: CloudFile[]): Promise<void> {
   const [files, copies] = [partFiles(listing), mediaCopies(listing)];
@@ -40,10 +41,17 @@ async function runPass(pass: Pass, listing: CloudFile[]): Promise<void> {
  * unchanged, so a kill, a restored backup or an emptied cloud cannot make it remove the wrong file.
  */
 export function createEngine(local: LocalJournal, signal?: AbortSignal): SyncEngine {
-  const cache: EngineCache = { lastSynced: new Map(), missingMedia: new Map(), newerFiles: new Set() };
+  const cache: EngineCache = {
+    lastSynced: new Map(),
+    missingMedia: new Map(),
+    newerFiles: new Set(),
+    discardedFiles: new Set(),
+  };
   let progress: SyncProgress | undefined;
 
-  return async (folder, isSameAccount) => {
+  let lastDamaged = new Set<string>();
+
+  async function sync(folder: CloudFolder, isSameAccount?: FolderGuards['isSameAccount']): Promise<Backlog> {
     progress ??= cloneDeep(await local.progress.read().catch(() => SYNC_PROGRESS_SLOT.initial));
     const pass: Pass = {
       local,
@@ -52,6 +60,7 @@ export function createEngine(local: LocalJournal, signal?: AbortSignal): SyncEng
       cache,
       progress,
       failures: { parts: new Set(), inARow: 0 },
+      damagedNames: new Set(),
       pace: createPacer(),
     };
     const listing = await pass.cloud.list();
@@ -62,6 +71,9 @@ export function createEngine(local: LocalJournal, signal?: AbortSignal): SyncEng
       progress.failedParts = [...new Set([...progress.failedParts, ...pass.failures.parts])];
       await saveProgress(pass);
     }
+    lastDamaged = pass.damagedNames;
     return { ...pass.backlog, failedParts: pass.failures.parts.size };
-  };
+  }
+
+  return Object.assign(sync, { discardDamaged: () => void (cache.discardedFiles = lastDamaged) });
 }

@@ -28,7 +28,8 @@ function mustStay(pass: Pass, { content, refused }: IntactFile): boolean {
 /** Whether the file may be removed once this device's content is stored. */
 export function isReplaceable({ pass, part, content, summary }: PartState, entry: ReadFile): boolean {
   if (entry.kind === 'damaged') {
-    // Only where its name shows that we hold the same, or all that it names has been deleted.
+    if (pass.cache.discardedFiles.has(entry.file.name)) return true;
+    // Otherwise only where its name shows that we hold the same, or all that it names has been deleted.
     const ids = idsWithContentIn(entry.text).filter((id) => partOf(id) === part.name);
     const allDeleted = ids.length > 0 && ids.every((id) => pass.local.view().deletedIds.has(id));
     return [summary, EMPTY_SUMMARY].includes(entry.file.summary) || allDeleted;
@@ -60,7 +61,10 @@ export function countRemaining({ pass, part, content, files }: PartState, remain
   backlog.refusedRecords += new Set(kept.map((value) => JSON.stringify(value))).size;
 
   for (const entry of remaining) {
-    if (entry.kind === 'damaged') backlog.damagedFiles++;
+    if (entry.kind === 'damaged') {
+      backlog.damagedFiles++;
+      pass.damagedNames.add(entry.file.name);
+    }
     if (entry.kind === 'newer') backlog.newerFiles++;
     // A record here may have fallen back on an older copy during the pass. The next one merges the file again.
     const unmerged = 'content' in entry && !part.contains(content, entry.content);

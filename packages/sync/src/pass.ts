@@ -12,6 +12,8 @@ export interface EngineCache {
   /** By part: how many decisions lacked media, while records and listing give this key. */
   missingMedia: Map<string, { key: string; count: number }>;
   newerFiles: Set<string>;
+  /** The names of damaged files that the user has given up. */
+  discardedFiles: Set<string>;
 }
 
 /** What the steps of one pass share. */
@@ -22,6 +24,8 @@ export interface Pass {
   cache: EngineCache;
   progress: SyncProgress;
   failures: { parts: Set<string>; inARow: number };
+  /** The damaged files that have to stay. */
+  damagedNames: Set<string>;
   pace(this: void): Promise<void>;
 }
 

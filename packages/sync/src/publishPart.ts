@@ -82,7 +82,7 @@ export async function publishPart(
   const addsNothing =
     summary === EMPTY_SUMMARY || (!equal && remaining.some((entry) => holdsAllOfOurs(publication, entry)));
   // Any file beside a damaged one, even an empty one, makes the device that has the content read both and replace them.
-  if (addsNothing && !remaining.some(({ kind }) => kind === 'damaged')) return;
+  if (addsNothing && !files.some(({ kind }) => kind === 'damaged')) return;
 
   const kept = equal?.file ?? (await upload(publication, summary, pack(part.format, content)));
   if (!kept || !noteState(pass, kept.state)) return;

@@ -9,6 +9,7 @@ import { clock } from '@/lib/services';
 import { goBack } from '@/screens/shell/navigation';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
+import DiscardDamagedFiles from '@/screens/sync/DiscardDamagedFiles';
 import { useSyncStatus } from '@/screens/sync/useSyncStatus';
 import { adoptCloudAccount, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
@@ -55,6 +56,7 @@ export default function SyncSettingsRoute(): ReactNode {
           onPress={() => run(syncNow)}
         />
       )}
+      {on && backlog && backlog.damagedFiles > 0 && <DiscardDamagedFiles count={backlog.damagedFiles} />}
 
       <MenuGroup title={t('sync.about.heading')}>
         <MenuRow

@@ -25,6 +25,15 @@ test('the switch starts a sync, and the status follows a change of account', asy
   expect(cloudOf('second').dump()).toContain('Move to Lisbon');
 });
 
+test('a damaged cloud file is discarded only after a question', async () => {
+  cloudOf().files.set('part~00~abc~tablet.txt', new TextEncoder().encode('decision-journal 1 abc\n[{'));
+  await openApp('/settings/sync', { decisions: [buildDecision()], settings: { cloudSync: true } });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Discard damaged files…' }));
+  expect(cloudOf().files.has('part~00~abc~tablet.txt')).toBe(true);
+  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(await screen.findByText('Up to date with iCloud')).toBeOnTheScreen();
+});
+
 test('onboarding offers sync, and says so when access is refused', async () => {
   cloud.service = 'drive';
   Object.assign(sky, { consented: false, consents: false });

@@ -62,6 +62,14 @@ export default {
     '{{count}} damaged cloud file was skipped. Open the app on your other devices, so that they can replace it.',
   damagedFiles_other:
     '{{count}} damaged cloud files were skipped. Open the app on your other devices, so that they can replace them.',
+  discard: {
+    offer: 'Discard damaged files…',
+    title_one: 'Discard {{count}} damaged cloud file?',
+    title_other: 'Discard {{count}} damaged cloud files?',
+    message:
+      'Decisions and letters that are only there cannot be read, and will be gone for good. Nothing on this device changes, and another device that still has them sends them again.',
+    confirm: 'Discard',
+  },
   newerFiles_one: '{{count}} cloud file is from a newer version and was skipped. Update the app to read it.',
   newerFiles_other:
     '{{count}} cloud files are from a newer version and were skipped. Update the app to read them.',

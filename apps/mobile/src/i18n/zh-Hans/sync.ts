@@ -60,6 +60,13 @@ export default {
   otherAccount: '请重新登录原来的账号，或把这份日记与新账号合并。封存的信也会一并上传，合并后无法撤销。',
   adoptAccount: '与此账号合并',
   damagedFiles: '已跳过 {{count}} 个损坏的云端文件。请在其他设备上打开本应用，让它们重新上传。',
+  discard: {
+    offer: '丢弃损坏的文件…',
+    title: '丢弃 {{count}} 个损坏的云端文件？',
+    message:
+      '只存在于其中的决定和信已无法读取，丢弃后将永久消失。本机的内容不受影响；其他设备如果还保存着它们，会重新上传。',
+    confirm: '丢弃',
+  },
   newerFiles: '已跳过 {{count}} 个来自更新版本的云端文件。更新应用后即可读取。',
   failedParts: '日记中有 {{count}} 个部分未能传输，其余照常同步。',
   refusedRecords: '云端有 {{count}} 项内容是此版本无法读取的，它们会原样留在云端。',

@@ -60,6 +60,13 @@ export default {
   otherAccount: '請重新登入原來的帳號，或把這份日記與新帳號合併。封存的信也會一併上傳，合併後無法復原。',
   adoptAccount: '與此帳號合併',
   damagedFiles: '已略過 {{count}} 個損毀的雲端檔案。請在其他裝置上開啟本 App，讓它們重新上傳。',
+  discard: {
+    offer: '捨棄損毀的檔案…',
+    title: '捨棄 {{count}} 個損毀的雲端檔案？',
+    message:
+      '只存在於其中的決定和信已無法讀取，捨棄後將永久消失。本機的內容不受影響；其他裝置如果還保存著它們，會重新上傳。',
+    confirm: '捨棄',
+  },
   newerFiles: '已略過 {{count}} 個來自較新版本的雲端檔案。更新 App 後即可讀取。',
   failedParts: '日記中有 {{count}} 個部分未能傳輸，其餘照常同步。',
   refusedRecords: '雲端有 {{count}} 項內容是此版本無法讀取的，它們會原樣留在雲端。',

@@ -19,6 +19,8 @@ export interface SyncSession {
   now(): Promise<void>;
   /** Lets the next pass go on with the account that sync has paused at. */
   adoptAccount(): Promise<void>;
+  /** Lets the next pass remove the damaged files that the last one counted. */
+  discardDamaged(): void;
 }
 
 /** Syncs now, and after every change, return to the app and new connection, until `signal` ends it. */
@@ -82,5 +84,9 @@ export function startSyncSession(signal: AbortSignal, justTurnedOn: boolean): Sy
   if (justTurnedOn) void times.noteTurnedOn();
   void schedule.now();
 
-  return { now: () => schedule.now(), adoptAccount: () => accounts.adopt() };
+  return {
+    now: () => schedule.now(),
+    adoptAccount: () => accounts.adopt(),
+    discardDamaged: () => engine.discardDamaged(),
+  };
 }

@@ -58,3 +58,11 @@ export async function adoptCloudAccount(): Promise<Result<void>> {
   if (adopted.ok) await syncNow();
   return adopted;
 }
+
+/** For files that no device can replace. The status tells whether they went. */
+export function discardDamagedCloudFiles(): Promise<Result<void>> {
+  return attemptWrite(async () => {
+    (await current?.session)?.discardDamaged();
+    await syncNow();
+  });
+}
