@@ -18,5 +18,5 @@ export default function LeftBehindNotice({
     incompleteDecisions > 0 && !included ? t('backup.damage.leftOut', { count: incompleteDecisions }) : null,
     t('backup.damage.tryAnother'),
   ];
-  return <Banner icon="warning-outline" message={lines.filter(Boolean).join('\n')} />;
+  return <Banner icon="warning-outline" message={lines.filter(Boolean).join('\n\n')} />;
 }

@@ -1,7 +1,6 @@
 import type { CycleEntry, Letter, LetterDraft } from '@journal/core';
 import type { ReactNode } from 'react';
 
-import { LetterPaper } from '@/components/letter';
 import { LetterCard } from '@/components/review';
 import { Sheet, Text } from '@/components/ui';
 import { useCaptureBlock } from '@/hooks/useCaptureBlock';
@@ -9,6 +8,7 @@ import { useSkin } from '@/hooks/useSkin';
 import { useI18n } from '@/i18n/useI18n';
 import { useScheme } from '@/theme';
 
+import UnsealedLetter from '../compose/UnsealedLetter';
 import OpenedLetter from '../letter/OpenedLetter';
 
 interface ReadableLetters {
@@ -38,7 +38,6 @@ export default function ReviewLetter({
   const skin = useSkin();
   const paper = skin.paper[useScheme()];
   useCaptureBlock();
-  const stationery = { decisionId: decision.id, dueDate: cycle.dueDate, paper };
 
   return (
     <>
@@ -51,11 +50,13 @@ export default function ReviewLetter({
         />
       )}
       <Sheet visible={reading} title={t('review.letter.title')} onClose={onClose}>
-        {opened && <OpenedLetter {...stationery} letter={opened} />}
+        {opened && (
+          <OpenedLetter decisionId={decision.id} dueDate={cycle.dueDate} paper={paper} letter={opened} />
+        )}
         {unsealed && (
           <>
             <Text variant="meta">{t('review.letter.unsealed')}</Text>
-            <LetterPaper {...stationery} content={unsealed.content} sealedOn={unsealed.writtenOn} />
+            <UnsealedLetter draft={unsealed} dueDate={cycle.dueDate} />
           </>
         )}
       </Sheet>
