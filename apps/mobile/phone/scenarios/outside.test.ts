@@ -62,7 +62,11 @@ onBothPhones('a picked CSV or Markdown file is imported', async (phone) => {
       .sort(),
     ['Sell the van 2027-02-05', '搬去里斯本 2027-04-06'],
   );
-  assert.deepEqual(phone.device.files.walk(phone.device.files.cache), []);
+  const cached = phone.device.files.walk(phone.device.files.cache);
+  assert.deepEqual(
+    cached.filter((path) => !path.endsWith('/install-mark')),
+    [],
+  );
 });
 
 onBothPhones('review days go into the system calendar, and out again', async (phone) => {

@@ -51,6 +51,7 @@ export { backupFiles } from './backup/backupFiles';
 export { cipher } from './backup/cipher';
 export { appPresence } from './device/appPresence';
 export { authenticator } from './security/authenticator';
+export { installMark } from './device/installMark';
 export { keepAwake } from './device/keepAwake';
 export { network } from './device/network';
 export { sweepSharedFiles } from './sharing/shareFile';

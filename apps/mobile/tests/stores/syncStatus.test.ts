@@ -4,11 +4,12 @@ import { recordKey } from '@journal/storage';
 import { CloudError } from '@journal/sync';
 import { partOf, TestDevice } from '@journal/sync/testing';
 
+import { useDeviceStore } from '@/stores/deviceStore';
 import { saveDecisionEdit } from '@/stores/journal/decisionActions';
-import { selectSyncNotice, syncNow, useSyncStore } from '@/stores/sync/syncStore';
+import { discardDamagedCloudFiles, selectSyncNotice, syncNow, useSyncStore } from '@/stores/sync/syncStore';
 
 import { decisions, launch, logDecision, quit, restart } from '../support/app';
-import { announceCloudChange, clock, cloudOf, disk, sky } from '../support/fakeServices';
+import { announceCloudChange, clock, cloudOf, disk, installMark, sky } from '../support/fakeServices';
 import { launchSyncing, status } from '../support/syncing';
 
 const plain = buildDecision({ id: 'lisbon' });
@@ -69,11 +70,47 @@ test.each([
   expect([status(), lastSynced()]).toEqual([said, '2027-01-06']);
 });
 
+test.each([
+  ['holds nothing of its part', []],
+  ['holds a decision of its part', [buildDecision({ id: 'porto' })]],
+])('a damaged file can be discarded by a device that %s, and no other goes with it', async (_, held) => {
+  await launchSyncing([plain, ...held]);
+  putPart('decision-journal 1 abc\n[{"title":"ZEBRA');
+  await syncOn('2027-01-09');
+  const unseen = `part~${partOf('porto')}~def~tablet.txt`;
+  cloudOf().files.set(unseen, new TextEncoder().encode('decision-journal 1 def\n[{'));
+  await discardDamagedCloudFiles();
+  expect([cloudOf().dump().includes('ZEBRA'), cloudOf().files.has(unseen), status()]).toEqual([
+    false,
+    true,
+    'skipped',
+  ]);
+
+  await discardDamagedCloudFiles();
+  expect([status(), lastSynced()]).toEqual(['synced', '2027-01-09']);
+  const tablet = await new TestDevice('tablet').start();
+  await tablet.sync(cloudOf().folderOn(tablet.disk));
+  expect(tablet.records.size).toBe(1 + held.length);
+});
+
 test('a photo that is nowhere is called missing, and sync goes on', async () => {
   const photos = [{ file: 'gone.jpg', bytes: 6, width: 1, height: 1 }];
   await launchSyncing([buildDecision({ letter: { photos } })]);
   await syncOn('2027-01-09');
   expect([status(), lastSynced(), notice()]).toEqual(['missing', '2027-01-09', null]);
+});
+
+test('a restore onto the same phone, keychain and all, takes a new device id once and is not called synced', async () => {
+  await launchSyncing([plain]);
+  const ids = [useDeviceStore.getState().deviceId];
+  sky.account = null;
+  installMark.restored = true;
+  while (ids.length < 3) {
+    await restart();
+    ids.push(useDeviceStore.getState().deviceId);
+  }
+  await syncNow();
+  expect([ids[1] === ids[0], ids[2] === ids[1], lastSynced()]).toEqual([false, true, undefined]);
 });
 
 test('signed out, it tries again by itself', async () => {

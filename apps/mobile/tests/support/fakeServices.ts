@@ -41,6 +41,13 @@ export const deviceSecrets = {
   clear: () => secrets.clear(),
 };
 
+/** A test sets `restored` where the keychain came back with the data. */
+export const installMark = {
+  restored: false,
+  read: async () => (installMark.restored ? 'restored' : 'placed'),
+  place: async () => void (installMark.restored = false),
+};
+
 export const appPresence = {
   onChange(listener) {
     presenceListeners.add(listener);
@@ -77,6 +84,7 @@ export function resetPhone() {
   setSystemBackupFolder(null);
   reminders.reset();
   secrets.clear();
+  installMark.restored = false;
   wakeLocks.clear();
   system.languageTag = 'en-US';
 }

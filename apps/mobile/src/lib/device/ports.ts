@@ -4,6 +4,13 @@ export interface DeviceSecrets {
   set(name: string, value: string): Promise<void>;
 }
 
+/** Notices a backup that was restored onto the phone that made it, where `DeviceSecrets` come back with it. */
+export interface InstallMark {
+  /** `none` is a first start, or the first since an update from a release that left no mark. */
+  read(): Promise<'placed' | 'none' | 'restored'>;
+  place(): Promise<void>;
+}
+
 /** `inactive` is iOS between the two: the app switcher, a call, a Face ID prompt. */
 export type Presence = 'active' | 'inactive' | 'background';
 
