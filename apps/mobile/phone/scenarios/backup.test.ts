@@ -49,7 +49,7 @@ const journalOn = (phone: Phone) =>
 async function restoreAtOnboarding(phone: Phone, file: NamedFile): Promise<void> {
   await phone.launch();
   await phone.press('Restore a backup');
-  await phone.see('No backup made yet');
+  await phone.see(/^It merges with what is here/);
   phone.device.nextPick = [file];
   await phone.press('Restore a backup');
   await phone.see('4 sealed letters');
