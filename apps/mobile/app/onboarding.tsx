@@ -47,14 +47,12 @@ export default function OnboardingRoute(): ReactNode {
           <Text variant="caption" className="text-center">
             {t('onboarding.note')}
           </Text>
-          {count === 0 && (
-            <Button
-              variant="quiet"
-              size="small"
-              label={t('backup.restore')}
-              onPress={() => router.push('/settings/backup')}
-            />
-          )}
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('backup.restore')}
+            onPress={() => router.push('/settings/backup')}
+          />
         </View>
       </ScrollView>
     </View>

@@ -37,7 +37,7 @@ test('a journal moves to a new install in another zone, and its letter waits for
   await expect(fresh.text('4 sealed letters')).toBeVisible();
   await fresh.button('Restore').click();
   await fresh.button('Done').click();
-  await expect(fresh.text('Your journal is back, with 8 decisions.')).toBeVisible();
+  await expect(fresh.text('8 decisions are back in your journal.')).toBeVisible();
   await fresh.button('Get started').click();
 
   await fresh.reopenOn('2027-02-04', '/cycle/nine-photos-1/ritual');

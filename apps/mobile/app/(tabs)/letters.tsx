@@ -38,20 +38,13 @@ export default function LettersRoute(): ReactNode {
     <TabScreen title={t('common.tabs.letters')} scrolls={false}>
       <View className="gap-2 px-4 pb-1">
         <JournalNotices />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-4"
-          contentContainerClassName="px-4"
-        >
-          <PillGroup
-            role="tab"
-            label={t('letterBox.shelves')}
-            options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
-            selected={[chosen]}
-            onPress={setPicked}
-          />
-        </ScrollView>
+        <PillGroup
+          role="tab"
+          label={t('letterBox.shelves')}
+          options={SHELVES.map((id) => ({ id, label: t(`letterBox.${id}`), count: box[id].length }))}
+          selected={[chosen]}
+          onPress={setPicked}
+        />
       </View>
       {!shelf ? null : box[shelf].length === 0 ? (
         <ScrollView tabIndex={0}>

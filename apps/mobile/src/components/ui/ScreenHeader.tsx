@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLargeText } from '@/hooks/useLargeText';
 import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
@@ -32,6 +33,7 @@ export default function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useI18n();
   const heading = useArrivalFocus(!keepsFocus);
+  const tabTitle = useLargeText() ? 'title' : 'display';
 
   return (
     <View
@@ -50,7 +52,7 @@ export default function ScreenHeader({
         />
       )}
       <View className={cn('flex-1', !tab && 'py-2')}>
-        <Text ref={heading} level={1} variant={tab ? 'display' : 'subheading'} numberOfLines={2}>
+        <Text ref={heading} level={1} variant={tab ? tabTitle : 'subheading'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && <Text variant="meta">{subtitle}</Text>}

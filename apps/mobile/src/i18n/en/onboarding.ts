@@ -5,8 +5,8 @@ export default {
     seal: 'Seal a letter to your future self',
     open: 'Open it on review day',
   },
-  restored_one: 'Your journal is back, with {{count}} decision.',
-  restored_other: 'Your journal is back, with {{count}} decisions.',
+  restored_one: '{{count}} decision is back in your journal.',
+  restored_other: '{{count}} decisions are back in your journal.',
   start: 'Get started',
   note: 'No account needed. Next, allow notifications so that you never miss a review day.',
 };

@@ -8,7 +8,7 @@ export default {
     seal: '封存一封给未来自己的信',
     open: '到复盘日再开启',
   },
-  restored: '你的日记回来了，共 {{count}} 个决定。',
+  restored: '已找回 {{count}} 个决定。',
   start: '开始使用',
   note: '无需账号。请允许通知，以免错过复盘日。',
 } satisfies Translation<typeof en>;

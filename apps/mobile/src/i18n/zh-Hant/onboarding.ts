@@ -8,7 +8,7 @@ export default {
     seal: '封存一封給未來自己的信',
     open: '到回顧日再開啟',
   },
-  restored: '你的日記回來了，共 {{count}} 個決定。',
+  restored: '已找回 {{count}} 個決定。',
   start: '開始使用',
   note: '不需帳號。請允許通知，以免錯過回顧日。',
 } satisfies Translation<typeof en>;
