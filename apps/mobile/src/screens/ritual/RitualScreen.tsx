@@ -11,8 +11,8 @@ import { useI18n } from '@/i18n/useI18n';
 import { unsealLetter } from '@/stores/journal/letterActions';
 import { useScheme } from '@/theme';
 
-import OpenedLetter from '../letter/OpenedLetter';
 import MarkLetterRead from './MarkLetterRead';
+import OpenedLetter from '../letter/OpenedLetter';
 import NoteButton from '../notes/NoteButton';
 import RefusedScreen from '../shell/RefusedScreen';
 
