@@ -56,6 +56,7 @@ test('each level of heading is offered, and choosing one changes the decisions',
 
 test.each([
   ['# Sell the car\n# Why?\n# Status\n# Learn piano', ['Sell the car', 'Why?', 'Status', 'Learn piano']],
+  ['# Why?\nBecause.\n# Status', ['Why?', 'Status']],
   ['# Move\n# やめる理由\n# Продать Notes', ['Move', 'やめる理由', 'Продать Notes']],
   ['# Move\n#career #home\n#1 worry\n\n#换工作\n太累了', ['Move', '换工作']],
   [
@@ -96,6 +97,7 @@ test.each([
     ['We could stay where we are and wait for the rents to fall.'],
     null,
   ],
+  ['留在北京，\n或者搬走。', ['留在北京，或者搬走。'], null],
   ['stay\ngo', ['stay', 'go'], null],
   ['- Stay for one\n  more year\n- Go', ['Stay for one more year', 'Go'], null],
   ['- [ ] Go\n- [x] Stay', ['Go', 'Stay'], 1],
@@ -126,6 +128,20 @@ test('labelled lines fill their fields', async () => {
       rationale: 'Sun\nand sea.',
     }),
   );
+});
+
+test('a label without bold takes its own paragraph alone', async () => {
+  expect(await only('# Move\nReason: cheap\nand sunny.\n\nWe leave in May.')).toMatchObject({
+    rationale: 'cheap\nand sunny.',
+    context: 'We leave in May.',
+  });
+});
+
+test('a date that is the only title also dates its decision', async () => {
+  expect(await only('# 2026-11-13\nI will move.')).toMatchObject({
+    title: '2026-11-13',
+    decidedOn: '2026-11-13',
+  });
 });
 
 test('what does not fit goes into the context, and the preview says so', async () => {

@@ -2,6 +2,7 @@ import { LIMITS } from '@journal/core';
 
 import { isDate } from './dates';
 import { withoutEmphasis } from './markdownLines';
+import { neverATitle } from './names';
 import type { Section } from './outline';
 
 const COLLECTION =
@@ -20,6 +21,10 @@ export function isField({ kind, children }: Section): boolean {
     return !children.some((child) => child.kind === 'details');
   return !children.some((child) => child.kind && child.kind !== 'aside');
 }
+
+/** On the top level, only the app's own labels are taken for fields. */
+const canBeTitle = (section: Section): boolean =>
+  !isField(section) || (section.level === 1 && !neverATitle(section.text));
 
 function holdsFields(section: Section): boolean {
   return section.children.some((child) => isField(child) || holdsFields(child));
@@ -60,8 +65,7 @@ function areGroups(sections: Section[]): boolean {
 export function guessLevel(root: Section): number | null {
   const cover = root.children.find(({ kind }) => kind === 'export');
   if (cover) return cover.level + 1;
-  const titlesIn = (sections: Section[]): Section[] =>
-    sections.filter((section) => !isField(section)).slice(0, SAMPLE_SIZE);
+  const titlesIn = (sections: Section[]): Section[] => sections.filter(canBeTitle).slice(0, SAMPLE_SIZE);
   let titles = titlesIn(root.children);
   const [first] = root.children;
   if (!first || titles.length === 0) return null;

@@ -17,6 +17,10 @@ interface Item {
   ticked?: boolean;
 }
 
+/** Chinese has no spaces between its words. */
+const unwrap = (above: string, line: string): string =>
+  above + (/^[\u4e00-\u9fff]/.test(line) ? '' : ' ') + line;
+
 /** Each list item is an option, with what is indented under it. `rest` is the source around the list. */
 function listOf(body: string): { items: Item[]; rest: string } {
   const items: Item[] = [];
@@ -30,7 +34,7 @@ function listOf(body: string): { items: Item[]; rest: string } {
       [indent, itemEnd] = [item.indent, number];
     } else if (open && (number === itemEnd + 1 || (itemEnd > 0 && /^\s/.test(text)))) {
       const isWrapped = number === itemEnd + 1 && !code && !listItemOf(text.trim());
-      open.text += (isWrapped ? ' ' : '\n') + text.trim();
+      open.text = isWrapped ? unwrap(open.text, text.trim()) : `${open.text}\n${text.trim()}`;
       itemEnd = number;
     } else {
       rest += `${text}\n`;
@@ -57,7 +61,7 @@ function unwrapped(lines: string[]): Item[] {
     const isLong = above.length >= SHORTEST_WRAPPED_LINE;
     const runsOn =
       /[,，、]$/.test(above) || (/^[a-z]/.test(line) ? isLong || endsAsSentence : isLong && endsAsSentence);
-    if (open && above && line && runsOn && !SENTENCE_END.test(above)) open.text += ` ${line}`;
+    if (open && above && line && runsOn && !SENTENCE_END.test(above)) open.text = unwrap(open.text, line);
     else if (line && !isRule(line)) items.push({ text: line });
   });
   return items;

@@ -42,30 +42,34 @@ export function addBody(
   name = '',
 ): void {
   let part = { field, label: name, start: 0 };
-  const close = (end: number): void => addPassage(raw, part.field, body.slice(part.start, end), part.label);
+  let [endsWithParagraph, previous] = [false, 0];
+  function endPart(end: number): void {
+    addPassage(raw, part.field, body.slice(part.start, end), part.label);
+    part = { field: 'context', label: '', start: end };
+    endsWithParagraph = false;
+  }
+
   if (!isHuge(body) && (plainLabels ? /[:：]|\*\*|__/ : /\*\*|__/).test(body)) {
-    eachLine(body, ({ text, start, code }) => {
+    eachLine(body, ({ text, start, number, code }) => {
+      if (endsWithParagraph && number > previous + 1) endPart(start);
+      previous = number;
       const line = code ? undefined : labelledLine(text, plainLabels);
-      if (
-        !line ||
-        (line.field ? raw.labelled.includes(line.field) : part.field === 'context' || part.field === field)
-      )
-        return;
-      if (line.field) raw.labelled.push(line.field);
-      const isField = line.field !== undefined && line.field !== 'title';
-      const end = start + text.length;
-      close(start);
-      part = isField
-        ? { field: line.field as FileField, label: line.label, start: end - line.rest.length }
-        : { field: 'context', label: '', start };
-      if (!isProseField(part.field) && line.rest.trim() !== '') {
-        // A value that stands beside its label ends with its line.
-        close(end);
-        part = { field: 'context', label: '', start: end };
+      if (!line) return;
+      if (!line.field || line.field === 'title') {
+        if (part.field !== 'context' && part.field !== field) endPart(start);
+      } else if (!raw.labelled.includes(line.field)) {
+        const end = start + text.length;
+        raw.labelled.push(line.field);
+        endPart(start);
+        part = { field: line.field, label: line.label, start: end - line.rest.length };
+        // A value beside its label ends with its line, and prose after a plain label with its paragraph.
+        if (line.rest.trim() === '') return;
+        if (isProseField(line.field)) endsWithParagraph = !line.isBold;
+        else endPart(end);
       }
     });
   }
-  close(body.length);
+  endPart(body.length);
 }
 
 /** Our own list of a decision's date, ratings, labels and cycles. Anything else in it is the user's. */

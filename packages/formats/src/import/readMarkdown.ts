@@ -70,7 +70,7 @@ function readDecisions(root: Section, level: number, file: number, read: RawFile
         addText(current, 'context', addresses.join('\n'));
         addBody(current, 'context', section.body, true);
         for (const child of section.children) addSection(current, child, read);
-        addText(current, 'decidedOn', date);
+        addText(current, 'decidedOn', date || (isDate(title) ? title : ''));
         read.decisions.push(current);
         // Frees the outline as it is read, which lowers the peak of memory for a large file.
         section.children = [];

@@ -36,6 +36,7 @@ export interface LabelledLine {
   field: FileField | undefined;
   label: string;
   rest: string;
+  isBold: boolean;
 }
 
 /** Reads `**Context:** …`, also in a list. With `plain`, a field's name needs no bold. */
@@ -47,5 +48,7 @@ export function labelledLine(line: string, plain: boolean): LabelledLine | undef
   const field = fieldOf(label);
   // A list item that begins in bold is still an item of its list.
   const isLabel = field !== undefined || (bold !== null && text === line && /[:：]/.test(marker));
-  return isLabel ? { field, label: label.trim(), rest: text.slice(marker.length) } : undefined;
+  return isLabel
+    ? { field, label: label.trim(), rest: text.slice(marker.length), isBold: bold !== null }
+    : undefined;
 }
