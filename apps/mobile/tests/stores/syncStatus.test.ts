@@ -87,7 +87,7 @@ test.each([
   ]);
 
   await discardDamagedCloudFiles();
-  expect([status(), lastSynced()]).toEqual(['synced', '2027-01-09']);
+  expect([cloudOf().files.has(unseen), status(), lastSynced()]).toEqual([false, 'synced', '2027-01-09']);
   const tablet = await new TestDevice('tablet').start();
   await tablet.sync(cloudOf().folderOn(tablet.disk));
   expect(tablet.records.size).toBe(1 + held.length);
