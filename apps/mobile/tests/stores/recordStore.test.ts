@@ -1,9 +1,8 @@
 import { buildDecision, generateJournal } from '@journal/core/testing';
-import * as fc from 'fast-check';
-
 import { recordKey, RecordStore, RecordTooLargeError } from '@journal/storage';
 import { MemoryDisk } from '@journal/storage/testing';
 import { mergeRecords } from '@journal/sync/merge';
+import * as fc from 'fast-check';
 
 async function open(disk) {
   disk.heal();
