@@ -29,6 +29,13 @@ onBothPhones("a class on a library's component does nothing", async (phone) => {
   assert.throws(() => phone.checkLayout(), /"mt-8" do nothing on a phone/);
 });
 
+onBothPhones('a single-line field with a line height fails', async (phone) => {
+  plant(phone, ":'text-[1rem]'", ":'text-base'");
+  await install(phone, { decisions: [buildDecision()] });
+  await phone.launch('/decisions');
+  assert.throws(() => phone.checkLayout(), /"Search" is a single line with a line height/);
+});
+
 onBothPhones('a native method with no stand-in fails, though the app catches the error', async (phone) => {
   plant(phone, '.getValueWithKeyAsync(', '.getValueWithKeySync(');
   await assert.rejects(phone.launch(), /ExpoSecureStore.getValueWithKeySync has no stand-in/);

@@ -1,6 +1,15 @@
 import { isControl, nameOf, reachable } from './controls';
 import { ignoredClasses } from './ignoredClasses';
-import { ancestors, contentSize, frameOnScreen, isModal, isScrollView, scrollAxis, type View } from './view';
+import {
+  ancestors,
+  contentSize,
+  frameOnScreen,
+  isModal,
+  isScrollView,
+  isTextInput,
+  scrollAxis,
+  type View,
+} from './view';
 import type { Screen } from '../../tests/support/native/device';
 
 type Axis = 'x' | 'y';
@@ -34,14 +43,18 @@ function canBeSeen(control: View, axis: Axis, safeArea: Span): boolean {
   return start >= safeArea[0] - TOLERANCE && end <= safeArea[1] + TOLERANCE;
 }
 
+const isOffCentre = ({ node }: View): boolean =>
+  isTextInput(node) && !node.props.multiline && Boolean(node.props.lineHeight);
+
 function faultOf(control: View, { width, height, top, bottom }: Screen): string | null {
   if (!(control.frame.width >= 1 && control.frame.height >= 1)) return 'has no size';
+  if (isOffCentre(control)) return 'is a single line with a line height, which iOS draws off centre';
   if (!canBeSeen(control, 'x', [0, width]) || !canBeSeen(control, 'y', [0, height]))
     return 'is cut off or off the screen';
   return canBeSeen(control, 'y', [top, height - bottom]) ? null : 'lies under a system bar';
 }
 
-function unreachableControls(root: View, screen: Screen): string[] {
+function faultyControls(root: View, screen: Screen): string[] {
   return reachable(root)
     .filter(isControl)
     .flatMap((control) => {
@@ -53,8 +66,8 @@ function unreachableControls(root: View, screen: Screen): string[] {
     });
 }
 
-/** The controls that a finger could not reach even by scrolling, and the classes that had no effect. */
+/** The controls that are out of reach even by scrolling or are drawn wrongly, and the classes that had no effect. */
 export const layoutFaults = (root: View, screen: Screen): string[] => [
-  ...unreachableControls(root, screen),
+  ...faultyControls(root, screen),
   ...ignoredClasses(root),
 ];
