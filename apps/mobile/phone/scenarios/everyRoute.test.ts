@@ -7,20 +7,21 @@ import { SCREENS } from '../screens';
 import { layoutFaults } from '../ui/layoutFaults';
 
 const VISITS = [
-  { screen: 0, language: 'en', fontScale: 1 },
-  { screen: 1, language: 'zh-Hans', fontScale: 1 },
-  { screen: 0, language: 'en', fontScale: 2 },
+  { screen: 0, language: 'en', fontScale: 1, pro: true },
+  { screen: 1, language: 'zh-Hans', fontScale: 1, pro: true },
+  { screen: 0, language: 'en', fontScale: 2, pro: true },
+  { screen: 0, language: 'zh-Hant', fontScale: 2, pro: false },
 ] as const;
 
-for (const { screen, language, fontScale } of VISITS) {
+for (const { screen, language, fontScale, pro } of VISITS) {
   const { width, height } = SCREENS.ios[screen] ?? {};
   onBothPhones(
-    `every route fits ${width}×${height}, in ${language} at ${fontScale * 100}%`,
+    `every route fits ${width}×${height}, in ${language} at ${fontScale * 100}%, on ${pro ? 'Pro' : 'Basic'}`,
     async (phone) => {
       const { device } = phone;
       Object.assign(device, { screen: SCREENS[device.platform][screen], language, fontScale });
       const journal = livedInJournal(language);
-      await install(phone, { decisions: journal.decisions, pro: true });
+      await install(phone, { decisions: journal.decisions, pro });
       await phone.launch();
 
       const faults: string[] = [];

@@ -2,16 +2,26 @@ import { PRODUCT_IDS } from '@journal/core';
 
 import type { Host, StandIns } from './device';
 
+const PRODUCTS = [
+  { id: PRODUCT_IDS.lifetime, price: '$29.99' },
+  { id: PRODUCT_IDS.subscription, price: '$9.99', period: 'P1Y' },
+];
+
 /** Our own StoreKit and Play Billing module, with a store that sells both products. */
 export function billing(host: Host): StandIns {
-  const { purchases } = host.device;
+  const { platform, purchases } = host.device;
+  let listed: typeof PRODUCTS = [];
   return {
     StoreBilling: {
-      products: async () => [
-        { id: PRODUCT_IDS.lifetime, price: '$29.99' },
-        { id: PRODUCT_IDS.subscription, price: '$9.99', period: 'P1Y' },
-      ],
+      async products(...ids: string[]) {
+        listed = PRODUCTS.filter(({ id }) => ids.includes(id));
+        return listed;
+      },
       async purchase(productId: string) {
+        // The Kotlin sells only from its last listing, and the Swift asks the store again.
+        const isIn = (products: typeof PRODUCTS): boolean => products.some(({ id }) => id === productId);
+        if (platform === 'android' && !isIn(listed)) throw new Error(`${productId} was not listed`);
+        if (!isIn(PRODUCTS)) return { status: 'refused', purchases: [] };
         await host.cover('prompt');
         const purchase = {
           productId,
