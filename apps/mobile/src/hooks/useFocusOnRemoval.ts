@@ -5,11 +5,11 @@ import { moveFocusTo } from '@/lib/device/assistive';
 
 /** A control that goes away takes the focus with it. Whatever has this ref is given it when `count` falls. */
 export function useFocusOnRemoval(count: number): RefObject<HostInstance | null> {
-  const heir = useRef<HostInstance>(null);
+  const target = useRef<HostInstance>(null);
   const before = useRef(count);
   useEffect(() => {
-    if (count < before.current) moveFocusTo(heir.current);
+    if (count < before.current) moveFocusTo(target.current);
     before.current = count;
   }, [count]);
-  return heir;
+  return target;
 }
