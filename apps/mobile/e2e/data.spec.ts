@@ -81,6 +81,15 @@ test('several files share a preview, whose guesses are corrected in one tap each
     await expect(page.getByRole('dialog')).toContainText(text);
 });
 
+test('a list with no header keeps its first row', async ({ journal, page }) => {
+  await journal.open('/settings/data', {});
+  await chooseFiles(journal, { 'list.csv': 'Move to Lisbon,Sun\nSell the car,Cash' });
+  await journal.radio('A decision').click();
+  await journal.radio('Move to Lisbon').click();
+  await journal.button('Import').click();
+  await expect(page.getByRole('dialog')).toContainText('2 decisions importedMove to Lisbon');
+});
+
 test('a date that has gone back is checked before the preview', async ({ journal }) => {
   await journal.open('/settings/data', {}, '2020-01-01');
   await chooseFiles(journal, { 'a.md': '# Move' });

@@ -59,6 +59,7 @@ test.each([
   ['# Why?\nBecause.\n# Status', ['Why?', 'Status']],
   ['# Move\n# やめる理由\n# Продать Notes', ['Move', 'やめる理由', 'Продать Notes']],
   ['# Move\n#career #home\n#1 worry\n\n#换工作\n太累了', ['Move', '换工作']],
+  ['#换工作\n太累了\n#2027年买房\n##背景\n房租涨了', ['换工作', '2027年买房']],
   [
     '# **Sell** the _old_ `car`\n# Rent [the flat](https://example.com/1)',
     ['Sell the old car', 'Rent the flat'],
@@ -69,8 +70,13 @@ test.each([
   expect(titlesOf(await note(text))).toEqual(titles);
 });
 
-test("a title's link keeps its address in the context", async () => {
-  expect((await only('# Rent [it](https://example.com/1)')).context).toBe('https://example.com/1');
+test('a link in a title or an option keeps its address in the context', async () => {
+  expect(
+    await only('# Rent [it](https://example.com/1)\n## Options\n- [Loft](https://example.com/2)'),
+  ).toMatchObject({
+    options: ['Loft'],
+    context: 'https://example.com/1\n\nhttps://example.com/2',
+  });
 });
 
 test('dates as headings date the decisions under them', async () => {
@@ -101,6 +107,9 @@ test.each([
   ['stay\ngo', ['stay', 'go'], null],
   ['- Stay for one\n  more year\n- Go', ['Stay for one more year', 'Go'], null],
   ['- [ ] Go\n- [x] Stay', ['Go', 'Stay'], 1],
+  ['Go\n[x] Stay', ['Go', 'Stay'], 1],
+  ['Option | Cost\n--- | ---\nGo | 9\n[x] Stay | 0', ['Go', 'Stay'], 1],
+  ['1、搬家\n2、不搬', ['搬家', '不搬'], null],
 ])('the options %j are %j', async (body, options, chosenOption) => {
   expect(await only(`# Move\n## Options\n${body}`)).toMatchObject({ options, chosenOption });
 });

@@ -61,9 +61,25 @@ test('a stray quote costs only its own row', async () => {
   expect(placesOf(parsed)).toEqual([[3, 'stray-quote']]);
 });
 
-test('options on the lines of one cell keep their tick', async () => {
-  const { rows } = await table('title,options\nA,"- [ ] Go\n- [x] Stay"');
-  expect(rows).toMatchObject([{ options: ['Go', 'Stay'], chosenOption: 1 }]);
+test.each(['- [ ] Go\n- [x] Stay', 'Go\n[x] Stay', 'Go | [x] Stay'])(
+  'the cell %j keeps its tick',
+  async (cell) => {
+    const { rows } = await table(`title,options\nA,"${cell}"`);
+    expect(rows).toMatchObject([{ options: ['Go', 'Stay'], chosenOption: 1 }]);
+  },
+);
+
+test('a first row that names no field can be taken as a decision', async () => {
+  const [text, roles] = ['Move,Sun\nSell,Cash', ['title', 'extra']];
+  expect(await table(text, { roles })).toMatchObject({
+    files: [{ layout: { firstRow: 'names' } }],
+    rows: [{ title: 'Sell' }],
+  });
+  expect((await table(text, { roles, firstRow: 'decision' })).rows).toMatchObject([
+    { row: 1, title: 'Move', context: 'Sun' },
+    { row: 2, title: 'Sell', context: 'Cash' },
+  ]);
+  expect((await table('title\nMove')).files[0].layout.firstRow).toBeUndefined();
 });
 
 test.each([
@@ -74,6 +90,7 @@ test.each([
   '13-Nov-26',
   'Friday, November 13th, 2026',
   '2026年11月13日',
+  '2026年11月13日 下午3:00',
   '13.11.2026',
   '11/13/26',
   '46339',

@@ -21,6 +21,7 @@ const separatedBy = (separator) => CLEAN.replace(/,(?! )/g, separator);
 test.each([
   ['nothing odd', CLEAN],
   ['a BOM and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['CR alone, and no end to the last line', `${HEADER}\r\r${ROW}`],
   ['mixed line ends', `${HEADER}\r${ROW}\r\n`],
   ['semicolons', separatedBy(';')],
   ['tabs', separatedBy('\t')],

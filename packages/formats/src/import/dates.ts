@@ -7,7 +7,8 @@ const MONTHS = 'january february march april may june july august september octo
   ' ',
 );
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?|\(?(?:星期|[周週])[一二三四五六日天]\)?/;
-const TIME = /(?:t|,? +(?:at )?)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? *(?:[ap]m)? *(?:z|[+-]\d\d:?\d\d)?$/;
+const TIME =
+  /(?:t|,? +(?:at )?| *[上下]午 *)\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? *(?:[ap]m)? *(?:z|[+-]\d\d:?\d\d)?$/;
 const YEAR_FIRST = /^(\d{4}) *[-/.年] *(\d\d?) *[-/.月] *(\d\d?) *[日号號]?$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?[ ./-]*([a-z]{3,})[ .,/-]*(\d{4}|\d\d)$/;

@@ -2,7 +2,7 @@ import { accept, LIMITS } from '@journal/core';
 
 import { refuseFile, type FileFault, type FileResult } from './parsedImport';
 
-const SLICE_LENGTH = 65_536;
+const [LF, CR] = [0x0a, 0x0d];
 /** The first bytes of this app's backup file. */
 const BACKUP_SIGNATURE = [0x89, 0x44, 0x52, 0x4a];
 const TOO_LARGE: FileFault = { code: 'too-large', limit: LIMITS.importBytes / 1e6 };
@@ -10,7 +10,7 @@ const TOO_LARGE: FileFault = { code: 'too-large', limit: LIMITS.importBytes / 1e
 export interface ImportFile {
   name: string;
   size: number;
-  /** Never called for a file that is too large. */
+  /** A copy that the reader may overwrite. Never called for a file that is too large. */
   bytes(): Promise<Uint8Array>;
   /** The first few bytes alone. */
   head?(length: number): Promise<Uint8Array>;
@@ -27,15 +27,16 @@ function decode(bytes: Uint8Array): string | null {
   }
 }
 
-/** In slices, because one replace over millions of line ends holds them all at once. */
-function withLineFeeds(text: string): string {
-  if (!text.includes('\r')) return text;
-  let result = '';
-  for (let start = 0, end; start < text.length; start = end) {
-    end = start + SLICE_LENGTH + Number(text[start + SLICE_LENGTH] === '\n');
-    result += text.slice(start, end).split(/\r\n?/).join('\n');
+/** In place and before decoding, because a second copy of a large file's text would double the peak of memory. */
+function withLineFeeds(bytes: Uint8Array): Uint8Array {
+  let [from, length] = [0, 0];
+  for (let at = bytes.indexOf(CR); at >= 0; at = bytes.indexOf(CR, from)) {
+    bytes.copyWithin(length, from, at);
+    length += at - from;
+    if (bytes[at + 1] !== LF) bytes[length++] = LF;
+    from = at + 1;
   }
-  return result;
+  return bytes.copyWithin(length, from).subarray(0, length + bytes.length - from);
 }
 
 async function isBackup(file: ImportFile): Promise<boolean> {
@@ -45,9 +46,9 @@ async function isBackup(file: ImportFile): Promise<boolean> {
 
 async function loadSource(file: ImportFile): Promise<ImportSource> {
   const { name } = file;
-  const decoded = file.size > LIMITS.importBytes ? undefined : decode(await file.bytes());
+  const decoded = file.size > LIMITS.importBytes ? undefined : decode(withLineFeeds(await file.bytes()));
   // UTF-16 and many binary files decode without a fault, but no text has a NUL.
-  if (typeof decoded === 'string' && !decoded.includes('\0')) return { name, text: withLineFeeds(decoded) };
+  if (typeof decoded === 'string' && !decoded.includes('\0')) return { name, text: decoded };
   if (await isBackup(file)) return { name, fault: { code: 'backup' } };
   return { name, fault: decoded === undefined ? TOO_LARGE : { code: 'not-utf8' } };
 }

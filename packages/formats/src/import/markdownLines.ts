@@ -4,9 +4,10 @@ import { Lexer, Tokenizer } from 'marked';
 // recurses on nested lists and quotes, so a large or odd file would take minutes or overflow the stack.
 
 const LONGEST_MARKER_LINE = 1000;
-const LIST_MARKER = /^( {0,3})(?:[-*+•]|\d{1,9}[.)])\s+(?:\[([ xX])\][ \t]+)?/;
+const LIST_MARKER = /^( {0,3})(?:(?:[-*+•]|\d{1,9}[.)])\s+|\d\d?、\s*)(?:\[([ xX])\][ \t]+)?/;
+const BOX = /^\s*(?:[-*] )?\[([ xX])\][ \t]+/;
 /** A heading typed without its space. `#tag` and `#1` are not, nor is a line of several tags. */
-const TIGHT_HEADING = /^(#{2,6}(?=[^\s#])|#(?=[A-Z\u00c0-\uffff]))(?!.*\s#\S)/;
+const TIGHT_HEADING = /^(#{2,6}(?=[^\s#])|#(?=[A-Z\u00c0-\uffff]|\d+[\u4e00-\u9fff]))(?!.*\s#\S)/;
 
 const tokenizer = new Tokenizer();
 // A tokenizer gets its rules from the lexer that it is handed to.
@@ -31,6 +32,12 @@ export function listItemOf(line: string): { indent: number; text: string; ticked
   if (!match) return undefined;
   const [marker, indent = '', box = ' '] = match;
   return { indent: indent.length, text: line.slice(marker.length), ticked: box !== ' ' };
+}
+
+/** An option outside a list, as in a cell, can have a box too. */
+export function withoutBox(option: string): { text: string; ticked: boolean } {
+  const [marker = '', box = ' '] = BOX.exec(option) ?? [];
+  return { text: option.slice(marker.length), ticked: box !== ' ' };
 }
 
 function fenceIn(line: string): string | undefined {

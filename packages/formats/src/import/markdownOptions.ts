@@ -1,6 +1,14 @@
 import { isBlank, LIMITS } from '@journal/core';
 
-import { eachLine, isRule, isTableRule, listItemOf, withoutEmphasis } from './markdownLines';
+import {
+  eachLine,
+  isRule,
+  isTableRule,
+  listItemOf,
+  withoutBox,
+  withoutEmphasis,
+  withoutLinks,
+} from './markdownLines';
 import { addOption, addText, type RawDecision } from './rawDecision';
 import { proseOf } from './sectionText';
 import { OPTION_BAR } from '../csvCells';
@@ -49,7 +57,7 @@ function firstCells(lines: string[]): Item[] {
   const start = lines.findIndex(isTableRule) + 1;
   const end = lines.findIndex((line, index) => index >= start && !line.includes('|'));
   const rows = start > 0 ? lines.slice(start, end < 0 ? undefined : end) : [];
-  return rows.map((row) => ({ text: row.replace(/^\|/, '').split(OPTION_BAR, 1)[0]?.trim() ?? '' }));
+  return rows.map((row) => withoutBox(row.replace(/^\|/, '').split(OPTION_BAR, 1)[0]?.trim() ?? ''));
 }
 
 /** One option a line, except where a sentence runs on to the next. */
@@ -62,7 +70,7 @@ function unwrapped(lines: string[]): Item[] {
     const runsOn =
       /[,，、]$/.test(above) || (/^[a-z]/.test(line) ? isLong || endsAsSentence : isLong && endsAsSentence);
     if (open && above && line && runsOn && !SENTENCE_END.test(above)) open.text = unwrap(open.text, line);
-    else if (line && !isRule(line)) items.push({ text: line });
+    else if (line && !isRule(line)) items.push(withoutBox(line));
   });
   return items;
 }
@@ -73,7 +81,11 @@ function addItems(raw: RawDecision, items: Item[]): void {
   for (const { text, ticked } of items) {
     const isTicked = ticked && raw.ticked === null;
     if (raw.options.length >= LIMITS.options && !isTicked) overflow.push(text);
-    else if (!isBlank(text)) addOption(raw, unescapeLine(withoutEmphasis(text)), ticked);
+    else if (!isBlank(text)) {
+      const linkless = withoutLinks(text);
+      addOption(raw, unescapeLine(withoutEmphasis(linkless.text)), ticked);
+      addText(raw, 'context', linkless.addresses.join('\n'));
+    }
   }
   if (overflow.length > 0) addOption(raw, unescapeLine(overflow.join('\n')));
 }
@@ -89,7 +101,7 @@ function findOptions(body: string, subheadings: Item[]): { items: Item[]; rest: 
   if (cells.length + subheadings.length > 0)
     return { items: cells.length > 0 ? cells : subheadings, rest: body };
   const isOneLine = lines.filter(Boolean).length === 1;
-  return { items: isOneLine ? body.split(OPTION_BAR).map((text) => ({ text })) : unwrapped(lines), rest: '' };
+  return { items: isOneLine ? body.split(OPTION_BAR).map(withoutBox) : unwrapped(lines), rest: '' };
 }
 
 /** Options are a list, a table, the given subheadings or else lines. True where the subheadings were used. */

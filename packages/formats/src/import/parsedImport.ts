@@ -42,6 +42,10 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 /** An `extra` column goes into the context under its name. `history` is a column of our own export. */
 export type ColumnRole = FileField | 'extra' | 'unused' | 'history';
 
+/** What a table's first row is. It is in doubt only where it names no field. */
+export const FIRST_ROWS = ['names', 'decision'] as const;
+export type FirstRow = (typeof FIRST_ROWS)[number];
+
 export interface Column {
   name: string;
   role: ColumnRole;
@@ -61,6 +65,7 @@ export interface HeadingLevel {
 export interface Choices {
   level?: number;
   roles?: ColumnRole[];
+  firstRow?: FirstRow;
   dateOrder?: DateOrder;
 }
 
@@ -73,7 +78,8 @@ export interface ReadOptions extends Choices {
 }
 
 export type Layout =
-  { format: 'csv'; columns: Column[] } | { format: 'markdown'; level: number | null; levels: HeadingLevel[] };
+  | { format: 'csv'; columns: Column[]; firstRow?: FirstRow }
+  | { format: 'markdown'; level: number | null; levels: HeadingLevel[] };
 
 /** How one file was read. */
 export interface FileSummary {

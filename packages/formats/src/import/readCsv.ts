@@ -2,7 +2,7 @@ import { LIMITS } from '@journal/core';
 
 import { guessRoles, isOwnHeader, type Header } from './csvHeader';
 import { eachRow, isEmptyRow, isFilled } from './csvRows';
-import { listItemOf } from './markdownLines';
+import { listItemOf, withoutBox } from './markdownLines';
 import type { Column, HistoryCode, Layout, Place, ReadOptions } from './parsedImport';
 import {
   addOption,
@@ -24,12 +24,13 @@ const HISTORY_SIGNS: [HistoryColumn, HistoryCode][] = [
   ['datedNotes', 'note'],
 ];
 
-/** Options are divided by bars, or else by lines. In our own export, a line break is part of its option. */
+/** Options are divided by bars, or else by lines. In our own export, a line break or a box is part of its option. */
 function addOptions(raw: RawDecision, cell: string, ownExport: boolean): void {
   const byLines = !ownExport && cell.includes('\n') && !OPTION_BAR.test(cell);
   for (const option of splitOptions(byLines ? cell.replace(/\n\s*/g, '|') : cell)) {
-    const item = byLines ? listItemOf(option) : undefined;
-    addOption(raw, item?.text ?? option, item?.ticked);
+    const item = (byLines ? listItemOf(option) : undefined) ?? withoutBox(option);
+    if (ownExport) addOption(raw, option);
+    else addOption(raw, item.text, item.ticked);
   }
 }
 
@@ -47,14 +48,17 @@ function decisionOf(place: Place, cells: string[], columns: Column[], ownExport:
   return raw;
 }
 
-export function readCsv(text: string, header: Header, { file = 0, roles }: ReadOptions): RawFile {
+export function readCsv(text: string, found: Header, options: ReadOptions): RawFile {
+  const { file = 0, roles } = options;
+  const firstRow = found.known > 0 ? undefined : (options.firstRow ?? 'names');
+  const header = firstRow === 'decision' ? { ...found, row: 0, names: found.names.map(() => '') } : found;
   const { names } = header;
   const columns = (roles ?? guessRoles(header)).map((role, at) => ({
     name: names[at] ?? '',
     role,
     example: '',
   }));
-  const layout: Layout = { format: 'csv', columns };
+  const layout: Layout = { format: 'csv', columns, firstRow };
   const ownExport = isOwnHeader(header);
   const read: RawFile = { layout, ownExport, decisions: [], skipped: [], notices: [] };
   const titleAt = columns.findIndex(({ role }) => role === 'title');

@@ -25,7 +25,7 @@ export default function ColumnChoices({ columns, onChange }: ColumnChoicesProps)
   const roles = columns.map(({ role }) => role);
   const listed = columns.flatMap(({ name, role, example }, index) => {
     const label = shortQuote(name) || t('data.import.column', { number: index + 1 });
-    return role === 'history' || !(name || example) ? [] : [{ index, label, role, example }];
+    return role === 'history' || !(name || example) ? [] : [{ index, name, label, role, example }];
   });
   const roleName = (role: (typeof ROLES)[number]): string =>
     role === 'extra' || role === 'unused' ? t(`data.import.roles.${role}`) : t(`formats.fields.${role}`);
@@ -41,7 +41,7 @@ export default function ColumnChoices({ columns, onChange }: ColumnChoicesProps)
         label={t('data.import.askTitle')}
         options={listed
           .slice(0, MOST_TITLE_CHOICES)
-          .map(({ index, label }) => ({ id: String(index), label }))}
+          .map(({ index, name, example }) => ({ id: String(index), label: shortQuote(name || example) }))}
         value={undefined}
         onChange={(index) => choose(Number(index), 'title')}
       />

@@ -1,4 +1,5 @@
 import {
+  FIRST_ROWS,
   readDate,
   WHOLE_FILE,
   type Choices,
@@ -36,6 +37,14 @@ export default function FileChoices({ file, onChoose }: FileChoicesProps): React
           options={DATE_ORDERS.map((id) => ({ id, label: day(readDate(ambiguousDate)[id] ?? '') }))}
           value={dateOrder}
           onChange={(order) => onChoose({ dateOrder: order })}
+        />
+      )}
+      {layout?.format === 'csv' && layout.firstRow && (
+        <Question
+          label={t('data.import.askFirstRow')}
+          options={FIRST_ROWS.map((id) => ({ id, label: t(`data.import.firstRow.${id}`) }))}
+          value={layout.firstRow}
+          onChange={(firstRow) => onChoose({ firstRow })}
         />
       )}
       {layout?.format === 'csv' && (

@@ -43,7 +43,6 @@ export default function ImportSummary(props: ImportSummaryProps): ReactNode {
     [plan],
   );
   const forPro = capped[0] ?? skipped.find(({ code }) => code === 'needs-pro');
-  const willCreate = t('data.import.willCreate', { count: rows.length });
 
   function placeOf(place: Place & Pick<Remark, 'firstRow' | 'lastRow'>): string {
     const { file, firstRow: row = place.row, lastRow = row } = place;
@@ -60,9 +59,10 @@ export default function ImportSummary(props: ImportSummaryProps): ReactNode {
     return [placeOf(row), decided, t('common.days', { count: row.cycleDays })].filter(Boolean).join(' · ');
   }
   const drawRow = (row: ImportRow): ReactNode => <PreviewRow title={row.title} detail={detailOf(row)} />;
-  const isTable = files.length === 1 && files[0]?.layout?.format === 'csv';
+  const table = files.length === 1 && files[0]?.layout?.format === 'csv' ? files[0].layout : undefined;
   // A table's columns fill a screen, so they follow the decisions unless they hold a question.
-  const choicesFirst = !isTable || rows.length === 0 || files[0]?.ambiguousDate !== undefined;
+  const choicesFirst =
+    !table || rows.length === 0 || (table.firstRow ?? files[0]?.ambiguousDate) !== undefined;
 
   return (
     <>
@@ -75,9 +75,9 @@ export default function ImportSummary(props: ImportSummaryProps): ReactNode {
         />
       )}
       {rows.length === 0 && !imported?.length && files.some(({ fault }) => !fault) && (
-        <Text variant="strong">{willCreate}</Text>
+        <Text variant="strong">{t('data.import.nothingNew')}</Text>
       )}
-      <RowList heading={willCreate} rows={rows} draw={drawRow} />
+      <RowList heading={t('data.import.willCreate', { count: rows.length })} rows={rows} draw={drawRow} />
       {files.some(({ ownExport }) => ownExport) && (
         <Banner
           tone="info"
