@@ -206,6 +206,22 @@ describe('reports', () => {
     expect(offered).toEqual(['2027: 6', '2027-Q2: 1', '2027-Q1: 5', '2026: 1', '2026-Q4: 1']);
   });
 
+  test('count a decision in the period of the day decided, whenever it was written', () => {
+    const late = [buildDecision({ on: '2027-01-06', decidedOn: '2025-05-01' })];
+    const counts = [2025, 2027].map((year) => [
+      reportOf(late, { year, quarter: null }, [], '2027-01-06').decisions,
+      figureDetailOf('decisions', { period: `${year}` }, late, {
+        today: '2027-01-06',
+        tags: [],
+        emotions: [],
+      }).counted.length,
+    ]);
+    expect(counts).toEqual([
+      [1, 1],
+      [0, 0],
+    ]);
+  });
+
   test('three on time and three never done are 3 of 6', () => {
     const journal = [...times(3, { on: '2026-03-01', review: {} }), ...times(3, { on: '2026-03-01' })];
     const onTime = (id) => reportOf(journal, parsePeriod(id), EMOTIONS, TODAY).onTime;

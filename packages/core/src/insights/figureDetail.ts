@@ -20,6 +20,7 @@ import { hasLabel, labelsAmong } from '../library/labels';
 import type { Label } from '../library/library';
 import type { DecisionEntry } from '../views/decisionList';
 import { fullReviews, readMemory, readResult, type ReviewedEntry } from '../views/mirror';
+import { dayOfDecision } from '../views/timeline';
 
 export const FIGURE_NAMES = [
   'reviews',
@@ -105,7 +106,7 @@ function split(
     case 'decisions':
       return [
         decisions
-          .filter(({ createdOn }) => within(createdOn))
+          .filter((decision) => within(dayOfDecision(decision)))
           .map((decision) => ({ decision, cycle: undefined })),
       ];
     case 'openedLetters':
@@ -144,7 +145,7 @@ function split(
 function latestFirst(entries: DecisionEntry[]): DecisionEntry[] {
   return inDayGroups(
     entries,
-    ({ decision, cycle }) => cycle?.review?.reviewedOn ?? cycle?.dueDate ?? decision.createdOn,
+    ({ decision, cycle }) => cycle?.review?.reviewedOn ?? cycle?.dueDate ?? dayOfDecision(decision),
   )
     .reverse()
     .flat();

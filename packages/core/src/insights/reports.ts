@@ -12,6 +12,7 @@ import { cycleEntries, statusOf } from '../journal/cycles';
 import type { Decision } from '../journal/records';
 import type { Label } from '../library/library';
 import { fullReviews, type ReviewedEntry } from '../views/mirror';
+import { dayOfDecision } from '../views/timeline';
 
 /** The least rating that is worth naming a decision for. */
 const NAMED_FROM = { satisfaction: 3, regret: 2 };
@@ -110,7 +111,7 @@ export function reportOf(
   );
   return {
     period,
-    decisions: decisions.filter(({ createdOn }) => within(createdOn)).length,
+    decisions: decisions.filter((decision) => within(dayOfDecision(decision))).length,
     reviews,
     openedLetters: opened.length,
     fullReviews: fullReviews(entries).length,

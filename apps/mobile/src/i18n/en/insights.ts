@@ -27,7 +27,7 @@ export default {
   noEmotion_other: 'None noted on the {{count}} regretted decisions',
   parts: { counted: 'Counted', rest: 'The rest' },
   facts: {
-    decided: 'Logged {{date}}',
+    decided: 'Decided {{date}}',
     due: 'Due {{date}}',
     opened: 'Opened {{date}}',
     reviewed: 'Reviewed {{date}}',
@@ -59,7 +59,7 @@ export default {
   },
   figures: {
     reviews: { name: 'Reviews', meaning: 'Each review that you wrote, by the day you wrote it.' },
-    decisions: { name: 'Decisions', meaning: 'Each decision, by the day you logged it.' },
+    decisions: { name: 'Decisions', meaning: 'Each decision, by the day you made it.' },
     openedLetters: { name: 'Letters opened', meaning: 'Each letter, by the day you opened it.' },
     onTime: {
       name: 'On-time rate',

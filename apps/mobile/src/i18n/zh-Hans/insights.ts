@@ -27,7 +27,7 @@ export default {
   noEmotion: '{{count}} 个后悔的决定，未记录情绪',
   parts: { counted: '计入的', rest: '其余的' },
   facts: {
-    decided: '{{date}}记录',
+    decided: '决定于{{date}}',
     due: '{{date}}到期',
     opened: '{{date}}开启',
     reviewed: '{{date}}复盘',
@@ -59,7 +59,7 @@ export default {
   },
   figures: {
     reviews: { name: '复盘', meaning: '你写下的每一次复盘，按写下的日期排列。' },
-    decisions: { name: '决定', meaning: '你的每一个决定，按记录的日期排列。' },
+    decisions: { name: '决定', meaning: '你的每一个决定，按决定的日期排列。' },
     openedLetters: { name: '开启的信', meaning: '你开启的每一封信，按开启的日期计入。' },
     onTime: {
       name: '按时复盘率',

@@ -27,7 +27,7 @@ export default {
   noEmotion: '{{count}} 個後悔的決定，未記錄情緒',
   parts: { counted: '計入的', rest: '其餘的' },
   facts: {
-    decided: '{{date}}記錄',
+    decided: '決定於{{date}}',
     due: '{{date}}到期',
     opened: '{{date}}開啟',
     reviewed: '{{date}}回顧',
@@ -59,7 +59,7 @@ export default {
   },
   figures: {
     reviews: { name: '回顧', meaning: '你寫下的每一次回顧，依寫下的日期排列。' },
-    decisions: { name: '決定', meaning: '你的每一個決定，依記錄的日期排列。' },
+    decisions: { name: '決定', meaning: '你的每一個決定，依決定的日期排列。' },
     openedLetters: { name: '開啟的信', meaning: '你開啟的每一封信，依開啟的日期計入。' },
     onTime: {
       name: '準時回顧率',

@@ -1,4 +1,4 @@
-import { labelsAmong, type DecisionEntry } from '@journal/core';
+import { dayOfDecision, labelsAmong, type DecisionEntry } from '@journal/core';
 import type { FigureName } from '@journal/core/insights';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -59,7 +59,7 @@ export default function FigureEntryRow({ figure, entry, counted }: FigureEntryRo
   ): string | undefined => (typeof value === 'number' ? t(`insights.facts.${fact}`, { value }) : undefined);
 
   const facts: Record<Fact, string | null | undefined> = {
-    decided: dated('decided', decision.createdOn),
+    decided: dated('decided', dayOfDecision(decision)),
     due: dated('due', cycle?.dueDate),
     opened: letter?.state === 'opened' ? dated('opened', letter.openedOn) : null,
     reviewed: dated('reviewed', review?.reviewedOn) ?? t('insights.facts.unreviewed'),
