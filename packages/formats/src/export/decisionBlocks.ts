@@ -108,7 +108,6 @@ export function decisionBlocks(decision: Decision, words: ExportWords): Block[] 
   const list = new BlockList(words);
   list.add('title', decision.title);
   for (const name of PASSAGE_FIELDS) list.passage('heading', name, decision[name]);
-  list.passage('heading', 'cycleDays', decision.cycles[0]?.lengthDays.toString() ?? '');
   addDetails(list, decision);
   if (decision.notes.length > 0) addNotes(list, decision);
   for (const cycle of decision.cycles) {

@@ -10,8 +10,8 @@ import { unescapeLine } from '../markdownText';
 
 type ProseField = 'context' | 'rationale' | 'expectedOutcome';
 
-/** How our own export describes a cycle. */
-const CYCLE_LINE = /^\d+(?:-day cycle: | 天[周週]期：).* · /;
+/** How our own export describes a cycle, in any version. */
+const CYCLE_LINE = /^(\d+)(?:-day (?:review|cycle): | 天(?:复盘|回顧|[周週]期)：).* · /;
 
 const isProseField = (kind: string | undefined): kind is ProseField =>
   kind === 'context' || kind === 'rationale' || kind === 'expectedOutcome';
@@ -78,9 +78,11 @@ function addDetails(raw: RawDecision, section: Section, { notices }: RawFile): v
   let [rest, from, cycles] = ['', 0, 0];
   eachLine(section.body, ({ text, start, number }) => {
     const item = listItemOf(text)?.text.trim() ?? '';
-    if (CYCLE_LINE.test(item)) {
+    const days = CYCLE_LINE.exec(item)?.[1];
+    if (days) {
       const place = { file: raw.file, row: section.row + number - 1, title: raw.title };
       if (++cycles > 1) notices.push({ ...place, code: 'later-cycle' });
+      else if (!raw.values.some(({ field }) => field === 'cycleDays')) addText(raw, 'cycleDays', days);
     } else if (isHighImportance(item)) addText(raw, 'importance', item);
     else return;
     rest += section.body.slice(from, start);

@@ -39,7 +39,7 @@ const LABELS: Record<FileField, string[]> = {
   tagIds: ['Tags', '标签', '標籤'],
   emotionIds: ['Emotions', '情绪', '情緒'],
   decidedOn: ['Decided', 'Decided on', '做出决定', '做出決定', '决定日期', '決定日期'],
-  cycleDays: ['Cycle days', '周期天数', '週期天數'],
+  cycleDays: ['Days until review', '距离复盘的天数', '距離回顧的天數', 'Cycle days', '周期天数', '週期天數'],
 };
 
 const OTHER_NAMES: Partial<Record<FileField, string[]>> = {
@@ -76,6 +76,7 @@ const OWN_SECTIONS = {
   review: ['Saved review', '已保存的复盘', '已儲存的回顧'],
   note: ['Dated note', '已保存的随记', '已儲存的隨記'],
   'earlier-text': [
+    ...['As written for this review', '这次复盘依据的记录', '這次回顧依據的紀錄'],
     ...['As the cycle began', '周期开始时的记录', '週期開始時的記錄'],
     ...['Also written on another device', '另一台设备上的版本', '另一部裝置上的版本'],
   ],
