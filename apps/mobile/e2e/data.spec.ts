@@ -123,7 +123,9 @@ test('a long image of chosen decisions is shared whole, and one is made from its
   const short = buildDecision({ title: 'Short one' });
   await journal.open('/settings/data', { pro: true, decisions: [long, short] });
   await journal.button('Choose decisions for an image').click();
-  await page.getByRole('checkbox', { name: /Long one/ }).click();
+  await journal.textbox('Search').fill('ＬÓＮＧ');
+  await expect(page.getByRole('checkbox')).toHaveText([/Long one/]);
+  await page.getByRole('checkbox').click();
   await journal.button('Use 1 decision').click();
   const archive = (await download(journal, 'Share all pages (ZIP)')).toString('latin1');
   expect(archive.match(/\x89PNG/g)).toHaveLength(2);

@@ -1,12 +1,15 @@
-import { dayOfDecision, newestDecisionsFirst } from '@journal/core';
+import { dayOfDecision, listDecisions } from '@journal/core';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { PreviewRow, RowList } from '@/components/data';
-import { Sheet, TextField } from '@/components/ui';
+import { Searching } from '@/components/search';
+import { Sheet, Text, TextField } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
 import { toggled } from './toggled';
+import { useDecisionSearch } from '../search/useDecisionSearch';
 
 interface ChooseDecisionsSheetProps {
   onChoose(ids: ReadonlySet<string>): void;
@@ -18,25 +21,25 @@ export default function ChooseDecisionsSheet({ onChoose, onClose }: ChooseDecisi
   const decisions = useDecisions();
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
   const [query, setQuery] = useState('');
-  const sorted = useMemo(() => newestDecisionsFirst(decisions), [decisions]);
-  const found = useMemo(() => {
-    const wanted = query.trim().toLowerCase();
-    return sorted.filter(({ title }) => title.toLowerCase().includes(wanted));
-  }, [sorted, query]);
+  const today = useToday();
+  const listed = useMemo(() => listDecisions(decisions, today), [decisions, today]);
+  const { found } = useDecisionSearch(listed, query);
 
   const primary = {
-    label: t('data.export.makeImage', { count: ids.size }),
+    label: ids.size > 0 ? t('data.export.makeImage', { count: ids.size }) : t('data.export.noneChosen'),
     disabled: ids.size === 0,
     onPress: () => onChoose(ids),
   };
 
   return (
-    <Sheet visible title={t('data.export.choose')} onClose={onClose} primary={primary}>
-      <TextField label={t('data.export.chooseSearch')} value={query} onChangeText={setQuery} />
+    <Sheet visible title={t('data.export.chooseTitle')} onClose={onClose} primary={primary}>
+      <TextField label={t('today.all.search')} value={query} onChangeText={setQuery} />
+      {!found && <Searching />}
+      {found?.length === 0 && <Text variant="meta">{t('today.all.noMatch')}</Text>}
       <RowList
-        rows={found}
+        rows={found ?? []}
         first={20}
-        draw={(decision) => (
+        draw={({ decision }) => (
           <PreviewRow
             title={decision.title}
             detail={day(dayOfDecision(decision))}
