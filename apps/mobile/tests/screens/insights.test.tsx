@@ -60,6 +60,15 @@ test('a finished quarter speaks of the past, and a figure shows what it rests on
   expect(screen.getByText('2 reviews, 1 rated')).toBeOnTheScreen();
 });
 
+test('the card of a year with three reviews on time and three never done says 3 of 6', async () => {
+  const year = [4, 5, 5, null, null, null].map((satisfaction) =>
+    buildDecision({ on: '2026-03-01', ...(satisfaction && { review: { satisfaction } }) }),
+  );
+  await openApp('/insights/report/2026/share', { decisions: year, pro: true });
+  for (const text of ['50%', '3 of 6 due', '4.7 / 5', 'from 3 ratings'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 test('an own tag and a built-in one are one tag in a language that gives them one name', async () => {
   await openApp('/decisions', {
     decisions: [['career'], ['own']].map((tagIds) => buildDecision({ tagIds })),

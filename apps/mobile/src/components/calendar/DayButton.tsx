@@ -52,6 +52,7 @@ function DayButton({
           'min-h-11 items-center justify-center rounded-card border',
           selected || isToday ? 'border-action' : 'border-transparent',
           selected ? 'bg-action' : isToday && 'bg-action-tint',
+          markable && 'pt-1.5',
         )}
       >
         <Text

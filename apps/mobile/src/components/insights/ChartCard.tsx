@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Text, Touchable, type Action } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useI18n } from '@/i18n/useI18n';
 
 interface ChartCardProps {
@@ -14,7 +15,8 @@ interface ChartCardProps {
 
 export default function ChartCard({ title, caption, marks, children }: ChartCardProps): ReactNode {
   const { t } = useI18n();
-  const [asText, setAsText] = useState(false);
+  // A chart's labels cannot grow with the text.
+  const [asText, setAsText] = useState(useLargeText());
   const action = t(asText ? 'insights.charts.asChart' : 'insights.charts.asText');
   const text = (
     <View>

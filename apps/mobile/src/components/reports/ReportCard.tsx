@@ -33,7 +33,7 @@ export default function ReportCard({ ref, report, quotes, paper }: ReportCardPro
       },
       {
         label: t('common.fields.satisfaction'),
-        value: meanText(satisfaction),
+        value: meanText(satisfaction) + (satisfaction.count > 0 ? ' / 5' : ''),
         note: satisfaction.count > 0 ? t('reports.card.average', { count: satisfaction.count }) : null,
       },
     ],

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { View, type HostInstance } from 'react-native';
 
 import { Icon, IconButton, TextField } from '@/components/ui';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useI18n } from '@/i18n/useI18n';
 
 interface SearchBoxProps {
@@ -14,13 +15,15 @@ interface SearchBoxProps {
 
 export default function SearchBox({ query, placeholder, onChange, onClear, ref }: SearchBoxProps): ReactNode {
   const { t } = useI18n();
+  const largeText = useLargeText();
+  const label = t('today.all.search');
   return (
     <View className="mx-4 mb-1 justify-center">
       <TextField
         ref={ref}
         hideLabel
-        label={t('today.all.search')}
-        placeholder={placeholder}
+        label={label}
+        placeholder={largeText ? label : placeholder}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -14,8 +14,8 @@ export default {
     quarter: 'My quarter in decisions',
     onTime: 'Reviewed on time',
     due: '{{part}} of {{count}} due',
-    average_one: 'out of 5,\nfrom {{count}} rating',
-    average_other: 'out of 5,\nfrom {{count}} ratings',
+    average_one: 'from {{count}} rating',
+    average_other: 'from {{count}} ratings',
     written: 'I wrote, {{date}}',
   },
   quotes: {

@@ -15,7 +15,7 @@ export default {
     quarter: '我这一季的决定',
     onTime: '按时复盘',
     due: '到期 {{count}} 次，按时 {{part}} 次',
-    average: '满分 5，{{count}} 次评分',
+    average: '来自 {{count}} 次评分',
     written: '写于{{date}}',
   },
   quotes: {

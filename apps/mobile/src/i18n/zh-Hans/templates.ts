@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export default {
   intro: '记录新决定时，可以选用模板。',
   add: '新建模板',
-  builtInNote: '点按可查看全部提问，或以它为基础新建模板。',
+  builtInNote: '轻点可查看全部提问，或以它为基础新建模板。',
   picker: {
     label: '使用模板',
     none: '不用模板',

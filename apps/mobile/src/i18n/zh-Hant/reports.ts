@@ -15,7 +15,7 @@ export default {
     quarter: '我這一季的決定',
     onTime: '準時回顧',
     due: '到期 {{count}} 次，準時 {{part}} 次',
-    average: '滿分 5，{{count}} 次評分',
+    average: '來自 {{count}} 次評分',
     written: '寫於{{date}}',
   },
   quotes: {
