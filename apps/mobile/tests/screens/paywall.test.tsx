@@ -22,7 +22,7 @@ test('a subscriber who cancels an upgrade keeps Pro', async () => {
   fakeStore.sheet = 'cancelled';
   await press('Buy lifetime');
 
-  expect(await screen.findByText('Purchase cancelled. Nothing has changed.')).toBeOnTheScreen();
+  expect(await screen.findByText('Cancelled. Nothing has changed.')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'You have Pro, Subscription' })).toBeOnTheScreen();
 });
 

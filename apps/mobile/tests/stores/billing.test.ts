@@ -74,6 +74,13 @@ describe('buying', () => {
     expect(await source()).toBe('subscription');
   });
 
+  test('a restore whose sign-in is cancelled says so, and keeps Pro', async () => {
+    await launchHolding('subscription');
+    fakeStore.sheet = 'cancelled';
+    expect(await restorePurchases()).toBe('cancelled');
+    expect(await source()).toBe('subscription');
+  });
+
   test('what the account already owns is unlocked without a second sale', async () => {
     await launch({});
     await answered();

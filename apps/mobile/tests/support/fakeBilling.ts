@@ -54,7 +54,10 @@ export const fakeStore = {
   acknowledge: reach((token) => {
     fakeStore.account.find((purchase) => purchase.token === token).acknowledged = true;
   }),
-  sync: reach(() => void fakeStore.signIns++),
+  sync: reach(() => {
+    fakeStore.signIns++;
+    return fakeStore.sheet !== 'cancelled';
+  }),
   addListener(_event, listener) {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };

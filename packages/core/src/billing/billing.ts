@@ -72,7 +72,8 @@ export interface Billing {
   /** Empty where the device has no store to buy from. */
   offers(): Promise<Offer[]>;
   buy(kind: PurchaseKind): Promise<PurchaseOutcome>;
-  restore(): Promise<Entitlement>;
+  /** The store may ask the user to sign in, which they can cancel. */
+  restore(): Promise<Entitlement | 'cancelled'>;
   entitlement(): Promise<Entitlement>;
   /** Called when the store has news, such as an approval or a refund. */
   onChange(listener: () => void): () => void;

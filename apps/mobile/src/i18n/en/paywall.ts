@@ -93,7 +93,7 @@ export default {
     purchased: 'Pro is unlocked.',
     restored: 'Pro is restored.',
     pending: 'The purchase is waiting for approval.',
-    cancelled: 'Purchase cancelled. Nothing has changed.',
+    cancelled: 'Cancelled. Nothing has changed.',
     refused: 'The store declined the purchase. Nothing has changed.',
     'nothing-to-restore': 'No active purchase was found.',
     unreachable: 'The store did not answer. Check your connection and try again.',

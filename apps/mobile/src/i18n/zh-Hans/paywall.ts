@@ -96,7 +96,7 @@ export default {
     purchased: '已解锁 Pro。',
     restored: '已恢复 Pro。',
     pending: '购买正在等待批准。',
-    cancelled: '已取消购买，一切照旧。',
+    cancelled: '已取消，一切照旧。',
     refused: '商店未能完成这次购买，一切照旧。',
     'nothing-to-restore': '没有找到仍然有效的购买。',
     unreachable: '商店没有响应，请检查网络后重试。',

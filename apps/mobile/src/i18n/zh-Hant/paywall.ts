@@ -96,7 +96,7 @@ export default {
     purchased: '已解鎖 Pro。',
     restored: '已恢復 Pro。',
     pending: '購買正在等待核准。',
-    cancelled: '已取消購買，一切照舊。',
+    cancelled: '已取消，一切照舊。',
     refused: '商店未能完成這次購買，一切照舊。',
     'nothing-to-restore': '找不到仍然有效的購買項目。',
     unreachable: '商店沒有回應，請檢查網路後再試一次。',

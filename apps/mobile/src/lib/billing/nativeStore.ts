@@ -21,7 +21,7 @@ export interface NativeStore {
   purchase(productId: string): Promise<PurchaseResult>;
   purchases(): Promise<StorePurchase[]>;
   acknowledge(token: string): Promise<void>;
-  /** iOS only. It asks the user to sign in. */
-  sync?(): Promise<void>;
+  /** iOS only. It asks the user to sign in, and gives false if they cancel. */
+  sync?(): Promise<boolean>;
   addListener(event: 'onChange', listener: () => void): { remove(): void };
 }

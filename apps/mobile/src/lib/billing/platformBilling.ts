@@ -56,8 +56,8 @@ export function createPlatformBilling(store: NativeStore, clock: Clock): Billing
       return paid ? { status: 'purchased', entitlement: held } : { status: 'pending' };
     },
     async restore() {
-      await withTimeout(async () => store.sync?.(), SIGN_IN_TIMEOUT_MS);
-      return entitlement();
+      const signedIn = await withTimeout(async () => store.sync?.() ?? true, SIGN_IN_TIMEOUT_MS);
+      return signedIn ? entitlement() : 'cancelled';
     },
     onChange(listener) {
       const subscription = store.addListener('onChange', listener);

@@ -52,10 +52,10 @@ export async function buyPro(kind: PurchaseKind): Promise<PurchaseEnd> {
 }
 
 export async function restorePurchases(): Promise<PurchaseEnd> {
-  const entitlement = await billing.restore().catch(() => null);
-  if (!entitlement) return 'unreachable';
-  await adoptInOrder(entitlement, ++lastAsked);
-  return entitlement.pro ? 'restored' : 'nothing-to-restore';
+  const answer = await billing.restore().catch(() => 'unreachable' as const);
+  if (typeof answer === 'string') return answer;
+  await adoptInOrder(answer, ++lastAsked);
+  return answer.pro ? 'restored' : 'nothing-to-restore';
 }
 
 /**

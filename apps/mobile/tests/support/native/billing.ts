@@ -36,7 +36,7 @@ export function billing(host: Host): StandIns {
       async acknowledge(token: string) {
         for (const purchase of purchases) if (purchase.token === token) purchase.acknowledged = true;
       },
-      async sync() {},
+      sync: async () => true,
     },
   };
 }
