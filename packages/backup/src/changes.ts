@@ -5,7 +5,7 @@ import {
   type JournalRecord,
   type MediaFile,
 } from '@journal/core';
-import { missingMedia } from '@journal/storage';
+import { mergeInto, missingMedia } from '@journal/storage';
 import { mergeRecords, recordDigest, type LocalJournal } from '@journal/sync/merge';
 
 import { letterMediaOf } from './letterMedia';
@@ -60,7 +60,7 @@ export async function findChange(
   const stored = differs
     ? await local.transact((transaction) => transaction.read(id)).catch(() => null)
     : null;
-  const merged = stored ? mergeRecords(stored, arrived) : arrived;
+  const merged = stored ? mergeInto(stored, arrived, mergeRecords) : arrived;
   const lacking = await lackingMedia(local, arrived, stored);
   const sealedLetters = sealedLetterIds(merged).filter((letterId) => !heldSealed.includes(letterId)).length;
   if (!held) return { id, kind: 'new', sealedLetters, lacking };

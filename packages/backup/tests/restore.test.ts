@@ -74,6 +74,14 @@ test('an old backup replaces no newer words, brings back no deleted decision, an
   expect(writes).toEqual([]);
 });
 
+test('an old backup is not counted as an update where a shorter cycle was added since', async () => {
+  const yearLong = buildDecision({ id: 'lisbon', cycleDays: 365 });
+  const device = await deviceWith([yearLong]);
+  const file = await save(device);
+  await device.save(act(yearLong, 'addCycle', on('phone')));
+  expect(await restore(device, file)).toMatchObject({ updatedDecisions: 0, changesAnything: false });
+});
+
 test('the preview tells of updates, and of a delete that would destroy a sealed letter', async () => {
   const [plain, words] = sampleRecords();
   const here = await deviceWith([plain, words]);

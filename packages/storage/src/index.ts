@@ -12,7 +12,7 @@ export * from './media';
 export * from './photoPickSlot';
 export * from './ports';
 export * from './queue';
-export type { MergeRecords } from './records/copies';
+export { mergeInto, type MergeRecords } from './records/copies';
 export { readRecords, type LoadFault, type LoadReport } from './records/loadRecords';
 export * from './records/recordStore';
 export type { MergeOutcome, Transaction } from './records/transaction';
