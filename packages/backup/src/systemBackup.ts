@@ -19,7 +19,7 @@ const RECOVERED_MARK = ['_backup', 'media-recovered'] as const;
 export interface FolderState {
   /** When each letter was sealed whose media is not in the folder. */
   leftOut: Instant[];
-  /** False while a file that fits could not be copied, such as one that sync has yet to bring. */
+  /** False while a file could not be copied in or out, such as one that sync has yet to bring. */
   complete: boolean;
 }
 
@@ -37,6 +37,12 @@ export interface BackupFolder {
 const copyName = (decisionId: string, file: string): string => `${decisionId}~${file}`;
 const copyNames = ({ decisionId, files }: LetterMedia): string[] =>
   files.map(({ file }) => copyName(decisionId, file));
+
+const succeeds = (task: Promise<void>): Promise<boolean> =>
+  task.then(
+    () => true,
+    () => false,
+  );
 
 /** Whole letters while they fit: sealed ones first, and the furthest due day first. */
 export function chooseLetters(letters: LetterMedia[], recordBytes: number): LetterMedia[] {
@@ -64,21 +70,25 @@ async function recoverFile(local: LocalJournal, folder: BackupFolder, name: stri
   await local.transact(async () => isDeleted() || local.files.adopt(id, file, uri));
 }
 
-/** False where the journal lacks the file, or the disk is full. */
+/** True once every copy has been seen to. One that fails does not keep the others back. */
+async function recoverAll(local: LocalJournal, folder: BackupFolder, names: Set<string>): Promise<boolean> {
+  if ((await local.files.size(...RECOVERED_MARK)) !== null) return true;
+  const recovered: boolean[] = [];
+  for (const name of names) recovered.push(await succeeds(recoverFile(local, folder, name)));
+  return recovered.every(Boolean) && succeeds(local.files.writeText(...RECOVERED_MARK, ''));
+}
+
 async function addFile(
   local: LocalJournal,
   folder: BackupFolder,
   id: string,
   media: MediaFile,
-): Promise<boolean> {
+): Promise<void> {
   // A file of another size would spend more than was counted for it.
   const uri =
     (await local.files.size(id, media.file)) === media.bytes && (await local.files.uri(id, media.file));
-  if (!uri) return false;
-  return folder.add(copyName(id, media.file), uri).then(
-    () => true,
-    () => false,
-  );
+  if (!uri) throw new Error('The journal lacks the file');
+  await folder.add(copyName(id, media.file), uri);
 }
 
 /**
@@ -88,28 +98,29 @@ async function addFile(
 export async function updateBackupFolder(local: LocalJournal, folder: BackupFolder): Promise<FolderState> {
   const pace = createPacer();
   const held = new Set(await folder.names());
-  if ((await local.files.size(...RECOVERED_MARK)) === null) {
-    for (const name of held) await recoverFile(local, folder, name);
-    await local.files.writeText(...RECOVERED_MARK, '');
-  }
+  const recovered = await recoverAll(local, folder, held);
 
   const letters = await listLetterMedia(local, pace);
   const chosen = chooseLetters(letters, await folder.recordBytes());
   await pace();
   const wanted = new Set(chosen.flatMap(copyNames));
-  for (const name of [...held].filter((one) => !wanted.has(one))) {
-    await recoverFile(local, folder, name);
-    await folder.remove(name);
-    held.delete(name);
+  const unwanted = (): string[] => [...held].filter((name) => !wanted.has(name));
+  for (const name of unwanted()) {
+    if (await succeeds(recoverFile(local, folder, name).then(() => folder.remove(name)))) held.delete(name);
   }
 
-  for (const { decisionId, files } of chosen) {
+  // A copy that had to stay takes room that the choice did not count.
+  const trimmed = unwanted().length === 0;
+  for (const { decisionId, files } of trimmed ? chosen : []) {
     for (const media of files) {
       const name = copyName(decisionId, media.file);
-      if (!held.has(name) && (await addFile(local, folder, decisionId, media))) held.add(name);
+      if (!held.has(name) && (await succeeds(addFile(local, folder, decisionId, media)))) held.add(name);
     }
     await pace();
   }
   const leftOut = letters.filter((letter) => copyNames(letter).some((name) => !held.has(name)));
-  return { leftOut: leftOut.map(({ sealedAt }) => sealedAt), complete: held.size === wanted.size };
+  return {
+    leftOut: leftOut.map(({ sealedAt }) => sealedAt),
+    complete: recovered && trimmed && held.size === wanted.size,
+  };
 }

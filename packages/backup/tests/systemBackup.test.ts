@@ -117,3 +117,33 @@ test('a copy is never dropped while it is the only one', async () => {
   await updateBackupFolder(device, folder);
   expect([incompleteIds(device), copiedIds(folder)]).toEqual([[], []]);
 });
+
+describe('a copy that cannot be read', () => {
+  async function restoredWithBadCopy() {
+    const device = await deviceWith([withPhoto('a', 10), withPhoto('b', 10)]);
+    const folder = new MemoryBackupFolder(device.disk);
+    await updateBackupFolder(device, folder);
+    await device.idle();
+    device.disk.folders.clear();
+    const copyOut = jest.spyOn(folder, 'copyOut');
+    const working = MemoryBackupFolder.prototype.copyOut.bind(folder);
+    copyOut.mockImplementation((name) => (name === 'a~p.jpg' ? Promise.reject(new Error()) : working(name)));
+    return { device: await device.start(), folder, copyOut };
+  }
+
+  test('keeps no other from coming back, and is tried again', async () => {
+    const { device, folder, copyOut } = await restoredWithBadCopy();
+    expect((await updateBackupFolder(device, folder)).complete).toBe(false);
+    expect(incompleteIds(device)).toEqual(['a']);
+    copyOut.mockRestore();
+    await updateBackupFolder(device, folder);
+    expect(incompleteIds(device)).toEqual([]);
+  });
+
+  test('stays, and no other takes its room', async () => {
+    const { device, folder } = await restoredWithBadCopy();
+    await store(device, withPhoto('far', 15, { cycleDays: 365 }));
+    expect((await updateBackupFolder(device, folder)).leftOut).toHaveLength(2);
+    expect(copiedIds(folder)).toEqual(['a']);
+  });
+});
