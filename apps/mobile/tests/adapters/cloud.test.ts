@@ -120,6 +120,16 @@ if (onApple) {
     }
   });
 
+  test('a second file of one name that cannot be deleted does not stop the listing', async () => {
+    phone.files.set('a', 'text').set('a#2', 'te').set('b', 'words');
+    globalThis.fetch = (address, options) =>
+      options.method === 'DELETE' ? Promise.resolve({ status: 500 }) : fetchDrive(address, options);
+    expect(await folder.list()).toMatchObject([
+      { name: 'a', bytes: 4 },
+      { name: 'b', bytes: 5 },
+    ]);
+  });
+
   test('two empty files of one name stay, since an upload may be filling either', async () => {
     phone.files.set('media', '').set('media#2', '');
     expect(await folder.list()).toMatchObject([{ name: 'media', bytes: 0 }]);

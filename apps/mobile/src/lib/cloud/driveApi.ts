@@ -62,7 +62,9 @@ export async function listUniqueFiles(token: string): Promise<CloudFile[]> {
     const [kept, ...duplicates] = orderBy(sameName, ['bytes', 'id'], ['desc', 'asc']);
     if (!kept) continue;
     // The library creates a file empty and then fills it, so an upload may still be writing to any of them.
-    if (kept.bytes > 0) for (const { id } of duplicates) await request(token, 'DELETE', `/files/${id}`);
+    const surplus = kept.bytes > 0 ? duplicates : [];
+    // One that stays is tried again at the next listing. Meanwhile only reads of its own name can fail.
+    for (const { id } of surplus) await request(token, 'DELETE', `/files/${id}`).catch(() => undefined);
     listing.push({ name: kept.name, bytes: kept.bytes, state: 'stored' });
   }
   return listing;
