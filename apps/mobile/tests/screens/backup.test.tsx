@@ -1,12 +1,14 @@
 import { buildDecision } from '@journal/core/testing';
+import { CloudError } from '@journal/sync';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { refreshBackupFolder } from '@/stores/backup/followMedia';
 import { makeBackup } from '@/stores/backup/saveActions';
+import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, quit } from '../support/app';
 import { setSystemBackupFolder } from '../support/fakeBackupFiles';
-import { backupFiles, disk, resetPhone } from '../support/fakeServices';
+import { backupFiles, cloudOf, disk, resetPhone } from '../support/fakeServices';
 import { openApp } from '../support/openApp';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -71,6 +73,23 @@ test('Today offers a backup for a letter that has had no copy for 90 days, until
   await press('Got it');
   await act(() => new Promise((resolve) => setTimeout(resolve)));
   expect(screen.queryByText(OFFER)).toBeNull();
+});
+
+test('a letter whose photo never reaches the cloud is not counted as copied', async () => {
+  setSystemBackupFolder(disk).databaseBytes = 24e6;
+  await disk.files.writeText('lisbon', 'p.jpg', 'JPEG');
+  const photos = [{ file: 'p.jpg', bytes: 4, width: 4, height: 3 }];
+  cloudOf().before = ({ kind }) => kind === 'upload' && Promise.reject(new CloudError('unreachable'));
+  await openApp('/settings/backup', {
+    decisions: [buildDecision({ id: 'lisbon', on: '2027-01-05', letter: { photos } })],
+    settings: { cloudSync: true },
+  });
+  await act(() => Promise.all([refreshBackupFolder(), syncNow()]));
+  expect(await screen.findByText(/in no copy/)).toBeOnTheScreen();
+
+  cloudOf().before = () => undefined;
+  await act(syncNow);
+  expect(screen.queryByText(/in no copy/)).toBeNull();
 });
 
 test('the offer stays away while a review is due', async () => {

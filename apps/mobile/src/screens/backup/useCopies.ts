@@ -9,9 +9,9 @@ import { useSyncStore } from '@/stores/sync/syncStore';
 export function useCopies(): Copies {
   const fileUntil = useBackupStore((state) => state.history?.fileUntil ?? null);
   const { cloudSync } = useSettings();
-  // Sync that is on has everything, or soon will, unless it is known to be stuck.
+  // Sync that is on has everything, or soon will, unless its last pass left something unsent.
   const syncedUntil = useSyncStore(({ fault, backlog, syncedAt }) =>
-    fault || backlog?.full ? syncedAt : 'all',
+    fault || backlog?.sending || backlog?.unreadable ? syncedAt : 'all',
   );
   const cloudUntil = cloudSync ? syncedUntil : null;
   return useMemo(() => ({ fileUntil, cloudUntil }), [fileUntil, cloudUntil]);
