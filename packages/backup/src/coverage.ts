@@ -18,14 +18,35 @@ export function isCopied(sealedAt: Instant, { fileUntil, cloudUntil }: Copies): 
  * The time of the last seal, which is how far a backup of these decisions reaches. One after `now` was made under a
  * wrong clock, and would make every letter sealed until then look copied.
  */
-export function lastSealedAt(decisions: readonly Decision[], now: Instant): Instant | null {
+export function lastSealedAt(decisions: readonly Decision[], now: Instant, before?: Instant): Instant | null {
   let last: Instant | null = null;
   for (const { cycles } of decisions) {
     for (const { letter } of cycles) {
-      if (letter && letter.sealedAt > (last ?? '') && letter.sealedAt <= now) last = letter.sealedAt;
+      if (!letter || (before !== undefined && letter.sealedAt >= before)) continue;
+      if (letter.sealedAt > (last ?? '') && letter.sealedAt <= now) last = letter.sealedAt;
     }
   }
   return last;
+}
+
+/**
+ * How far backup files reach once one with these letters has been restored: up to the first letter that is in
+ * neither it nor an earlier file. `whole` is where there is no such letter.
+ */
+export function reachWith(
+  letterIds: ReadonlySet<string>,
+  decisions: readonly Decision[],
+  fileUntil: Instant | null,
+  now: Instant,
+): { fileUntil: Instant | null; whole: boolean } {
+  let firstGap: Instant | undefined;
+  for (const { cycles } of decisions) {
+    for (const { letter } of cycles) {
+      if (!letter || letterIds.has(letter.id) || letter.sealedAt <= (fileUntil ?? '')) continue;
+      if (!firstGap || letter.sealedAt < firstGap) firstGap = letter.sealedAt;
+    }
+  }
+  return { fileUntil: lastSealedAt(decisions, now, firstGap), whole: !firstGap };
 }
 
 /** Sealed letters that have been in no copy for 90 days. A dismissed offer never counts its letters again. */

@@ -1,4 +1,4 @@
-import type { Library } from '@journal/core';
+import { isTombstone, type Library } from '@journal/core';
 import { LIBRARY_SLOT } from '@journal/storage';
 import type { LocalJournal } from '@journal/sync/merge';
 
@@ -25,6 +25,8 @@ export interface Inspection {
   library: Library | null;
   readRecords: number;
   damaged: boolean;
+  /** Of every letter in the file, new here or not. */
+  letterIds: Set<string>;
   /** The chunks of records that would change something here. */
   batches: { offset: number; changes: Change[] }[];
   /** The intact media chunks that this device lacks, by path. */
@@ -43,6 +45,7 @@ export async function inspectBackup(
     library: null,
     readRecords: 0,
     damaged: false,
+    letterIds: new Set(),
     batches: [],
     media: new Map(),
   };
@@ -55,6 +58,8 @@ export async function inspectBackup(
     listedRecords += decoded.length;
     const records = decoded.filter((record) => record !== null);
     found.readRecords += records.length;
+    for (const { letter } of records.flatMap((record) => (isTombstone(record) ? [] : record.cycles)))
+      if (letter) found.letterIds.add(letter.id);
     const compared = await Promise.all(
       records.map((record) => findChange(local, record, held.get(record.id))),
     );

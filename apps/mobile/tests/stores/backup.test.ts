@@ -123,6 +123,28 @@ test('a restore without room writes nothing, and one that fails is remembered un
   expect([decisions().length, history().restoring]).toEqual([1, false]);
 });
 
+test('restored letters count as backed up, up to the first letter here that the file lacks', async () => {
+  const file = await moveToNewPhone({
+    decisions: [buildDecision({ on: '2026-09-01', letter: { text: 'Old' } })],
+  });
+  await quit();
+  await launch({ decisions: [buildDecision({ on: '2026-10-01', letter: { text: 'Only here' } })] });
+  unwrap(await restore(file));
+  expect([history().fileUntil?.slice(0, 10), history().madeOn]).toEqual(['2026-09-01', null]);
+});
+
+test('a restore that took two tries counts as a backup of all its letters', async () => {
+  const file = await moveToNewPhone({
+    decisions: [buildDecision({ on: '2026-09-01', letter: { text: 'Old' } })],
+  });
+  const stopper = new AbortController();
+  const job = { signal: stopper.signal, onProgress: () => decisions().length > 0 && stopper.abort() };
+  await runRestore(unwrap(await checkBackup(sourceOf(file))), {}, job);
+  expect(decisions()).toHaveLength(1);
+  unwrap(await restore(file));
+  expect([history().fileUntil?.slice(0, 10), history().madeOn]).toEqual(['2027-01-06', '2027-01-06']);
+});
+
 test("Android's backup gets a letter's media, and a phone restored from it gets the media back", async () => {
   const folder = setSystemBackupFolder(disk);
   await launchWithLetter();

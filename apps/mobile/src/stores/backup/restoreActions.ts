@@ -8,14 +8,15 @@ import {
   type RestoreOptions,
   type RestorePreview,
 } from '@journal/backup';
-import { lastSealedAt } from '@journal/backup/coverage';
+import { reachWith } from '@journal/backup/coverage';
 import { accept, refuse } from '@journal/core';
+import type { BackupHistory } from '@journal/storage';
 
 import { backupFiles, cipher, clock } from '@/lib/services';
 
 import { checkSpace, runBackupJob, type BackupResult } from './backupJob';
 import { updateHistory, useBackupStore } from './backupStore';
-import { journalIdle } from '../journal/journalStore';
+import { journalIdle, useJournalStore } from '../journal/journalStore';
 import { useLibraryStore } from '../library/libraryStore';
 import { localJournal } from '../sync/syncJournal';
 
@@ -35,6 +36,20 @@ export function previewOf(inspection: Inspection, options: RestoreOptions = {}):
   return previewRestore(inspection, useLibraryStore.getState().library, options);
 }
 
+/** An intact file is a copy of its letters, and the journal's last backup where no letter here lacks one. */
+function countAsBackup({ letterIds, summary }: Inspection): Partial<BackupHistory> {
+  const { history } = useBackupStore.getState();
+  const { decisions } = useJournalStore.getState();
+  const { fileUntil, whole } = reachWith(
+    letterIds,
+    decisions,
+    history?.fileUntil ?? null,
+    clock.now().instant,
+  );
+  const isLast = whole && summary && summary.madeOn > (history?.madeOn ?? '');
+  return { fileUntil, ...(isLast && { madeOn: summary.madeOn }) };
+}
+
 export function runRestore(
   inspection: Inspection,
   options: RestoreOptions = {},
@@ -47,13 +62,9 @@ export function runRestore(
     const noSpace = await checkSpace(preview.bytes);
     if (noSpace) return refuse(noSpace);
 
-    const hadLetters = local.view().decisions.some(({ cycles }) => cycles.some(({ letter }) => letter));
     await updateHistory({ restoring: true });
     await restoreBackup({ local, inspection, stage: backupFiles.stage, idle: journalIdle, ...options }, job);
-    // Only where every letter came from this file is the file known to hold them all.
-    const fileUntil = lastSealedAt(local.view().decisions, clock.now().instant);
-    const covered = !hadLetters && !preview.damage && { madeOn: preview.madeOn, fileUntil };
-    await updateHistory({ restoring: false, ...covered });
+    await updateHistory({ restoring: false, ...(!preview.damage && countAsBackup(inspection)) });
     return accept(preview);
   });
 }
