@@ -8,8 +8,10 @@ import { Banner, Button, MenuGroup, Text } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useSettings } from '@/hooks/useSettings';
 import { useI18n } from '@/i18n/useI18n';
+import UnfinishedRestoreNotice from '@/screens/backup/UnfinishedRestoreNotice';
 import { useRefusalHandler } from '@/screens/shell/useRefusalHandler';
 import CloudSyncSwitch from '@/screens/sync/CloudSyncSwitch';
+import { useBackupStore } from '@/stores/backup/backupStore';
 import { updateSettings } from '@/stores/settingsStore';
 import { askForReminders } from '@/stores/surfaces/reminderStore';
 
@@ -19,6 +21,7 @@ export default function OnboardingRoute(): ReactNode {
   const insets = useSafeAreaInsets();
   const { onboarded } = useSettings();
   const count = useDecisions().length;
+  const unfinished = useBackupStore((state) => state.history?.restoring);
   if (onboarded) return <Redirect href="/" />;
 
   function handleStart(): void {
@@ -36,7 +39,8 @@ export default function OnboardingRoute(): ReactNode {
           <MenuGroup>
             <CloudSyncSwitch />
           </MenuGroup>
-          {count > 0 && (
+          <UnfinishedRestoreNotice />
+          {count > 0 && !unfinished && (
             <Banner
               tone="action"
               icon="checkmark-circle-outline"

@@ -2,6 +2,7 @@ import { buildDecision } from '@journal/core/testing';
 import { CloudError } from '@journal/sync';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { updateHistory } from '@/stores/backup/backupStore';
 import { refreshBackupFolder } from '@/stores/backup/followMedia';
 import { makeBackup } from '@/stores/backup/saveActions';
 import { syncNow } from '@/stores/sync/syncStore';
@@ -34,7 +35,7 @@ test('only a backup in a folder is called saved, and it ends the count of media 
 
   backupFiles.picked = backupFiles.inFolder[0].bytes;
   await press('Restore a backup');
-  expect(await screen.findByText(/^Nothing to change/)).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
   await press('Done');
   expect(backupFiles.openFiles).toBe(0);
 });
@@ -65,6 +66,33 @@ test('a file that was cut short gives no half letter unasked, and says afterward
   await screen.findByText('Backup partly restored');
   expect(screen.getByText('1 letter lacks a photo or voice note')).toBeOnTheScreen();
   expect(decisions()).toHaveLength(2);
+});
+
+test('onboarding and the Backup page do not pass a stopped restore off as done', async () => {
+  await openApp('/onboarding', { decisions: [buildDecision()], settings: { onboarded: false } });
+  await act(() => updateHistory({ restoring: true }));
+  expect(screen.getByText(/^A restore did not finish/)).toBeOnTheScreen();
+  expect(screen.queryByText(/back in your journal/)).toBeNull();
+  await press('Restore a backup');
+  await screen.findByText(/^It merges with what is here/);
+  expect(screen.getByText(/^A restore did not finish/)).toBeOnTheScreen();
+});
+
+test('"nothing to back up" goes once a restore has filled the journal', async () => {
+  await launch({ decisions: [buildDecision()] });
+  await makeBackup('share');
+  const [{ bytes }] = backupFiles.shared;
+  await quit();
+  resetPhone();
+  backupFiles.picked = bytes;
+  await openApp('/settings/backup', {});
+
+  await press('Save a backup');
+  await screen.findByText(/nothing to back up/);
+  await press('Restore a backup');
+  await press('Restore');
+  await press('Done');
+  expect(screen.queryByText(/nothing to back up/)).toBeNull();
 });
 
 test('Today offers a backup for a letter that has had no copy for 90 days, until it is dismissed', async () => {

@@ -7,6 +7,8 @@ interface DamageNoticeProps {
   /** Null where the file no longer says how many it had. */
   lostRecords: number | null;
   incompleteDecisions: number;
+  /** Whether anything is listed under this notice. */
+  restorable: boolean;
   included: boolean;
   onInclude(included: boolean): void;
 }
@@ -14,14 +16,13 @@ interface DamageNoticeProps {
 export default function DamageNotice({
   lostRecords,
   incompleteDecisions,
+  restorable,
   included,
   onInclude,
 }: DamageNoticeProps): ReactNode {
   const { t } = useI18n();
-  const message =
-    lostRecords === null || lostRecords === 0
-      ? t('backup.damage.some')
-      : t('backup.damage.lost', { count: lostRecords });
+  const damage = lostRecords ? t('backup.damage.lost', { count: lostRecords }) : t('backup.damage.some');
+  const message = restorable ? t('backup.damage.restorable', { damage }) : damage;
 
   return (
     <>

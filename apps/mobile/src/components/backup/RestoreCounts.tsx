@@ -21,35 +21,30 @@ const LINES = [
 ] as const;
 
 export default function RestoreCounts({ preview, done }: RestoreCountsProps): ReactNode {
-  const { t, day } = useI18n();
-  const { madeOn, destroyedLetters, damage } = preview;
+  const { t } = useI18n();
+  const { destroyedLetters, damage } = preview;
   const lines = LINES.filter(({ name }) => preview[name] > 0);
   const nothing = damage ? 'nothingLeft' : 'nothing';
   const destroys = destroyedLetters > 0 && !done;
 
+  if (lines.length === 0)
+    return <Text>{t(`backup.preview.${preview.changesAnything ? 'onlyDeletes' : nothing}`)}</Text>;
   return (
-    <>
-      {madeOn && <Text variant="meta">{t('backup.preview.from', { date: day(madeOn) })}</Text>}
-      {lines.length === 0 ? (
-        <Text>{t(`backup.preview.${preview.changesAnything ? 'onlyDeletes' : nothing}`)}</Text>
-      ) : (
-        <MenuGroup footnote={preview.sealedLetters > 0 ? t('backup.preview.sealedNote') : undefined}>
-          {lines.map(({ name, ...look }) => (
-            <MenuRow
-              key={name}
-              {...look}
-              label={t(`backup.preview.${name}`, { count: preview[name] })}
-              detail={
-                name === 'deletedDecisions' && !done
-                  ? t(destroys ? 'backup.preview.destroys' : 'backup.preview.deletedThere', {
-                      count: destroyedLetters,
-                    })
-                  : undefined
-              }
-            />
-          ))}
-        </MenuGroup>
-      )}
-    </>
+    <MenuGroup footnote={preview.sealedLetters > 0 ? t('backup.preview.sealedNote') : undefined}>
+      {lines.map(({ name, ...look }) => (
+        <MenuRow
+          key={name}
+          {...look}
+          label={t(`backup.preview.${name}`, { count: preview[name] })}
+          detail={
+            name === 'deletedDecisions' && !done
+              ? t(destroys ? 'backup.preview.destroys' : 'backup.preview.deletedThere', {
+                  count: destroyedLetters,
+                })
+              : undefined
+          }
+        />
+      ))}
+    </MenuGroup>
   );
 }

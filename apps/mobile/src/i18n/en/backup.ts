@@ -40,7 +40,8 @@ export default {
   preview: {
     title: 'Restore this backup?',
     from: 'Made on {{date}}',
-    nothing: 'Nothing to change. Your journal already has everything in this backup.',
+    nothingTitle: 'Nothing to restore',
+    nothing: 'Your journal already has everything in this backup.',
     onlyDeletes: 'This backup adds only a note of what was deleted, so that it does not come back.',
     nothingLeft: 'Nothing that is whole in this file is new to your journal.',
     newDecisions_one: '{{count}} new decision',
@@ -64,11 +65,10 @@ export default {
       'Already deleted where this backup was made. Also destroys {{count}} sealed letters, unread.',
   },
   damage: {
-    some: 'This file is damaged or cut short. What is listed below can still be restored.',
-    lost_one:
-      'This file is damaged or cut short, and {{count}} decision in it cannot be read. What is listed below can still be restored.',
-    lost_other:
-      'This file is damaged or cut short, and {{count}} decisions in it cannot be read. What is listed below can still be restored.',
+    restorable: '{{damage}} What is listed below can still be restored.',
+    some: 'This file is damaged or cut short.',
+    lost_one: 'This file is damaged or cut short, and {{count}} decision in it cannot be read.',
+    lost_other: 'This file is damaged or cut short, and {{count}} decisions in it cannot be read.',
     notRestored_one: '{{count}} decision could not be read.',
     notRestored_other: '{{count}} decisions could not be read.',
     leftOut_one:

@@ -36,7 +36,8 @@ export default {
   preview: {
     title: '恢复这份备份？',
     from: '备份于{{date}}',
-    nothing: '没有需要更改的内容。这份备份里的一切，你的日记里都有了。',
+    nothingTitle: '没有需要恢复的内容',
+    nothing: '这份备份里的一切，你的日记里都有了。',
     onlyDeletes: '这份备份只会添加删除记录，让已删除的内容不再出现。',
     nothingLeft: '完好的部分里没有可以添加的内容。',
     newDecisions: '{{count}} 个新决定',
@@ -51,8 +52,9 @@ export default {
     destroys: '在生成这份备份的设备上已被删除。还会销毁 {{count}} 封尚未读过的封存信。',
   },
   damage: {
-    some: '这个文件已损坏或不完整。下面列出的内容仍可恢复。',
-    lost: '这个文件已损坏或不完整，其中 {{count}} 个决定无法读取。下面列出的内容仍可恢复。',
+    restorable: '{{damage}}下面列出的内容仍可恢复。',
+    some: '这个文件已损坏或不完整。',
+    lost: '这个文件已损坏或不完整，其中 {{count}} 个决定无法读取。',
     notRestored: '有 {{count}} 个决定无法读取。',
     leftOut: '有 {{count}} 个决定没有恢复。想找回其中的文字，请打开“包括不完整的信”再恢复一次。',
     tryAnother: '这个文件已损坏。用它的其他副本，或在原来的设备上重新备份，可以找回其余内容。',

@@ -36,7 +36,8 @@ export default {
   preview: {
     title: '還原這份備份？',
     from: '備份於{{date}}',
-    nothing: '沒有需要變更的內容。這份備份裡的一切，你的日記裡都有了。',
+    nothingTitle: '沒有需要還原的內容',
+    nothing: '這份備份裡的一切，你的日記裡都有了。',
     onlyDeletes: '這份備份只會加入刪除紀錄，讓已刪除的內容不再出現。',
     nothingLeft: '完好的部分裡沒有可以加入的內容。',
     newDecisions: '{{count}} 個新決定',
@@ -51,8 +52,9 @@ export default {
     destroys: '在製作這份備份的裝置上已被刪除。還會銷毀 {{count}} 封尚未讀過的封存信。',
   },
   damage: {
-    some: '這個檔案已損毀或不完整。下面列出的內容仍可還原。',
-    lost: '這個檔案已損毀或不完整，其中 {{count}} 個決定無法讀取。下面列出的內容仍可還原。',
+    restorable: '{{damage}}下面列出的內容仍可還原。',
+    some: '這個檔案已損毀或不完整。',
+    lost: '這個檔案已損毀或不完整，其中 {{count}} 個決定無法讀取。',
     notRestored: '有 {{count}} 個決定無法讀取。',
     leftOut: '有 {{count}} 個決定沒有還原。想找回其中的文字，請開啟「包含不完整的信」再還原一次。',
     tryAnother: '這個檔案已損毀。用它的其他副本，或在原來的裝置上重新備份，可以找回其餘內容。',

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
-import { dismissBackupOffer, updateHistory, useBackupStore } from '@/stores/backup/backupStore';
+import { dismissBackupOffer, useBackupStore } from '@/stores/backup/backupStore';
 
 import { useCopies } from './useCopies';
 
@@ -15,9 +15,7 @@ interface BackupNoticeProps {
   reviewDue: boolean;
 }
 
-const openBackup = (): void => router.push('/settings/backup');
-
-/** For Today: a restore that did not finish, or sealed letters that have long had no copy. */
+/** For Today: sealed letters that have long had no copy. */
 export default function BackupNotice({ reviewDue }: BackupNoticeProps): ReactNode {
   const { t } = useI18n();
   const today = useToday();
@@ -29,16 +27,6 @@ export default function BackupNotice({ reviewDue }: BackupNoticeProps): ReactNod
     [decisions, copies, today, history, reviewDue],
   );
 
-  if (history?.restoring) {
-    return (
-      <Banner
-        icon="archive-outline"
-        message={t('backup.unfinished')}
-        action={{ label: t('backup.restore'), onPress: openBackup }}
-        onDismiss={() => void updateHistory({ restoring: false })}
-      />
-    );
-  }
   if (count === 0) return null;
 
   return (
@@ -46,7 +34,7 @@ export default function BackupNotice({ reviewDue }: BackupNoticeProps): ReactNod
       tone="info"
       icon="archive-outline"
       message={t('backup.uncopied', { count })}
-      action={{ label: t('backup.save'), onPress: openBackup }}
+      action={{ label: t('backup.save'), onPress: () => router.push('/settings/backup') }}
       onDismiss={() => void dismissBackupOffer()}
     />
   );

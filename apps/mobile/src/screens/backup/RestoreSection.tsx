@@ -15,6 +15,7 @@ import { checkBackup } from '@/stores/backup/restoreActions';
 
 import { refusalMessage } from './refusalMessage';
 import RestoreSheet from './RestoreSheet';
+import UnfinishedRestoreNotice from './UnfinishedRestoreNotice';
 import { useBackupJob } from './useBackupJob';
 import { goBack } from '../shell/navigation';
 
@@ -47,6 +48,7 @@ export default function RestoreSection(): ReactNode {
 
   return (
     <View className="gap-3">
+      {!opened && <UnfinishedRestoreNotice />}
       <MenuGroup footnote={t('backup.restoreNote')}>
         <MenuRow
           icon="arrow-undo-outline"

@@ -2,7 +2,7 @@ import type { Inspection, RestorePreview } from '@journal/backup';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { DamageNotice, JobProgress, LeftBehindNotice, RestoreCounts } from '@/components/backup';
-import { Sheet } from '@/components/ui';
+import { Banner, Sheet, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
 import { previewOf, runRestore } from '@/stores/backup/restoreActions';
@@ -17,33 +17,40 @@ interface RestoreSheetProps {
 
 /** What will happen, then the progress, then what happened. */
 export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps): ReactNode {
-  const { t } = useI18n();
+  const { t, day } = useI18n();
   const { progress, start, cancel } = useBackupJob();
   const [includeIncomplete, setIncludeIncomplete] = useState(false);
   const [restored, setRestored] = useState<RestorePreview | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [stopped, setStopped] = useState(false);
   const preview = useMemo(
     () => previewOf(inspection, { includeIncomplete }),
     [inspection, includeIncomplete],
   );
   const busy = progress !== null;
   const doneTitle = t(preview.partial ? 'backup.partlyRestored' : 'backup.restored');
+  const previewTitle = t(preview.changesAnything ? 'backup.preview.title' : 'backup.preview.nothingTitle');
   const handleClose = (): void => onClose(restored !== null);
 
   function handleRestore(): void {
     start(async (job) => {
       setError(null);
+      setStopped(false);
       const result = await runRestore(inspection, { includeIncomplete }, job);
-      if (!result.ok) return setError(refusalMessage(result.refusal) ?? t('backup.stopped'));
-      setRestored(preview);
-      announce(doneTitle);
+      if (result.ok) {
+        setRestored(preview);
+        announce(doneTitle);
+      } else if (result.refusal.code === 'cancelled') {
+        setStopped(true);
+        announce(t('backup.stopped'));
+      } else setError(refusalMessage(result.refusal));
     });
   }
 
   return (
     <Sheet
       visible
-      title={restored ? doneTitle : t('backup.preview.title')}
+      title={restored ? doneTitle : previewTitle}
       onClose={busy ? cancel : handleClose}
       error={error}
       primary={
@@ -52,8 +59,17 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
           : { label: t('common.done'), onPress: handleClose }
       }
     >
+      {preview.madeOn && (
+        <Text variant="meta">{t('backup.preview.from', { date: day(preview.madeOn) })}</Text>
+      )}
+      {stopped && <Banner tone="info" icon="pause-circle-outline" message={t('backup.stopped')} />}
       {!restored && !busy && preview.damage && (
-        <DamageNotice {...preview.damage} included={includeIncomplete} onInclude={setIncludeIncomplete} />
+        <DamageNotice
+          {...preview.damage}
+          restorable={preview.changesAnything}
+          included={includeIncomplete}
+          onInclude={setIncludeIncomplete}
+        />
       )}
       {restored?.partial && restored.damage && (
         <LeftBehindNotice {...restored.damage} included={includeIncomplete} />

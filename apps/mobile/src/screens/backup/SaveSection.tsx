@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { JobProgress, SaveOutcome } from '@/components/backup';
 import { Banner, Button, Card, ErrorText, IconDisc, Text } from '@/components/ui';
+import { useDecisions } from '@/hooks/useJournal';
 import { useI18n } from '@/i18n/useI18n';
 import { backupFiles } from '@/lib/services';
 import type { BackupResult } from '@/stores/backup/backupJob';
@@ -24,6 +25,9 @@ export default function SaveSection(): ReactNode {
   const [result, setResult] = useState<BackupResult<SavedBackup> | null>(null);
   const uncopied = leftOut?.filter((sealedAt) => !isCopied(sealedAt, copies)).length ?? 0;
   const busy = progress !== null;
+  const refusal = result && !result.ok ? result.refusal : null;
+  // A restore on this page can fill the journal.
+  const outdated = useDecisions().length > 0 && refusal?.code === 'nothing-to-save';
 
   function handleSave(destination: BackupDestination): void {
     start(async (job) => {
@@ -60,7 +64,7 @@ export default function SaveSection(): ReactNode {
             onPress={() => handleSave('folder')}
           />
         )}
-        <ErrorText message={result && !result.ok ? refusalMessage(result.refusal) : null} />
+        <ErrorText message={refusal && !outdated ? refusalMessage(refusal) : null} />
       </Card>
       {result?.ok && <SaveOutcome saved={result.value} onNotKept={() => handleNotKept(result.value)} />}
       {uncopied > 0 && <Banner icon="images-outline" message={t('backup.leftOut', { count: uncopied })} />}

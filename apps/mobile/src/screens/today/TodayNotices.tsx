@@ -1,4 +1,5 @@
 import type { Decision } from '@journal/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NoticeStack } from '@/components/ui';
@@ -6,6 +7,7 @@ import { useJournalStore } from '@/stores/journal/journalStore';
 import { useReminderStore } from '@/stores/surfaces/reminderStore';
 
 import BackupNotice from '../backup/BackupNotice';
+import UnfinishedRestoreNotice from '../backup/UnfinishedRestoreNotice';
 import NoCycleNotice from '../cycle/NoCycleNotice';
 import WrongClockNotice from '../cycle/WrongClockNotice';
 import ReminderNotices from '../reminders/ReminderNotices';
@@ -23,6 +25,8 @@ export default function TodayNotices({ decisions, reviewDue }: TodayNoticesProps
   const partial = useJournalStore((state) => state.partial);
   return (
     <NoticeStack>
+      {/* First, because it explains a decision whose photos arrived without it. */}
+      <UnfinishedRestoreNotice onRestore={() => router.push('/settings/backup')} />
       <JournalNotices />
       <SyncNotice />
       <WrongClockNotice decisions={decisions} />
