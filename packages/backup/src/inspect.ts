@@ -25,6 +25,8 @@ export interface Inspection {
   library: Library | null;
   readRecords: number;
   damaged: boolean;
+  /** Decisions in the file that have been deleted here. */
+  stayDeleted: number;
   /** Of every letter in the file, new here or not. */
   letterIds: Set<string>;
   /** The chunks of records that would change something here. */
@@ -45,11 +47,13 @@ export async function inspectBackup(
     library: null,
     readRecords: 0,
     damaged: false,
+    stayDeleted: 0,
     letterIds: new Set(),
     batches: [],
     media: new Map(),
   };
-  const held = new Map(local.view().decisions.map((decision) => [decision.id, decision]));
+  const { decisions, deletedIds } = local.view();
+  const held = new Map(decisions.map((decision) => [decision.id, decision]));
   const lackedPaths = new Set<string>();
   let listedRecords = 0;
 
@@ -58,8 +62,11 @@ export async function inspectBackup(
     listedRecords += decoded.length;
     const records = decoded.filter((record) => record !== null);
     found.readRecords += records.length;
-    for (const { letter } of records.flatMap((record) => (isTombstone(record) ? [] : record.cycles)))
-      if (letter) found.letterIds.add(letter.id);
+    for (const record of records) {
+      if (isTombstone(record)) continue;
+      if (deletedIds.has(record.id)) found.stayDeleted++;
+      for (const { letter } of record.cycles) if (letter) found.letterIds.add(letter.id);
+    }
     const compared = await Promise.all(
       records.map((record) => findChange(local, record, held.get(record.id))),
     );

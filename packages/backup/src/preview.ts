@@ -22,6 +22,8 @@ export interface RestorePreview {
   /** Decisions here that had been deleted where the backup was made, and the sealed letters that go with them. */
   deletedDecisions: number;
   destroyedLetters: number;
+  /** Decisions in the backup that have been deleted here, and do not come back. */
+  stayDeleted: number;
   /** Letters already here that get a missing photo or voice note back. */
   repairedLetters: number;
   /** Letters that arrive without a photo or voice note: the file never had it, or the user accepts its loss. */
@@ -71,7 +73,7 @@ export function previewRestore(
   heldLibrary: Library,
   options: RestoreOptions = {},
 ): RestorePreview {
-  const { summary, library, readRecords, damaged, batches } = inspection;
+  const { summary, library, readRecords, damaged, stayDeleted, batches } = inspection;
   const all = batches.flatMap(({ changes }) => changes);
   const taken = all.filter((change) => isTaken(inspection, change, options));
   const ofKind = (...kinds: Change['kind'][]): Change[] => taken.filter(({ kind }) => kinds.includes(kind));
@@ -94,6 +96,7 @@ export function previewRestore(
     sealedLetters: sumBy(ofKind('new', 'updated'), (change) => change.sealedLetters),
     deletedDecisions: ofKind('deleted').length,
     destroyedLetters: sumBy(ofKind('deleted'), (change) => change.sealedLetters),
+    stayDeleted,
     repairedLetters: lettersWith(ofKind('media'), true),
     incompleteLetters: lettersWith(ofKind('new', 'updated'), false),
     libraryItems: items.filter(({ deleted }) => !deleted).length,

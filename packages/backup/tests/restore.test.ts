@@ -70,7 +70,7 @@ test('an old backup replaces no newer words, brings back no deleted decision, an
   await device.save(deleted('full'));
 
   const writes = await watchWrites(device);
-  expect(await restore(device, file)).toMatchObject({ changesAnything: false });
+  expect(await restore(device, file)).toMatchObject({ changesAnything: false, stayDeleted: 1 });
   expect(writes).toEqual([]);
 });
 

@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { updateHistory } from '@/stores/backup/backupStore';
 import { refreshBackupFolder } from '@/stores/backup/followMedia';
 import { makeBackup } from '@/stores/backup/saveActions';
+import { deleteDecision } from '@/stores/journal/decisionActions';
 import { syncNow } from '@/stores/sync/syncStore';
 
 import { decisions, launch, quit } from '../support/app';
@@ -93,6 +94,15 @@ test('"nothing to back up" goes once a restore has filled the journal', async ()
   await press('Restore');
   await press('Done');
   expect(screen.queryByText(/nothing to back up/)).toBeNull();
+});
+
+test('a decision that was deleted since the backup is said to stay deleted', async () => {
+  await openApp('/settings/backup', { decisions: [buildDecision({ id: 'lisbon' })] });
+  await act(() => makeBackup('share').then(() => deleteDecision('lisbon')));
+  backupFiles.picked = backupFiles.shared[0].bytes;
+  await press('Restore a backup');
+  expect(await screen.findByText(/^1 decision in this backup .* stays deleted/)).toBeOnTheScreen();
+  expect(screen.queryByText(/already has everything/)).toBeNull();
 });
 
 test('Today offers a backup for a letter that has had no copy for 90 days, until it is dismissed', async () => {

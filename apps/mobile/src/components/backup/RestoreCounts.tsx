@@ -24,7 +24,7 @@ export default function RestoreCounts({ preview, done }: RestoreCountsProps): Re
   const { t } = useI18n();
   const { destroyedLetters, damage } = preview;
   const lines = LINES.filter(({ name }) => preview[name] > 0);
-  const nothing = damage ? 'nothingLeft' : 'nothing';
+  const nothing = damage ? 'nothingLeft' : preview.stayDeleted > 0 ? 'nothingNew' : 'nothing';
   const destroys = destroyedLetters > 0 && !done;
 
   if (lines.length === 0)

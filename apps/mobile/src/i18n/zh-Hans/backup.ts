@@ -38,6 +38,8 @@ export default {
     from: '备份于{{date}}',
     nothingTitle: '没有需要恢复的内容',
     nothing: '这份备份里的一切，你的日记里都有了。',
+    nothingNew: '这份备份不会为你的日记添加任何内容。',
+    stayDeleted: '这份备份里有 {{count}} 个决定已从你的日记中删除，不会恢复。',
     onlyDeletes: '这份备份只会添加删除记录，让已删除的内容不再出现。',
     nothingLeft: '完好的部分里没有可以添加的内容。',
     newDecisions: '{{count}} 个新决定',

@@ -38,6 +38,8 @@ export default {
     from: '備份於{{date}}',
     nothingTitle: '沒有需要還原的內容',
     nothing: '這份備份裡的一切，你的日記裡都有了。',
+    nothingNew: '這份備份不會為你的日記加入任何內容。',
+    stayDeleted: '這份備份裡有 {{count}} 個決定已從你的日記中刪除，不會還原。',
     onlyDeletes: '這份備份只會加入刪除紀錄，讓已刪除的內容不再出現。',
     nothingLeft: '完好的部分裡沒有可以加入的內容。',
     newDecisions: '{{count}} 個新決定',

@@ -76,6 +76,9 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
       )}
       {busy && <JobProgress label={t('backup.restoring')} share={progress} onCancel={cancel} />}
       <RestoreCounts preview={preview} done={restored !== null} />
+      {preview.stayDeleted > 0 && (
+        <Text variant="meta">{t('backup.preview.stayDeleted', { count: preview.stayDeleted })}</Text>
+      )}
     </Sheet>
   );
 }
