@@ -112,11 +112,12 @@ test('photos are reordered, removed and enlarged, and other files are refused', 
   await openCompose(journal, { pro: true });
   await journal.textbox('Your letter').fill('Still here');
   const buffer = Buffer.from('Not a picture');
-  await choosePhotos(journal, { name: 'notes.txt', mimeType: 'text/plain', buffer });
-  await expect(page.getByRole('alert')).toContainText('Choose a photo');
-
+  const others = [
+    { name: 'notes.txt', mimeType: 'text/plain', buffer },
+    { name: 'notes.jpg', mimeType: 'image/jpeg', buffer },
+  ];
   const photos = await Promise.all([300, 400, 500].map((width) => paintPhoto(page, { width })));
-  await choosePhotos(journal, [{ name: 'notes.jpg', mimeType: 'image/jpeg', buffer }, ...photos]);
+  await choosePhotos(journal, [...others, ...photos]);
   await expect(journal.text('3 of 9 added')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('could not be read as a photo');
 

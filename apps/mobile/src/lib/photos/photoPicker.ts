@@ -5,14 +5,12 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import type { PickedPhoto } from './photoPort';
 
-/** A phone's browser offers the camera in its own file chooser. */
-export const hasCamera: boolean = Platform.OS !== 'web';
+export const hasCamera: boolean = true;
 
-/** None if cancelled. A browser may give more than `most`. */
+/** None if cancelled. */
 export async function pickPhotos(most: number): Promise<PickedPhoto[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: ['images'],

@@ -7,6 +7,7 @@ export const PROBE_PIXELS = 64;
 /** The picker's or camera's temporary copy, which still has its location tags. */
 export interface PickedPhoto {
   uri: string;
+  /** 0 where the picker did not read the size. */
   width: number;
   height: number;
   mimeType?: string;
