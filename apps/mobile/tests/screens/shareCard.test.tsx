@@ -57,3 +57,16 @@ test("screenshots are blocked while the card shows a letter, except for iOS's ow
   expect(screen.queryByText('Be brave.')).toBeNull();
   expect(mockBlocks.size).toBe(0);
 });
+
+test('an outcome that is too long is left off until it is picked, and then its cut is told', async () => {
+  const actualOutcome = `${'It began well. '.repeat(60)}Then it failed.`;
+  const decision = buildDecision({ on: '2026-12-01', rationale: 'Why not', review: { actualOutcome } });
+  await openApp(`/cycle/${decision.cycles[0].id}/share`, { decisions: [decision] });
+  await fireEvent.press(screen.getByRole('switch', { name: 'Show body' }));
+  expect(screen.getByText('Why not')).toBeOnTheScreen();
+  expect(screen.queryByText(/It began well/)).toBeNull();
+
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Actual outcome' }));
+  expect(screen.getByText(/^Shortened to fit: Actual outcome\./)).toBeOnTheScreen();
+  expect(screen.getByText('Actual outcome (shortened)')).toBeOnTheScreen();
+});

@@ -71,6 +71,31 @@ test('a cycle added by mistake is removed with its reminder, and the last one st
   await waitFor(async () => expect((await reminders.pendingIds()).join()).not.toContain('2027-04'));
 });
 
+test('"Add cycle" does not start on a review day that the decision already has', async () => {
+  await openDetail({}, true);
+  await press('Add cycle');
+  expect(await screen.findByRole('radio', { name: /^90 days/ })).toBeChecked();
+});
+
+test('a later cycle offers the earlier words, and keeps them as its own with no confidence', async () => {
+  await openDetail({ on: '2026-11-01', expectedOutcome: 'A flat', confidence: 5, review: {} }, true);
+  await press('Add cycle');
+  await press(/Start from your earlier words/);
+  await press('Save');
+  await waitFor(() => expect(decisions()[0].cycles).toHaveLength(2));
+  expect(decisions()[0].cycles[1].expectation).toEqual({ outcome: 'A flat', confidence: null, fresh: true });
+});
+
+test.each([
+  ['on Basic', false, /20 Jan 2027/],
+  ['in the past', true, /Mon, 4 Jan 2027/],
+])('an empty day in Calendar promises no review %s', async (_, pro, day) => {
+  await openApp('/calendar', { pro });
+  await press(day);
+  expect(screen.getByRole('button', { name: day })).toBeSelected();
+  expect(screen.queryByRole('button', { name: /review on this day/ })).toBeNull();
+});
+
 test('a decision with no cycle is listed, and Basic can give it one', async () => {
   await openApp('/decisions', { decisions: [{ ...buildDecision(), cycles: [] }] });
   await press(/^Move to Lisbon, No review day/);

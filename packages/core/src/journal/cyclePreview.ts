@@ -1,3 +1,4 @@
+import { PLANS } from '../billing/limits';
 import { addDays, daysBetween, type Day } from '../days';
 import type { Cycle, Decision } from './records';
 
@@ -15,6 +16,13 @@ export function pickedDay(choice: string): Day | null {
 export function readCycleLength(choice: string, startDate: Day): number {
   const day = pickedDay(choice);
   return day ? daysBetween(startDate, day) : readDayCount(choice);
+}
+
+/** The shortest usual length that would not give a decision a review day which it already has. */
+export function firstFreeLength({ cycles }: Decision, today: Day): number | undefined {
+  return PLANS.pro.cyclePresets.find((days) =>
+    cycles.every(({ dueDate }) => dueDate !== addDays(today, days)),
+  );
 }
 
 export interface CyclePreview {

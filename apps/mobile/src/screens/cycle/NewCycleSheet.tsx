@@ -1,5 +1,6 @@
 import {
   BLANK_PREDICTION,
+  firstFreeLength,
   isBlank,
   needsPrediction,
   type Decision,
@@ -29,7 +30,7 @@ export default function NewCycleSheet({ decision, onClose, onAdded }: NewCycleSh
   const { t } = useI18n();
   const today = useToday();
   const { folded } = useFoldedExpectation(decision);
-  const [days, setDays] = useState(DEFAULT_CYCLE_DAYS);
+  const [days, setDays] = useState(() => String(firstFreeLength(decision, today) ?? DEFAULT_CYCLE_DAYS));
   const { draft, changeFields } = useDraft<PredictionDraft>({
     waiting: getDraft('prediction', decision.id),
     untouched: { kind: 'prediction', decisionId: decision.id, fields: BLANK_PREDICTION },
