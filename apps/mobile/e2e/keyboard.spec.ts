@@ -21,10 +21,7 @@ async function tabTo(page, control) {
   throw new Error(`Tab never reached ${control}`);
 }
 
-test('a keyboard alone logs, records, seals, opens and reviews, and never loses the focus', async ({
-  journal,
-  page,
-}) => {
+function keyboardOn(journal, page) {
   async function press(control, then, key = 'Enter') {
     await tabTo(page, control);
     await page.keyboard.press(key);
@@ -36,6 +33,14 @@ test('a keyboard alone logs, records, seals, opens and reviews, and never loses 
     await page.keyboard.insertText(text);
   }
   const button = (name) => journal.button(name);
+  return { press, type, button };
+}
+
+test('a keyboard alone logs, records, seals, opens and reviews, and never loses the focus', async ({
+  journal,
+  page,
+}) => {
+  const { press, type, button } = keyboardOn(journal, page);
 
   await journal.open('/', {});
   await press(button('New decision'), journal.textbox('Title'));
@@ -64,6 +69,35 @@ test('a keyboard alone logs, records, seals, opens and reviews, and never loses 
   await press(journal.radio('Satisfaction 4'), page.getByRole('radio', { checked: true }), 'Space');
   await press(button('Save review'), journal.text('Review saved'));
   await press(button('Done'), button('New decision'));
+});
+
+test('a keyboard alone changes course, says "too early" and picks the next day to look', async ({
+  journal,
+  page,
+}) => {
+  const { press, type, button } = keyboardOn(journal, page);
+  const chosen = page.getByRole('radio', { checked: true });
+
+  await journal.open('/', { pro: true, decisions: [buildDecision({ confidence: 4 })] });
+  await press(button(/^Move to Lisbon/), button('Add a note'));
+  await press(button('Add a note'), journal.textbox('Note'));
+  await type('Note', 'Looking across the river');
+  await press(journal.radio('Confidence now 2'), chosen, 'Space');
+  await press(page.getByRole('switch'), page.getByRole('switch', { checked: true }), 'Space');
+  await press(button('Save note'), button('Not now'));
+  await press(button('Log the new decision'), journal.textbox('Title'));
+  await type('Title', 'Try Almada');
+  await press(button('Next'), button('Save'));
+  await press(button('Save'), button(/^A change of course from/));
+
+  await journal.reopenOn('2027-02-05');
+  await press(button(/^Move to Lisbon/), journal.textbox('Actual outcome'));
+  await type('Actual outcome', 'Still looking');
+  await press(button('Too early to tell'), journal.text(/leave the ratings for later/).first());
+  await press(button('Save review'), button('Choose when to look again'));
+  await press(button('Choose when to look again'), journal.radio(/^90 days/));
+  await press(journal.radio(/^90 days/), chosen.filter({ hasText: '90 days' }), 'Space');
+  await press(button('Save'), journal.text('You will look again on 6 May 2027.'));
 });
 
 test('a control that removes itself hands the focus on', async ({ journal, page }) => {

@@ -35,6 +35,10 @@ test('acceptance 8: Overdue and batch review', async ({ journal, page }) => {
   await expect(journal.text('Reviewed')).toHaveCount(2);
   await expect(journal.text('Visit in winter first')).toBeVisible();
   await expectAccessible(page);
+  await journal.button(/Sell the car/).click();
+  await expect(journal.text('I do not miss it')).toBeVisible();
+  await page.goBack();
+  await expect(journal.text('2 reviewed, 0 still due')).toBeVisible();
   await journal.button('Done').click();
   await expect(journal.button('New decision')).toBeVisible();
   await expect(journal.button('Review all due')).toHaveCount(0);

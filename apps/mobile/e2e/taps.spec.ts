@@ -40,6 +40,34 @@ test('double taps open one form, choose no cycle and seal no letter', async ({ j
   await expect(page.getByRole('heading', { name: 'Your letter is sealed' })).toBeVisible();
 });
 
+test("on a decision's page, each sheet opens and confirms by one tap of two", async ({ journal, page }) => {
+  const decisions = [buildDecision({ id: 'lisbon' })];
+  const dialog = page.getByRole('dialog');
+  async function tapTwice(name, within = page) {
+    expect(await doubleTap(page, within.getByRole('button', { name, exact: true }).first()), name).toBe(1);
+  }
+
+  await journal.open('/decision/lisbon', { decisions, pro: true });
+  await tapTwice('Add cycle');
+  await tapTwice('Save', dialog);
+  await expect(journal.button(/^\d+-day review/)).toHaveCount(2);
+  await tapTwice('Remove review day');
+  await tapTwice('Remove it', dialog);
+  await expect(journal.button(/^\d+-day review/)).toHaveCount(1);
+
+  await tapTwice('Add a note');
+  await journal.textbox('Note').fill('Looking across the river');
+  await page.getByRole('switch', { name: 'I changed course' }).click();
+  await tapTwice('Save note', dialog);
+  await expect(journal.text('Log the new decision?')).toBeVisible();
+  await tapTwice('Not now', dialog);
+  await expect(journal.text('Looking across the river')).toHaveCount(1);
+
+  await tapTwice('Delete');
+  await tapTwice('Delete for good', dialog);
+  await expect(journal.text('No decisions yet — log your first')).toBeVisible();
+});
+
 test('in a batch, a double tap skips one and saves one', async ({ journal, page }) => {
   const decisions = ['2026-12-01', '2026-12-02', '2026-12-03'].map((on) => buildDecision({ on }));
   await journal.open(`/cycle/${decisions[2].cycles[0].id}/review`, { decisions });
