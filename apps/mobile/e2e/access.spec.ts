@@ -1,6 +1,7 @@
 import { expectAccessible } from './support/access';
 import { everyRoute, livedInJournal } from './support/everyRoute';
 import { expect, test } from './support/journal';
+import { enlargeText } from './support/largeText';
 import english from '../src/i18n/en/shell';
 import traditional from '../src/i18n/zh-Hant/shell';
 
@@ -85,10 +86,7 @@ for (const language of ['en', 'zh-Hant']) {
     journal,
     page,
   }) => {
-    await page.setViewportSize({ width: 320, height: 640 });
-    await page.addInitScript(() =>
-      addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
-    );
+    await enlargeText(page);
     await visitEveryRoute(journal, { language, pro: true }, async () => {
       await expect.poll(() => page.evaluate(wordsPastTheEdge)).toEqual([]);
       await expect.poll(() => page.evaluate(brokenWords)).toEqual([]);

@@ -2,6 +2,7 @@ import { buildDecision } from '@journal/core/testing';
 
 import { expectAccessible } from './support/access';
 import { expect, test } from './support/journal';
+import { enlargeText } from './support/largeText';
 
 const REASONED = {
   on: '2026-12-07',
@@ -91,6 +92,17 @@ test('a rating moves nothing under the finger, however long the expectation', as
   await expect(journal.radio('Remembered confidence 1')).toBeVisible();
 });
 
+test('a card that is turned from the top edge of the screen shows its expectation', async ({ journal }) => {
+  const decision = buildDecision(REASONED);
+  await journal.open(`/cycle/${decision.cycles[0].id}/review`, { decisions: [decision] });
+  const turn = journal.button('Show what you expected');
+  await turn.evaluate((button) => button.scrollIntoView({ block: 'start' }));
+  await expect(journal.text('How sure do you remember being?')).not.toBeInViewport();
+  await turn.click();
+  await expect(journal.text('What you expected')).toBeInViewport({ ratio: 1 });
+  await expect(journal.text('We settle in')).toBeInViewport({ ratio: 1 });
+});
+
 test('a letter that was left while its envelope opened is shown before the review', async ({
   journal,
   page,
@@ -109,10 +121,7 @@ test('at 320 px with 200% text, the round button leaves "Review all due" clear',
   journal,
   page,
 }) => {
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.addInitScript(() =>
-    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
-  );
+  await enlargeText(page);
   await journal.open('/', { decisions: [buildDecision(REASONED), buildDecision(REASONED)] });
   const box = (name) => journal.button(name).boundingBox();
   const above = (upper, lower) => upper.y + upper.height <= lower.y;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Envelope } from '@/components/envelope';
 import { Sheet, Text } from '@/components/ui';
-import { useRoomForPicture } from '@/hooks/useRoomForPicture';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useI18n } from '@/i18n/useI18n';
 import type { Skin } from '@/theme/skins';
 
@@ -33,7 +33,7 @@ export default function SealSheet({
   onClose,
 }: SealSheetProps): ReactNode {
   const { t, day } = useI18n();
-  const roomy = useRoomForPicture();
+  const roomy = !useShortScreen();
 
   return (
     <Sheet

@@ -1,11 +1,12 @@
-import { addDays, LIMITS, pickedDay, readCycleLength, type Day } from '@journal/core';
-import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { addDays, LIMITS, pickedDay, readCycleLength, type Day, type Refusal } from '@journal/core';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, View, type HostInstance } from 'react-native';
 
 import { DayPicker } from '@/components/calendar';
 import { InlineButton } from '@/components/form';
 import { ErrorText, TextField } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
+import { showField } from '@/lib/device/showField';
 
 interface CustomLengthProps {
   /** A typed number of days, or a picked date. */
@@ -14,6 +15,8 @@ interface CustomLengthProps {
   startDate: Day;
   today: Day;
   error: string | null;
+  /** Of the last save. Each new one scrolls to the field. */
+  refusal: Refusal | null;
   onChange: (choice: string) => void;
 }
 
@@ -23,10 +26,16 @@ export default function CustomLength({
   startDate,
   today,
   error,
+  refusal,
   onChange,
 }: CustomLengthProps): ReactNode {
   const { t } = useI18n();
   const [asDate, setAsDate] = useState(pickedDay(choice) !== null);
+  const input = useRef<HostInstance>(null);
+
+  useEffect(() => {
+    if (refusal && input.current) showField(input.current);
+  }, [refusal]);
 
   function handleSwitch(): void {
     Keyboard.dismiss();
@@ -47,6 +56,7 @@ export default function CustomLength({
         </>
       ) : (
         <TextField
+          ref={input}
           label={t('decision.picker.customField')}
           inputMode="numeric"
           autoFocus={choice === ''}

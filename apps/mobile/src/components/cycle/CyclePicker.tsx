@@ -98,6 +98,7 @@ export default function CyclePicker({
           startDate={startDate}
           today={today}
           error={error}
+          refusal={refusal}
           onChange={(typed) => onChange({ days: typed, custom: true }, false)}
         />
       ) : (

@@ -45,13 +45,15 @@ export default function LabelPicker({ name, labels, ids, renderAdd, onChange }: 
         <Text variant="label" className="grow">
           {name}
         </Text>
-        {renderAdd?.(handleAdded)}
-        <InlineButton
-          label={toggle}
-          aria-label={`${toggle}: ${name}`}
-          aria-expanded={spread}
-          onPress={() => setSpread(!spread)}
-        />
+        <View className="max-w-full flex-row flex-wrap gap-x-4">
+          {renderAdd?.(handleAdded)}
+          <InlineButton
+            label={toggle}
+            aria-label={`${toggle}: ${name}`}
+            aria-expanded={spread}
+            onPress={() => setSpread(!spread)}
+          />
+        </View>
       </View>
       {/* A new order scrolls back to the start, where the added label is. */}
       {spread ? pills : <PillStrip key={first.join()}>{pills}</PillStrip>}

@@ -26,7 +26,12 @@ export default function StageHeading({ stage, heading, detail }: StageHeadingPro
       >
         {heading}
       </SerifText>
-      <SerifText color={stage.faded} numberOfLines={2} maxFontSizeMultiplier={1.5} className="text-center">
+      <SerifText
+        color={stage.faded}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        className="text-center web:text-[min(1rem,24px)]"
+      >
         {detail}
       </SerifText>
     </View>

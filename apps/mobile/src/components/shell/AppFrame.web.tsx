@@ -1,4 +1,5 @@
 import './coveredScreens.css';
+import './headingSizes.css';
 
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';

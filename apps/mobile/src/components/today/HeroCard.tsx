@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { useRoomForPicture } from '@/hooks/useRoomForPicture';
+import { useShortScreen } from '@/hooks/useShortScreen';
 
 interface HeroCardProps {
   picture: ReactNode;
@@ -12,7 +12,7 @@ interface HeroCardProps {
 }
 
 export default function HeroCard({ picture, line, detail, children }: HeroCardProps): ReactNode {
-  const roomy = useRoomForPicture();
+  const roomy = !useShortScreen();
   return (
     <View className="items-center gap-4 overflow-hidden rounded-hero border border-line bg-card px-5 pb-5 pt-6">
       {roomy && picture}

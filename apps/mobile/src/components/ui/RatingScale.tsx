@@ -2,7 +2,7 @@ import type { Rating } from '@journal/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import Segments from './Segments';
+import Segments, { type PaperColors } from './Segments';
 import Text from './Text';
 
 interface RatingScaleProps {
@@ -12,8 +12,7 @@ interface RatingScaleProps {
   question?: string;
   lowest?: 0 | 1;
   ends: [low: string, high: string];
-  /** For a scale on a letter's paper, where the app's own colours may not be readable. */
-  colors?: { ink: string; faded: string };
+  colors?: PaperColors;
   value: Rating;
   /** Tapping the chosen number again gives null: unrated. */
   onChange: (value: Rating) => void;
@@ -39,6 +38,7 @@ export default function RatingScale({
       <Segments
         label={question}
         options={steps.map((step) => ({ value: step, text: String(step), name: `${name} ${step}` }))}
+        colors={colors}
         value={value}
         onChange={onChange}
       />

@@ -1,6 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { cn } from '@/theme';
 
 import AboveKeyboard from './AboveKeyboard';
 import FormScroll, { type Scroller } from './FormScroll';
@@ -12,6 +14,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   /** The main buttons. They stay in view, above the keyboard too. */
   footer?: ReactNode;
   scrollRef?: Ref<Scroller>;
+  onScroll?: (offset: number) => void;
   children: ReactNode;
 }
 
@@ -23,20 +26,30 @@ export default function Screen({
   scrolls = true,
   footer,
   scrollRef,
+  onScroll,
   children,
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomInset = header.tab ? 0 : insets.bottom;
   const paddingBottom = SECTION_GAP + (footer ? 0 : bottomInset);
+  const [scrolled, setScrolled] = useState(false);
+
+  function handleScroll(offset: number): void {
+    setScrolled(offset > 1);
+    onScroll?.(offset);
+  }
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <ScreenHeader {...header} />
+      <View className={cn('-mt-px h-px', scrolled && 'bg-line')} />
       {scrolls ? (
         <FormScroll
           ref={scrollRef}
           tabIndex={0}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
           contentContainerStyle={{
             flexGrow: 1,
             gap: SECTION_GAP,

@@ -7,6 +7,9 @@ import { cn } from '@/theme';
 import ChoiceTile from './ChoiceTile';
 import Text from './Text';
 
+/** For a control on a letter's paper, where the app's own colours would clash or be unreadable. */
+export type PaperColors = Record<'line' | 'ink' | 'faded' | 'accent' | 'sheet', string>;
+
 interface SegmentsProps<Value> {
   /** The group's name for screen readers. */
   label: string;
@@ -14,6 +17,7 @@ interface SegmentsProps<Value> {
   options: readonly { value: Value; text: string; name?: string }[];
   /** For words, which need more room than digits when text is large. */
   wraps?: boolean;
+  colors?: PaperColors;
   value: Value | null;
   /** Tapping the chosen one again gives null. */
   onChange: (value: Value | null) => void;
@@ -24,6 +28,7 @@ export default function Segments<Value extends string | number>({
   label,
   options,
   wraps = false,
+  colors,
   value,
   onChange,
 }: SegmentsProps<Value>): ReactNode {
@@ -37,6 +42,7 @@ export default function Segments<Value extends string | number>({
       role="radiogroup"
       aria-label={label}
       className={cn('flex-row rounded-card border border-line bg-card p-0.5', wraps && 'flex-wrap')}
+      style={colors && { backgroundColor: colors.sheet, borderColor: colors.line }}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -51,10 +57,12 @@ export default function Segments<Value extends string | number>({
               wraps ? 'grow basis-[5rem]' : 'flex-1',
               !selected && 'border-transparent bg-transparent',
             )}
+            style={colors && selected && { backgroundColor: colors.sheet, borderColor: colors.accent }}
           >
             <Text
               variant="strong"
               className={cn('tabular-nums', selected ? 'text-action' : 'font-medium text-muted')}
+              style={colors && { color: selected ? colors.accent : colors.faded }}
             >
               {option.text}
             </Text>

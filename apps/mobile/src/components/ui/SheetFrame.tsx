@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
 import IconButton from './IconButton';
 import Text from './Text';
 import { useArrivalFocus } from './useArrivalFocus';
+import { useScrollEdges } from './useScrollEdges';
 
 interface SheetFrameProps {
   title: string;
@@ -18,7 +20,7 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-/** What a sheet looks like: a title with Close, content that scrolls, and a footer that stays. */
+/** What a sheet looks like: a title with Close, content that scrolls, and a footer. */
 export default function SheetFrame({
   title,
   page = false,
@@ -30,6 +32,9 @@ export default function SheetFrame({
   const insets = useSafeAreaInsets();
   // A browser's dialog places the focus itself.
   const heading = useArrivalFocus(page || Platform.OS !== 'web');
+  const edges = useScrollEdges();
+  // Pinned there, the buttons would leave no room above a keyboard, and confirm a warning that is out of sight.
+  const footerScrolls = useShortScreen() && !page;
 
   return (
     <View
@@ -46,12 +51,19 @@ export default function SheetFrame({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        className={cn('shrink', !page && 'grow-0')}
+        {...edges.listeners}
+        className={cn(
+          'shrink border-y border-transparent',
+          edges.above && 'border-t-line',
+          edges.below && 'border-b-line',
+          !page && 'grow-0',
+        )}
         contentContainerClassName="grow gap-4 px-5 py-2"
       >
         {children}
+        {footerScrolls && <View className="gap-3">{footer}</View>}
       </ScrollView>
-      <View className="gap-3 px-5 pt-3">{footer}</View>
+      {!footerScrolls && <View className="gap-3 px-5 pt-3">{footer}</View>}
     </View>
   );
 }

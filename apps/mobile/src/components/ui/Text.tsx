@@ -15,6 +15,14 @@ const VARIANTS = {
   caption: 'text-xs text-muted',
 };
 
+/** Headings grow less than text, or a title would fill a small phone. `headingSizes.css` does this in a browser. */
+const MOST_GROWTH: Partial<Record<keyof typeof VARIANTS, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  subheading: 1.8,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   /** Makes it a heading of this level for screen readers. */
@@ -27,7 +35,7 @@ export default function Text({ variant = 'body', level, className, ref, ...props
   return (
     <NativeText
       ref={ref as never}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
       {...heading}
       {...props}
       // In a browser's row, a long link or tag would otherwise refuse to wrap.

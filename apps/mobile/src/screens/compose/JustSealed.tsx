@@ -8,6 +8,7 @@ import { SealingScene } from '@/components/motion';
 import { ShareAndDone } from '@/components/share';
 import { Appear, Card, Icon, MenuGroup, Screen, Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { useSkin } from '@/hooks/useSkin';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
@@ -25,6 +26,7 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
   const { t, day } = useI18n();
   const skin = useSkin();
   const today = useToday();
+  const short = useShortScreen();
   const { ink } = usePalette();
   const { seenNotices } = useSettings();
   const [first] = useState(!seenNotices.includes('letter-keeping'));
@@ -45,7 +47,7 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
   return (
     <Screen title={t('compose.sealed.title')} footer={footer}>
       <View className="-mx-4 -mb-6 grow overflow-hidden px-4 pb-6">
-        <View className="min-h-80 grow">
+        <View className={cn('grow', short ? 'min-h-52' : 'min-h-80')}>
           <SealingScene skin={skin} dueDate={cycle.dueDate} onDone={handlePressed} />
         </View>
         {/* The words take their room from the start, so that the envelope does not move when they come. */}
@@ -56,7 +58,7 @@ export default function JustSealed({ decision, cycle }: CycleEntry): ReactNode {
             className={cn('gap-6', !pressed && 'opacity-0')}
           >
             <View className={cn('gap-1', !first && 'pb-16')}>
-              <SerifText color={ink} className="text-center text-2xl">
+              <SerifText color={ink} maxFontSizeMultiplier={1.5} className="text-center text-2xl">
                 {t('common.opensOn', { date: day(cycle.dueDate) })}
               </SerifText>
               <Text variant="meta" className="text-center">

@@ -8,8 +8,8 @@ import {
   type NoteDraft,
   type Refusal,
 } from '@journal/core';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type HostInstance } from 'react-native';
 
 import { ConfidenceScale } from '@/components/decision';
 import { LongField } from '@/components/form';
@@ -19,6 +19,7 @@ import { useDraft } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
+import { showField } from '@/lib/device/showField';
 import { getDraft } from '@/stores/drafts/draftStore';
 import { saveNote } from '@/stores/journal/noteActions';
 
@@ -37,6 +38,7 @@ export default function NoteSheet({ decision, note, onSaved, onClose }: NoteShee
   const today = useToday();
   const [busy, run] = useBusy();
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const input = useRef<HostInstance>(null);
   const start = noteFieldsOf(note ?? BLANK_NOTE);
   const { draft, unsaved, changeFields } = useDraft<NoteDraft>({
     waiting: getDraft('note', note?.id ?? decision.id),
@@ -56,7 +58,10 @@ export default function NoteSheet({ decision, note, onSaved, onClose }: NoteShee
   async function handleSave(): Promise<void> {
     const saved = await saveNote(draft);
     haptic(saved.ok ? 'success' : 'warning');
-    if (!saved.ok) return setRefusal(saved.refusal);
+    if (!saved.ok) {
+      if (saved.refusal.field && input.current) showField(input.current);
+      return setRefusal(saved.refusal);
+    }
     Keyboard.dismiss();
     onSaved(saved.value.notes.findLast((each) => sameNoteFields(each, fields)));
   }
@@ -76,6 +81,7 @@ export default function NoteSheet({ decision, note, onSaved, onClose }: NoteShee
     >
       {tooLate && <Banner tone="info" icon="information-circle-outline" message={t('notes.tooLate')} />}
       <LongField
+        ref={input}
         autoFocus
         label={t('notes.label')}
         note={words.day(today)}

@@ -12,12 +12,14 @@ import { useSkin } from '@/hooks/useSkin';
 import { cycleName } from '@/i18n/cycleName';
 import { useI18n } from '@/i18n/useI18n';
 import { haptic } from '@/lib/device/haptics';
+import { showField } from '@/lib/device/showField';
 import { useDraftStore } from '@/stores/drafts/draftStore';
 import { saveReview } from '@/stores/journal/reviewActions';
 import { useScheme } from '@/theme';
 
 import { useReviewDraft } from './useReviewDraft';
 import { useReviewLetter } from './useReviewLetter';
+import { useScrollToTop } from './useScrollToTop';
 import NoteButton from '../notes/NoteButton';
 
 interface ReviewFormScreenProps {
@@ -54,7 +56,14 @@ export default function ReviewFormScreen({
   const savedElsewhere = !busy && !reviewAtStart && cycle.review !== null;
   const outcomeInput = useRef<HostInstance>(null);
   const lessonInput = useRef<HostInstance>(null);
+  const { scrollRef, onScroll, sectionRef, showTop } = useScrollToTop();
   const { fields } = draft;
+
+  // The button is at the foot of the card, and the expectation appears at its head.
+  function handleReveal(): void {
+    showTop();
+    reveal();
+  }
 
   async function save(): Promise<void> {
     setRefusal(null);
@@ -65,7 +74,8 @@ export default function ReviewFormScreen({
       return onSaved();
     }
     setRefusal(saved.refusal);
-    if (saved.refusal.field) (saved.refusal.field === 'lesson' ? lessonInput : outcomeInput).current?.focus();
+    const input = (saved.refusal.field === 'lesson' ? lessonInput : outcomeInput).current;
+    if (saved.refusal.field && input) showField(input);
   }
 
   const failure = refusal && !refusal.field ? words.refusal(refusal) : null;
@@ -100,7 +110,14 @@ export default function ReviewFormScreen({
   );
 
   return (
-    <Screen title={title} onBack={onBack} footer={footer} trailing={tools}>
+    <Screen
+      title={title}
+      onBack={onBack}
+      footer={footer}
+      trailing={tools}
+      scrollRef={scrollRef}
+      onScroll={onScroll}
+    >
       {progress}
       <DecisionHeading title={decision.title}>
         <Text variant="meta">{cycleName(cycle, words)}</Text>
@@ -126,14 +143,16 @@ export default function ReviewFormScreen({
           onChange={(interim) => answer({ interim })}
         />
       </View>
-      <ExpectationReveal
-        entry={entry}
-        draft={draft}
-        paper={paper}
-        emotions={emotions}
-        onRemember={(rememberedConfidence) => answer({ rememberedConfidence })}
-        onReveal={reveal}
-      />
+      <View ref={sectionRef} collapsable={false}>
+        <ExpectationReveal
+          entry={entry}
+          draft={draft}
+          paper={paper}
+          emotions={emotions}
+          onRemember={(rememberedConfidence) => answer({ rememberedConfidence })}
+          onReveal={handleReveal}
+        />
+      </View>
       {!fields.interim && <ResultQuestions fields={fields} revealed={draft.revealed} onAnswer={answer} />}
       <LongField
         ref={lessonInput}
