@@ -7,12 +7,13 @@ const LONGEST_LINE = 250_000;
 
 const asEntity = (character: string): string => `&#${character.charCodeAt(0)};`;
 
-/** Most text has nothing to escape, and one test is quicker than four replacements. */
-const NEEDS_ESCAPE = /[\\`*_[\]<>#|~$&\0\n\r\u2028\u2029]|^[-+=\s]|^\d+[.)]|\s$/;
+// Most text has nothing to escape. As one pattern, these would each be tried at every character.
+const MARKUP = /[\\`*_[\]<>#|~$&\0\n\r\u2028\u2029]/;
+const MARKUP_AT_START = /^(?:[-+=\s]|\d+[.)])/;
 
 /** For a heading or a list item, which must stay on one line. */
 export function escapeLine(text: string): string {
-  if (!NEEDS_ESCAPE.test(text)) return text;
+  if (!MARKUP.test(text) && !MARKUP_AT_START.test(text) && text.trimEnd() === text) return text;
   return text
     .replace(/[\\`*_[\]<>#|~$]|&(?=[#\w])/g, '\\$&')
     .replace(/^[-+=]/, '\\$&')

@@ -26,16 +26,10 @@ function markdownOf(block: Block): string {
   }
 }
 
+/** A blank line follows each block, but only the last item of a list. */
 export function writeMarkdown(blocks: readonly Block[]): string {
-  const lines: string[] = [];
-  let inList = false;
-  for (const block of blocks) {
-    const isItem = block.kind === 'item';
-    if (inList && !isItem) lines.push('');
-    lines.push(markdownOf(block));
-    if (!isItem) lines.push('');
-    inList = isItem;
-  }
-  if (inList) lines.push('');
+  const lines = blocks.map((block, index) =>
+    block.kind === 'item' && blocks[index + 1]?.kind === 'item' ? markdownOf(block) : `${markdownOf(block)}\n`,
+  );
   return `${lines.join('\n')}\n`;
 }
