@@ -54,7 +54,7 @@ test('Pro reads the full report, the charts and the yearbook', async ({ journal,
     await expect(journal.button(/^Overconfidence/)).toContainText(/Too few ratings for a rate0 of 1/);
   });
   await visit(/^Charts/, async () => {
-    await expect(journal.button('Q4 2026: 2.8 of 5, from 5 ratings.')).toBeVisible();
+    await expect(journal.button('Q4 2026: satisfaction 2.8 of 5, from 5 ratings.')).toBeVisible();
     await journal.button('Show as text: Confidence against satisfaction').click();
     await expect(journal.text('Confidence 5, satisfaction 1: 1 review.')).toBeVisible();
   });

@@ -58,18 +58,10 @@ export default function InsightsRoute(): ReactNode {
         <MenuGroup>
           <Counters
             counters={[
+              { name: 'decisions', value: overview.decisions, onPress: () => router.push('/decisions') },
+              { name: 'reviews', value: overview.reviews, onPress: () => openFigure('reviews') },
               {
-                label: t('insights.tiles.decisions'),
-                value: overview.decisions,
-                onPress: () => router.push('/decisions'),
-              },
-              {
-                label: t('insights.tiles.reviews'),
-                value: overview.reviews,
-                onPress: () => openFigure('reviews'),
-              },
-              {
-                label: t('insights.tiles.sealedLetters'),
+                name: 'sealedLetters',
                 value: overview.sealedLetters,
                 onPress: () => router.navigate('/letters'),
               },

@@ -69,6 +69,12 @@ test('the card of a year with three reviews on time and three never done says 3 
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('a card leaves out a figure that rests on nothing, and counts one in the singular', async () => {
+  await openApp('/insights/report/2026/share', { decisions, pro: true });
+  expect(screen.getByText('Letter opened')).toBeOnTheScreen();
+  expect(screen.queryByText('Satisfaction')).toBeNull();
+});
+
 test('an own tag and a built-in one are one tag in a language that gives them one name', async () => {
   await openApp('/decisions', {
     decisions: [['career'], ['own']].map((tagIds) => buildDecision({ tagIds })),

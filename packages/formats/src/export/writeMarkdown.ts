@@ -29,7 +29,9 @@ function markdownOf(block: Block): string {
 /** A blank line follows each block, but only the last item of a list. */
 export function writeMarkdown(blocks: readonly Block[]): string {
   const lines = blocks.map((block, index) =>
-    block.kind === 'item' && blocks[index + 1]?.kind === 'item' ? markdownOf(block) : `${markdownOf(block)}\n`,
+    block.kind === 'item' && blocks[index + 1]?.kind === 'item'
+      ? markdownOf(block)
+      : `${markdownOf(block)}\n`,
   );
   return `${lines.join('\n')}\n`;
 }

@@ -19,7 +19,7 @@ const LOOKS: Record<TextKind, { tone: 'ink' | 'faded' | 'accent'; fontWeight: '4
 interface ImagePageProps {
   ref: Ref<HostInstance>;
   blocks: VisibleBlock[];
-  pageLabel: string;
+  pageLabel?: string;
   paper: Paper;
   /** Called with the photo's place among the blocks. */
   onPhotoSettled(index: number): void;
@@ -64,9 +64,11 @@ export default function ImagePage({
   return (
     <CardFrame ref={ref} paper={paper}>
       <View>{blocks.map(draw)}</View>
-      <CardText kind="label" paper={paper} tone="faded" centred>
-        {pageLabel}
-      </CardText>
+      {pageLabel !== undefined && (
+        <CardText kind="label" paper={paper} tone="faded" centred>
+          {pageLabel}
+        </CardText>
+      )}
     </CardFrame>
   );
 }

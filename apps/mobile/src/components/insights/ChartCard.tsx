@@ -40,7 +40,8 @@ export default function ChartCard({ title, caption, marks, children }: ChartCard
         <Text variant="strong" level={2}>
           {title}
         </Text>
-        <Text variant="meta">{marks.length > 0 ? caption : t('insights.charts.unrated')}</Text>
+        {marks.length === 0 && <Text variant="meta">{t('insights.charts.unrated')}</Text>}
+        {marks.length > 0 && !asText && <Text variant="meta">{caption}</Text>}
       </View>
       {marks.length > 0 && (
         <>

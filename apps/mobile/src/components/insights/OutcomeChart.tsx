@@ -47,10 +47,13 @@ export default function OutcomeChart({ outcomes, onOpen }: OutcomeChartProps): R
             {meanText(satisfaction)}
           </ChartLabel>
           {rated && <ChartLabel>({satisfaction.count})</ChartLabel>}
-          <View
-            className="w-3/5 rounded-t-md bg-action"
-            style={{ height: (meanOf(satisfaction) ?? 0) * POINT_HEIGHT }}
-          />
+          {/* The track is the whole scale, so a low bar reads as low. */}
+          <View className="w-3/5 justify-end rounded-t-md bg-sunken" style={{ height: POINT_HEIGHT * 5 }}>
+            <View
+              className="rounded-t-md bg-action"
+              style={{ height: (meanOf(satisfaction) ?? 0) * POINT_HEIGHT }}
+            />
+          </View>
         </View>
         {!byYear && <ChartLabel>{t('insights.charts.quarter', { ...period })}</ChartLabel>}
         {(byYear || index === 0 || period.quarter === 1) && <ChartLabel>{period.year}</ChartLabel>}

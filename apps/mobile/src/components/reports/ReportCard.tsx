@@ -21,7 +21,7 @@ export default function ReportCard({ ref, report, quotes, paper }: ReportCardPro
   const { from, to } = spanOf(period);
   const rows = [
     (['decisions', 'reviews', 'openedLetters'] as const).map((kind) => ({
-      label: t(`insights.tiles.${kind}`),
+      label: t(`insights.tiles.${kind}`, { count: report[kind] }),
       value: String(report[kind]),
       note: null,
     })),
@@ -29,15 +29,17 @@ export default function ReportCard({ ref, report, quotes, paper }: ReportCardPro
       {
         label: t('reports.card.onTime'),
         value: percentText(onTime),
-        note: onTime.total > 0 ? t('reports.card.due', { part: onTime.count, count: onTime.total }) : null,
+        note: t('reports.card.due', { part: onTime.count, count: onTime.total }),
+        base: onTime.total,
       },
       {
         label: t('common.fields.satisfaction'),
-        value: meanText(satisfaction) + (satisfaction.count > 0 ? ' / 5' : ''),
-        note: satisfaction.count > 0 ? t('reports.card.average', { count: satisfaction.count }) : null,
+        value: `${meanText(satisfaction)} / 5`,
+        note: t('reports.card.average', { count: satisfaction.count }),
+        base: satisfaction.count,
       },
-    ],
-  ];
+    ].filter(({ base }) => base > 0),
+  ].filter((row) => row.length > 0);
 
   return (
     <CardFrame ref={ref} paper={paper}>

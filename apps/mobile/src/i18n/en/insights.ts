@@ -1,9 +1,13 @@
 export default {
   tiles: {
-    decisions: 'Decisions',
-    reviews: 'Reviews',
-    sealedLetters: 'Sealed letters',
-    openedLetters: 'Letters opened',
+    decisions_one: 'Decision',
+    decisions_other: 'Decisions',
+    reviews_one: 'Review',
+    reviews_other: 'Reviews',
+    sealedLetters_one: 'Sealed letter',
+    sealedLetters_other: 'Sealed letters',
+    openedLetters_one: 'Letter opened',
+    openedLetters_other: 'Letters opened',
   },
   mirrorDetail: 'Your past self, beside you now',
   bias: 'Bias snapshot',
@@ -150,8 +154,8 @@ export default {
       title: 'Outcomes over time',
       byQuarter: 'Average satisfaction out of 5, by quarter. Brackets count the ratings.',
       byYear: 'Average satisfaction out of 5, by year. Brackets count the ratings.',
-      line_one: '{{period}}: {{value}} of 5, from {{count}} rating.',
-      line_other: '{{period}}: {{value}} of 5, from {{count}} ratings.',
+      line_one: '{{period}}: satisfaction {{value}} of 5, from {{count}} rating.',
+      line_other: '{{period}}: satisfaction {{value}} of 5, from {{count}} ratings.',
     },
     pairs: {
       title: 'Confidence against satisfaction',

@@ -136,7 +136,7 @@ export default {
       title: '结果随时间的变化',
       byQuarter: '每个季度的平均满意度（满分 5），括号内是评分次数。',
       byYear: '每一年的平均满意度（满分 5），括号内是评分次数。',
-      line: '{{period}}：{{value}} / 5，来自 {{count}} 次评分。',
+      line: '{{period}}：满意度 {{value}} / 5，来自 {{count}} 次评分。',
     },
     pairs: {
       title: '信心与满意度对照',

@@ -136,7 +136,7 @@ export default {
       title: '結果隨時間的變化',
       byQuarter: '每一季的平均滿意度（滿分 5），括號內是評分次數。',
       byYear: '每一年的平均滿意度（滿分 5），括號內是評分次數。',
-      line: '{{period}}：{{value}} / 5，來自 {{count}} 次評分。',
+      line: '{{period}}：滿意度 {{value}} / 5，來自 {{count}} 次評分。',
     },
     pairs: {
       title: '信心與滿意度對照',

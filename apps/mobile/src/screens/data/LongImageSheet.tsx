@@ -84,7 +84,7 @@ export default function LongImageSheet({ image, onClose }: LongImageSheetProps):
         <ImagePage
           ref={picture}
           blocks={pages[number - 1] ?? []}
-          pageLabel={pageLabel}
+          pageLabel={several ? pageLabel : undefined}
           paper={skin.paper.light}
           onPhotoSettled={onPhotoSettled}
         />

@@ -40,7 +40,7 @@ export default function ReportRoute(): ReactNode {
           <MenuGroup>
             <Counters
               counters={COUNTERS.map((name) => ({
-                label: t(`insights.tiles.${name}`),
+                name,
                 value: report[name],
                 onPress: () => open(name),
               }))}
