@@ -1,4 +1,4 @@
-import { generateJournal } from '@journal/core/testing';
+import { buildDecision, generateJournal } from '@journal/core/testing';
 
 import { expect, test } from './support/journal';
 
@@ -25,4 +25,14 @@ test('lists under another screen draw no more rows, and keep their place', async
 
   await journal.button('Back').click();
   await expect.poll(() => rows.first().boundingBox()).toEqual(places);
+});
+
+test('a long list scrolls to its last row', async ({ journal, page }) => {
+  const oldest = buildDecision({ title: 'Learn the cello', on: '2020-01-01' });
+  await journal.open('/decisions', { decisions: [oldest, ...generateJournal(900, '2027-01-06')], pro: true });
+  await page.getByRole('heading', { name: '2027' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(journal.button(/^Learn the cello/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
