@@ -27,9 +27,17 @@ export type DayStyle = keyof typeof ENGLISH;
 
 const LOCALES: Record<Language, string> = { en: 'en', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
 
+// Rows, month grids and widget timelines ask for the same days again and again.
+const formatted = new Map<string, string>();
+
 export function formatDay(day: Day, language: Language, style: DayStyle = 'full'): string {
-  return dayjs
-    .utc(day)
-    .locale(LOCALES[language])
-    .format((language === 'en' ? ENGLISH : CHINESE)[style]);
+  const key = `${day} ${language} ${style}`;
+  const text =
+    formatted.get(key) ??
+    dayjs
+      .utc(day)
+      .locale(LOCALES[language])
+      .format((language === 'en' ? ENGLISH : CHINESE)[style]);
+  formatted.set(key, text);
+  return text;
 }

@@ -1,7 +1,7 @@
 import type { Day, Language, Refusal } from '@journal/core';
+import { memoize } from 'es-toolkit/function/memoize';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { formatDay, type DayStyle } from './dates';
 import { i18n } from './index';
@@ -13,21 +13,29 @@ export interface Words {
   refusal(refusal: Refusal): string;
 }
 
+// Nearly every component asks, so all share one object for each language.
+const wordsIn = memoize((language: Language): Words => {
+  const t = i18n.getFixedT(language);
+  return {
+    t,
+    language,
+    day: (day, style) => formatDay(day, language, style),
+    refusal: ({ code, limit = 0, opensOn }) =>
+      t(`refusals.${code}`, {
+        count: limit,
+        limit: limit.toLocaleString('en'),
+        date: opensOn ? formatDay(opensOn, language) : '',
+      }),
+  };
+});
+
+function subscribe(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}
+
+const currentWords = (): Words => wordsIn(i18n.language as Language);
+
 export function useI18n(): Words {
-  const { t } = useTranslation(undefined, { i18n });
-  const language = i18n.language as Language;
-  return useMemo(
-    () => ({
-      t,
-      language,
-      day: (day, style) => formatDay(day, language, style),
-      refusal: ({ code, limit = 0, opensOn }) =>
-        t(`refusals.${code}`, {
-          count: limit,
-          limit: limit.toLocaleString('en'),
-          date: opensOn ? formatDay(opensOn, language) : '',
-        }),
-    }),
-    [t, language],
-  );
+  return useSyncExternalStore(subscribe, currentWords);
 }
