@@ -1,6 +1,6 @@
 import type { CycleEntry, Decision } from '@journal/core';
 import { debounce } from 'es-toolkit/function/debounce';
-import { use, useCallback, useSyncExternalStore } from 'react';
+import { use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { cycleById, decisionById, useJournalStore } from '@/stores/journal/journalStore';
@@ -9,7 +9,7 @@ import { ScreenPlaceContext } from './ScreenPlaceContext';
 
 type JournalState = ReturnType<typeof useJournalStore.getState>;
 
-const COVERED_DELAY_MS = 250;
+const DELAY_MS = 250;
 
 /**
  * Follows the journal so that a save first draws only the screen on top. A covered screen follows a moment later,
@@ -19,7 +19,7 @@ function useFromJournal<T>(select: (state: JournalState) => T): T {
   const place = use(ScreenPlaceContext);
   const subscribe = useCallback(
     (notify: () => void) => {
-      const notifySoon = debounce(notify, COVERED_DELAY_MS);
+      const notifySoon = debounce(notify, DELAY_MS);
       const reactions = { top: notify, covered: notifySoon, hidden: () => undefined };
       const stops = [
         useJournalStore.subscribe(() => reactions[place.current()]()),
@@ -35,6 +35,18 @@ function useFromJournal<T>(select: (state: JournalState) => T): T {
 
 export function useDecisions(): readonly Decision[] {
   return useFromJournal((state) => state.decisions);
+}
+
+/** For what can wait until a tap has been answered: empty at first, and a moment behind each change. */
+export function useDelayedDecisions(): readonly Decision[] {
+  const [decisions, setDecisions] = useState<readonly Decision[]>([]);
+  useEffect(() => {
+    const follow = debounce(() => setDecisions(useJournalStore.getState().decisions), DELAY_MS);
+    follow();
+    const stops = [useJournalStore.subscribe(follow), follow.cancel];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+  return decisions;
 }
 
 export function useDecision(id: string): Decision | undefined {

@@ -1,7 +1,7 @@
 import { loadFold, type Fold } from '@journal/core/search';
 import { yieldToUi } from '@journal/storage';
 import { chunk } from 'es-toolkit/array/chunk';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 const ITEMS_BETWEEN_FRAMES = 100;
 
@@ -12,13 +12,14 @@ type Prepare<Item> = (item: Item, fold: Fold) => unknown;
  * keystroke. Null until then, and while there are no items. Only the first items are prepared: later changes are few.
  */
 export function useSearchFold<Item>(items: readonly Item[], prepare: Prepare<Item>): Fold | null {
-  const [first] = useState({ items, prepare });
+  const current = useEffectEvent(() => ({ items, prepare }));
   const [{ fold, error }, setLoaded] = useState<{ fold?: Fold; error?: unknown }>({});
 
   const needed = items.length > 0;
 
   useEffect(() => {
     if (!needed) return;
+    const first = current();
     let mounted = true;
     async function load(): Promise<void> {
       const loaded = await loadFold();
@@ -31,7 +32,7 @@ export function useSearchFold<Item>(items: readonly Item[], prepare: Prepare<Ite
     }
     load().catch((reason: unknown) => setLoaded({ error: reason }));
     return () => void (mounted = false);
-  }, [first, needed]);
+  }, [needed]);
 
   if (error) throw error;
   return fold ?? null;

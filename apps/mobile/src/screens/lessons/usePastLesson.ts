@@ -1,11 +1,16 @@
 import { idsOfLabel, labelsAmong, type DecisionFields, type ReviewedEntry } from '@journal/core';
-import { indexTitles, lessonForTags, lessonForTitle, pastTitleTerms } from '@journal/core/learning';
+import {
+  indexTitles,
+  lessonForTags,
+  lessonForTitle,
+  lessonsOf,
+  pastTitleTerms,
+} from '@journal/core/learning';
 import { useEffect, useMemo, useState } from 'react';
 
+import { useDelayedDecisions } from '@/hooks/useJournal';
 import { useLabels } from '@/hooks/useLabels';
 import { useSearchFold } from '@/hooks/useSearchFold';
-
-import { useLessons } from './useLessons';
 
 /** Without a pause, "car" would match on the way to "career". */
 const TYPING_PAUSE_MS = 350;
@@ -24,7 +29,8 @@ export function usePastLesson(
   { title, tagIds }: DecisionFields,
   typingBelowTitle: boolean,
 ): PastLesson | null {
-  const lessons = useLessons();
+  const decisions = useDelayedDecisions();
+  const lessons = useMemo(() => lessonsOf(decisions), [decisions]);
   const tags = useLabels('tag');
   const fold = useSearchFold(lessons, pastTitleTerms);
   const index = useMemo(() => fold && indexTitles(lessons, fold), [lessons, fold]);
