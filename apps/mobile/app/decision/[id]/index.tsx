@@ -1,12 +1,12 @@
 import type { Decision } from '@journal/core';
 import { useLocalSearchParams } from 'expo-router';
-import { use, useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { ScreenPlaceContext } from '@/hooks/ScreenPlaceContext';
 import { useDecision } from '@/hooks/useJournal';
 import { useI18n } from '@/i18n/useI18n';
 import DecisionScreen from '@/screens/decision/DecisionScreen';
 import DeleteDecisionSheet from '@/screens/decision/DeleteDecisionSheet';
+import AfterTopScreen from '@/screens/shell/AfterTopScreen';
 import { goBack } from '@/screens/shell/navigation';
 import RefusedScreen from '@/screens/shell/RefusedScreen';
 
@@ -16,13 +16,11 @@ export default function DecisionRoute(): ReactNode {
   // Held, so that the page stays whole while it slides away after the delete.
   const [deleting, setDeleting] = useState<Decision | null>(null);
   const decision = useDecision(id) ?? deleting;
-  // "Seal a letter?" puts this page under Compose, which should be drawn first.
-  const drawn = useDeferredValue(true, use(ScreenPlaceContext).current() === 'top');
-  if (!drawn) return null;
   if (!decision) return <RefusedScreen title={t('decision.detail.title')} refusal={{ code: 'not-found' }} />;
 
+  // "Seal a letter?" puts this page under Compose, which should be drawn first.
   return (
-    <>
+    <AfterTopScreen>
       <DecisionScreen
         key={id}
         decision={decision}
@@ -32,6 +30,6 @@ export default function DecisionRoute(): ReactNode {
       {deleting && (
         <DeleteDecisionSheet decision={decision} onDeleted={goBack} onClose={() => setDeleting(null)} />
       )}
-    </>
+    </AfterTopScreen>
   );
 }
