@@ -31,7 +31,9 @@ export default function ExpectedWords({
     <>
       <Text
         numberOfLines={lines}
-        className={large ? 'text-xl leading-[1.875rem]' : 'text-[1.0625rem] leading-[1.5rem]'}
+        className={
+          large ? 'text-xl leading-[1.875rem] web:leading-normal' : 'text-[1.0625rem] leading-[1.5rem]'
+        }
         style={{ color: blank ? paper.faded : paper.ink, fontFamily }}
       >
         {words}

@@ -6,6 +6,7 @@ import { useShortScreen } from '@/hooks/useShortScreen';
 import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
 
+import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
 import { useArrivalFocus } from './useArrivalFocus';
@@ -63,6 +64,14 @@ export default function SheetFrame({
         {children}
         {footerScrolls && <View className="gap-3">{footer}</View>}
       </ScrollView>
+      {footerScrolls && edges.below && (
+        <View
+          pointerEvents="none"
+          className="-my-3.5 h-7 w-14 items-center justify-center self-center rounded-full bg-action-tint"
+        >
+          <Icon name="chevron-down" color="action" />
+        </View>
+      )}
       {!footerScrolls && <View className="gap-3 px-5 pt-3">{footer}</View>}
     </View>
   );
