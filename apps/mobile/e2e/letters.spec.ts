@@ -144,7 +144,11 @@ test('photos are reordered, removed and enlarged, and other files are refused', 
   await expect.poll(async () => (await enlarged.boundingBox()).width).toBeGreaterThan(600);
 });
 
-test('a sealed letter leaves no trace until its day, and then opens whole', async ({ journal, page }) => {
+test('a sealed letter leaves no trace until its day, and then opens whole', async ({
+  context,
+  journal,
+  page,
+}) => {
   const logged = [];
   page.on('console', (message) => logged.push(message.text()));
   await openCompose(journal, { settings: { seenNotices: ['letter-keeping'] } });
@@ -167,12 +171,16 @@ test('a sealed letter leaves no trace until its day, and then opens whole', asyn
   for (const path of [
     '/',
     '/letters',
-    ...['compose', 'letter', 'ritual'].map((end) => COMPOSE.replace('compose', end)),
+    ...['compose', 'draft', 'letter', 'review', 'ritual', 'share'].map((end) =>
+      COMPOSE.replace('compose', end),
+    ),
   ]) {
     await page.goto(path);
     await expectNoTrace();
   }
   expect(logged.join()).not.toContain('ZEBRA');
+  await context.grantPermissions(['clipboard-read']);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).not.toContain('ZEBRA');
 
   await journal.reopenOn('2027-02-05', COMPOSE.replace('compose', 'ritual'));
   await journal.hold(journal.button('Hold to open'), 2500);
