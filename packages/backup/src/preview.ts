@@ -1,5 +1,6 @@
 import type { Day, Library, MediaFile, OwnLabel } from '@journal/core';
 import { mergeLibraries } from '@journal/sync/merge';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
@@ -45,7 +46,8 @@ export function mediaOffset({ media }: Inspection, id: string, { file, bytes }: 
 }
 
 function isIncomplete({ media }: Inspection, { id, kind, lacking }: Change): boolean {
-  return kind !== 'media' && lacking.flat().some(({ file }) => !media.has(mediaPath(id, file)));
+  if (kind === 'media' || lacking.length === 0) return false;
+  return lacking.flat().some(({ file }) => !media.has(mediaPath(id, file)));
 }
 
 export function isTaken(inspection: Inspection, change: Change, options: RestoreOptions): boolean {
@@ -54,8 +56,10 @@ export function isTaken(inspection: Inspection, change: Change, options: Restore
 
 /** About how many bytes the change writes: the record twice, with its spare copy, and its media. */
 export function bytesOfChange(inspection: Inspection, { id, kind, lacking }: Change): number {
+  const recordBytes = kind === 'media' ? 0 : 2 * TYPICAL_RECORD_BYTES;
+  if (lacking.length === 0) return recordBytes;
   const media = lacking.flat().filter((file) => mediaOffset(inspection, id, file) !== null);
-  return (kind === 'media' ? 0 : 2 * TYPICAL_RECORD_BYTES) + sumBy(media, ({ bytes }) => bytes);
+  return recordBytes + sumBy(media, ({ bytes }) => bytes);
 }
 
 function changedItems(held: Library, arrived: Library | null): OwnLabel[] {
@@ -76,9 +80,12 @@ export function previewRestore(
   const { summary, library, readRecords, damaged, stayDeleted, batches } = inspection;
   const all = batches.flatMap(({ changes }) => changes);
   const taken = all.filter((change) => isTaken(inspection, change, options));
-  const ofKind = (...kinds: Change['kind'][]): Change[] => taken.filter(({ kind }) => kinds.includes(kind));
+  const byKind: Partial<Record<Change['kind'], Change[]>> = groupBy(taken, ({ kind }) => kind);
+  const { new: added = [], updated = [], deleted = [], media = [] } = byKind;
+  const arriving = added.concat(updated);
   const lettersWith = (changes: Change[], found: boolean): number =>
     sumBy(changes, ({ id, lacking }) => {
+      if (lacking.length === 0) return 0;
       const matches = (file: MediaFile): boolean => (mediaOffset(inspection, id, file) !== null) === found;
       return lacking.filter((files) => files.some(matches)).length;
     });
@@ -91,15 +98,15 @@ export function previewRestore(
 
   return {
     madeOn: summary?.madeOn ?? null,
-    newDecisions: ofKind('new').length,
-    updatedDecisions: ofKind('updated').length,
-    sealedLetters: sumBy(ofKind('new', 'updated'), (change) => change.sealedLetters),
-    deletedDecisions: ofKind('deleted').length,
-    destroyedLetters: sumBy(ofKind('deleted'), (change) => change.sealedLetters),
+    newDecisions: added.length,
+    updatedDecisions: updated.length,
+    sealedLetters: sumBy(arriving, (change) => change.sealedLetters),
+    deletedDecisions: deleted.length,
+    destroyedLetters: sumBy(deleted, (change) => change.sealedLetters),
     stayDeleted,
-    repairedLetters: lettersWith(ofKind('media'), true),
-    incompleteLetters: lettersWith(ofKind('new', 'updated'), false),
-    libraryItems: items.filter(({ deleted }) => !deleted).length,
+    repairedLetters: lettersWith(media, true),
+    incompleteLetters: lettersWith(arriving, false),
+    libraryItems: items.filter((item) => !item.deleted).length,
     changesAnything: bytes > 0 || items.length > 0,
     partial: !library || damage.lostRecords !== 0 || damage.incompleteDecisions > 0,
     bytes,

@@ -25,7 +25,7 @@ export function checkBackup(source: ByteSource, job: Job = {}): Promise<BackupRe
   return runBackupJob('read-failed', async () => {
     const inspection = await inspectBackup({ local: localJournal(), cipher, source }, job);
     // The restore may have been stopped after its last write.
-    if (!previewOf(inspection).changesAnything && useBackupStore.getState().history?.restoring) {
+    if (useBackupStore.getState().history?.restoring && !previewOf(inspection).changesAnything) {
       await updateHistory({ restoring: false });
     }
     return accept(inspection);
