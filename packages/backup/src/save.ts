@@ -65,7 +65,7 @@ async function writeMedia(writer: ChunkWriter, local: LocalJournal, letter: Lett
         : await local.files.readBytes(letter.decisionId, file).catch(() => null);
     const content = held?.length === bytes ? held : new Uint8Array();
     complete &&= content === held;
-    await writer.add(CHUNK_KINDS.media, encodeMedia(mediaPath(letter.decisionId, file), content));
+    await writer.add(CHUNK_KINDS.media, ...encodeMedia(mediaPath(letter.decisionId, file), content));
   }
   return complete;
 }

@@ -43,7 +43,8 @@ function crafted(chunks, records = 2) {
   });
 }
 
-const mediaNamed = (path) => () => crafted([[CHUNK_KINDS.media, encodeMedia(path, bytesOf('x'))]]);
+const mediaNamed = (path) => () =>
+  crafted([[CHUNK_KINDS.media, concatBytes(encodeMedia(path, bytesOf('x')))]]);
 
 test.each([
   ['an empty file', 'empty-file', () => new Uint8Array()],

@@ -10,6 +10,8 @@ export class ChunkWriter {
   private pending: Uint8Array[];
   private pendingBytes = 0;
   private sequence = 0;
+  /** Holds each payload in turn, which saves a dead copy of every photo. */
+  private buffer: ArrayBufferLike | undefined;
 
   /** The key must be new: the nonces repeat from one file to the next. */
   constructor(
@@ -19,7 +21,9 @@ export class ChunkWriter {
     this.pending = [writeHeader(key.bytes)];
   }
 
-  async add(kind: number, payload: Uint8Array): Promise<void> {
+  async add(kind: number, ...pieces: Uint8Array[]): Promise<void> {
+    const payload = concatBytes(pieces, this.buffer);
+    this.buffer = payload.buffer;
     // Never make a file that a restore would refuse.
     if (payload.length > FILE_LIMITS.chunkBytes || this.sequence >= FILE_LIMITS.chunks) {
       throw new BackupError('over-limit');

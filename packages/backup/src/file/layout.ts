@@ -19,8 +19,11 @@ export const FILE_LIMITS = {
   damagedPlaces: 50,
 } as const;
 
-export function concatBytes(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
+/** Writes over the start of `reused` where that is long enough. */
+export function concatBytes(pieces: Uint8Array[], reused?: ArrayBufferLike): Uint8Array {
+  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+  const whole =
+    reused && reused.byteLength >= length ? new Uint8Array(reused, 0, length) : new Uint8Array(length);
   let offset = 0;
   for (const piece of pieces) {
     whole.set(piece, offset);

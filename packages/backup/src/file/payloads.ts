@@ -12,7 +12,7 @@ import { isAcceptableRecord } from '@journal/sync/merge';
 import * as v from 'valibot';
 
 import { BackupError } from '../errors';
-import { concatBytes, FILE_LIMITS } from './layout';
+import { FILE_LIMITS } from './layout';
 
 /** The first and the last chunk both hold this, so that either can be lost. */
 export interface Summary {
@@ -77,8 +77,8 @@ export function decodeRecords(payload: Uint8Array): (JournalRecord | null)[] {
 export const mediaPath = (decisionId: string, file: string): string => `${decisionId}/${file}`;
 
 /** Empty content says that the file was already missing when the backup was made. */
-export function encodeMedia(path: string, content: Uint8Array): Uint8Array {
-  return concatBytes([encodeText(`${path}\n`), content]);
+export function encodeMedia(path: string, content: Uint8Array): Uint8Array[] {
+  return [encodeText(`${path}\n`), content];
 }
 
 export function decodeMedia(payload: Uint8Array): { path: string; content: Uint8Array } {
