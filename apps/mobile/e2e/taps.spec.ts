@@ -86,11 +86,14 @@ test("a browser's Back closes a sheet, then leaves the page", async ({ journal, 
   await journal.textbox('Title').fill('Sell the car');
   await journal.button('Next').click();
   await expect(page.getByRole('dialog')).toBeVisible();
+  const titleBox = await page.locator('[aria-label="Title"]').elementHandle();
 
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL('/decision/new');
   await expect(journal.textbox('Title')).toHaveValue('Sell the car');
+  // A page that was opened afresh would look the same, filled from its draft.
+  expect(await titleBox.evaluate((box) => box.isConnected)).toBe(true);
   await page.goBack();
   await expect(journal.button('New decision')).toBeVisible();
 });

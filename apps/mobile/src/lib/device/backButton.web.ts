@@ -21,7 +21,7 @@ function handlePopState(event: PopStateEvent): void {
 }
 
 window.navigation?.addEventListener('currententrychange', ({ from }) => (left = from));
-window.addEventListener('popstate', handlePopState, { capture: true });
+window.addEventListener('popstate', handlePopState);
 
 /** Gives the browser's Back to `handler`. Back cannot be cancelled, so it is hidden from the router and undone. */
 export function takeBackButton(handler: () => void, path: string): () => void {
