@@ -30,6 +30,18 @@ test('"Delete for good" is not in sight before the sealed letter that it destroy
   await expect(journal.text('Also destroys 1 sealed letter, unread')).toBeInViewport(WHOLE);
 });
 
+test("a sheet's arrow scrolls it, and never presses what lies beneath", async ({ journal, page }) => {
+  const decisions = [buildDecision({ id: 'lisbon', letter: { text: 'Be kind.' } })];
+  const arrow = journal.button('Scroll down');
+  await journal.open('/decision/lisbon', { decisions });
+  await journal.button('Delete').click();
+  await expect(async () => {
+    await arrow.click({ timeout: 1000 });
+    await expect(arrow).toBeHidden({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
+  await expect(page.getByRole('dialog').getByRole('button').last()).toBeInViewport(WHOLE);
+});
+
 test('a letter that was just sealed shows its day without scrolling', async ({ journal }) => {
   const decision = buildDecision();
   await journal.open(`/cycle/${decision.cycles[0].id}/compose`, { decisions: [decision] });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { cn } from '@/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Text from './Text';
+import Touchable from './Touchable';
 import { useArrivalFocus } from './useArrivalFocus';
 import { useScrollEdges } from './useScrollEdges';
 
@@ -33,6 +34,7 @@ export default function SheetFrame({
   const insets = useSafeAreaInsets();
   // A browser's dialog places the focus itself.
   const heading = useArrivalFocus(page || Platform.OS !== 'web');
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const edges = useScrollEdges();
   // Pinned there, the buttons would leave no room above a keyboard, and confirm a warning that is out of sight.
   const footerScrolls = useShortScreen() && !page;
@@ -50,6 +52,7 @@ export default function SheetFrame({
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         {...edges.listeners}
@@ -65,12 +68,15 @@ export default function SheetFrame({
         {footerScrolls && <View className="gap-3">{footer}</View>}
       </ScrollView>
       {footerScrolls && edges.below && (
-        <View
-          pointerEvents="none"
-          className="-my-3.5 h-7 w-14 items-center justify-center self-center rounded-full bg-action-tint"
+        <Touchable
+          aria-label={t('common.scrollDown')}
+          onPress={() => scroller.current?.scrollTo({ y: edges.nextPage() })}
+          className="-mb-4 -mt-7 h-11 w-20 items-center justify-end self-center"
         >
-          <Icon name="chevron-down" color="action" />
-        </View>
+          <View className="h-7 w-14 items-center justify-center rounded-full bg-action-tint">
+            <Icon name="chevron-down" color="action" />
+          </View>
+        </Touchable>
       )}
       {!footerScrolls && <View className="gap-3 px-5 pt-3">{footer}</View>}
     </View>

@@ -1,10 +1,15 @@
 import { useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
+/** Of the visible height. The rest stays in view, so that the reader keeps their place. */
+const PAGE_SHARE = 0.8;
+
 interface ScrollEdges {
   /** Content is out of sight beyond that edge, which then needs a line to be read as one. */
   above: boolean;
   below: boolean;
+  /** The offset that shows the next screenful. */
+  nextPage(): number;
   /** For the scroll view. */
   listeners: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange' | 'scrollEventThrottle'>;
 }
@@ -23,6 +28,7 @@ export function useScrollEdges(): ScrollEdges {
   return {
     above,
     below,
+    nextPage: () => known.current.offset + known.current.view * PAGE_SHARE,
     listeners: {
       scrollEventThrottle: 32,
       onScroll: ({ nativeEvent }) => update({ offset: nativeEvent.contentOffset.y }),

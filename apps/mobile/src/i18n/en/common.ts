@@ -2,6 +2,7 @@ export default {
   appName: 'Decision Journal',
   back: 'Back',
   close: 'Close',
+  scrollDown: 'Scroll down',
   cancel: 'Cancel',
   save: 'Save',
   done: 'Done',

@@ -5,6 +5,7 @@ export default {
   appName: '决策日记',
   back: '返回',
   close: '关闭',
+  scrollDown: '向下滚动',
   cancel: '取消',
   save: '保存',
   done: '完成',

@@ -5,6 +5,7 @@ export default {
   appName: '決策日記',
   back: '返回',
   close: '關閉',
+  scrollDown: '向下捲動',
   cancel: '取消',
   save: '儲存',
   done: '完成',
