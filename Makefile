@@ -80,6 +80,7 @@ bench: web bundles ## Time the stores and a phone's start and taps without a JIT
 	$(APP) node phone/run.js --times
 	$(APP) node phone/run.js --taps
 	$(APP) node bench/runScreens.js
+	$(APP) SPEC_FOLDER=bench/photos playwright test
 
 import-preview: setup ## Print as JSON what FILE=path would import
 	@node packages/formats/scripts/importPreview.js "$$FILE"
