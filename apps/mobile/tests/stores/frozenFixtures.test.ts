@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
-// A formatter or a regeneration would leave the tests of format 1 passing on bytes that no release wrote.
+// A formatter or a regeneration would leave a format's tests passing on bytes that no release wrote.
 
 const ROOT = join(__dirname, '../../../..');
 
@@ -19,6 +19,8 @@ test.each([
   ['apps/mobile/tests/fixtures/format-1', '2bbd44878b0e751a'],
   ['apps/mobile/tests/fixtures/cloud-format-1', 'e29e9cc5fb3f2b58'],
   ['packages/sync/tests/fixtures/format-1', '716a8ac34bbd376c'],
-])('%s holds the bytes that release 1.0.0 wrote', (folder, digest) => {
+  ['apps/mobile/tests/fixtures/format-2', '13896bc00f9916d1'],
+  ['packages/backup/tests/fixtures', '12387f00f05ba171'],
+])('%s holds the bytes that its release wrote', (folder, digest) => {
   expect(digestOf(join(ROOT, folder))).toBe(digest);
 });
