@@ -75,6 +75,7 @@ test('the annual card quotes only the opened letters that are picked', async ({ 
   await journal.open('/insights/reports', { decisions, pro: true });
   await journal.button('All of 2026, 5 reviews').click();
   await journal.button('Share card').click();
+  await expect(page).toHaveURL(/\/share$/);
   // The report beneath the card names decisions. After a reload the page holds the card alone.
   await page.reload();
   const plain = await pictureHeight();
