@@ -20,7 +20,10 @@ onBothPhones('Back from the quote picker keeps the choice, and then leaves the c
 });
 
 onBothPhones('Search does not autocorrect', async (phone) => {
-  await install(phone, { decisions });
+  await install(phone, { decisions, pro: true });
   await phone.launch('/decisions');
+  assert.equal(phone.control('Search')?.node.props.autoCorrect, false);
+  await phone.launch('/settings/data');
+  await phone.press('Choose decisions for an image');
   assert.equal(phone.control('Search')?.node.props.autoCorrect, false);
 });

@@ -4,21 +4,30 @@ import { View, type HostInstance } from 'react-native';
 import { Icon, IconButton, TextField } from '@/components/ui';
 import { useLargeText } from '@/hooks/useLargeText';
 import { useI18n } from '@/i18n/useI18n';
+import { cn } from '@/theme';
 
 interface SearchBoxProps {
   query: string;
   placeholder: string;
   onChange: (query: string) => void;
   onClear: () => void;
+  className?: string;
   ref: Ref<HostInstance>;
 }
 
-export default function SearchBox({ query, placeholder, onChange, onClear, ref }: SearchBoxProps): ReactNode {
+export default function SearchBox({
+  query,
+  placeholder,
+  onChange,
+  onClear,
+  className,
+  ref,
+}: SearchBoxProps): ReactNode {
   const { t } = useI18n();
   const largeText = useLargeText();
   const label = t('today.all.search');
   return (
-    <View className="mx-4 mb-1 justify-center">
+    <View className={cn('mx-4 mb-1 justify-center', className)}>
       <TextField
         ref={ref}
         hideLabel

@@ -2,14 +2,15 @@ import { dayOfDecision, listDecisions } from '@journal/core';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { PreviewRow, RowList } from '@/components/data';
-import { Searching } from '@/components/search';
-import { Sheet, Text, TextField } from '@/components/ui';
+import { SearchBox, Searching } from '@/components/search';
+import { Sheet, Text } from '@/components/ui';
 import { useDecisions } from '@/hooks/useJournal';
 import { useToday } from '@/hooks/useToday';
 import { useI18n } from '@/i18n/useI18n';
 
 import { toggled } from './toggled';
 import { useDecisionSearch } from '../search/useDecisionSearch';
+import { useSearchFilters } from '../search/useSearchFilters';
 
 interface ChooseDecisionsSheetProps {
   onChoose(ids: ReadonlySet<string>): void;
@@ -20,7 +21,7 @@ export default function ChooseDecisionsSheet({ onChoose, onClose }: ChooseDecisi
   const { t, day } = useI18n();
   const decisions = useDecisions();
   const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
-  const [query, setQuery] = useState('');
+  const { query, box } = useSearchFilters(decisions);
   const today = useToday();
   const listed = useMemo(() => listDecisions(decisions, today), [decisions, today]);
   const { found } = useDecisionSearch(listed, query);
@@ -33,7 +34,7 @@ export default function ChooseDecisionsSheet({ onChoose, onClose }: ChooseDecisi
 
   return (
     <Sheet visible title={t('data.export.chooseTitle')} onClose={onClose} primary={primary}>
-      <TextField label={t('today.all.search')} value={query} onChangeText={setQuery} />
+      <SearchBox {...box} placeholder={t('today.all.searchHint')} className="m-0" />
       {!found && <Searching />}
       {found?.length === 0 && <Text variant="meta">{t('today.all.noMatch')}</Text>}
       <RowList
