@@ -2,6 +2,7 @@ import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { useI18n } from '@/i18n/useI18n';
 import { cn } from '@/theme';
@@ -36,6 +37,7 @@ export default function SheetFrame({
   const heading = useArrivalFocus(page || Platform.OS !== 'web');
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const edges = useScrollEdges();
+  const animated = !useReducedMotion();
   // Pinned there, the buttons would leave no room above a keyboard, and confirm a warning that is out of sight.
   const footerScrolls = useShortScreen() && !page;
 
@@ -70,7 +72,7 @@ export default function SheetFrame({
       {footerScrolls && edges.below && (
         <Touchable
           aria-label={t('common.scrollDown')}
-          onPress={() => scroller.current?.scrollTo({ y: edges.nextPage() })}
+          onPress={() => scroller.current?.scrollTo({ y: edges.nextPage(), animated })}
           className="-mb-4 -mt-7 h-11 w-20 items-center justify-end self-center"
         >
           <View className="h-7 w-14 items-center justify-center rounded-full bg-action-tint">
