@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/zh-cn';
 import 'dayjs/locale/zh-tw';
 import utc from 'dayjs/plugin/utc';
+import { memoize } from 'es-toolkit/function/memoize';
 
 dayjs.extend(utc);
 
@@ -28,16 +29,15 @@ export type DayStyle = keyof typeof ENGLISH;
 const LOCALES: Record<Language, string> = { en: 'en', 'zh-Hans': 'zh-cn', 'zh-Hant': 'zh-tw' };
 
 // Rows, month grids and widget timelines ask for the same days again and again.
-const formatted = new Map<string, string>();
-
-export function formatDay(day: Day, language: Language, style: DayStyle = 'full'): string {
-  const key = `${day} ${language} ${style}`;
-  const text =
-    formatted.get(key) ??
+const formatOnce = memoize(
+  ([day, language, style]: [Day, Language, DayStyle]): string =>
     dayjs
       .utc(day)
       .locale(LOCALES[language])
-      .format((language === 'en' ? ENGLISH : CHINESE)[style]);
-  formatted.set(key, text);
-  return text;
+      .format((language === 'en' ? ENGLISH : CHINESE)[style]),
+  { getCacheKey: (parts) => parts.join() },
+);
+
+export function formatDay(day: Day, language: Language, style: DayStyle = 'full'): string {
+  return formatOnce([day, language, style]);
 }

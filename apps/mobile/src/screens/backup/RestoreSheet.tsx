@@ -1,10 +1,12 @@
 import type { Inspection, RestorePreview } from '@journal/backup';
+import type { Refusal } from '@journal/core';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { DamageNotice, JobProgress, LeftBehindNotice, RestoreCounts } from '@/components/backup';
 import { Banner, Sheet, Text } from '@/components/ui';
 import { useI18n } from '@/i18n/useI18n';
 import { announce } from '@/lib/device/assistive';
+import type { BackupRefusalCode } from '@/stores/backup/backupJob';
 import { previewOf, runRestore } from '@/stores/backup/restoreActions';
 
 import { refusalMessage } from './refusalMessage';
@@ -21,8 +23,7 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
   const { progress, start, cancel } = useBackupJob();
   const [includeIncomplete, setIncludeIncomplete] = useState(false);
   const [restored, setRestored] = useState<RestorePreview | null>(null);
-  const [error, setError] = useState<string | null>(null);
-  const [stopped, setStopped] = useState(false);
+  const [refusal, setRefusal] = useState<Refusal<BackupRefusalCode> | null>(null);
   const preview = useMemo(
     () => previewOf(inspection, { includeIncomplete }),
     [inspection, includeIncomplete],
@@ -34,16 +35,15 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
 
   function handleRestore(): void {
     start(async (job) => {
-      setError(null);
-      setStopped(false);
+      setRefusal(null);
       const result = await runRestore(inspection, { includeIncomplete }, job);
       if (result.ok) {
         setRestored(preview);
         announce(doneTitle);
-      } else if (result.refusal.code === 'cancelled') {
-        setStopped(true);
-        announce(t('backup.stopped'));
-      } else setError(refusalMessage(result.refusal));
+      } else {
+        setRefusal(result.refusal);
+        if (result.refusal.code === 'cancelled') announce(t('backup.stopped'));
+      }
     });
   }
 
@@ -52,7 +52,7 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
       visible
       title={restored ? doneTitle : previewTitle}
       onClose={busy ? cancel : handleClose}
-      error={error}
+      error={refusal && refusalMessage(refusal)}
       primary={
         !restored && preview.changesAnything
           ? { label: t('backup.confirm'), busy, onPress: handleRestore }
@@ -62,7 +62,9 @@ export default function RestoreSheet({ inspection, onClose }: RestoreSheetProps)
       {preview.madeOn && (
         <Text variant="meta">{t('backup.preview.from', { date: day(preview.madeOn) })}</Text>
       )}
-      {stopped && <Banner tone="info" icon="pause-circle-outline" message={t('backup.stopped')} />}
+      {refusal?.code === 'cancelled' && (
+        <Banner tone="info" icon="pause-circle-outline" message={t('backup.stopped')} />
+      )}
       {!restored && !busy && preview.damage && (
         <DamageNotice
           {...preview.damage}
