@@ -80,6 +80,14 @@ test('a picture with transparency keeps it, and lies on a backdrop that its lett
   ]);
 });
 
+test('a picker that fails gets a message', async () => {
+  jest.spyOn(picker, 'launchImageLibraryAsync').mockRejectedValue(new Error('Failed to read picked image'));
+  await openCompose();
+  await press('Add photo');
+
+  expect(await screen.findByText(/Choose a photo/)).toBeOnTheScreen();
+});
+
 test("a full disk leaves the draft whole, and a file outside the app's cache is never deleted", async () => {
   const own = `${device.files.document}/a.jpg`;
   device.files.write(own, pictureOf({ width: 4, height: 3 }));

@@ -131,9 +131,16 @@ test.each(['en', 'zh-Hans', 'zh-Hant'])(
       expect(rows).toMatchObject(sixFields);
       expect(skipped.map(({ code }) => code)).toEqual(leftOut);
     }
-    const labels = Object.keys(sixFields[0]).map((field) => t(`formats.fields.${field}`));
-    const { columns } = (await readBack('a.csv', `${labels}\nA`)).files[0].layout;
-    expect(columns.map(({ role }) => role)).toEqual(Object.keys(sixFields[0]));
+    const six = Object.keys(sixFields[0]);
+    // As exports name them, and as the form does, which has no field for the days.
+    for (const [catalogue, fields] of [
+      ['formats', six],
+      ['common', six.filter((field) => field !== 'cycleDays')],
+    ]) {
+      const labels = fields.map((field) => t(`${catalogue}.fields.${field}`));
+      const { columns } = (await readBack('a.csv', `${labels}\nA`)).files[0].layout;
+      expect(columns.map(({ role }) => role)).toEqual(fields);
+    }
   },
 );
 

@@ -48,7 +48,6 @@ export default {
     importance: 'Importance',
     tags: 'Tags',
     emotions: 'Emotions',
-    cycleDays: 'Cycle days',
     actualOutcome: 'Actual outcome',
     satisfaction: 'Satisfaction',
     regret: 'Regret',

@@ -47,7 +47,6 @@ export default {
     importance: '重要程度',
     tags: '标签',
     emotions: '情绪',
-    cycleDays: '周期天数',
     actualOutcome: '实际结果',
     satisfaction: '满意度',
     regret: '后悔程度',

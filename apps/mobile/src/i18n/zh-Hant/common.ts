@@ -47,7 +47,6 @@ export default {
     importance: '重要程度',
     tags: '標籤',
     emotions: '情緒',
-    cycleDays: '週期天數',
     actualOutcome: '實際結果',
     satisfaction: '滿意度',
     regret: '後悔程度',
